@@ -1,0 +1,26 @@
+import type { Environment } from '../src/config/config.js';
+
+export const FAKE_API_KEY = 'fake-api-key';
+
+export const DEV_PORTS = {
+  api: Number(process.env.API_PORT ?? 3000),
+  fakeServer: Number(process.env.FAKE_SERVER_PORT ?? 3100),
+  expo: Number(process.env.EXPO_PORT ?? 8081),
+};
+
+/** Settings that point every gateway at the fake server, with secrets that protect nothing. */
+export function createDevEnvironment(databaseUrl: string, fakeServerUrl: string): Environment {
+  return {
+    DATABASE_URL: databaseUrl,
+    JWT_SECRET: 'development-only-jwt-secret-000000',
+    PIN_PEPPER: 'development-only-pin-pepper-000000',
+    HMAC_SECRET: 'development-only-hmac-secret-00000',
+    ENCRYPTION_KEYS: `dev:${'0'.repeat(64)}`,
+    SMS_GATEWAY_URL: `${fakeServerUrl}/sms`,
+    SMS_GATEWAY_API_KEY: FAKE_API_KEY,
+    IDENTITY_GATEWAY_URL: `${fakeServerUrl}/identity`,
+    IDENTITY_GATEWAY_API_KEY: FAKE_API_KEY,
+    CORE_SYSTEM_URL: `${fakeServerUrl}/core`,
+    CORE_SYSTEM_API_KEY: FAKE_API_KEY,
+  };
+}

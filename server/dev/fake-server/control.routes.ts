@@ -1,0 +1,57 @@
+import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { DEV_PORTS } from '../dev-environment.js';
+import { createPortfolio, PORTFOLIO_NAMES } from '../fixtures/portfolios.js';
+import { TEST_LOGINS } from '../fixtures/test-logins.js';
+import { renderControlPage } from './control-page.js';
+import { type Fault, faultSchema } from './faults.js';
+import { personalDetailsSchema } from './identity.routes.js';
+import { addCustomer, deriveCi, type FakeState, getOrCreateCustomer } from './state.js';
+
+const newCustomerSchema = personalDetailsSchema.extend({ portfolio: z.enum(PORTFOLIO_NAMES) });
+const customerQuerySchema = z.object({ ci: z.string() });
+const feeChangeSchema = customerQuerySchema.extend({ prepaymentFeeRatePct: z.string() });
+
+export async function addControlRoutes(server: FastifyInstance, state: FakeState, faults: Fault[]): Promise<void> {
+  await server.register(cors);
+
+  server.get('/', (request, reply) =>
+    reply.type('text/html').send(renderControlPage(state, faults, `${request.hostname}:${DEV_PORTS.expo}`)),
+  );
+
+  server.get('/control/messages', () => ({ items: state.messages }));
+
+  server.get('/control/test-logins', () => ({ items: TEST_LOGINS }));
+
+  server.post('/control/customers', (request) => {
+    const { portfolio, ...person } = newCustomerSchema.parse(request.body);
+    addCustomer(state, person, createPortfolio(portfolio));
+    return { ci: deriveCi(person) };
+  });
+
+  server.get('/control/payments', (request) => {
+    const { contracts } = getOrCreateCustomer(state, customerQuerySchema.parse(request.query).ci);
+    return { items: contracts.flatMap(({ history }) => history).filter(({ transactionId }) => transactionId !== null) };
+  });
+
+  server.post('/control/fee-changes', (request) => {
+    const { ci, prepaymentFeeRatePct } = feeChangeSchema.parse(request.body);
+    const loans = getOrCreateCustomer(state, ci).contracts.filter(({ contract }) => contract.type === 'loan');
+    for (const { contract } of loans) {
+      contract.terms.prepaymentFeeRatePct = prepaymentFeeRatePct;
+      contract.version += 1;
+    }
+    return { changedCount: loans.length };
+  });
+
+  server.post('/control/faults', (request) => {
+    faults.push(faultSchema.parse(request.body));
+    return { items: faults };
+  });
+
+  server.delete('/control/faults', () => {
+    faults.length = 0;
+    return { items: faults };
+  });
+}

@@ -1,0 +1,37 @@
+import { fastify, type FastifyInstance } from 'fastify';
+import { FAKE_API_KEY } from '../dev-environment.js';
+import { addControlRoutes } from './control.routes.js';
+import { addCoreAccountRoutes } from './core-system/accounts.routes.js';
+import { addCoreContractRoutes } from './core-system/contracts.routes.js';
+import { addFaultHooks, type Fault } from './faults.js';
+import { addIdentityRoutes } from './identity.routes.js';
+import { addSmsRoutes } from './sms.routes.js';
+import type { FakeState } from './state.js';
+
+export interface FakeServer {
+  server: FastifyInstance;
+  state: FakeState;
+  faults: Fault[];
+}
+
+/** One HTTP server that implements every external system, plus a control page and API. */
+export function createFakeServer(state: FakeState): FakeServer {
+  const server = fastify({ forceCloseConnections: true });
+  const faults: Fault[] = [];
+
+  server.register((control) => addControlRoutes(control, state, faults));
+  server.register((systems, _options, done) => {
+    systems.addHook('onRequest', async (request, reply) => {
+      if (request.headers.authorization !== `Bearer ${FAKE_API_KEY}`) {
+        await reply.status(401).send();
+      }
+    });
+    addFaultHooks(systems, faults);
+    addSmsRoutes(systems, state);
+    addIdentityRoutes(systems, state);
+    addCoreContractRoutes(systems, state);
+    addCoreAccountRoutes(systems, state);
+    done();
+  });
+  return { server, state, faults };
+}

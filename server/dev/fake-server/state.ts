@@ -1,0 +1,57 @@
+import { createHash } from 'node:crypto';
+import type { BankAccount } from '../../src/gateways/core-system/core-accounts.gateway.js';
+import type { CoreContractWithHistory } from '../../src/gateways/core-system/core-contracts.gateway.js';
+import type { TransactionOutcome } from '../../src/gateways/core-system/core-transaction.schema.js';
+import type { PersonalDetails } from '../../src/gateways/identity/identity.gateway.js';
+import type { SmsMessage } from '../../src/gateways/sms/sms.gateway.js';
+
+const MAX_MESSAGE_COUNT = 500;
+
+export interface FakeAccount extends BankAccount {
+  accountId: string;
+  balanceKrw: string;
+}
+
+export interface Portfolio {
+  contracts: CoreContractWithHistory[];
+  accounts: FakeAccount[];
+}
+
+export interface Customer extends Portfolio {
+  phone: string;
+  outcomesByTransactionId: Record<string, TransactionOutcome>;
+}
+
+export interface SentMessage extends SmsMessage {
+  sentAt: string;
+}
+
+/** Everything that the fake external systems remember. It must stay JSON-serializable. */
+export interface FakeState {
+  /** Newest first. */
+  messages: SentMessage[];
+  customersByCi: Record<string, Customer>;
+  receiptCount: number;
+}
+
+export function createEmptyState(): FakeState {
+  return { messages: [], customersByCi: {}, receiptCount: 0 };
+}
+
+/** The same name and birth date are the same person, whatever the phone number. */
+export function deriveCi({ name, birthDate }: Pick<PersonalDetails, 'name' | 'birthDate'>): string {
+  return createHash('sha512').update(`${name}|${birthDate}`).digest('base64');
+}
+
+export function getOrCreateCustomer(state: FakeState, ci: string): Customer {
+  state.customersByCi[ci] ??= { phone: '', contracts: [], accounts: [], outcomesByTransactionId: {} };
+  return state.customersByCi[ci];
+}
+
+export function addCustomer(state: FakeState, person: PersonalDetails, portfolio: Portfolio): Customer {
+  return Object.assign(getOrCreateCustomer(state, deriveCi(person)), portfolio, { phone: person.phone });
+}
+
+export function addMessage(state: FakeState, message: SmsMessage): void {
+  state.messages = [{ ...message, sentAt: new Date().toISOString() }, ...state.messages].slice(0, MAX_MESSAGE_COUNT);
+}

@@ -1,0 +1,34 @@
+import { networkInterfaces } from 'node:os';
+import { runEntryPoint } from '../src/common/errors/startup-error.js';
+import { parseConfig } from '../src/config/config.js';
+import { startServer } from '../src/start-server.js';
+import { getDevDatabaseUrl } from './database.js';
+import { createDevEnvironment, DEV_PORTS } from './dev-environment.js';
+import { loadFixtures } from './fixtures/load-fixtures.js';
+
+const UNREACHABLE_LIMIT = '100000';
+
+/** Expo's web origin under each address of this machine, so a phone's browser can call the API too. */
+function listExpoOrigins(): string[] {
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((interfaces) => interfaces ?? [])
+    .filter(({ family }) => family === 'IPv4')
+    .map(({ address }) => address);
+  return ['localhost', ...addresses].map((host) => `http://${host}:${DEV_PORTS.expo}`);
+}
+
+await runEntryPoint(async () => {
+  const config = parseConfig({
+    ...createDevEnvironment(getDevDatabaseUrl(), `http://127.0.0.1:${DEV_PORTS.fakeServer}`),
+    HOST: '0.0.0.0',
+    PORT: String(DEV_PORTS.api),
+    LOG_LEVEL: 'warn',
+    CORS_ORIGINS: listExpoOrigins().join(','),
+    SECURE_COOKIES: 'false',
+    SMS_LIMIT_PER_MINUTE: UNREACHABLE_LIMIT,
+    SMS_LIMIT_PER_DAY: UNREACHABLE_LIMIT,
+    ACCOUNT_CHECK_LIMIT_PER_DAY: UNREACHABLE_LIMIT,
+    DEPOSIT_LIMIT_PER_DAY: UNREACHABLE_LIMIT,
+  });
+  await loadFixtures(await startServer(config));
+});

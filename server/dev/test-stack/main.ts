@@ -1,0 +1,13 @@
+// Runs the API, the fake server and a temporary database for the acceptance and browser tests.
+// Sends their addresses to the parent process, and cleans up when that process disconnects.
+import { once } from 'node:events';
+import { runEntryPoint } from '../../src/common/errors/startup-error.js';
+import { startTestStack } from './start-test-stack.js';
+
+await runEntryPoint(async () => {
+  const disconnection = once(process, 'disconnect');
+  const stack = await startTestStack({ WEB_APP_DIRECTORY: process.env.WEB_APP_DIRECTORY });
+  process.send?.({ serverUrl: stack.serverUrl, fakeServerUrl: stack.fakeServerUrl });
+  await disconnection;
+  await stack.stop();
+});

@@ -1,0 +1,39 @@
+import type { NestFastifyApplication } from '@nestjs/platform-fastify';
+import { type Environment, parseConfig } from '../../src/config/config.js';
+import { createApp } from '../../src/create-app.js';
+import { createTemporaryDatabase, dropDatabase } from '../database.js';
+import { createDevEnvironment } from '../dev-environment.js';
+import { createFakeServer, type FakeServer } from '../fake-server/create-fake-server.js';
+import { createEmptyState } from '../fake-server/state.js';
+import { addTestControlRoutes } from './test-control.routes.js';
+
+export interface TestStack {
+  app: NestFastifyApplication;
+  fakeServer: FakeServer;
+  serverUrl: string;
+  fakeServerUrl: string;
+  stop: () => Promise<void>;
+}
+
+/** Starts the API on a temporary database and free ports. No job worker runs; tests run jobs explicitly. */
+export async function startTestStack(settings: Environment = {}): Promise<TestStack> {
+  const databaseUrl = await createTemporaryDatabase();
+  const fakeServer = createFakeServer(createEmptyState());
+  addTestControlRoutes(fakeServer.server, () => app);
+  const fakeServerUrl = await fakeServer.server.listen({ host: '127.0.0.1', port: 0 });
+
+  const config = parseConfig({
+    ...createDevEnvironment(databaseUrl, fakeServerUrl),
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    ...settings,
+  });
+  const app = await createApp(config);
+  await app.listen(0, '127.0.0.1');
+
+  async function stop(): Promise<void> {
+    await app.close();
+    await fakeServer.server.close();
+    await dropDatabase(databaseUrl);
+  }
+  return { app, fakeServer, serverUrl: await app.getUrl(), fakeServerUrl, stop };
+}

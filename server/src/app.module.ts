@@ -1,0 +1,47 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { ZodSerializerInterceptor, ZodValidationPipe } from 'nestjs-zod';
+import { AuthModule } from './auth/auth.module.js';
+import { CryptoModule } from './common/crypto/crypto.module.js';
+import { ProblemFilter } from './common/errors/problem.filter.js';
+import type { Config } from './config/config.js';
+import { ConfigModule } from './config/config.module.js';
+import { ContractSyncModule } from './contract-sync/contract-sync.module.js';
+import { ContractsModule } from './contracts/contracts.module.js';
+import { createDataSourceOptions } from './database/data-source-options.js';
+import { PaymentAccountsModule } from './payment-accounts/payment-accounts.module.js';
+import { PaymentsModule } from './payments/payments.module.js';
+import { SessionsModule } from './sessions/sessions.module.js';
+import { TransactionsModule } from './transactions/transactions.module.js';
+import { UsersModule } from './users/users.module.js';
+
+@Module({
+  imports: [
+    CryptoModule,
+    UsersModule,
+    SessionsModule,
+    ContractsModule,
+    TransactionsModule,
+    PaymentAccountsModule,
+    ContractSyncModule,
+    PaymentsModule,
+    AuthModule,
+  ],
+  providers: [
+    { provide: APP_PIPE, useClass: ZodValidationPipe },
+    { provide: APP_INTERCEPTOR, useClass: ZodSerializerInterceptor },
+    { provide: APP_FILTER, useClass: ProblemFilter },
+  ],
+})
+export class AppModule {
+  static forRoot(config: Config): DynamicModule {
+    return {
+      module: AppModule,
+      imports: [
+        ConfigModule.forRoot(config),
+        TypeOrmModule.forRoot({ ...createDataSourceOptions(config.DATABASE_URL), retryAttempts: 1 }),
+      ],
+    };
+  }
+}

@@ -1,0 +1,42 @@
+import { DateTime } from 'luxon';
+
+const BUSINESS_TIME_ZONE = 'Asia/Seoul';
+
+export const SECONDS_PER_DAY = 86_400;
+
+/** Returns the instant `seconds` from now; a negative value gives a past instant. */
+export function getInstantAfter(seconds: number): Date {
+  return new Date(Date.now() + seconds * 1000);
+}
+
+export function getToday(): string {
+  return formatCalendarDate(DateTime.now().setZone(BUSINESS_TIME_ZONE));
+}
+
+export function isCalendarDate(text: string): boolean {
+  return parseCalendarDate(text).isValid;
+}
+
+/** Month and year arithmetic clamps to the end of a shorter month. */
+export function addToDate(date: string, duration: { years?: number; months?: number; days?: number }): string {
+  return formatCalendarDate(parseCalendarDate(date).plus(duration));
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return parseCalendarDate(endDate).diff(parseCalendarDate(startDate), 'days').days;
+}
+
+/** Completed years. A person born on February 29 ages on March 1 in a common year. */
+export function calculateAge(birthDate: string, onDate: string): number {
+  const yearCount = Number(onDate.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  const isBeforeBirthday = onDate.slice(5) < birthDate.slice(5);
+  return isBeforeBirthday ? yearCount - 1 : yearCount;
+}
+
+function parseCalendarDate(date: string): DateTime {
+  return DateTime.fromFormat(date, 'yyyy-MM-dd', { zone: 'utc' });
+}
+
+function formatCalendarDate(dateTime: DateTime): string {
+  return dateTime.toFormat('yyyy-MM-dd');
+}

@@ -1,0 +1,12 @@
+import Big from 'big.js';
+import { z } from 'zod';
+
+export const krwSchema = z.string().regex(/^(0|[1-9]\d{0,14})$/, 'expected whole won as a string of up to 15 digits');
+
+export const positiveKrwSchema = z
+  .string()
+  .regex(/^[1-9]\d{0,11}$/, 'expected a positive whole won amount as a string of up to 12 digits');
+
+export function sumKrw(amountsKrw: string[]): Big {
+  return amountsKrw.reduce((total, amountKrw) => total.plus(amountKrw), new Big(0));
+}

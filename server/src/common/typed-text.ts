@@ -1,0 +1,13 @@
+/** Converts full-width characters and decomposed Hangul, and drops the invisible marks that pasting adds. */
+export function normalizeTypedText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Removes the punctuation that people put between digit groups. Any other character stays. */
+export function removeDigitSeparators(text: string): string {
+  return normalizeTypedText(text).replace(/[\p{Pd} .()]/gu, '');
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { StartupError } from '../common/errors/startup-error.js';
+
+const secretSchema = z.string().min(32);
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const limitSchema = z.coerce.number().int().positive();
+const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const encryptionKeySchema = z
+  .string()
+  .regex(/^[\w-]+:[0-9a-f]{64}$/i, 'expected <key id>:<64 hexadecimal digits>')
+  .transform((entry) => ({ id: entry.slice(0, -65), key: Buffer.from(entry.slice(-64), 'hex') }));
+
+const databaseSettingsSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
+});
+
+const configSchema = databaseSettingsSchema.extend({
+  HOST: z.string().min(1).default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+
+  JWT_SECRET: secretSchema,
+  PIN_PEPPER: secretSchema,
+  HMAC_SECRET: secretSchema,
+  ENCRYPTION_KEYS: listSchema.pipe(z.tuple([encryptionKeySchema], encryptionKeySchema)),
+
+  SMS_GATEWAY_URL: httpUrlSchema,
+  SMS_GATEWAY_API_KEY: z.string().min(1),
+  IDENTITY_GATEWAY_URL: httpUrlSchema,
+  IDENTITY_GATEWAY_API_KEY: z.string().min(1),
+  CORE_SYSTEM_URL: httpUrlSchema,
+  CORE_SYSTEM_API_KEY: z.string().min(1),
+  GATEWAY_TIMEOUT_MS: limitSchema.default(5000),
+
+  WEB_APP_DIRECTORY: z.string().min(1).optional(),
+  CORS_ORIGINS: listSchema.pipe(z.array(httpUrlSchema)).default([]),
+  SECURE_COOKIES: z.stringbool().default(true),
+
+  SMS_LIMIT_PER_MINUTE: limitSchema.default(1),
+  SMS_LIMIT_PER_DAY: limitSchema.default(10),
+  ACCOUNT_CHECK_LIMIT_PER_DAY: limitSchema.default(20),
+  DEPOSIT_LIMIT_PER_DAY: limitSchema.default(5),
+});
+
+export type Config = z.output<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Injection token of {@link Config}. */
+export const CONFIG = Symbol('CONFIG');
+
+export function parseConfig(environment: Environment): Config {
+  return parseSettings(configSchema, environment);
+}
+
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseSettings(databaseSettingsSchema, environment).DATABASE_URL;
+}
+
+function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
+  const result = schema.safeParse(environment, {
+    error: (issue) => (issue.input === undefined ? 'missing' : undefined),
+  });
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`);
+    throw new StartupError(`Invalid configuration. ${problems.join('; ')}`);
+  }
+  return result.data;
+}

@@ -1,0 +1,69 @@
+import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { type EntityManager, Repository } from 'typeorm';
+import { DomainError } from '../common/errors/domain-error.js';
+import type { ContractType, CoreContract } from '../gateways/core-system/core-contract.schema.js';
+import { listAvailableKinds } from './available-kinds.js';
+import { ContractSyncState } from './contract-sync-state.entity.js';
+import { Contract } from './contract.entity.js';
+import type { ContractDetailDto, ContractListDto } from './dto/contract.dto.js';
+
+const IDENTITY_COLUMNS = ['id', 'user_id', 'contract_no'];
+
+@Injectable()
+export class ContractsService {
+  constructor(@InjectRepository(Contract) private readonly contracts: Repository<Contract>) {}
+
+  async listContracts(userId: string): Promise<ContractListDto> {
+    const syncState = await this.contracts.manager.findOneBy(ContractSyncState, { userId });
+    if (!syncState) {
+      throw new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
+    }
+    const contracts = await this.contracts.find({ where: { userId }, order: { status: 'ASC', contractNo: 'ASC' } });
+    return {
+      items: contracts.map((contract) => ({ ...contract, availableKinds: listAvailableKinds(contract) })),
+      syncedAt: syncState.syncedAt.toISOString(),
+    };
+  }
+
+  listContractsOfType(userId: string, type: ContractType): Promise<Contract[]> {
+    return this.contracts.findBy({ userId, type });
+  }
+
+  async getContract(userId: string, id: string): Promise<Contract> {
+    const contract = await this.contracts.findOneBy({ id, userId });
+    if (!contract) {
+      throw new DomainError('NOT_FOUND', `Contract ${id} not found`);
+    }
+    return contract;
+  }
+
+  async getContractDetail(userId: string, id: string): Promise<ContractDetailDto> {
+    const contract = await this.getContract(userId, id);
+    return { ...contract, availableKinds: listAvailableKinds(contract) };
+  }
+
+  /** Stores the core system's contract unless a newer version is stored, and returns its id. */
+  async saveCoreContract(manager: EntityManager, userId: string, coreContract: CoreContract): Promise<string> {
+    const { version, ...fields } = coreContract;
+    const updatedColumns = this.contracts.metadata.columns
+      .map((column) => column.databaseName)
+      .filter((name) => !IDENTITY_COLUMNS.includes(name));
+    await manager
+      .createQueryBuilder()
+      .insert()
+      .into(Contract)
+      .values({ ...fields, userId, coreVersion: String(version) })
+      .orUpdate(updatedColumns, ['user_id', 'contract_no'], {
+        overwriteCondition: { where: 'contracts.core_version < EXCLUDED.core_version' },
+      })
+      .execute();
+
+    const { id } = await manager.findOneByOrFail(Contract, { userId, contractNo: coreContract.contractNo });
+    return id;
+  }
+
+  async markSynced(manager: EntityManager, userId: string): Promise<void> {
+    await manager.upsert(ContractSyncState, { userId, syncedAt: new Date() }, ['userId']);
+  }
+}

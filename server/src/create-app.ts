@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import { AppModule } from './app.module.js';
+import { API_PREFIX } from './common/http/api-prefix.js';
+import { serveWebApp } from './common/http/serve-web-app.js';
+import { PinoLogger } from './common/logging/pino-logger.js';
+import type { Config } from './config/config.js';
+
+const MAX_JSON_BODY_SIZE_BYTES = 65_536;
+
+export async function createApp(config: Config): Promise<NestFastifyApplication> {
+  const logger = new PinoLogger(config.LOG_LEVEL);
+  const adapter = new FastifyAdapter({ bodyLimit: MAX_JSON_BODY_SIZE_BYTES, genReqId: () => randomUUID() });
+  const app = await NestFactory.create<NestFastifyApplication>(AppModule.forRoot(config), adapter, {
+    logger,
+    abortOnError: false,
+    // Leaves Fastify's JSON parser only. Nest would add form bodies, which any site can post without CORS.
+    bodyParser: false,
+  });
+
+  app.setGlobalPrefix(API_PREFIX);
+  await app.register(helmet);
+  await app.register(cookie);
+  if (config.CORS_ORIGINS.length > 0) {
+    app.enableCors({ origin: config.CORS_ORIGINS, credentials: true });
+  }
+
+  const fastify = app.getHttpAdapter().getInstance();
+  fastify.addHook('onResponse', (request, reply, done) => {
+    logger.logResponse(request, reply);
+    done();
+  });
+  if (config.WEB_APP_DIRECTORY) {
+    await serveWebApp(fastify, config.WEB_APP_DIRECTORY);
+  }
+  return app;
+}

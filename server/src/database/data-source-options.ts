@@ -1,0 +1,46 @@
+import type { DataSourceOptions } from 'typeorm';
+import { PhoneVerification } from '../auth/phone-verification.entity.js';
+import { ContractSyncState } from '../contracts/contract-sync-state.entity.js';
+import { Contract } from '../contracts/contract.entity.js';
+import { AccountVerification } from '../payment-accounts/account-verification.entity.js';
+import { PaymentAccount } from '../payment-accounts/payment-account.entity.js';
+import { RateLimitCounter } from '../rate-limits/rate-limit-counter.entity.js';
+import { Device } from '../sessions/device.entity.js';
+import { LoginRecord } from '../sessions/login-record.entity.js';
+import { RefreshToken } from '../sessions/refresh-token.entity.js';
+import { Session } from '../sessions/session.entity.js';
+import { Transaction } from '../transactions/transaction.entity.js';
+import { User } from '../users/user.entity.js';
+import { VerificationCode } from '../verification-codes/verification-code.entity.js';
+import { MIGRATIONS } from './migrations/index.js';
+import { SnakeNamingStrategy } from './snake-naming.strategy.js';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+export function createDataSourceOptions(databaseUrl: string): DataSourceOptions {
+  return {
+    type: 'postgres',
+    url: databaseUrl,
+    connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    // Selects gen_random_uuid(), which PostgreSQL 13 and later provide without an extension.
+    uuidExtension: 'pgcrypto',
+    installExtensions: false,
+    namingStrategy: new SnakeNamingStrategy(),
+    migrations: MIGRATIONS,
+    entities: [
+      AccountVerification,
+      Contract,
+      ContractSyncState,
+      Device,
+      LoginRecord,
+      PaymentAccount,
+      PhoneVerification,
+      RateLimitCounter,
+      RefreshToken,
+      Session,
+      Transaction,
+      User,
+      VerificationCode,
+    ],
+  };
+}

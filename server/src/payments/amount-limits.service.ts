@@ -1,0 +1,74 @@
+import { Injectable } from '@nestjs/common';
+import Big from 'big.js';
+import { getToday } from '../common/dates.js';
+import { DomainError } from '../common/errors/domain-error.js';
+import { sumKrw } from '../common/money.js';
+import type { Contract } from '../contracts/contract.entity.js';
+import { ContractsService } from '../contracts/contracts.service.js';
+import type { PaymentKind } from '../gateways/core-system/core-transaction.schema.js';
+import { TransactionsService } from '../transactions/transactions.service.js';
+import type { QuoteRequestDto } from './dto/payment.dto.js';
+
+/** Statutory, per person and calendar year, across all pension contracts. */
+const YEARLY_CONTRIBUTION_LIMIT_KRW = new Big(18_000_000);
+
+@Injectable()
+export class AmountLimitsService {
+  constructor(
+    private readonly contractsService: ContractsService,
+    private readonly transactionsService: TransactionsService,
+  ) {}
+
+  async getMaxAmountKrw(contract: Contract, kind: PaymentKind): Promise<string | null> {
+    switch (kind) {
+      case 'premium':
+        return contract.nextDueAmount;
+      case 'repayment':
+      case 'redeem':
+        return contract.balanceKrw;
+      case 'contribution':
+        return this.getRemainingContributionKrw(contract.userId);
+      case 'buy':
+        return null;
+    }
+  }
+
+  async validateAmount(contract: Contract, request: QuoteRequestDto): Promise<void> {
+    const { kind, amountKrw } = request;
+    if (kind === 'premium') {
+      validateInstallment(contract, request);
+      return;
+    }
+
+    const maxAmountKrw = await this.getMaxAmountKrw(contract, kind);
+    if (maxAmountKrw !== null && new Big(amountKrw).gt(maxAmountKrw)) {
+      const errorCode = kind === 'contribution' ? 'CONTRIBUTION_LIMIT_EXCEEDED' : 'AMOUNT_EXCEEDS_BALANCE';
+      throw new DomainError(errorCode, `amountKrw ${amountKrw} exceeds maxAmountKrw ${maxAmountKrw}`);
+    }
+  }
+
+  private async getRemainingContributionKrw(userId: string): Promise<string> {
+    const currentYear = Number(getToday().slice(0, 4));
+    const pensions = await this.contractsService.listContractsOfType(userId, 'pension');
+    const pendingTransactions = await this.transactionsService.listPendingTransactions(pensions.map(({ id }) => id));
+
+    const contributedKrw = sumKrw(
+      pensions.map(({ terms }) =>
+        terms.yearlyContribution?.year === currentYear ? terms.yearlyContribution.amountKrw : '0',
+      ),
+    );
+    const pendingKrw = sumKrw(pendingTransactions.map(({ amountKrw }) => amountKrw));
+    const remainingKrw = YEARLY_CONTRIBUTION_LIMIT_KRW.minus(contributedKrw).minus(pendingKrw);
+    return remainingKrw.gt(0) ? remainingKrw.toFixed() : '0';
+  }
+}
+
+function validateInstallment({ nextDueDate, nextDueAmount }: Contract, request: QuoteRequestDto): void {
+  const dueDate = request.dueDate ?? nextDueDate;
+  if (request.amountKrw !== nextDueAmount || dueDate !== nextDueDate) {
+    throw new DomainError(
+      'INSTALLMENT_MISMATCH',
+      `amountKrw ${request.amountKrw} for dueDate ${dueDate} differs from the installment of ${nextDueAmount} due ${nextDueDate}`,
+    );
+  }
+}

@@ -1,0 +1,43 @@
+import { Injectable } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import { DataSource } from 'typeorm';
+import { DomainError } from '../common/errors/domain-error.js';
+import type { Principal } from '../common/http/principal.decorator.js';
+import { Session } from './session.entity.js';
+
+const ACCESS_TOKEN_TTL_SECONDS = 600;
+
+interface AccessTokenClaims {
+  sub: string;
+  sid: string;
+}
+
+@Injectable()
+export class AccessTokensService {
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly jwtService: JwtService,
+  ) {}
+
+  signAccessToken({ userId, sessionId }: Principal): string {
+    const claims: AccessTokenClaims = { sub: userId, sid: sessionId };
+    return this.jwtService.sign(claims, { expiresIn: ACCESS_TOKEN_TTL_SECONDS });
+  }
+
+  /** Looks the session up on every call, so a sign-out takes effect at once on all instances. */
+  async verifyAccessToken(accessToken: string): Promise<Principal> {
+    const { sub: userId, sid: sessionId } = this.readClaims(accessToken);
+    if (!(await this.dataSource.manager.existsBy(Session, { id: sessionId }))) {
+      throw new DomainError('TOKEN_INVALID', `Session ${sessionId} is revoked`);
+    }
+    return { userId, sessionId };
+  }
+
+  private readClaims(accessToken: string): AccessTokenClaims {
+    try {
+      return this.jwtService.verify<AccessTokenClaims>(accessToken);
+    } catch {
+      throw new DomainError('TOKEN_INVALID', 'accessToken is malformed or expired');
+    }
+  }
+}

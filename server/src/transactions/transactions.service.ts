@@ -1,0 +1,91 @@
+import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { type EntityManager, In, LessThan, Repository } from 'typeorm';
+import { DomainError } from '../common/errors/domain-error.js';
+import { isUniqueViolation } from '../database/unique-violation.js';
+import type { CoreHistoryEntry } from '../gateways/core-system/core-contract.schema.js';
+import { listSourceStates } from './transaction-state.js';
+import { Transaction } from './transaction.entity.js';
+
+const RECENT_TRANSACTION_COUNT = 20;
+
+export type NewTransaction = Pick<
+  Transaction,
+  | 'userId'
+  | 'contractId'
+  | 'idempotencyKey'
+  | 'paymentAccountId'
+  | 'kind'
+  | 'amountKrw'
+  | 'feeKrw'
+  | 'dueDate'
+  | 'securityStep'
+>;
+
+type StateChange = Pick<Transaction, 'state'> &
+  Partial<Pick<Transaction, 'receiptNo' | 'balanceAfterKrw' | 'failureReason'>>;
+
+@Injectable()
+export class TransactionsService {
+  constructor(@InjectRepository(Transaction) private readonly transactions: Repository<Transaction>) {}
+
+  async getTransaction(userId: string, id: string): Promise<Transaction> {
+    const transaction = await this.transactions.findOneBy({ id, userId });
+    if (!transaction) {
+      throw new DomainError('NOT_FOUND', `Transaction ${id} not found`);
+    }
+    return transaction;
+  }
+
+  findByIdempotencyKey(userId: string, idempotencyKey: string): Promise<Transaction | null> {
+    return this.transactions.findOneBy({ userId, idempotencyKey });
+  }
+
+  listRecentTransactions(userId: string, contractId: string): Promise<Transaction[]> {
+    return this.transactions.find({
+      where: { userId, contractId },
+      order: { at: 'DESC', receiptNo: 'DESC' },
+      take: RECENT_TRANSACTION_COUNT,
+    });
+  }
+
+  listPendingTransactions(contractIds: string[]): Promise<Transaction[]> {
+    return this.transactions.findBy({ contractId: In(contractIds), state: 'pending' });
+  }
+
+  listPendingSince(instant: Date): Promise<Transaction[]> {
+    return this.transactions.findBy({ state: 'pending', at: LessThan(instant) });
+  }
+
+  async insertPendingTransaction(manager: EntityManager, fields: NewTransaction): Promise<Transaction> {
+    try {
+      return await manager.save(manager.create(Transaction, { ...fields, state: 'pending', at: new Date() }));
+    } catch (error) {
+      const message = `contractId ${fields.contractId} or its Idempotency-Key has a concurrent transaction`;
+      throw isUniqueViolation(error) ? new DomainError('TRANSACTION_ALREADY_PENDING', message) : error;
+    }
+  }
+
+  /** Does nothing when the transition table forbids the change, so settling twice is harmless. */
+  async changeState(manager: EntityManager, id: string, change: StateChange): Promise<void> {
+    await manager.update(Transaction, { id, state: In(listSourceStates(change.state)) }, change);
+  }
+
+  /** Skips entries that are stored already, by transaction id or by receipt number. */
+  async importHistory(
+    manager: EntityManager,
+    owner: Pick<Transaction, 'userId' | 'contractId'>,
+    history: CoreHistoryEntry[],
+  ): Promise<void> {
+    const rows = history.map(({ transactionId, at, ...fields }) =>
+      manager.create(Transaction, {
+        ...fields,
+        ...owner,
+        id: transactionId ?? undefined,
+        state: 'done',
+        at: new Date(at),
+      }),
+    );
+    await manager.createQueryBuilder().insert().into(Transaction).values(rows).orIgnore().updateEntity(false).execute();
+  }
+}

@@ -1,0 +1,43 @@
+import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { INSTANT_COLUMN } from '../database/columns.js';
+
+@Entity('users')
+export class User {
+  @PrimaryGeneratedColumn('uuid')
+  id: string;
+
+  @Column('text')
+  name: string;
+
+  @Column('date')
+  birthDate: string;
+
+  @Column('text')
+  encryptedPhone: string;
+
+  /** Not unique: carriers reassign numbers. */
+  @Column('text')
+  phoneHash: string;
+
+  @Column('text')
+  encryptedCi: string;
+
+  /** The CI (연계정보) identifies a person across institutions and phone numbers. */
+  @Column('text', { unique: true })
+  ciHash: string;
+
+  @Column('enum', { enum: ['guest', 'member'], default: 'member' })
+  memberType: 'guest' | 'member';
+
+  @Column('text')
+  simplePinHash: string;
+
+  @Column('integer', { default: 0 })
+  pinFailCount: number;
+
+  @Column('boolean', { default: false })
+  pinLocked: boolean;
+
+  @Column(INSTANT_COLUMN)
+  createdAt: Date;
+}

@@ -1,0 +1,68 @@
+import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { type EntityManager, Repository } from 'typeorm';
+import { CryptoService } from '../common/crypto/crypto.service.js';
+import { DomainError } from '../common/errors/domain-error.js';
+import { isUniqueViolation } from '../database/unique-violation.js';
+import type { VerifiedIdentity } from '../gateways/identity/identity.gateway.js';
+import { User } from './user.entity.js';
+
+type IdentityColumns = Pick<User, 'name' | 'birthDate' | 'encryptedPhone' | 'phoneHash' | 'encryptedCi' | 'ciHash'>;
+type PinState = Pick<User, 'simplePinHash' | 'pinFailCount' | 'pinLocked'>;
+
+@Injectable()
+export class UsersService {
+  constructor(
+    @InjectRepository(User) private readonly users: Repository<User>,
+    private readonly cryptoService: CryptoService,
+  ) {}
+
+  getUser(id: string): Promise<User> {
+    return this.users.findOneByOrFail({ id });
+  }
+
+  findUserByCi(ci: string): Promise<User | null> {
+    return this.users.findOneBy({ ciHash: this.cryptoService.computeHmac(ci) });
+  }
+
+  async getCi(userId: string): Promise<string> {
+    const user = await this.getUser(userId);
+    return this.cryptoService.decryptText(user.encryptedCi);
+  }
+
+  /** Returns the new user's id. */
+  async createUser(manager: EntityManager, identity: VerifiedIdentity, simplePinHash: string): Promise<string> {
+    const user = manager.create(User, { ...this.encodeIdentity(identity), simplePinHash, createdAt: new Date() });
+    try {
+      await manager.save(user);
+      return user.id;
+    } catch (error) {
+      throw isUniqueViolation(error) ? new DomainError('ALREADY_MEMBER', 'A user with this CI exists') : error;
+    }
+  }
+
+  /** Stores the name and phone number of a new identity verification. */
+  async updateIdentity(manager: EntityManager, id: string, identity: VerifiedIdentity): Promise<void> {
+    await manager.update(User, { id }, this.encodeIdentity(identity));
+  }
+
+  /** Locks the row until `manager` commits. Inserts that only reference the user are not blocked. */
+  lockUser(manager: EntityManager, id: string): Promise<User> {
+    return manager.findOneOrFail(User, { where: { id }, lock: { mode: 'for_no_key_update' } });
+  }
+
+  async updatePinState(manager: EntityManager, id: string, pinState: Partial<PinState>): Promise<void> {
+    await manager.update(User, { id }, pinState);
+  }
+
+  private encodeIdentity({ name, birthDate, phone, ci }: VerifiedIdentity): IdentityColumns {
+    return {
+      name,
+      birthDate,
+      encryptedPhone: this.cryptoService.encryptText(phone),
+      phoneHash: this.cryptoService.computeHmac(phone),
+      encryptedCi: this.cryptoService.encryptText(ci),
+      ciHash: this.cryptoService.computeHmac(ci),
+    };
+  }
+}

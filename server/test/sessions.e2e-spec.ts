@@ -1,0 +1,108 @@
+import { describe, expect, it } from 'vitest';
+import { createClient, createMember, createPerson, PIN, postVerified } from './support/members.js';
+import { advanceClock, api } from './support/stack.js';
+
+function postRefresh({ refreshToken }) {
+  return api.post('/auth/refresh').send({ refreshToken });
+}
+
+describe('an access token', () => {
+  it('expires after 10 minutes', async () => {
+    const member = await createMember();
+    advanceClock(600);
+
+    const { body } = await member.get('/me');
+
+    expect(body).toMatchObject({ status: 401, code: 'TOKEN_INVALID' });
+  });
+
+  it('stops working at sign-out', async () => {
+    const member = await createMember();
+    await member.post('/auth/sign-out').expect(204);
+
+    const response = await member.get('/me');
+
+    expect(response.status).toBe(401);
+  });
+});
+
+describe('a refresh token', () => {
+  it('gives a working access token', async () => {
+    const member = await createMember();
+    advanceClock(600);
+
+    const { body: tokens } = await postRefresh(member);
+
+    const response = await createClient(tokens.accessToken).get('/me');
+    expect(response.status).toBe(200);
+  });
+
+  it('works again after its response was lost', async () => {
+    const member = await createMember();
+    await postRefresh(member).expect(200);
+    const { body: secondSuccessor } = await postRefresh(member).expect(200);
+
+    const response = await postRefresh(secondSuccessor);
+
+    expect(response.status).toBe(200);
+  });
+
+  it('revokes the sign-in when reused after its successor', async () => {
+    const member = await createMember();
+    const { body: successor } = await postRefresh(member);
+    const { body: latestTokens } = await postRefresh(successor);
+
+    await postRefresh(member).expect(401);
+
+    const response = await createClient(latestTokens.accessToken).get('/me');
+    expect(response.status).toBe(401);
+  });
+
+  it('stops working at sign-out', async () => {
+    const member = await createMember();
+    await member.post('/auth/sign-out');
+
+    const response = await postRefresh(member);
+
+    expect(response.status).toBe(401);
+  });
+
+  it('expires after 30 idle days', async () => {
+    const member = await createMember();
+    advanceClock(30 * 86_400);
+
+    const response = await postRefresh(member);
+
+    expect(response.status).toBe(401);
+  });
+});
+
+describe('a browser', () => {
+  function joinInBrowser() {
+    return postVerified('/join/complete', createPerson(), { platform: 'web' });
+  }
+
+  it('receives no refresh or device token in the body', async () => {
+    const { body } = await joinInBrowser();
+
+    expect(Object.keys(body)).toEqual(['userId', 'accessToken']);
+  });
+
+  it('receives both tokens as HttpOnly, Secure, SameSite cookies', async () => {
+    const response = await joinInBrowser();
+
+    expect(response.get('Set-Cookie')).toEqual([
+      expect.stringMatching(/^ondam_refresh_token=.+; HttpOnly; Secure; SameSite=Strict$/),
+      expect.stringMatching(/^ondam_device_token=.+; HttpOnly; Secure; SameSite=Strict$/),
+    ]);
+  });
+
+  it.each(['/auth/refresh', '/auth/pin'])('authenticates %s by cookie', async (path) => {
+    const joinResponse = await joinInBrowser();
+    const cookies = joinResponse.get('Set-Cookie').map((cookie) => cookie.split(';')[0]);
+
+    const { body } = await api.post(path).set('Cookie', cookies.join('; ')).send({ pin: PIN });
+
+    expect(body).toEqual({ userId: joinResponse.body.userId, accessToken: expect.any(String) });
+  });
+});

@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+import { addCustomer, deriveCi, type Portfolio } from '../../dev/fake-server/state.js';
+import { createAccount } from '../../dev/fixtures/banks.js';
+import { api, fakeState } from './stack.js';
+
+export const PIN = '135790';
+export const WRONG_PIN = '246801';
+
+let personCount = 0;
+
+export function createPerson(overrides = {}) {
+  personCount += 1;
+  return {
+    name: `김서${String.fromCodePoint(0xac00 + personCount)}`,
+    birthDate: '1985-03-01',
+    phone: `0105000${String(personCount).padStart(4, '0')}`,
+    ...overrides,
+  };
+}
+
+export function createDevice(platform = 'ios') {
+  return { deviceId: randomUUID(), deviceName: 'Test device', platform };
+}
+
+/** Reads the code in the newest SMS or deposit notice sent to `phone`. */
+export function readLatestCode(phone: string) {
+  return fakeState.messages.find((message) => message.phone === phone)?.text.match(/\d{4,6}/)?.[0] ?? '';
+}
+
+export function createWrongCode(code: string) {
+  return code.replace(/\d/g, (digit) => String((Number(digit) + 1) % 10));
+}
+
+export async function requestSmsCode(person) {
+  const { body } = await api.post('/join/sms').send(person).expect(201);
+  return { verificationId: body.verificationId, code: readLatestCode(fakeState.messages[0].phone) };
+}
+
+export async function verifyIdentity(person) {
+  const smsCode = await requestSmsCode(person);
+  const { body } = await api.post('/join/verify').send(smsCode).expect(200);
+  return body;
+}
+
+/** Verifies `person` by SMS and posts the verification token to `path` from a new device. */
+export async function postVerified(path: string, person, overrides = {}) {
+  const { verificationToken } = await verifyIdentity(person);
+  return api.post(path).send({ verificationToken, pin: PIN, termsAccepted: true, ...createDevice(), ...overrides });
+}
+
+export function createClient(accessToken: string) {
+  return {
+    get: (path: string) => api.get(path).auth(accessToken, { type: 'bearer' }),
+    post: (path: string, body = {}) => api.post(path).auth(accessToken, { type: 'bearer' }).send(body),
+  };
+}
+
+export async function createMember({ contracts = [], accounts = [createAccount()] }: Partial<Portfolio> = {}) {
+  const person = createPerson();
+  const customer = addCustomer(fakeState, person, { contracts, accounts });
+  const { body: tokens } = await postVerified('/join/complete', person);
+  return { ...tokens, ...createClient(tokens.accessToken), person, customer, ci: deriveCi(person) };
+}
+
+export function postPin(member, pin: string) {
+  return api.post('/auth/pin').send({ deviceToken: member.deviceToken, pin });
+}
