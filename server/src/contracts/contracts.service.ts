@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, Repository } from 'typeorm';
+import { DataSource, type EntityManager, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
+import { runPreparedQuery } from '../database/prepared-query.js';
 import type { ContractType, CoreContract } from '../gateways/core-system/core-contract.schema.js';
 import { listAvailableKinds } from './available-kinds.js';
+import { CONTRACT_LIST_QUERY, type ContractListRow } from './contract-list.query.js';
 import { ContractSyncState } from './contract-sync-state.entity.js';
 import { Contract } from './contract.entity.js';
 import type { ContractDetailDto, ContractListDto } from './dto/contract.dto.js';
@@ -12,17 +14,16 @@ const IDENTITY_COLUMNS = ['id', 'user_id', 'contract_no'];
 
 @Injectable()
 export class ContractsService {
-  constructor(@InjectRepository(Contract) private readonly contracts: Repository<Contract>) {}
+  constructor(@InjectRepository(Contract) private readonly contracts: Repository<Contract>, private readonly dataSource: DataSource) {}
 
   async listContracts(userId: string): Promise<ContractListDto> {
-    const syncState = await this.contracts.manager.findOneBy(ContractSyncState, { userId });
-    if (!syncState) {
+    const [list] = await runPreparedQuery<ContractListRow>(this.dataSource, CONTRACT_LIST_QUERY, [userId]);
+    if (!list) {
       throw new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
     }
-    const contracts = await this.contracts.find({ where: { userId }, order: { status: 'ASC', contractNo: 'ASC' } });
     return {
-      items: contracts.map((contract) => ({ ...contract, availableKinds: listAvailableKinds(contract) })),
-      syncedAt: syncState.syncedAt.toISOString(),
+      items: list.contracts.map((contract) => ({ ...contract, availableKinds: listAvailableKinds(contract) })),
+      syncedAt: list.syncedAt.toISOString(),
     };
   }
 

@@ -3,9 +3,11 @@ import { JwtService } from '@nestjs/jwt';
 import { DataSource } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { Principal } from '../common/http/principal.decorator.js';
-import { Session } from './session.entity.js';
+import { type PreparedQuery, runPreparedQuery } from '../database/prepared-query.js';
 
 const ACCESS_TOKEN_TTL_SECONDS = 600;
+
+const SESSION_QUERY: PreparedQuery = { name: 'session_by_id', text: 'SELECT FROM sessions WHERE id = $1' };
 
 interface AccessTokenClaims {
   sub: string;
@@ -27,7 +29,8 @@ export class AccessTokensService {
   /** Looks the session up on every call, so a sign-out takes effect at once on all instances. */
   async verifyAccessToken(accessToken: string): Promise<Principal> {
     const { sub: userId, sid: sessionId } = this.readClaims(accessToken);
-    if (!(await this.dataSource.manager.existsBy(Session, { id: sessionId }))) {
+    const sessions = await runPreparedQuery(this.dataSource, SESSION_QUERY, [sessionId]);
+    if (sessions.length === 0) {
       throw new DomainError('TOKEN_INVALID', `Session ${sessionId} is revoked`);
     }
     return { userId, sessionId };
