@@ -2,12 +2,6 @@ import type { Environment } from '../src/config/config.js';
 
 export const FAKE_API_KEY = 'fake-api-key';
 
-export const DEV_PORTS = {
-  api: Number(process.env.API_PORT ?? 3000),
-  fakeServer: Number(process.env.FAKE_SERVER_PORT ?? 3100),
-  expo: Number(process.env.EXPO_PORT ?? 8081),
-};
-
 /** Settings that point every gateway at the fake server, with secrets that protect nothing. */
 export function createDevEnvironment(databaseUrl: string, fakeServerUrl: string): Environment {
   return {

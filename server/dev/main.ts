@@ -3,7 +3,8 @@ import { runEntryPoint } from '../src/common/errors/startup-error.js';
 import { parseConfig } from '../src/config/config.js';
 import { startServer } from '../src/start-server.js';
 import { getDevDatabaseUrl } from './database.js';
-import { createDevEnvironment, DEV_PORTS } from './dev-environment.js';
+import { createDevEnvironment } from './dev-environment.js';
+import { DEV_PORTS } from './dev-ports.js';
 import { loadFixtures } from './fixtures/load-fixtures.js';
 
 const UNREACHABLE_LIMIT = '100000';

@@ -1,15 +1,12 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { DEV_PORTS } from '../dev-environment.js';
-import { createPortfolio, PORTFOLIO_NAMES } from '../fixtures/portfolios.js';
+import { DEV_PORTS } from '../dev-ports.js';
 import { TEST_LOGINS } from '../fixtures/test-logins.js';
 import { renderControlPage } from './control-page.js';
 import { type Fault, faultSchema } from './faults.js';
-import { personalDetailsSchema } from './identity.routes.js';
-import { addCustomer, deriveCi, type FakeState, getOrCreateCustomer } from './state.js';
+import { type FakeState, getOrCreateCustomer } from './state.js';
 
-const newCustomerSchema = personalDetailsSchema.extend({ portfolio: z.enum(PORTFOLIO_NAMES) });
 const customerQuerySchema = z.object({ ci: z.string() });
 const feeChangeSchema = customerQuerySchema.extend({ prepaymentFeeRatePct: z.string() });
 
@@ -23,12 +20,6 @@ export async function addControlRoutes(server: FastifyInstance, state: FakeState
   server.get('/control/messages', () => ({ items: state.messages }));
 
   server.get('/control/test-logins', () => ({ items: TEST_LOGINS }));
-
-  server.post('/control/customers', (request) => {
-    const { portfolio, ...person } = newCustomerSchema.parse(request.body);
-    addCustomer(state, person, createPortfolio(portfolio));
-    return { ci: deriveCi(person) };
-  });
 
   server.get('/control/payments', (request) => {
     const { contracts } = getOrCreateCustomer(state, customerQuerySchema.parse(request.query).ci);

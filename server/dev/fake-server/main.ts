@@ -1,6 +1,6 @@
 import { runEntryPoint } from '../../src/common/errors/startup-error.js';
 import { getDevDatabaseUrl } from '../database.js';
-import { DEV_PORTS } from '../dev-environment.js';
+import { DEV_PORTS } from '../dev-ports.js';
 import { createFakeServer } from './create-fake-server.js';
 import { getStateFilePath, loadState, saveState } from './state-file.js';
 

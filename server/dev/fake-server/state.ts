@@ -22,7 +22,7 @@ export interface Customer extends Portfolio {
   outcomesByTransactionId: Record<string, TransactionOutcome>;
 }
 
-export interface SentMessage extends SmsMessage {
+interface SentMessage extends SmsMessage {
   sentAt: string;
 }
 

@@ -7,7 +7,7 @@ import { startTestStack } from './start-test-stack.js';
 await runEntryPoint(async () => {
   const disconnection = once(process, 'disconnect');
   const stack = await startTestStack({ WEB_APP_DIRECTORY: process.env.WEB_APP_DIRECTORY });
-  process.send?.({ serverUrl: stack.serverUrl, fakeServerUrl: stack.fakeServerUrl });
+  process.send?.({ TEST_SERVER_URL: stack.serverUrl, TEST_FAKE_SERVER_URL: stack.fakeServerUrl });
   await disconnection;
   await stack.stop();
 });

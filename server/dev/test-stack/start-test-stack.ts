@@ -19,7 +19,7 @@ export interface TestStack {
 export async function startTestStack(settings: Environment = {}): Promise<TestStack> {
   const databaseUrl = await createTemporaryDatabase();
   const fakeServer = createFakeServer(createEmptyState());
-  addTestControlRoutes(fakeServer.server, () => app);
+  addTestControlRoutes(fakeServer, () => app);
   const fakeServerUrl = await fakeServer.server.listen({ host: '127.0.0.1', port: 0 });
 
   const config = parseConfig({

@@ -1,20 +1,35 @@
 import type { INestApplicationContext } from '@nestjs/common';
-import type { FastifyInstance } from 'fastify';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
+import { addToDate } from '../../src/common/dates.js';
 import { JobRunner } from '../../src/jobs/job-runner.service.js';
 import { LoginRecord } from '../../src/sessions/login-record.entity.js';
 import { Transaction } from '../../src/transactions/transaction.entity.js';
 import { UsersService } from '../../src/users/users.service.js';
+import type { FakeServer } from '../fake-server/create-fake-server.js';
+import { addCustomer, deriveCi } from '../fake-server/state.js';
+import { createPortfolio, PORTFOLIO_NAMES } from '../fixtures/portfolios.js';
 
 const memberSchema = z.object({ ci: z.string() });
+const newCustomerSchema = z.object({ portfolio: z.enum(PORTFOLIO_NAMES) });
 
 /** Gives tests in other processes what in-process tests have: the stored rows and the job queue. */
-export function addTestControlRoutes(server: FastifyInstance, getApp: () => INestApplicationContext): void {
+export function addTestControlRoutes({ server, state }: FakeServer, getApp: () => INestApplicationContext): void {
   async function findUserId(input: unknown): Promise<string | undefined> {
     const user = await getApp().get(UsersService).findUserByCi(memberSchema.parse(input).ci);
     return user?.id;
   }
+
+  server.post('/test/customers', (request) => {
+    const customerCount = Object.keys(state.customersByCi).length;
+    const person = {
+      name: '김서연',
+      birthDate: addToDate('1985-03-01', { days: customerCount }),
+      phone: `0106000${String(customerCount).padStart(4, '0')}`,
+    };
+    addCustomer(state, person, createPortfolio(newCustomerSchema.parse(request.body).portfolio));
+    return { ...person, ci: deriveCi(person) };
+  });
 
   server.get('/test/member-records', async (request) => {
     const userId = await findUserId(request.query);

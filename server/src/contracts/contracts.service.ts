@@ -14,7 +14,10 @@ const IDENTITY_COLUMNS = ['id', 'user_id', 'contract_no'];
 
 @Injectable()
 export class ContractsService {
-  constructor(@InjectRepository(Contract) private readonly contracts: Repository<Contract>, private readonly dataSource: DataSource) {}
+  constructor(
+    @InjectRepository(Contract) private readonly contracts: Repository<Contract>,
+    private readonly dataSource: DataSource,
+  ) {}
 
   async listContracts(userId: string): Promise<ContractListDto> {
     const [list] = await runPreparedQuery<ContractListRow>(this.dataSource, CONTRACT_LIST_QUERY, [userId]);

@@ -1,0 +1,40 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { readData } from './http/apiClient';
+import { PAYMENT_ACCOUNTS_KEY } from './paymentAccounts';
+import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import type { ContractDetail, ContractList } from './types';
+
+/** The prefix of every query that a sync or a transaction changes. */
+export const CONTRACTS_KEY = ['contracts'];
+
+export function useContracts(): UseQueryResult<ContractList> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    ...OFFLINE_QUERY_OPTIONS,
+    queryKey: CONTRACTS_KEY,
+    queryFn: () => readData(memberApi.GET('/contracts')),
+  });
+}
+
+export function useContractDetail(id: string): UseQueryResult<ContractDetail> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    ...OFFLINE_QUERY_OPTIONS,
+    queryKey: [...CONTRACTS_KEY, id],
+    queryFn: () => readData(memberApi.GET('/contracts/{id}', { params: { path: { id } } })),
+  });
+}
+
+/** Has the server copy the member's data from the core system, then reloads it. */
+export function useSyncContracts(): UseMutationResult<unknown, Error, void> {
+  const { memberApi, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: () => readData(memberApi.POST('/contracts/sync')),
+    onSuccess: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY }),
+        queryClient.invalidateQueries({ queryKey: PAYMENT_ACCOUNTS_KEY }),
+      ]),
+  });
+}

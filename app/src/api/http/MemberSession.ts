@@ -1,0 +1,76 @@
+import { ApiError, hasErrorCode } from '../../lib/apiError';
+import type { StoredSession } from '../../runtime/CredentialStorage';
+import type { Tokens } from '../types';
+import type { HttpRequest, HttpResponse, Transport } from './transport';
+
+interface SessionCallbacks {
+  transport: Transport;
+  requestTokens: (refreshToken: string | undefined) => Promise<Tokens>;
+  onRefreshed: (tokens: Tokens) => Promise<void>;
+  onExpired: () => Promise<void>;
+}
+
+/** Authenticates the requests of one sign-in. After `close`, none of its responses reaches a caller. */
+export class MemberSession {
+  private pendingRefresh: Promise<void> | null = null;
+  private isClosed = false;
+
+  constructor(
+    private tokens: StoredSession,
+    private readonly callbacks: SessionCallbacks,
+  ) {}
+
+  async sendRequest(request: HttpRequest): Promise<HttpResponse> {
+    const { accessToken } = this.tokens;
+    // A browser has no access token after a reload.
+    const response = accessToken ? await this.sendWithToken(request) : null;
+    if (response && response.status !== 401) {
+      return response;
+    }
+
+    if (this.tokens.accessToken === accessToken) {
+      this.pendingRefresh ??= this.refreshTokens().finally(() => (this.pendingRefresh = null));
+      await this.pendingRefresh;
+    }
+    const retriedResponse = await this.sendWithToken(request);
+    return retriedResponse.status === 401 ? this.expireSession() : retriedResponse;
+  }
+
+  close(): void {
+    this.isClosed = true;
+  }
+
+  private async sendWithToken(request: HttpRequest): Promise<HttpResponse> {
+    const headers = { ...request.headers, authorization: `Bearer ${this.tokens.accessToken}` };
+    const response = await this.callbacks.transport({ ...request, headers });
+    this.assertOpen();
+    return response;
+  }
+
+  private async refreshTokens(): Promise<void> {
+    const tokens = await this.callbacks.requestTokens(this.tokens.refreshToken).catch((error: unknown) => {
+      if (hasErrorCode(error, 'TOKEN_INVALID')) {
+        return null;
+      }
+      throw error;
+    });
+    this.assertOpen();
+    // The user id differs when another browser tab has replaced the cookie with another member's.
+    if (tokens?.userId !== this.tokens.userId) {
+      return this.expireSession();
+    }
+    this.tokens = tokens;
+    await this.callbacks.onRefreshed(tokens);
+  }
+
+  private async expireSession(): Promise<never> {
+    await this.callbacks.onExpired();
+    throw new ApiError('SESSION_ENDED', 'The server no longer accepts this sign-in');
+  }
+
+  private assertOpen(): void {
+    if (this.isClosed) {
+      throw new ApiError('SESSION_ENDED', 'The sign-in ended before the response arrived');
+    }
+  }
+}

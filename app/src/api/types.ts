@@ -1,0 +1,33 @@
+import type { components } from './schema';
+
+type Schemas = components['schemas'];
+
+export type Problem = Schemas['ProblemDto'];
+
+export type Profile = Schemas['ProfileDto_Output'];
+export type Tokens = Schemas['TokensDto_Output'];
+export type PersonalDetails = Schemas['PersonalDetailsDto'];
+export type DetailToValidate = Schemas['ValidateDetailDto'];
+export type Verification = Schemas['VerificationDto_Output'];
+export type SmsVerification = Schemas['SmsVerificationDto_Output'];
+export type CodeSubmission = Schemas['VerifyCodeDto'];
+export type VerificationResult = Schemas['VerificationResultDto_Output'];
+export type DeviceDescription = Pick<Schemas['VerifiedSignInDto'], 'deviceId' | 'deviceName' | 'platform'>;
+
+export type ContractList = Schemas['ContractListDto_Output'];
+export type Contract = ContractList['items'][number];
+export type ContractDetail = Schemas['ContractDetailDto_Output'];
+export type ContractType = Contract['type'];
+export type ContractStatus = Contract['status'];
+
+export type PaymentAccount = Schemas['PaymentAccountDto_Output'];
+export type Bank = Schemas['BankListDto_Output']['items'][number];
+export type BankAccount = Schemas['BankAccountDto'];
+
+export type Payment = Schemas['QuoteRequestDto'];
+export type PaymentKind = Payment['kind'];
+export type AmountLimit = Schemas['AmountLimitDto_Output'];
+export type Quote = Schemas['QuoteDto_Output'];
+export type TransactionRequest = Schemas['CreateTransactionDto'];
+export type Transaction = Schemas['TransactionDto_Output'];
+export type CreatedTransaction = Schemas['CreatedTransactionDto_Output'];

@@ -1,0 +1,10 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { readData } from './http/apiClient';
+import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import type { Profile } from './types';
+
+export function useProfile(): UseQueryResult<Profile> {
+  const { memberApi } = useRuntime();
+  return useQuery({ ...OFFLINE_QUERY_OPTIONS, queryKey: ['profile'], queryFn: () => readData(memberApi.GET('/me')) });
+}

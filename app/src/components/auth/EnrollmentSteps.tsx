@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEnrollmentApi } from '../../api/enrollment';
+import type { VerificationResult } from '../../api/types';
+import { type ApiError, hasErrorCode } from '../../lib/apiError';
+import type { StepHeader } from '../shared/StepScreen';
+import { useToast } from '../shared/Toast';
+import { ConsentStep } from './ConsentStep';
+import type { IdentityPurpose } from './IdentityFlow';
+import { NewPinSteps } from './NewPinSteps';
+import { PinStep } from './PinStep';
+
+type EnrollmentStep = 'consent' | 'currentPin' | 'newPin' | 'newPinAfterLock';
+
+interface EnrollmentStepsProps {
+  header: StepHeader;
+  purpose: IdentityPurpose;
+  verification: VerificationResult;
+  /** The verification can no longer be used and has to be repeated. */
+  onVerificationRejected: (error: ApiError) => void;
+}
+
+/** What follows a verified identity: joining, registering this device, or resetting the PIN. */
+export function EnrollmentSteps({
+  header,
+  purpose,
+  verification,
+  onVerificationRejected,
+}: EnrollmentStepsProps): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const api = useEnrollmentApi(verification.verificationToken);
+  const [step, setStep] = useState(getFirstStep(purpose, verification));
+
+  function handleError(error: unknown): never {
+    if (hasErrorCode(error, 'VERIFICATION_TOKEN_INVALID', 'ALREADY_MEMBER', 'NOT_A_MEMBER')) {
+      onVerificationRejected(error);
+    } else if (hasErrorCode(error, 'PIN_LOCKED')) {
+      setStep('newPinAfterLock');
+    }
+    throw error;
+  }
+
+  async function saveNewPin(pin: string): Promise<void> {
+    if (verification.isMember) {
+      await api.resetPin(pin);
+      showToast(t('auth.pinWasReset'));
+    } else {
+      await api.completeJoin(pin);
+      showToast(t('auth.joined'));
+    }
+  }
+
+  switch (step) {
+    case 'consent':
+      return (
+        <ConsentStep
+          header={{ ...header, title: t('auth.join') }}
+          description={purpose === 'join' ? t('auth.consent.description') : t('auth.consent.notMemberYet')}
+          onAccept={() => setStep('newPin')}
+        />
+      );
+    case 'currentPin':
+      return (
+        <PinStep
+          title={t('auth.pin.enter')}
+          description={purpose === 'join' ? t('auth.pin.alreadyMember') : t('auth.pin.toSignIn')}
+          secondaryAction={{ label: t('auth.pin.forgot'), onPress: () => setStep('newPin') }}
+          onSubmit={(pin) => api.registerDevice(pin).catch(handleError)}
+        />
+      );
+    case 'newPin':
+    case 'newPinAfterLock':
+      return (
+        <NewPinSteps
+          initialErrorMessage={step === 'newPinAfterLock' ? t('errors.PIN_LOCKED') : undefined}
+          onValidate={(pin) => api.validatePin(pin).catch(handleError)}
+          onSubmit={(pin) => saveNewPin(pin).catch(handleError)}
+        />
+      );
+  }
+}
+
+function getFirstStep(purpose: IdentityPurpose, { isMember }: VerificationResult): EnrollmentStep {
+  if (!isMember) {
+    return 'consent';
+  }
+  return purpose === 'resetPin' ? 'newPin' : 'currentPin';
+}

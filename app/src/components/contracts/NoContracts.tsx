@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSyncContracts } from '../../api/contracts';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { Button } from '../shared/Button';
+import type { IconAppearance } from '../shared/IconTile';
+import { StatusView } from '../shared/StatusView';
+import { useToast } from '../shared/Toast';
+
+export function NoContracts({ message, ...appearance }: IconAppearance & { message: string }): ReactNode {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+  const sync = useSyncContracts();
+
+  function checkAgain(): void {
+    sync.mutate(undefined, {
+      onSuccess: () => showToast(t('contracts.upToDate')),
+      onError: (error) => showToast(getErrorMessage(error)),
+    });
+  }
+
+  return (
+    <StatusView {...appearance} title={t('contracts.empty.title')} message={message}>
+      <Button label={t('contracts.empty.refresh')} variant="tonal" isBusy={sync.isPending} onPress={checkAgain} />
+    </StatusView>
+  );
+}

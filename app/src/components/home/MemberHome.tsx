@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContracts } from '../../api/contracts';
+import { useProfile } from '../../api/users';
+import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
+import { getToday } from '../../lib/dates';
+import { getGreetingName } from '../../lib/names';
+import { OfflineBanner } from '../connection/OfflineBanner';
+import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
+import { Skeleton } from '../shared/Skeleton';
+import { TabHeader } from '../shared/TabHeader';
+import { TabScreen } from '../shared/TabScreen';
+import { ContractGroupsCard } from './ContractGroupsCard';
+import { ContractTotalsCard } from './ContractTotalsCard';
+import { UpcomingPayments } from './UpcomingPayments';
+
+export function MemberHome(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { data: profile } = useProfile();
+  const { data: contracts, error } = useContracts();
+  const refreshControl = useContractsRefreshControl();
+  useSyncWhenStale();
+
+  return (
+    <TabScreen
+      hasGradient
+      refreshControl={refreshControl}
+      emptyContent={
+        !contracts && <ContractsPlaceholder error={error} skeleton={<Skeleton hasHeaderCard rowCounts={[1, 3]} />} />
+      }
+    >
+      <TabHeader
+        overline={formatDate(getToday(), 'weekday')}
+        title={profile ? t('home.greeting', { name: getGreetingName(profile.name) }) : t('home.greetingWithoutName')}
+      />
+      {contracts && (
+        <>
+          <OfflineBanner updatedAt={contracts.syncedAt} />
+          <ContractTotalsCard contracts={contracts.items} />
+          <ContractGroupsCard contracts={contracts.items} />
+          {contracts.items.length > 0 && <UpcomingPayments contracts={contracts.items} />}
+        </>
+      )}
+    </TabScreen>
+  );
+}

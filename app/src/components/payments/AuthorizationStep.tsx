@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCreateTransaction } from '../../api/payments';
+import type { CreatedTransaction, TransactionRequest } from '../../api/types';
+import { useExitPaymentFlow } from '../../hooks/useExitPaymentFlow';
+import { useFormatters } from '../../hooks/useFormatters';
+import { hasErrorCode } from '../../lib/apiError';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { PinStep } from '../auth/PinStep';
+import { BackGuard } from '../shared/BackGuard';
+
+/** A payment with the fee that the member saw. */
+export type ConfirmedPayment = Omit<TransactionRequest, 'pin'>;
+
+interface AuthorizationStepProps {
+  payment: ConfirmedPayment;
+  onCancel: () => void;
+  onFeeChanged: () => void;
+}
+
+export function AuthorizationStep({ payment, onCancel, onFeeChanged }: AuthorizationStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw } = useFormatters();
+  const { haptics } = useRuntime().services;
+  const navigation = useNavigation();
+  const createTransaction = useCreateTransaction();
+  const exitPaymentFlow = useExitPaymentFlow();
+
+  function openPinReset(params?: { reason: 'locked' }): void {
+    onCancel();
+    navigation.navigate('ResetPin', params);
+  }
+
+  function showResult({ id, state, failureReason, isReplay }: CreatedTransaction): void {
+    if (failureReason === 'FEE_CHANGED') {
+      onFeeChanged();
+      return;
+    }
+    if (state === 'done') {
+      haptics.signalSuccess();
+    }
+    exitPaymentFlow('Transaction', { transactionId: id, ...(isReplay && { notice: 'replay' }) });
+  }
+
+  async function submitPin(pin: string): Promise<void> {
+    try {
+      showResult(await createTransaction({ ...payment, pin }));
+    } catch (error) {
+      if (hasErrorCode(error, 'PIN_LOCKED')) {
+        openPinReset({ reason: 'locked' });
+      }
+      throw error;
+    }
+  }
+
+  return (
+    <>
+      <PinStep
+        title={t('auth.pin.enter')}
+        description={t(`payments.confirm.pinPurpose.${payment.kind}`, { amount: formatKrw(payment.amountKrw) })}
+        retryHint={t('payments.confirm.retryIsSafe')}
+        secondaryAction={{ label: t('auth.pin.forgot'), onPress: openPinReset }}
+        onSubmit={submitPin}
+      />
+      <BackGuard onStepBack={onCancel} />
+    </>
+  );
+}

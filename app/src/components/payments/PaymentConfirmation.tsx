@@ -1,0 +1,112 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useQuote } from '../../api/payments';
+import type { Contract, Payment, PaymentAccount, Quote } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useConnectionState } from '../../state/connectionStore';
+import { Banner } from '../shared/Banner';
+import { Button } from '../shared/Button';
+import { Screen } from '../shared/Screen';
+import { Skeleton } from '../shared/Skeleton';
+import { AuthorizationStep, type ConfirmedPayment } from './AuthorizationStep';
+import { PaymentRefusal } from './PaymentRefusal';
+import { PaymentSummary } from './PaymentSummary';
+import { QuoteCard } from './QuoteCard';
+import { SecurityDevicePrompt } from './SecurityDevicePrompt';
+
+interface PaymentConfirmationProps {
+  contract: Contract;
+  payment: Payment;
+  account: PaymentAccount;
+  onChangeAccount: () => void;
+}
+
+/** Shows the core system's quote, then takes the PIN. */
+export function PaymentConfirmation({
+  contract,
+  payment,
+  account,
+  onChangeAccount,
+}: PaymentConfirmationProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw } = useFormatters();
+  const { isDeviceConnected } = useConnectionState();
+  const { data: quote, error, isFetching, refetch } = useQuote(payment);
+  const [confirmedPayment, setConfirmedPayment] = useState<ConfirmedPayment | null>(null);
+  const [hasFeeChanged, setHasFeeChanged] = useState(false);
+  const [isSecurityPromptOpen, setIsSecurityPromptOpen] = useState(false);
+  const title = t('payments.confirm.title');
+
+  function confirmQuote({ feeKrw, requiresSecurityDevice }: Quote): void {
+    if (requiresSecurityDevice) {
+      setIsSecurityPromptOpen(true);
+    } else {
+      setConfirmedPayment({ ...payment, feeKrw });
+    }
+  }
+
+  function requestNewConfirmation(): void {
+    setHasFeeChanged(true);
+    setConfirmedPayment(null);
+    void refetch();
+  }
+
+  if (confirmedPayment) {
+    return (
+      <AuthorizationStep
+        payment={confirmedPayment}
+        onCancel={() => setConfirmedPayment(null)}
+        onFeeChanged={requestNewConfirmation}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <Screen title={title}>
+        <QuoteCard payment={payment} account={account} onChangeAccount={onChangeAccount} />
+        <PaymentRefusal contractId={contract.id} error={error} onRetry={() => void refetch()} />
+      </Screen>
+    );
+  }
+  if (!quote) {
+    return (
+      <Screen title={title}>
+        <Skeleton hasHeaderCard rowCounts={[3]} />
+      </Screen>
+    );
+  }
+
+  const submitLabel = t('payments.confirm.submit', {
+    action: t(`payments.action.${payment.kind}`),
+    amount: formatKrw(quote.amountKrw),
+  });
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label={submitLabel}
+          isDisabled={!isDeviceConnected}
+          isBusy={isFetching}
+          onPress={() => confirmQuote(quote)}
+        />
+      }
+    >
+      {!isDeviceConnected && <Banner icon="cloud-offline-outline" title={t('common.offline.disconnected')} />}
+      {hasFeeChanged && (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          title={t('errors.FEE_CHANGED')}
+          message={t('payments.result.nothingMoved')}
+        />
+      )}
+      <PaymentSummary contract={contract} kind={payment.kind} amountKrw={quote.amountKrw} />
+      <QuoteCard payment={payment} account={account} quote={quote} onChangeAccount={onChangeAccount} />
+      {payment.kind === 'redeem' && <Banner message={t('payments.confirm.redemptionNotice')} />}
+      {isSecurityPromptOpen && (
+        <SecurityDevicePrompt payment={payment} onClose={() => setIsSecurityPromptOpen(false)} />
+      )}
+    </Screen>
+  );
+}

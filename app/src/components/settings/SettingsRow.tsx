@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { type IconAppearance, IconTile } from '../shared/IconTile';
+import { ListRow } from '../shared/ListRow';
+
+interface SettingsRowProps extends IconAppearance {
+  title: string;
+  subtitle?: string;
+  onPress: () => void;
+}
+
+export function SettingsRow({ icon, tone, ...rowProps }: SettingsRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+  return (
+    <ListRow
+      {...rowProps}
+      leading={!isCompact && <IconTile icon={icon} tone={tone} />}
+      trailingIcon="chevron-forward"
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/ThemeContext';
+import { getFontFamily, type FontWeight, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'center' | 'right';
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'onSurface',
+  weight,
+  align,
+  style,
+  ...props
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  const textRole = TEXT_VARIANTS[variant];
+  const fontFamily = getFontFamily(useLanguage(), weight ?? textRole.weight);
+  return (
+    <Text
+      maxFontSizeMultiplier={textRole.maxScale}
+      lineBreakStrategyIOS="hangul-word"
+      style={[styles.text, textRole.style, { fontFamily, color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1, ...Platform.select({ web: { wordBreak: 'keep-all' } }) },
+});

@@ -1,0 +1,42 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Dialog } from './Dialog';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
+interface BackGuardProps {
+  /** Shows the flow's previous step instead of leaving. */
+  onStepBack?: () => void;
+  /** Without a previous step, asks before leaving. */
+  hasUnsavedInput?: boolean;
+}
+
+/** Handles the header's back button, Android back and the iOS swipe for a flow with several steps in one route. */
+export function BackGuard({ onStepBack, hasUnsavedInput = false }: BackGuardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(onStepBack !== undefined || hasUnsavedInput, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) {
+      navigation.dispatch(action);
+    } else if (onStepBack) {
+      onStepBack();
+    } else {
+      setBlockedAction(action);
+    }
+  });
+
+  if (!blockedAction) {
+    return null;
+  }
+  return (
+    <Dialog
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmAction={{ label: t('common.discard.confirm'), onPress: () => navigation.dispatch(blockedAction) }}
+      dismissAction={{ label: t('common.discard.cancel'), onPress: () => setBlockedAction(null) }}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { type IconAppearance, IconTile } from './IconTile';
+import { ModalOverlay } from './ModalOverlay';
+
+interface DialogProps {
+  appearance?: IconAppearance;
+  title: string;
+  message: string;
+  confirmAction?: ButtonProps;
+  dismissAction: ButtonProps;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({ appearance, title, message, confirmAction, dismissAction }: DialogProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ModalOverlay label={title} position="center" onClose={dismissAction.onPress}>
+      <View style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {appearance && <IconTile {...appearance} size="medium" />}
+          <AppText role="heading" variant="section" color="heading" align="center">
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="onSurfaceVariant" align="center">
+            {message}
+          </AppText>
+        </ScrollView>
+        {confirmAction && <Button {...confirmAction} />}
+        <Button {...dismissAction} variant="tonal" />
+      </View>
+    </ModalOverlay>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dialog: {
+    width: '86%',
+    maxWidth: sizes.dialogMaxWidth,
+    maxHeight: '85%',
+    padding: spacing.xl,
+    gap: spacing.sm,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+}));

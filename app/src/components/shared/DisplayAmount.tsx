@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
+import type { ColorName } from '../../theme/colors';
+import { getFontFamily, TEXT_VARIANTS } from '../../theme/typography';
+import { AppText } from './AppText';
+
+/** Screen margins and header card padding on both sides. */
+const HORIZONTAL_INSET = 76;
+const DIGIT_WIDTH_EM = 0.58;
+const UNIT_SCALE = 0.66;
+
+interface DisplayAmountProps {
+  groupedDigits: string;
+  color?: ColorName;
+}
+
+/** A screen's main amount. It shrinks to fit and is never truncated. */
+export function DisplayAmount({ groupedDigits, color = 'amount' }: DisplayAmountProps): ReactNode {
+  const isKorean = useLanguage() === 'ko';
+  const { width } = useWindowDimensions();
+  const fittingFontSize = (width - HORIZONTAL_INSET) / ((groupedDigits.length + 1) * DIGIT_WIDTH_EM);
+  const fontSize = Math.min(TEXT_VARIANTS.display.style.fontSize, fittingFontSize);
+
+  const unit = (
+    <AppText variant="display" color="onSurfaceVariant" style={[styles.unit, { fontSize: fontSize * UNIT_SCALE }]}>
+      {isKorean ? '원' : '₩'}
+    </AppText>
+  );
+  return (
+    <AppText variant="display" color={color} style={[styles.digits, { fontSize }]}>
+      {!isKorean && unit}
+      {groupedDigits}
+      {isKorean && unit}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: { fontFamily: getFontFamily('en', 'semibold'), fontVariant: ['tabular-nums'] },
+  // Figtree has neither ₩ nor Hangul.
+  unit: { fontFamily: getFontFamily('ko', 'semibold'), letterSpacing: 1 },
+});

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import type { ColorName } from '../../theme/colors';
+import { sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  leading?: ReactNode;
+  /** Moves below the title when large text leaves no room beside it. */
+  trailing?: ReactNode;
+  trailingIcon?: IconName;
+  trailingIconColor?: ColorName;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'caption',
+  leading,
+  trailing,
+  trailingIcon,
+  trailingIconColor = 'caption',
+  onPress,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
+  const content = (
+    <>
+      {leading}
+      <View style={isCompact ? styles.stackedBody : styles.body}>
+        <View style={styles.labels}>
+          <AppText weight="semibold">{title}</AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <View>{trailing}</View>
+      </View>
+      {trailingIcon && <Icon name={trailingIcon} color={trailingIconColor} />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.button,
+    paddingVertical: spacing.md,
+  },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  labels: { flexShrink: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,64 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type DimensionValue, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { Card } from './Card';
+import { HeaderCard } from './HeaderCard';
+
+const PULSE_DURATION_MS = 800;
+const PULSE_MIN_OPACITY = 0.55;
+
+interface SkeletonProps {
+  hasHeaderCard?: boolean;
+  /** One entry per card. */
+  rowCounts: number[];
+}
+
+export function Skeleton({ hasHeaderCard = false, rowCounts }: SkeletonProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.skeleton, pulseStyle]}>
+      {hasHeaderCard && (
+        <HeaderCard>
+          <Placeholder width="35%" height={14} />
+          <Placeholder width="70%" height={38} />
+          <Placeholder width="50%" height={14} />
+        </HeaderCard>
+      )}
+      {rowCounts.map((rowCount, cardIndex) => (
+        <Card key={cardIndex}>
+          {Array.from({ length: rowCount }, (_, rowIndex) => (
+            <View key={rowIndex} style={styles.row}>
+              <Placeholder width={40} height={40} />
+              <View style={styles.lines}>
+                <Placeholder width="60%" height={14} />
+                <Placeholder width="35%" height={10} />
+              </View>
+            </View>
+          ))}
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}
+
+function Placeholder({ width, height }: { width: DimensionValue; height: number }): ReactNode {
+  const styles = useStyles();
+  return <View style={[styles.placeholder, { width, height }]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  skeleton: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  lines: { flex: 1 },
+  placeholder: { marginVertical: spacing.xs, borderRadius: radius.control, backgroundColor: colors.border },
+}));

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePaymentAccounts } from '../../api/paymentAccounts';
+import type { Contract, Transaction } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getContractGroup } from '../../lib/contracts';
+import { isPaidToMember } from '../../lib/transactions';
+import { Card } from '../shared/Card';
+import { DetailRow } from '../shared/DetailRow';
+
+export function TransactionReceipt({
+  transaction,
+  contract,
+}: {
+  transaction: Transaction;
+  contract: Contract;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw, formatDate, formatProductName, formatAccount } = useFormatters();
+  const account = usePaymentAccounts().data?.items.find(({ id }) => id === transaction.paymentAccountId);
+  const { kind, state, feeKrw, balanceAfterKrw, receiptNo } = transaction;
+  return (
+    <Card>
+      <DetailRow label={t('payments.result.contract')} value={formatProductName(contract)} />
+      {account && (
+        <DetailRow
+          label={isPaidToMember(kind) ? t('payments.confirm.to') : t('payments.confirm.from')}
+          value={formatAccount(account)}
+        />
+      )}
+      {feeKrw !== '0' && state !== 'failed' && (
+        <DetailRow label={t('payments.confirm.fee')} value={formatKrw(feeKrw)} />
+      )}
+      {contract.type !== 'insurance' && balanceAfterKrw !== null && (
+        <DetailRow
+          label={t(`contracts.headline.${getContractGroup(contract.type)}`)}
+          value={formatKrw(balanceAfterKrw)}
+        />
+      )}
+      {kind === 'premium' && state === 'done' && contract.nextDueDate !== null && (
+        <DetailRow label={t('contracts.nextDue.insurance')} value={formatDate(contract.nextDueDate, 'full')} />
+      )}
+      {receiptNo !== null && <DetailRow label={t('payments.result.receiptNo')} value={receiptNo} />}
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import type { Bank, Contract, PaymentAccount } from '../api/types';
+import { type DateStyle, formatDate, formatSeoulTime, getSeoulDate, getToday, type Instant } from '../lib/dates';
+import { formatKrw } from '../lib/money';
+import { useLanguage } from './useLanguage';
+
+interface Formatters {
+  formatKrw: (amountKrw: string) => string;
+  formatDate: (date: string, style: DateStyle) => string;
+  formatDateTime: (instant: Instant) => string;
+  /** Omits the year, and says "today" where it applies. */
+  formatRecentTime: (instant: Instant) => string;
+  formatProductName: (contract: Contract) => string;
+  formatBankName: (bank: Bank) => string;
+  formatAccount: (account: PaymentAccount) => string;
+  selectTranslation: (koreanText: string, englishText: string) => string;
+}
+
+/** Formatters bound to the current language. */
+export function useFormatters(): Formatters {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const selectTranslation = (koreanText: string, englishText: string): string =>
+    language === 'ko' ? koreanText : englishText;
+  const formatBankName = (bank: Bank): string => selectTranslation(bank.bankName, bank.bankNameEn);
+
+  return {
+    formatKrw: (amountKrw) => formatKrw(amountKrw, language),
+    formatDate: (date, style) => formatDate(date, style, language),
+    formatDateTime: (instant) =>
+      t('common.dateTime', {
+        date: formatDate(getSeoulDate(instant), 'full', language),
+        time: formatSeoulTime(instant, language),
+      }),
+    formatRecentTime(instant) {
+      const date = getSeoulDate(instant);
+      const dateText = date === getToday() ? t('common.today') : formatDate(date, 'monthDay', language);
+      return t('common.dateTime', { date: dateText, time: formatSeoulTime(instant, language) });
+    },
+    formatProductName: (contract) => selectTranslation(contract.productName, contract.productNameEn),
+    formatBankName,
+    formatAccount: (account) => `${formatBankName(account)} ···${account.lastFourDigits}`,
+    selectTranslation,
+  };
+}

@@ -1,0 +1,15 @@
+import { useEffect, useEffectEvent } from 'react';
+
+export function useKeyDown(onKeyDown: (key: string) => void): void {
+  const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (!event.ctrlKey && !event.metaKey && !event.altKey && !event.repeat) {
+      onKeyDown(event.key);
+    }
+  });
+
+  useEffect(() => {
+    const listener = (event: KeyboardEvent): void => handleKeyDown(event);
+    window.addEventListener('keydown', listener);
+    return () => window.removeEventListener('keydown', listener);
+  }, []);
+}

@@ -1,0 +1,57 @@
+import type { ErrorCode } from '../../../lib/apiError';
+
+export const errors: Record<ErrorCode, string> = {
+  NETWORK_ERROR: 'We can’t reach Ondam. Check your connection and try again.',
+  TIMEOUT: 'This is taking too long. Please try again.',
+  SESSION_ENDED: 'You were signed out. Please sign in again.',
+  INVALID_REQUEST: 'Something you entered isn’t valid. Check it and try again.',
+  TOKEN_INVALID: 'You were signed out. Please sign in again.',
+  NOT_FOUND: 'We can’t find this in your account.',
+  PAYLOAD_TOO_LARGE: 'This is too large to send.',
+  INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
+
+  NAME_INVALID: 'Enter your full name as it appears on your ID.',
+  BIRTH_DATE_INVALID: 'Enter a real date as year, month and day, like 19850301.',
+  PHONE_INVALID: 'Enter a Korean mobile number, like 010-1234-5678.',
+  UNDER_MINIMUM_AGE: 'You must be 14 or older to join. Younger children need a guardian’s consent by law.',
+  IDENTITY_MISMATCH: 'Your carrier has different details for this number. Check your name, birth date and number.',
+  SMS_RESEND_TOO_SOON: 'We just sent a code to this number. Try again in {{retryAfterSeconds}} sec.',
+  SMS_DAILY_LIMIT_REACHED: 'This number has reached its daily limit of codes. Try again tomorrow.',
+  SMS_UNAVAILABLE: 'We couldn’t send the text message. Please try again.',
+  IDENTITY_SERVICE_UNAVAILABLE: 'We couldn’t reach your carrier. Please try again.',
+  VERIFICATION_TOKEN_INVALID: 'Your verification has expired. Please verify again.',
+  DEVICE_TOKEN_INVALID: 'This device is no longer registered. Please verify your identity.',
+  ALREADY_MEMBER: 'You’re already a member. Please sign in.',
+  NOT_A_MEMBER: 'You haven’t joined yet. Please join first.',
+
+  CODE_INCORRECT: 'That code isn’t right. Attempts left: {{remainingAttempts}}',
+  CODE_ATTEMPTS_EXHAUSTED: 'Too many wrong codes. Ask for a new one.',
+  CODE_EXPIRED: 'This code has expired. Ask for a new one.',
+
+  PIN_INCORRECT: 'That password isn’t right. Attempts left: {{remainingAttempts}}',
+  PIN_LOCKED: 'Your simple password is locked after 5 wrong tries.',
+  PIN_IDENTICAL_DIGITS: 'Don’t repeat one digit six times.',
+  PIN_SEQUENTIAL_DIGITS: 'Don’t use sequential digits, like 123456.',
+  PIN_MATCHES_BIRTH_DATE: 'Don’t use your date of birth.',
+
+  CORE_SYSTEM_UNAVAILABLE: 'Our contract system isn’t responding. Please try again shortly.',
+  CONTRACTS_NOT_SYNCED: 'Our contract system isn’t responding. Your contracts are safe.',
+
+  ACCOUNT_NUMBER_INVALID: 'An account number has 10 to 14 digits.',
+  ACCOUNT_NOT_FOUND_AT_BANK: 'This bank has no account with that number.',
+  ACCOUNT_HOLDER_MISMATCH: 'You can only add an account in your own name.',
+  ACCOUNT_ALREADY_REGISTERED: 'You’ve already added this account.',
+  ACCOUNT_VERIFICATION_LIMIT_REACHED: 'You’ve reached the daily limit of account checks. Try again tomorrow.',
+
+  CONTRACT_NOT_ACTIVE: 'This contract isn’t active, so it can’t take transactions.',
+  TRANSACTION_KIND_NOT_AVAILABLE: 'This contract doesn’t offer that transaction right now.',
+  AMOUNT_EXCEEDS_BALANCE: 'That’s more than this contract’s balance.',
+  CONTRIBUTION_LIMIT_EXCEEDED: 'That’s over your pension contribution limit for this year.',
+  INSTALLMENT_MISMATCH: 'This premium has changed or is already paid. Check the contract for what’s due.',
+  INSUFFICIENT_FUNDS: 'The account doesn’t have enough money.',
+  TRANSACTION_DECLINED: 'The transaction was declined. Try another account.',
+  FEE_CHANGED: 'The fee has changed. Check the new fee and confirm again.',
+  SECURITY_DEVICE_REQUIRED: 'Transactions of ₩1,000,000 or more need a digital OTP or a security card.',
+  TRANSACTION_ALREADY_PENDING: 'An earlier transaction on this contract is still being processed.',
+  IDEMPOTENCY_KEY_REUSED: 'This conflicts with an earlier request. Check your recent transactions.',
+};

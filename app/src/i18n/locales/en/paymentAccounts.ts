@@ -1,0 +1,20 @@
+export const paymentAccounts = {
+  title: 'Payment accounts',
+  add: 'Add account',
+  choose: 'Which account?',
+  empty: { title: 'No payment account yet', message: 'Add a bank account in your name to pay from and be paid to.' },
+  bank: { question: 'Which bank is it with?', description: 'The account must be in your name.' },
+  number: {
+    question: 'What’s your {{bankName}} account number?',
+    description: 'We’ll deposit ₩1 to check that it’s yours.',
+    label: 'Account number',
+    placeholder: '10 to 14 digits',
+    submit: 'Send ₩1',
+  },
+  code: {
+    question: 'We deposited ₩1',
+    description: 'Find it in your {{bankName}} history and enter the 4 digits after “온담” in the sender’s name.',
+    label: '4-digit code',
+  },
+  added: 'Account added',
+};

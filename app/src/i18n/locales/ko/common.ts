@@ -1,0 +1,41 @@
+import type { Translation } from '../en';
+
+export const common: Translation['common'] = {
+  appName: '온담',
+  back: '뒤로',
+  close: '닫기',
+  cancel: '취소',
+  next: '다음',
+  done: '완료',
+  retry: '다시 시도',
+  loading: '불러오는 중',
+  deleteDigit: '한 자리 지우기',
+  today: '오늘',
+  dateTime: '{{date}} {{time}}',
+  stepProgress: '{{stepCount}}단계 중 {{stepNumber}}단계',
+  loadFailed: '불러오지 못했어요',
+  tabs: { Home: '홈', Contracts: '내 계약' },
+  actionMenu: '빠른 메뉴',
+  openActionMenu: '빠른 메뉴 열기',
+  closeActionMenu: '빠른 메뉴 닫기',
+  discard: {
+    title: '그만하고 나갈까요?',
+    message: '입력한 내용은 저장되지 않아요.',
+    confirm: '나가기',
+    cancel: '계속하기',
+  },
+  offline: {
+    disconnected: '오프라인 상태라 거래할 수 없어요.',
+    unreachable: '온담에 연결되지 않아 거래할 수 없어요.',
+    lastUpdated: '마지막 업데이트 {{time}}',
+  },
+  code: {
+    timeLeft: '남은 시간 {{time}}',
+    verify: '확인',
+    resend: '인증번호 다시 받기',
+    resendIn: '{{time}} 뒤에 다시 받을 수 있어요',
+    resent: '새 인증번호를 보냈어요.',
+  },
+  crash: { title: '문제가 생겼어요', message: '계약과 거래 내역은 안전해요.' },
+  notFound: { title: '페이지를 찾을 수 없어요', message: '주소가 바뀌었거나 잘못 입력됐어요.', goHome: '홈으로 가기' },
+};

@@ -1,0 +1,59 @@
+import type { Language } from './language';
+
+const MS_PER_DAY = 86_400_000;
+/** Korea has no daylight saving time. */
+const SEOUL_UTC_OFFSET_MS = 9 * 3_600_000;
+
+const LOCALES: Record<Language, string> = { ko: 'ko-KR', en: 'en-US' };
+
+const DATE_STYLES = {
+  month: { month: 'short' },
+  monthDay: { month: 'short', day: 'numeric' },
+  weekday: { month: 'short', day: 'numeric', weekday: 'long' },
+  full: { year: 'numeric', month: 'short', day: 'numeric' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** An ISO 8601 timestamp, or milliseconds since the epoch. */
+export type Instant = string | number;
+
+/** The `YYYY-MM-DD` date in Seoul at `instant`. */
+export function getSeoulDate(instant: Instant): string {
+  return new Date(new Date(instant).getTime() + SEOUL_UTC_OFFSET_MS).toISOString().slice(0, 10);
+}
+
+export function getToday(): string {
+  return getSeoulDate(Date.now());
+}
+
+export function getCurrentYear(): number {
+  return new Date(getToday()).getUTCFullYear();
+}
+
+export function getDayOfMonth(date: string): number {
+  return new Date(date).getUTCDate();
+}
+
+/** Negative for a past date. */
+export function countDaysUntil(date: string): number {
+  return (Date.parse(date) - Date.parse(getToday())) / MS_PER_DAY;
+}
+
+/** Formats a calendar date, which is the same in every time zone. */
+export function formatDate(date: string, style: DateStyle, language: Language): string {
+  return new Date(date).toLocaleDateString(LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' });
+}
+
+export function formatSeoulTime(instant: Instant, language: Language): string {
+  return new Date(instant).toLocaleTimeString(LOCALES[language], {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'Asia/Seoul',
+  });
+}
+
+/** Formats 179 as `2:59`. */
+export function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

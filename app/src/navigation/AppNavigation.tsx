@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
+import { useAuthState } from '../state/authStore';
+import { useTheme } from '../theme/ThemeContext';
+import { linking } from './linking';
+import { StackNavigator } from './StackNavigator';
+
+export function AppNavigation(): ReactNode {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const { hasSessionExpired } = useAuthState();
+  const navigationRef = useNavigationContainerRef();
+  useConnectionRecovery();
+
+  useEffect(() => {
+    if (hasSessionExpired) {
+      navigationRef.navigate('SignIn');
+    }
+  }, [hasSessionExpired, navigationRef]);
+
+  const theme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · ') }}
+    >
+      <StackNavigator />
+    </NavigationContainer>
+  );
+}

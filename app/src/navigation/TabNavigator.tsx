@@ -1,0 +1,44 @@
+import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomBar } from '../components/navigation/BottomBar';
+import { QuickActions } from '../components/navigation/QuickActions';
+import { TabPill } from '../components/navigation/TabPill';
+import { ContractsScreen } from '../screens/contracts/ContractsScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { useIsMember } from '../state/authStore';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** In the order of the screens below. */
+const TABS = [
+  { name: 'Home', icon: 'home-outline', selectedIcon: 'home' },
+  { name: 'Contracts', icon: 'document-text-outline', selectedIcon: 'document-text' },
+] as const;
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Contracts" component={ContractsScreen} options={{ title: t('contracts.title') }} />
+    </Tab.Navigator>
+  );
+}
+
+function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const isMember = useIsMember();
+  const tabs = TABS.map((tab) => ({
+    ...tab,
+    label: t(`common.tabs.${tab.name}`),
+    onPress: () => navigation.navigate(tab.name),
+  }));
+  return (
+    <BottomBar direction="row">
+      <TabPill tabs={tabs} selectedIndex={state.index} />
+      {isMember && <QuickActions />}
+    </BottomBar>
+  );
+}

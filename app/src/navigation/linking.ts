@@ -1,0 +1,28 @@
+import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
+import { TERMS_DOCUMENTS } from '../components/auth/termsDocuments';
+import { CONTRACT_GROUPS } from '../lib/contracts';
+import type { RootStackParamList } from './routes';
+
+/** `Required` makes a route without a URL a type error. */
+const screens: Required<PathConfigMap<RootStackParamList>> = {
+  Tabs: { screens: { Home: '', Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?` } },
+  Settings: 'settings',
+  Terms: `terms/:document(${TERMS_DOCUMENTS.join('|')})`,
+  NotFound: '*',
+
+  Join: 'join',
+  SignIn: 'sign-in',
+  ResetPin: 'reset-password',
+
+  ContractDetail: 'contract/:contractId',
+  PaymentAmount: 'contract/:contractId/:kind(repayment|contribution|buy|redeem)',
+  PaymentConfirm: 'contract/:contractId/:kind(premium|repayment|contribution|buy|redeem)/confirm',
+  Transaction: 'transactions/:transactionId',
+  PaymentAccounts: 'accounts',
+  AddAccount: 'accounts/add',
+};
+
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['ondam://'],
+  config: { initialRouteName: 'Tabs', screens },
+};

@@ -1,0 +1,39 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PaymentKind } from '../api/types';
+import type { TermsDocument } from '../components/auth/termsDocuments';
+import type { ContractGroup } from '../lib/contracts';
+import type { PaymentDraft } from '../lib/paymentDraft';
+
+export type TabParamList = {
+  Home: undefined;
+  Contracts: { group?: ContractGroup } | undefined;
+};
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Settings: undefined;
+  Terms: { document: TermsDocument };
+  NotFound: undefined;
+
+  Join: undefined;
+  SignIn: undefined;
+  ResetPin: { reason: 'locked' } | undefined;
+
+  ContractDetail: { contractId: string };
+  PaymentAmount: { contractId: string; kind: Exclude<PaymentKind, 'premium'> };
+  PaymentConfirm: PaymentDraft;
+  Transaction: { transactionId: string; notice?: 'replay' };
+  PaymentAccounts: undefined;
+  AddAccount: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<TabParamList, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}

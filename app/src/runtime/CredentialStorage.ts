@@ -1,0 +1,88 @@
+import type { DeviceDescription, Tokens } from '../api/types';
+import type { DeviceServices } from '../services/deviceServices';
+
+const USER_ID_KEY = 'ondam.userId';
+const IS_DEVICE_REGISTERED_KEY = 'ondam.isDeviceRegistered';
+const DEVICE_ID_KEY = 'ondam.deviceId';
+
+const TOKEN_NAMES = ['accessToken', 'refreshToken', 'deviceToken'] as const;
+type TokenName = (typeof TOKEN_NAMES)[number];
+
+export type StoredSession = Pick<Tokens, 'userId'> & Partial<Tokens>;
+
+/**
+ * Tokens go to the secure store, where there is one. Plain storage records only that they exist: browsers cannot
+ * read their cookies, and iOS keeps keychain items after an uninstall.
+ */
+export class CredentialStorage {
+  constructor(private readonly services: DeviceServices) {}
+
+  async readSession(): Promise<StoredSession | null> {
+    const [userId, accessToken, refreshToken] = await Promise.all([
+      this.readMarker(USER_ID_KEY),
+      this.readToken('accessToken'),
+      this.readToken('refreshToken'),
+    ]);
+    const usesCookies = this.services.secureStorage === null;
+    return userId && (refreshToken || usesCookies) ? { userId, accessToken, refreshToken } : null;
+  }
+
+  /** If a store fails, the sign-in still lasts until the app closes. */
+  async saveTokens(tokens: Tokens): Promise<void> {
+    const { plainStorage } = this.services;
+    await Promise.allSettled([
+      ...TOKEN_NAMES.map((name) => this.saveToken(name, tokens[name])),
+      plainStorage.setItem(USER_ID_KEY, tokens.userId),
+      plainStorage.setItem(IS_DEVICE_REGISTERED_KEY, 'true'),
+    ]);
+  }
+
+  /** Keeps the device token, so the PIN signs in again. */
+  async eraseSession(): Promise<void> {
+    const { plainStorage, secureStorage } = this.services;
+    await Promise.allSettled([
+      plainStorage.removeItem(USER_ID_KEY),
+      secureStorage?.removeItem('ondam.accessToken'),
+      secureStorage?.removeItem('ondam.refreshToken'),
+    ]);
+  }
+
+  readDeviceToken(): Promise<string | undefined> {
+    return this.readToken('deviceToken');
+  }
+
+  async readIsDeviceRegistered(): Promise<boolean> {
+    return (await this.readMarker(IS_DEVICE_REGISTERED_KEY)) !== null;
+  }
+
+  eraseDeviceRegistration(): Promise<void> {
+    return this.services.plainStorage.removeItem(IS_DEVICE_REGISTERED_KEY);
+  }
+
+  async describeDevice(): Promise<DeviceDescription> {
+    const { platform, deviceName, getVendorId } = this.services.deviceInfo;
+    return { platform, deviceName, deviceId: (await getVendorId()) ?? (await this.getOrCreateDeviceId()) };
+  }
+
+  private async getOrCreateDeviceId(): Promise<string> {
+    const deviceId = (await this.readMarker(DEVICE_ID_KEY)) ?? this.services.crypto.generateUuid();
+    await this.services.plainStorage.setItem(DEVICE_ID_KEY, deviceId);
+    return deviceId;
+  }
+
+  /** An unreadable value counts as absent, so the member signs in again instead of being locked out. */
+  private async readToken(name: TokenName): Promise<string | undefined> {
+    const token = await this.services.secureStorage?.getItem(`ondam.${name}`).catch(() => null);
+    return token ?? undefined;
+  }
+
+  private readMarker(key: string): Promise<string | null> {
+    return this.services.plainStorage.getItem(key).catch(() => null);
+  }
+
+  private async saveToken(name: TokenName, token: string | undefined): Promise<void> {
+    if (token) {
+      await this.services.secureStorage?.setItem(`ondam.${name}`, token);
+    }
+  }
+}

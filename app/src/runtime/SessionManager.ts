@@ -1,0 +1,89 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { type ApiClient, readData } from '../api/http/apiClient';
+import { MemberSession } from '../api/http/MemberSession';
+import type { HttpRequest, HttpResponse, Transport } from '../api/http/transport';
+import type { Tokens } from '../api/types';
+import { ApiError } from '../lib/apiError';
+import type { AuthStore } from '../state/authStore';
+import type { CredentialStorage, StoredSession } from './CredentialStorage';
+import type { OfflineCache } from './OfflineCache';
+
+interface SessionDependencies {
+  transport: Transport;
+  publicApi: ApiClient;
+  credentials: CredentialStorage;
+  offlineCache: OfflineCache;
+  queryClient: QueryClient;
+  authStore: AuthStore;
+}
+
+/** Starts and ends sign-ins, and keeps the tokens, caches and auth store in step with them. */
+export class SessionManager {
+  private session: MemberSession | null = null;
+
+  constructor(private readonly dependencies: SessionDependencies) {}
+
+  async restoreSession(): Promise<void> {
+    const { credentials, authStore } = this.dependencies;
+    const [storedSession, isDeviceRegistered] = await Promise.all([
+      credentials.readSession(),
+      credentials.readIsDeviceRegistered(),
+    ]);
+    if (storedSession) {
+      await this.openSession(storedSession);
+    }
+    authStore.setState({ userId: storedSession?.userId ?? null, isDeviceRegistered });
+  }
+
+  async startSession(tokens: Tokens): Promise<void> {
+    const { credentials, authStore } = this.dependencies;
+    if (authStore.getState().userId !== tokens.userId) {
+      await this.endSession();
+    }
+    this.session?.close();
+    await credentials.saveTokens(tokens);
+    await this.openSession(tokens);
+    authStore.setState(({ signInCount }) => ({
+      userId: tokens.userId,
+      isDeviceRegistered: true,
+      hasSessionExpired: false,
+      signInCount: signInCount + 1,
+    }));
+  }
+
+  /** Removes the member's tokens and data from this device. */
+  async endSession(): Promise<void> {
+    const { credentials, offlineCache, queryClient, authStore } = this.dependencies;
+    this.session?.close();
+    this.session = null;
+    authStore.setState({ userId: null });
+    queryClient.clear();
+    await Promise.all([offlineCache.eraseCache(), credentials.eraseSession()]);
+  }
+
+  async forgetDevice(): Promise<void> {
+    this.dependencies.authStore.setState({ isDeviceRegistered: false });
+    await this.dependencies.credentials.eraseDeviceRegistration();
+  }
+
+  async sendMemberRequest(request: HttpRequest): Promise<HttpResponse> {
+    if (!this.session) {
+      throw new ApiError('SESSION_ENDED', 'No member is signed in');
+    }
+    return this.session.sendRequest(request);
+  }
+
+  private async openSession(tokens: StoredSession): Promise<void> {
+    const { transport, publicApi, credentials, offlineCache, authStore } = this.dependencies;
+    this.session = new MemberSession(tokens, {
+      transport,
+      requestTokens: (refreshToken) => readData(publicApi.POST('/auth/refresh', { body: { refreshToken } })),
+      onRefreshed: (newTokens) => credentials.saveTokens(newTokens),
+      onExpired: () => {
+        authStore.setState({ hasSessionExpired: true });
+        return this.endSession();
+      },
+    });
+    await offlineCache.openCache(tokens.userId);
+  }
+}

@@ -1,0 +1,78 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { i18n } from 'i18next';
+import { type ApiClient, createApiClient } from '../api/http/apiClient';
+import { createTransport } from '../api/http/transport';
+import { createQueryClient } from '../api/queryClient';
+import { createI18n } from '../i18n/createI18n';
+import type { DeviceServices } from '../services/deviceServices';
+import { type AuthStore, createAuthStore } from '../state/authStore';
+import { type ConnectionStore, createConnectionStore } from '../state/connectionStore';
+import { createPreferencesStore, type PreferencesStore } from '../state/preferencesStore';
+import { CredentialStorage } from './CredentialStorage';
+import { IdempotencyKeys } from './IdempotencyKeys';
+import { OfflineCache } from './OfflineCache';
+import { SessionManager } from './SessionManager';
+
+interface RuntimeOptions {
+  apiUrl: string;
+  services: DeviceServices;
+}
+
+/** The objects that live as long as the app process. */
+export interface Runtime {
+  services: DeviceServices;
+  /** Calls public routes. */
+  publicApi: ApiClient;
+  /** Calls routes as the signed-in member. */
+  memberApi: ApiClient;
+  queryClient: QueryClient;
+  credentials: CredentialStorage;
+  sessionManager: SessionManager;
+  idempotencyKeys: IdempotencyKeys;
+  authStore: AuthStore;
+  connectionStore: ConnectionStore;
+  preferencesStore: PreferencesStore;
+  i18n: i18n;
+  /** Resolves when the stored state is loaded. */
+  restoration: Promise<void>;
+}
+
+export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
+  const authStore = createAuthStore();
+  const connectionStore = createConnectionStore();
+  const preferencesStore = createPreferencesStore(services.plainStorage);
+  const queryClient = createQueryClient();
+
+  const transport = createTransport(services.network, (isApiReachable) => connectionStore.setState({ isApiReachable }));
+  const publicApi = createApiClient(apiUrl, transport);
+  const credentials = new CredentialStorage(services);
+  const offlineCache = new OfflineCache(services, queryClient);
+  const sessionManager = new SessionManager({
+    transport,
+    publicApi,
+    credentials,
+    offlineCache,
+    queryClient,
+    authStore,
+  });
+
+  async function restoreState(): Promise<void> {
+    await Promise.all([preferencesStore.persist.rehydrate(), sessionManager.restoreSession()]);
+    authStore.setState({ isRestored: true });
+  }
+
+  return {
+    services,
+    publicApi,
+    memberApi: createApiClient(apiUrl, (request) => sessionManager.sendMemberRequest(request)),
+    queryClient,
+    credentials,
+    sessionManager,
+    idempotencyKeys: new IdempotencyKeys(services),
+    authStore,
+    connectionStore,
+    preferencesStore,
+    i18n: createI18n(preferencesStore, services.deviceInfo),
+    restoration: restoreState(),
+  };
+}

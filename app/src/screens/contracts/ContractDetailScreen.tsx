@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContractDetail } from '../../api/contracts';
+import { hasPendingTransaction, useRecentTransactions } from '../../api/transactions';
+import type { Contract } from '../../api/types';
+import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { ContractActions } from '../../components/contracts/ContractActions';
+import { ContractHeaderCard } from '../../components/contracts/ContractHeaderCard';
+import { ContractLoader } from '../../components/contracts/ContractLoader';
+import { ContractTerms } from '../../components/contracts/ContractTerms';
+import { Banner } from '../../components/shared/Banner';
+import { QueryView } from '../../components/shared/QueryView';
+import { Screen } from '../../components/shared/Screen';
+import { SectionTitle } from '../../components/shared/SectionTitle';
+import { Skeleton } from '../../components/shared/Skeleton';
+import { TransactionList } from '../../components/transactions/TransactionList';
+import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RootScreenProps } from '../../navigation/routes';
+
+export function ContractDetailScreen({ route }: RootScreenProps<'ContractDetail'>): ReactNode {
+  return (
+    <ContractLoader contractId={route.params.contractId}>
+      {(contract, syncedAt) => <ContractDetail contract={contract} syncedAt={syncedAt} />}
+    </ContractLoader>
+  );
+}
+
+function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatProductName } = useFormatters();
+  const refreshControl = useContractsRefreshControl();
+  const detailQuery = useContractDetail(contract.id);
+  const transactionsQuery = useRecentTransactions(contract.id);
+  return (
+    <Screen
+      title={formatProductName(contract)}
+      refreshControl={refreshControl}
+      footer={contract.availableKinds.length > 0 && <ContractActions contract={contract} />}
+    >
+      <OfflineBanner updatedAt={syncedAt} />
+      {hasPendingTransaction(transactionsQuery.data?.items) && (
+        <Banner tone="warning" icon="time" message={t('errors.TRANSACTION_ALREADY_PENDING')} />
+      )}
+      <ContractHeaderCard contract={contract} terms={detailQuery.data?.terms} />
+      {contract.status !== 'active' && <Banner message={t(`contracts.statusNotice.${contract.status}`)} />}
+      <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
+        {(detail) => (
+          <>
+            <ContractTerms contract={detail} />
+            <SectionTitle title={t('contracts.recentTransactions')} />
+            <QueryView query={transactionsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
+              {({ items }) => <TransactionList transactions={items} />}
+            </QueryView>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

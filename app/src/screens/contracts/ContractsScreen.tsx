@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useContracts } from '../../api/contracts';
+import { SignInPrompt } from '../../components/auth/SignInPrompt';
+import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { GROUP_APPEARANCES } from '../../components/contracts/contractAppearance';
+import { ContractCard } from '../../components/contracts/ContractCard';
+import { ContractsPlaceholder } from '../../components/contracts/ContractsPlaceholder';
+import { NoContracts } from '../../components/contracts/NoContracts';
+import { SegmentedControl } from '../../components/shared/SegmentedControl';
+import { Skeleton } from '../../components/shared/Skeleton';
+import { TabHeader } from '../../components/shared/TabHeader';
+import { TabScreen } from '../../components/shared/TabScreen';
+import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
+import { CONTRACT_GROUPS, filterByGroup, getDefaultGroup } from '../../lib/contracts';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useIsMember } from '../../state/authStore';
+
+export function ContractsScreen(props: TabScreenProps<'Contracts'>): ReactNode {
+  const { t } = useTranslation();
+  if (useIsMember()) {
+    return <MemberContracts {...props} />;
+  }
+  return (
+    <TabScreen emptyContent={<SignInPrompt />}>
+      <TabHeader title={t('contracts.title')} />
+    </TabScreen>
+  );
+}
+
+function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): ReactNode {
+  const { t } = useTranslation();
+  const { data, error } = useContracts();
+  const refreshControl = useContractsRefreshControl();
+  const contracts = data?.items ?? [];
+  const group = route.params?.group ?? getDefaultGroup(contracts);
+  return (
+    <TabScreen
+      refreshControl={refreshControl}
+      items={filterByGroup(contracts, group)}
+      renderItem={(contract) => <ContractCard contract={contract} />}
+      emptyContent={
+        data ? (
+          <NoContracts {...GROUP_APPEARANCES[group]} message={t(`contracts.empty.${group}`)} />
+        ) : (
+          <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[2, 2, 2]} />} />
+        )
+      }
+    >
+      <TabHeader title={t('contracts.title')} />
+      {data && <OfflineBanner updatedAt={data.syncedAt} />}
+      <SegmentedControl
+        options={CONTRACT_GROUPS.map((value) => ({ value, label: t(`contracts.groups.${value}`) }))}
+        selectedValue={group}
+        onSelect={(value) => navigation.setParams({ group: value })}
+      />
+    </TabScreen>
+  );
+}

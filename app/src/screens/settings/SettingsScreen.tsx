@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TERMS_DOCUMENTS } from '../../components/auth/termsDocuments';
+import { DisplaySettings } from '../../components/settings/DisplaySettings';
+import { SettingsRow } from '../../components/settings/SettingsRow';
+import { SignOutButton } from '../../components/settings/SignOutButton';
+import { AppText } from '../../components/shared/AppText';
+import { Card } from '../../components/shared/Card';
+import { Screen } from '../../components/shared/Screen';
+import { GroupTitle } from '../../components/shared/SectionTitle';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { useIsMember } from '../../state/authStore';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  const { appVersion } = useRuntime().services.deviceInfo;
+  const isMember = useIsMember();
+  return (
+    <Screen title={t('settings.title')}>
+      {isMember && (
+        <>
+          <GroupTitle title={t('settings.sections.account')} />
+          <Card>
+            <SettingsRow
+              icon="wallet"
+              tone="primary"
+              title={t('paymentAccounts.title')}
+              onPress={() => navigation.navigate('PaymentAccounts')}
+            />
+          </Card>
+        </>
+      )}
+      <GroupTitle title={t('settings.sections.display')} />
+      <DisplaySettings />
+      <GroupTitle title={t('settings.sections.terms')} />
+      <Card>
+        {TERMS_DOCUMENTS.map((document) => (
+          <SettingsRow
+            key={document}
+            icon="document-text"
+            tone="neutral"
+            title={t(`terms.${document}.title`)}
+            onPress={() => navigation.navigate('Terms', { document })}
+          />
+        ))}
+      </Card>
+      {isMember && <SignOutButton />}
+      <AppText variant="caption" color="caption" align="center">
+        {t('settings.version', { version: appVersion })}
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { createCustomer, enrollCustomer, getMemberRecords, PIN } from '../../../dev/testing/backend';
+import { fillField, launchApp, pressButton, pressDigits } from '../support/app';
+import { acceptTerms, createPin, verifyIdentity } from '../support/journeys';
+import { createTestDevice } from '../support/testDevice';
+
+async function startJoin(customer) {
+  await launchApp(createTestDevice());
+  await pressButton('Join');
+  await verifyIdentity(customer);
+}
+
+it('creates a user and shows the empty contracts state', async () => {
+  const customer = await createCustomer('empty');
+  await startJoin(customer);
+  await acceptTerms();
+
+  await createPin('135790');
+
+  expect(await screen.findByText('No contracts yet.')).toBeOnTheScreen();
+  expect(await getMemberRecords(customer)).not.toBeNull();
+});
+
+it('shows a policyholder their contracts after joining', async () => {
+  await startJoin(await createCustomer('full'));
+  await acceptTerms();
+
+  await createPin('135790');
+
+  for (const name of ['Insurance, 3', 'Pension, 1', 'Loan, 1', 'Fund/Trust, 2']) {
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  }
+});
+
+it('rejects PIN 123456 at its first entry', async () => {
+  await startJoin(await createCustomer('empty'));
+  await acceptTerms();
+
+  await pressDigits('123456');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Don’t use sequential digits, like 123456.');
+});
+
+it('refuses a person under 14 at the birth date', async () => {
+  await launchApp(createTestDevice(), 'join');
+  await fillField('Name', '김서연');
+  await pressButton('Next');
+  await fillField('Date of birth', `${new Date().getFullYear() - 10}0101`);
+
+  await pressButton('Next');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/must be 14 or older/);
+});
+
+it('signs in an existing member who chose Join', async () => {
+  const customer = await createCustomer('loan');
+  await enrollCustomer(customer);
+  await startJoin(customer);
+
+  await pressDigits(PIN);
+
+  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});

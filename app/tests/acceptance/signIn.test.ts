@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+import { getMemberRecords, PIN, WRONG_PIN } from '../../../dev/testing/backend';
+import { launchApp, pressButton, pressDigits } from '../support/app';
+import { createPin, launchAsMember, signOut, verifyIdentity } from '../support/journeys';
+
+async function openSignIn() {
+  const member = await launchAsMember('loan');
+  await signOut();
+  await pressButton('Sign in');
+  return member;
+}
+
+it('signs in with the PIN on a registered device', async () => {
+  await openSignIn();
+
+  await pressDigits(PIN);
+
+  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});
+
+it('locks the PIN and opens re-verification after 5 recorded failures', async () => {
+  const { customer } = await openSignIn();
+
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+    await pressDigits(WRONG_PIN);
+  }
+
+  expect(await screen.findByText('Verify your identity to set a new simple password.')).toBeOnTheScreen();
+  expect(screen.getByText('Your simple password is locked after 5 wrong tries.')).toBeOnTheScreen();
+  expect(await getMemberRecords(customer)).toMatchObject({ failedLoginCount: 5 });
+});
+
+it('signs in after a forgotten PIN is reset', async () => {
+  const { customer } = await openSignIn();
+  await pressButton('Forgot it?');
+  await verifyIdentity(customer);
+
+  await createPin('402817');
+
+  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});
+
+it('opens a linked member screen after sign-in', async () => {
+  const { device } = await openSignIn();
+  screen.unmount();
+  await launchApp(device, 'accounts');
+  await pressButton('Sign in');
+
+  await pressDigits(PIN);
+
+  expect(await screen.findByText('Hanbit Bank ···4821')).toBeOnTheScreen();
+});

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
+import { createContractList, createProblem, LOAN } from '../support/stubApi';
+import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
+
+const REVOKED_SESSION_API = {
+  'GET /contracts': () => createProblem(401, 'TOKEN_INVALID'),
+  'POST /auth/refresh': () => createProblem(401, 'TOKEN_INVALID'),
+};
+
+it('keeps the chosen language, also for product names, after a restart', async () => {
+  const device = await launchStubbedMember('settings');
+  await pressButton('Language');
+  await pressControl('radio', '한국어');
+  screen.unmount();
+
+  await launchApp(device, 'contracts');
+
+  expect(await screen.findByText('보험계약대출')).toBeOnTheScreen();
+});
+
+it('applies the dark appearance', async () => {
+  await launchStubbedGuest('settings');
+  await pressButton('Appearance');
+
+  await pressControl('radio', 'Dark');
+
+  expect(screen.getByText('Language')).toHaveStyle({ color: '#EAF1F7' });
+});
+
+it('prompts a guest to sign in on the Contracts tab', async () => {
+  await launchStubbedGuest('');
+
+  await pressControl('tab', 'Contracts');
+
+  expect(screen.getByText('Sign in to continue')).toBeOnTheScreen();
+});
+
+it('opens sign-in when the server has revoked the session', async () => {
+  await launchStubbedMember('', REVOKED_SESSION_API);
+
+  expect(await screen.findByText('Enter your simple password')).toBeOnTheScreen();
+});
+
+it('verifies the identity when the device is no longer registered', async () => {
+  await launchStubbedMember('', {
+    ...REVOKED_SESSION_API,
+    'POST /auth/pin': () => createProblem(401, 'DEVICE_TOKEN_INVALID'),
+  });
+
+  await pressDigits('135790');
+
+  expect(await screen.findByText('What’s your name?')).toBeOnTheScreen();
+});
+
+it('shows the not-found screen for an unknown link', async () => {
+  await launchStubbedGuest('contracts/unknown-group');
+
+  expect(screen.getByText('We can’t find this page')).toBeOnTheScreen();
+});
+
+it('shows the error boundary when a screen throws', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  await launchStubbedMember('', { 'GET /contracts': () => createContractList({ ...LOAN, balanceKrw: 'invalid' }) });
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});

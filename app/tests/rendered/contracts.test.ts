@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl, pullToRefresh } from '../support/app';
+import { createContractList, createDeferred, createProblem, LOAN } from '../support/stubApi';
+import { launchStubbedMember } from '../support/stubbedApp';
+
+/** Answers with `getInitialResponse` until a sync, and with a lower loan balance afterwards. */
+function createSyncingApi(getInitialResponse) {
+  let isSynced = false;
+  return {
+    'GET /contracts': () => (isSynced ? createContractList({ ...LOAN, balanceKrw: '9000000' }) : getInitialResponse()),
+    'POST /contracts/sync': () => {
+      isSynced = true;
+      return new Response(null, { status: 204 });
+    },
+  };
+}
+
+it('shows a skeleton until the contracts arrive', async () => {
+  const response = createDeferred();
+  await launchStubbedMember('contracts', { 'GET /contracts': () => response.promise });
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  response.resolve(createContractList(LOAN));
+
+  expect(await screen.findByText('Policy Loan')).toBeOnTheScreen();
+});
+
+it('shows the empty state on a tab without contracts', async () => {
+  await launchStubbedMember('contracts');
+
+  await pressControl('tab', 'Pension');
+
+  expect(await screen.findByText('No contracts yet.')).toBeOnTheScreen();
+});
+
+it.each(['', 'contracts'])('shows a failed first sync as an error at /%s', async (path) => {
+  await launchStubbedMember(path, { 'GET /contracts': () => createProblem(503, 'CONTRACTS_NOT_SYNCED') });
+
+  expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+  expect(screen.queryByText('No contracts yet.')).toBeNull();
+});
+
+it('syncs when the member retries a failed first sync', async () => {
+  await launchStubbedMember(
+    'contracts',
+    createSyncingApi(() => createProblem(503, 'CONTRACTS_NOT_SYNCED')),
+  );
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('₩9,000,000')).toBeOnTheScreen();
+});
+
+it('syncs on pull to refresh', async () => {
+  await launchStubbedMember(
+    'contracts',
+    createSyncingApi(() => createContractList(LOAN)),
+  );
+  await screen.findByText('₩12,400,000');
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('₩9,000,000')).toBeOnTheScreen();
+});
+
+it('syncs by itself when Home shows old data', async () => {
+  await launchStubbedMember(
+    '',
+    createSyncingApi(() => ({ items: [LOAN], syncedAt: '2020-01-01T00:00:00.000Z' })),
+  );
+
+  expect(await screen.findByText('₩9,000,000')).toBeOnTheScreen();
+});
+
+it('labels an installment whose date has passed', async () => {
+  await launchStubbedMember('contracts', {
+    'GET /contracts': () => createContractList({ ...LOAN, nextDueDate: '2020-01-20' }),
+  });
+
+  expect(await screen.findByText('Overdue · Jan 20')).toBeOnTheScreen();
+});
+
+it("says that a linked contract is not the member's", async () => {
+  await launchStubbedMember('contract/unknown');
+
+  expect(await screen.findByText('We can’t find this contract')).toBeOnTheScreen();
+});

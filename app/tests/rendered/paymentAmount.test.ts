@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../support/app';
+import { createProblem } from '../support/stubApi';
+import { launchStubbedMember } from '../support/stubbedApp';
+
+function openRepayment(getLimit = () => ({ maxAmountKrw: '12400000' })) {
+  return launchStubbedMember('contract/loan-1/repayment', { 'GET /transactions/limit': getLimit });
+}
+
+it('shows what a pasted amount leaves', async () => {
+  await openRepayment();
+
+  await fillField('Amount', '1,000,000원');
+
+  expect(await screen.findByText('₩11,400,000 left after this')).toBeOnTheScreen();
+});
+
+it.each([
+  ['132.4', 'Enter whole won, without decimals.'],
+  ['12400001', 'You can enter up to ₩12,400,000.'],
+])('refuses %s with its reason', async (text, message) => {
+  await openRepayment();
+
+  await fillField('Amount', text);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+it('adds the quick amounts together', async () => {
+  await openRepayment();
+
+  await pressButton('+100,000');
+  await pressButton('+10,000');
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('110000');
+});
+
+it('leads to the transaction that is still pending', async () => {
+  await openRepayment(() =>
+    createProblem(409, 'TRANSACTION_ALREADY_PENDING', { pendingTransactionId: 'transaction-1' }),
+  );
+
+  expect(await screen.findByRole('button', { name: 'View that transaction' })).toBeOnTheScreen();
+});

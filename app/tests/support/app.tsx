@@ -1,0 +1,55 @@
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking, RefreshControl } from 'react-native';
+import { App } from '../../App';
+import { createRuntime } from '../../src/runtime/createRuntime';
+import { CredentialStorage } from '../../src/runtime/CredentialStorage';
+
+const API_URL = `${process.env.TEST_SERVER_URL ?? 'http://api.test'}/api`;
+
+const launchedRuntimes = [];
+
+// Cached queries hold garbage collection timers, which would keep Jest running.
+afterEach(() => {
+  cleanup();
+  launchedRuntimes.splice(0).forEach(({ queryClient }) => queryClient.clear());
+});
+
+/** Starts the app, opened by a link to `path` if one is given. */
+export async function launchApp(device, path?: string) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `ondam://${path}` : null);
+  const runtime = createRuntime({ apiUrl: API_URL, services: device });
+  launchedRuntimes.push(runtime);
+  render(<App runtime={runtime} />);
+  await screen.findAllByRole('button');
+  return runtime;
+}
+
+export function storeSignIn(device, tokens) {
+  return new CredentialStorage(device).saveTokens(tokens);
+}
+
+/** Waits until the control is enabled. The last match is the one in an open dialog. */
+export async function pressControl(role: string, name: string | RegExp) {
+  const controls = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function pressDigits(digits: string) {
+  await screen.findByRole('button', { name: digits[0], disabled: false });
+  for (const digit of digits) {
+    await act(async () => fireEvent.press(screen.getByLabelText(digit)));
+  }
+}
+
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}
+
+export function pullToRefresh() {
+  return act(async () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh'));
+}

@@ -1,0 +1,53 @@
+import { screen } from '@testing-library/react-native';
+import { createCustomer, enrollCustomer, fakeServer, type PortfolioName } from '../../../dev/testing/backend';
+import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from './app';
+import { createTestDevice } from './testDevice';
+
+/** Starts the app on the phone of a new, signed-in member. */
+export async function launchAsMember(portfolio: PortfolioName, path?: string) {
+  const customer = await createCustomer(portfolio);
+  const device = createTestDevice();
+  await storeSignIn(device, await enrollCustomer(customer));
+  await launchApp(device, path);
+  return { customer, device };
+}
+
+export async function enterReceivedCode(label: string, { phone }) {
+  await screen.findByLabelText(label);
+  await fillField(label, await fakeServer.readLatestCode(phone));
+}
+
+export async function verifyIdentity(customer) {
+  await fillField('Name', customer.name);
+  await pressButton('Next');
+  await fillField('Date of birth', customer.birthDate.replaceAll('-', ''));
+  await pressButton('Next');
+  await fillField('Mobile number', customer.phone);
+  await pressButton('Send code');
+  await enterReceivedCode('6-digit code', customer);
+}
+
+export async function acceptTerms() {
+  await pressControl('checkbox', 'Agree to all');
+  await pressButton('Agree and continue');
+}
+
+export async function createPin(pin: string) {
+  await pressDigits(pin);
+  await screen.findByText('Enter it once more');
+  await pressDigits(pin);
+}
+
+export async function signOut() {
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Join' });
+}
+
+/** From the loan list to the Confirm screen. */
+export async function enterRepayment(amount: string) {
+  await pressButton(/^Repay, /);
+  await fillField('Amount', amount);
+  await pressButton('Next');
+}

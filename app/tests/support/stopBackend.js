@@ -1,0 +1,3 @@
+module.exports = function stopBackend() {
+  return globalThis.stopTestStack();
+};

@@ -1,0 +1,49 @@
+export const TOKENS = {
+  userId: 'member-a',
+  accessToken: 'access-a',
+  refreshToken: 'refresh-a',
+  deviceToken: 'device-a',
+};
+
+export const LOAN = {
+  id: 'loan-1',
+  type: 'loan',
+  status: 'active',
+  contractNo: '2402-0931-5570',
+  productName: '보험계약대출',
+  productNameEn: 'Policy Loan',
+  principalKrw: '20000000',
+  balanceKrw: '12400000',
+  coverageKrw: null,
+  nextDueDate: '2099-01-20',
+  nextDueAmount: '356000',
+  availableKinds: ['repayment'],
+};
+
+export function createContractList(...items) {
+  return { items, syncedAt: new Date().toISOString() };
+}
+
+export function createProblem(status: number, code: string, extensions = {}) {
+  return Response.json({ status, code, detail: code, ...extensions }, { status });
+}
+
+export function createDeferred() {
+  let resolve;
+  const promise = new Promise((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+/** Returns a `fetch` that answers each `METHOD /path` with its handler's body or Response. */
+export function createStubApi(handlers = {}) {
+  const allHandlers = {
+    'GET /me': () => ({ id: TOKENS.userId, name: '김서연', birthDate: '1985-03-01' }),
+    'GET /contracts': () => createContractList(LOAN),
+    ...handlers,
+  };
+  return async (url, init) => {
+    const handler = allHandlers[`${init.method} ${new URL(url).pathname.replace('/api', '')}`];
+    const result = handler ? await handler(init) : createProblem(404, 'NOT_FOUND');
+    return result instanceof Response ? result : Response.json(result);
+  };
+}

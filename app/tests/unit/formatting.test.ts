@@ -1,0 +1,46 @@
+import { formatCountdown, formatDate, getSeoulDate } from '../../src/lib/dates';
+import { formatKoreanUnits, formatKrw } from '../../src/lib/money';
+import { getGreetingName } from '../../src/lib/names';
+
+it.each([
+  ['1234000', 'ko', '1,234,000원'],
+  ['1234000', 'en', '₩1,234,000'],
+  ['-500', 'en', '−₩500'],
+  ['9007199254740993', 'en', '₩9,007,199,254,740,993'],
+])('formats %s won in %s as %s', (amountKrw, language, expected) => {
+  expect(formatKrw(amountKrw, language)).toBe(expected);
+});
+
+it.each([
+  ['0', '0원'],
+  ['9999', '9,999원'],
+  ['1234000', '123만 4,000원'],
+  ['100000005', '1억 5원'],
+])('writes %s won in Korean units as %s', (amountKrw, expected) => {
+  expect(formatKoreanUnits(amountKrw)).toBe(expected);
+});
+
+it.each([
+  ['ko', '1985년 3월 1일'],
+  ['en', 'Mar 1, 1985'],
+])('formats a calendar date in %s', (language, expected) => {
+  expect(formatDate('1985-03-01', 'full', language)).toBe(expected);
+});
+
+it('starts the Seoul date at 15:00 UTC', () => {
+  expect(getSeoulDate('2027-01-07T15:00:00Z')).toBe('2027-01-08');
+});
+
+it('pads the seconds of a countdown', () => {
+  expect(formatCountdown(125)).toBe('2:05');
+});
+
+it.each([
+  ['김서연', '서연'],
+  ['남궁민수', '민수'],
+  ['남궁민', '남궁민'],
+  ['이준', '이준'],
+  ['Anne Park', 'Anne Park'],
+])('greets %s as %s', (fullName, expected) => {
+  expect(getGreetingName(fullName)).toBe(expected);
+});

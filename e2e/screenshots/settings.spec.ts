@@ -1,0 +1,31 @@
+import { test } from '../support/screenshotTest';
+
+test('settings', async ({ page, app, captureScreen }) => {
+  const { common, settings } = app.text;
+  await app.signInNewMember('empty');
+  await page.goto('/settings');
+  await captureScreen('settings', settings.language.title);
+  await app.getText(settings.appearance.title).click();
+  await captureScreen('settings-appearance', settings.appearance.dark);
+  await app.pressButton(common.close);
+  await app.pressButton(settings.signOut.action);
+  await captureScreen('settings-sign-out', settings.signOut.title);
+});
+
+test('payment accounts', async ({ page, app, captureScreen }) => {
+  const { common, errors, paymentAccounts } = app.text;
+  const customer = await app.signInNewMember('empty');
+  await page.goto('/accounts');
+  await captureScreen('accounts-1-empty', paymentAccounts.empty.title);
+  await app.pressButton(paymentAccounts.add);
+  await captureScreen('accounts-2-bank', /한빛은행|Hanbit Bank/);
+  await app.pressButton(/한빛은행|Hanbit Bank/);
+  await app.submitField(paymentAccounts.number.label, '110-234-569999');
+  await captureScreen('accounts-3-number-error', errors.ACCOUNT_HOLDER_MISMATCH);
+  await app.submitField(paymentAccounts.number.label, '110-234-564821');
+  await captureScreen('accounts-4-code', paymentAccounts.code.question);
+  await app.enterReceivedCode(paymentAccounts.code.label, customer);
+  await captureScreen('accounts-5-added', paymentAccounts.added);
+  await app.pressButton(common.done);
+  await captureScreen('accounts-6-list', paymentAccounts.title);
+});
