@@ -1,3 +1,4 @@
+import { getFontFamily } from '@ondam/app/src/theme/typography';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
@@ -41,7 +42,7 @@ const styles = StyleSheet.create({
   banner: {
     position: 'absolute',
     top: (initialWindowMetrics?.insets.top ?? 0) + 4,
-    alignSelf: 'center',
+    right: '3%',
     width: '94%',
     maxWidth: 420,
     padding: 12,
@@ -49,5 +50,5 @@ const styles = StyleSheet.create({
     backgroundColor: '#1C2B3A',
   },
   recipient: { color: '#A9BACB', fontSize: 12 },
-  text: { color: '#FFFFFF', fontSize: 14 },
+  text: { color: '#FFFFFF', fontSize: 14, fontFamily: getFontFamily('ko', 'regular') },
 });

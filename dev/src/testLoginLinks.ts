@@ -1,5 +1,5 @@
 import type { Runtime } from '@ondam/app/src/runtime/createRuntime';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { enrollPerson } from './enrollPerson';
 import type { FakeServerClient } from './FakeServerClient';
 
@@ -9,6 +9,10 @@ export function handleTestLoginLinks(runtime: Runtime, fakeServer: FakeServerCli
     const loginId = url?.match(/[?&]login=(\w+)/)?.[1];
     if (!loginId) {
       return;
+    }
+    if (Platform.OS === 'web') {
+      // Otherwise every reload would sign in again.
+      window.history.replaceState(null, '', window.location.pathname);
     }
     const login = (await fakeServer.listTestLogins()).find(({ id }) => id === loginId);
     if (!login) {

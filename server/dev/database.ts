@@ -64,7 +64,7 @@ function describeDatabaseError(error: unknown, { host, port, user }: pg.Client):
   const alternative = 'or set DATABASE_URL in server/.env';
   if (!(error instanceof pg.DatabaseError)) {
     const cause = error instanceof Error && error.message ? ` (${error.message})` : '';
-    return `Cannot connect to PostgreSQL at ${host}:${port}${cause}. Start it, ${alternative}.`;
+    return `Cannot connect to PostgreSQL at ${host}:${port}${cause}. Check that it is running and that DATABASE_URL in server/.env has its address and password.`;
   }
   if (error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE) {
     return `PostgreSQL: ${error.message}. As a superuser run "ALTER ROLE ${user} CREATEDB", ${alternative}.`;

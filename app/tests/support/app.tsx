@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
 import { App } from '../../App';
 import { createRuntime } from '../../src/runtime/createRuntime';
@@ -6,19 +6,10 @@ import { CredentialStorage } from '../../src/runtime/CredentialStorage';
 
 const API_URL = `${process.env.TEST_SERVER_URL ?? 'http://api.test'}/api`;
 
-const launchedRuntimes = [];
-
-// Cached queries hold garbage collection timers, which would keep Jest running.
-afterEach(() => {
-  cleanup();
-  launchedRuntimes.splice(0).forEach(({ queryClient }) => queryClient.clear());
-});
-
 /** Starts the app, opened by a link to `path` if one is given. */
 export async function launchApp(device, path?: string) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `ondam://${path}` : null);
   const runtime = createRuntime({ apiUrl: API_URL, services: device });
-  launchedRuntimes.push(runtime);
   render(<App runtime={runtime} />);
   await screen.findAllByRole('button');
   return runtime;
