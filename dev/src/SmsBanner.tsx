@@ -1,4 +1,4 @@
-import { getFontFamily } from '@ondam/app/src/theme/typography';
+import { getFontFamily } from '@ondam/app/src/theme/fontFamilies';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';

@@ -1,5 +1,5 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -9,8 +9,10 @@ jest.mock('react-native-reanimated', () => jest.requireActual('react-native-rean
 
 configure({ asyncUtilTimeout: 15_000 });
 
-// Responses arrive between a test's steps, so their state updates need their own act().
-notifyManager.setNotifyFunction((notify) => void act(notify));
+// The whole app runs on real timers and responses, which update it between a test's steps and so outside act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // React Query's garbage collection timers would keep Jest running for minutes.
 timeoutManager.setTimeoutProvider({

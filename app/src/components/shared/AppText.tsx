@@ -3,7 +3,8 @@ import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
-import { getFontFamily, type FontWeight, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+import { getFontFamily, type FontWeight } from '../../theme/fontFamilies';
+import { TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

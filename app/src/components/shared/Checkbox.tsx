@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
-import type { FontWeight } from '../../theme/typography';
+import type { FontWeight } from '../../theme/fontFamilies';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';

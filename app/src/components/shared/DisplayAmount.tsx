@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import type { ColorName } from '../../theme/colors';
-import { getFontFamily, TEXT_VARIANTS } from '../../theme/typography';
+import { getFontFamily } from '../../theme/fontFamilies';
+import { TEXT_VARIANTS } from '../../theme/typography';
 import { AppText } from './AppText';
 
 /** Screen margins and header card padding on both sides. */

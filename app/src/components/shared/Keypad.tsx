@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radius, sizes } from '../../theme/tokens';
-import { getFontFamily } from '../../theme/typography';
+import { getFontFamily } from '../../theme/fontFamilies';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
