@@ -4,7 +4,7 @@ import { createServer } from 'node:net';
 import { concurrently } from 'concurrently';
 import { DEV_PORTS } from '../../server/dev/dev-ports';
 
-async function exitIfPortIsTaken(port: number, settingName: string): Promise<void> {
+async function exitIfPortIsInUse(port: number, settingName: string): Promise<void> {
   const server = createServer().listen(port, '0.0.0.0');
   try {
     await once(server, 'listening');
@@ -28,9 +28,9 @@ function prepareDatabase(): void {
 }
 
 async function startDevelopment(): Promise<void> {
-  await exitIfPortIsTaken(DEV_PORTS.api, 'API_PORT');
-  await exitIfPortIsTaken(DEV_PORTS.fakeServer, 'FAKE_SERVER_PORT');
-  await exitIfPortIsTaken(DEV_PORTS.expo, 'EXPO_PORT');
+  await exitIfPortIsInUse(DEV_PORTS.api, 'API_PORT');
+  await exitIfPortIsInUse(DEV_PORTS.fakeServer, 'FAKE_SERVER_PORT');
+  await exitIfPortIsInUse(DEV_PORTS.expo, 'EXPO_PORT');
   prepareDatabase();
 
   console.log(`

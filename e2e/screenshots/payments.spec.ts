@@ -47,7 +47,11 @@ test('pending redemption', async ({ app, captureScreen }) => {
   await app.pressButton(/300,000/);
   await app.pressDigits(PIN);
   await captureScreen('result-pending', payments.result.pendingMessage);
-  await openPayment(app, 'investment', payments.action.buy);
+  await app.pressButton(common.done);
+  await captureScreen('contracts-pending', app.text.contracts.transactionStates.pending);
+  await app.pressButton(/2308-4402-1968/);
+  await captureScreen('detail-pending', app.text.contracts.recentTransactions);
+  await app.pressButton(payments.title.buy);
   await captureScreen('pay-already-pending', payments.viewPending);
 });
 

@@ -34,3 +34,16 @@ test('scripts can read no token and no member data from storage', async ({ page,
 
   expect(storage).toEqual({ cookie: '', keys: ['ondam.isDeviceRegistered', 'ondam.userId'] });
 });
+
+test('an offline sign-out revokes the refresh cookie on reconnection', async ({ page, context, app }) => {
+  await app.signInNewMember('loan');
+  await page.goto('/settings');
+  await app.pressButton('Sign out');
+  await context.setOffline(true);
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(app.getButton('Join')).toBeVisible();
+
+  await context.setOffline(false);
+
+  await expect.poll(async () => (await context.cookies()).map(({ name }) => name)).toEqual(['ondam_device_token']);
+});

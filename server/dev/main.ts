@@ -7,7 +7,7 @@ import { createDevEnvironment } from './dev-environment.js';
 import { DEV_PORTS } from './dev-ports.js';
 import { loadFixtures } from './fixtures/load-fixtures.js';
 
-const UNREACHABLE_LIMIT = '100000';
+const DEV_RATE_LIMIT = '100000';
 
 /** Expo's web origin under each address of this machine, so a phone's browser can call the API too. */
 function listExpoOrigins(): string[] {
@@ -26,10 +26,10 @@ await runEntryPoint(async () => {
     LOG_LEVEL: 'warn',
     CORS_ORIGINS: listExpoOrigins().join(','),
     SECURE_COOKIES: 'false',
-    SMS_LIMIT_PER_MINUTE: UNREACHABLE_LIMIT,
-    SMS_LIMIT_PER_DAY: UNREACHABLE_LIMIT,
-    ACCOUNT_CHECK_LIMIT_PER_DAY: UNREACHABLE_LIMIT,
-    DEPOSIT_LIMIT_PER_DAY: UNREACHABLE_LIMIT,
+    SMS_LIMIT_PER_MINUTE: DEV_RATE_LIMIT,
+    SMS_LIMIT_PER_DAY: DEV_RATE_LIMIT,
+    ACCOUNT_CHECK_LIMIT_PER_DAY: DEV_RATE_LIMIT,
+    DEPOSIT_LIMIT_PER_DAY: DEV_RATE_LIMIT,
   });
   await loadFixtures(await startServer(config));
 });

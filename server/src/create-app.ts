@@ -29,6 +29,13 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   }
 
   const fastify = app.getHttpAdapter().getInstance();
+  fastify.addHook('onRequest', (request, reply, done) => {
+    // Without it, browsers and the phones' HTTP clients write member data to their disk caches.
+    if (request.url.startsWith(`${API_PREFIX}/`)) {
+      reply.header('cache-control', 'no-store');
+    }
+    done();
+  });
   fastify.addHook('onResponse', (request, reply, done) => {
     logger.logResponse(request, reply);
     done();

@@ -54,6 +54,14 @@ describe('GET /contracts', () => {
     });
   });
 
+  it('forbids caches to store the response', async () => {
+    const member = await createMember();
+
+    const response = await member.get('/contracts');
+
+    expect(response.get('Cache-Control')).toBe('no-store');
+  });
+
   it('requires a token', async () => {
     const { body } = await api.get('/contracts');
 

@@ -62,6 +62,16 @@ describe('adding an account', () => {
     expect(body.code).toBe(code);
   });
 
+  it('returns the same account when the request is repeated', async () => {
+    const member = await createMember();
+    const depositCode = await requestDepositCode(member);
+    const { body: account } = await member.post('/payment-accounts', depositCode).expect(201);
+
+    const { body } = await member.post('/payment-accounts', depositCode);
+
+    expect(body).toEqual(account);
+  });
+
   it('refuses the correct code after 5 wrong ones', async () => {
     const member = await createMember();
     const { verificationId, code } = await requestDepositCode(member);

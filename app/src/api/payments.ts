@@ -3,7 +3,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { CONTRACTS_KEY } from './contracts';
 import { readData } from './http/apiClient';
 import { UNCACHED_QUERY_OPTIONS } from './queryClient';
-import { getTransactionKey } from './transactions';
+import { getTransactionKey, PENDING_TRANSACTIONS_KEY } from './transactions';
 import type { AmountLimit, CreatedTransaction, Payment, PaymentKind, Quote, TransactionRequest } from './types';
 
 export function useAmountLimit(contractId: string, kind: PaymentKind): UseQueryResult<AmountLimit> {
@@ -28,9 +28,10 @@ export function useCreateTransaction(): (request: TransactionRequest) => Promise
   const { memberApi, queryClient, idempotencyKeys } = useRuntime();
 
   return async (body) => {
-    const identity = [body.contractId, body.kind, body.amountKrw, body.paymentAccountId, body.dueDate];
+    const { contractId, kind, amountKrw, paymentAccountId, dueDate } = body;
+    const payment: Payment = { contractId, kind, amountKrw, paymentAccountId, dueDate };
     try {
-      const transaction = await idempotencyKeys.sendWithKey(identity, (key) =>
+      const transaction = await idempotencyKeys.sendWithKey(payment, (key) =>
         readData(memberApi.POST('/transactions', { body, params: { header: { 'Idempotency-Key': key } } })),
       );
       queryClient.setQueryData(getTransactionKey(transaction.id), transaction);
@@ -38,6 +39,7 @@ export function useCreateTransaction(): (request: TransactionRequest) => Promise
     } finally {
       // Also after a timeout, when the payment may have gone through.
       void queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY });
+      void queryClient.invalidateQueries({ queryKey: PENDING_TRANSACTIONS_KEY });
     }
   };
 }

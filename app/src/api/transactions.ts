@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { CONTRACTS_KEY } from './contracts';
 import { readData } from './http/apiClient';
@@ -8,6 +7,8 @@ import type { Transaction } from './types';
 
 const PENDING_POLL_INTERVAL_MS = 3000;
 
+export const PENDING_TRANSACTIONS_KEY = ['pendingTransactions'];
+
 export function getTransactionKey(id: string): string[] {
   return ['transactions', id];
 }
@@ -15,40 +16,40 @@ export function getTransactionKey(id: string): string[] {
 /** Polls while the transaction is pending. */
 export function useTransaction(id: string): UseQueryResult<Transaction> {
   const { memberApi } = useRuntime();
-  const query = useQuery({
+  return useQuery({
     queryKey: getTransactionKey(id),
     queryFn: () => readData(memberApi.GET('/transactions/{id}', { params: { path: { id } } })),
     refetchInterval: ({ state }) => state.data?.state === 'pending' && PENDING_POLL_INTERVAL_MS,
   });
-  useReloadAfterSettlement({ isPending: query.data?.state === 'pending' });
-  return query;
 }
 
-/** Polls while one of the transactions is pending. */
 export function useRecentTransactions(contractId: string): UseQueryResult<{ items: Transaction[] }> {
   const { memberApi } = useRuntime();
-  const query = useQuery({
+  return useQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...CONTRACTS_KEY, contractId, 'transactions'],
     queryFn: () => readData(memberApi.GET('/contracts/{id}/transactions', { params: { path: { id: contractId } } })),
-    refetchInterval: ({ state }) => hasPendingTransaction(state.data?.items) && PENDING_POLL_INTERVAL_MS,
   });
-  useReloadAfterSettlement({ isPending: hasPendingTransaction(query.data?.items) });
-  return query;
 }
 
-export function hasPendingTransaction(transactions: Transaction[] = []): boolean {
-  return transactions.some(({ state }) => state === 'pending');
-}
+/** Polls while any is pending, and reloads the contracts when one has settled. */
+export function usePendingTransactions(): Transaction[] {
+  const { memberApi, queryClient } = useRuntime();
 
-/** Reloads the contracts when `isPending` turns false, because the balance has changed by then. */
-function useReloadAfterSettlement({ isPending }: { isPending: boolean }): void {
-  const { queryClient } = useRuntime();
-  const wasPending = useRef(isPending);
-  useEffect(() => {
-    if (wasPending.current && !isPending) {
+  async function fetchPendingTransactions(): Promise<Transaction[]> {
+    const { items } = await readData(memberApi.GET('/transactions/pending'));
+    const previousItems = queryClient.getQueryData<Transaction[]>(PENDING_TRANSACTIONS_KEY) ?? [];
+    const pendingIds = items.map(({ id }) => id);
+    if (previousItems.some(({ id }) => !pendingIds.includes(id))) {
       void queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY });
     }
-    wasPending.current = isPending;
-  }, [isPending, queryClient]);
+    return items;
+  }
+
+  const { data = [] } = useQuery({
+    queryKey: PENDING_TRANSACTIONS_KEY,
+    queryFn: fetchPendingTransactions,
+    refetchInterval: ({ state }) => Boolean(state.data?.length) && PENDING_POLL_INTERVAL_MS,
+  });
+  return data;
 }

@@ -7,26 +7,28 @@ const RETRY_INTERVAL_MS = 10_000;
 
 /** Tracks the connection, and reloads visible data on reconnection, on foreground and while the API is unreachable. */
 export function useConnectionRecovery(): void {
-  const { services, connectionStore, queryClient } = useRuntime();
+  const { services, connectionStore, queryClient, sessionManager } = useRuntime();
 
   useEffect(() => {
-    function retryIfUnreachable(): void {
+    function retryFailedRequests(): void {
       const { isDeviceConnected, isApiReachable } = connectionStore.getState();
+      // A failure keeps the mark, so the next call tries again.
+      sessionManager.revokeMarkedCookie().catch(() => undefined);
       if (isDeviceConnected && !isApiReachable) {
         void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
       }
     }
 
-    const timer = setInterval(retryIfUnreachable, RETRY_INTERVAL_MS);
+    const timer = setInterval(retryFailedRequests, RETRY_INTERVAL_MS);
     const stopWatching = services.network.watchConnection((isDeviceConnected) => {
       connectionStore.setState({ isDeviceConnected });
-      retryIfUnreachable();
+      retryFailedRequests();
     });
     return () => {
       clearInterval(timer);
       stopWatching();
     };
-  }, [services, connectionStore, queryClient]);
+  }, [services, connectionStore, queryClient, sessionManager]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));

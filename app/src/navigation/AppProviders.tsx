@@ -4,6 +4,7 @@ import { I18nextProvider } from 'react-i18next';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppearanceProvider } from '../components/settings/AppearanceProvider';
 import { ErrorBoundary } from '../components/shared/ErrorBoundary';
+import { KeyboardInsetView } from '../components/shared/KeyboardInsetView';
 import { ToastProvider } from '../components/shared/Toast';
 import type { Runtime } from '../runtime/createRuntime';
 import { RuntimeContext } from '../runtime/RuntimeContext';
@@ -16,7 +17,9 @@ export function AppProviders({ runtime, children }: { runtime: Runtime; children
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
               <ErrorBoundary>
-                <ToastProvider>{children}</ToastProvider>
+                <KeyboardInsetView>
+                  <ToastProvider>{children}</ToastProvider>
+                </KeyboardInsetView>
               </ErrorBoundary>
             </AppearanceProvider>
           </SafeAreaProvider>

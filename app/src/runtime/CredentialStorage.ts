@@ -3,6 +3,7 @@ import type { DeviceServices } from '../services/deviceServices';
 
 const USER_ID_KEY = 'ondam.userId';
 const IS_DEVICE_REGISTERED_KEY = 'ondam.isDeviceRegistered';
+const IS_COOKIE_MARKED_KEY = 'ondam.isCookieMarkedForRevocation';
 const DEVICE_ID_KEY = 'ondam.deviceId';
 
 const TOKEN_NAMES = ['accessToken', 'refreshToken', 'deviceToken'] as const;
@@ -15,7 +16,11 @@ export type StoredSession = Pick<Tokens, 'userId'> & Partial<Tokens>;
  * read their cookies, and iOS keeps keychain items after an uninstall.
  */
 export class CredentialStorage {
-  constructor(private readonly services: DeviceServices) {}
+  private readonly usesCookies: boolean;
+
+  constructor(private readonly services: DeviceServices) {
+    this.usesCookies = services.secureStorage === null;
+  }
 
   async readSession(): Promise<StoredSession | null> {
     const [userId, accessToken, refreshToken] = await Promise.all([
@@ -23,8 +28,7 @@ export class CredentialStorage {
       this.readToken('accessToken'),
       this.readToken('refreshToken'),
     ]);
-    const usesCookies = this.services.secureStorage === null;
-    return userId && (refreshToken || usesCookies) ? { userId, accessToken, refreshToken } : null;
+    return userId && (refreshToken || this.usesCookies) ? { userId, accessToken, refreshToken } : null;
   }
 
   /** If a store fails, the sign-in still lasts until the app closes. */
@@ -34,6 +38,7 @@ export class CredentialStorage {
       ...TOKEN_NAMES.map((name) => this.saveToken(name, tokens[name])),
       plainStorage.setItem(USER_ID_KEY, tokens.userId),
       plainStorage.setItem(IS_DEVICE_REGISTERED_KEY, 'true'),
+      this.unmarkCookie(),
     ]);
   }
 
@@ -45,6 +50,20 @@ export class CredentialStorage {
       secureStorage?.removeItem('ondam.accessToken'),
       secureStorage?.removeItem('ondam.refreshToken'),
     ]);
+  }
+
+  async markCookieForRevocation(): Promise<void> {
+    if (this.usesCookies) {
+      await this.services.plainStorage.setItem(IS_COOKIE_MARKED_KEY, 'true');
+    }
+  }
+
+  async readIsCookieMarked(): Promise<boolean> {
+    return (await this.readMarker(IS_COOKIE_MARKED_KEY)) !== null;
+  }
+
+  unmarkCookie(): Promise<void> {
+    return this.services.plainStorage.removeItem(IS_COOKIE_MARKED_KEY);
   }
 
   readDeviceToken(): Promise<string | undefined> {

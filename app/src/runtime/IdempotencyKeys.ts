@@ -10,12 +10,12 @@ export class IdempotencyKeys {
 
   constructor(private readonly services: Pick<DeviceServices, 'plainStorage' | 'crypto'>) {}
 
-  /** `identity` holds the fields that make two requests the same. Only its hash is stored. */
+  /** Requests with equal `fields` are the same request. Only their hash is stored. */
   async sendWithKey<Result>(
-    identity: unknown[],
+    fields: Record<string, string | undefined>,
     sendRequest: (idempotencyKey: string) => Promise<Result>,
   ): Promise<Result> {
-    const storageKey = `ondam.idempotencyKey.${await this.services.crypto.hashText(JSON.stringify(identity))}`;
+    const storageKey = `ondam.idempotencyKey.${await this.services.crypto.hashText(JSON.stringify(fields))}`;
     const pendingKey = this.pendingKeys.get(storageKey) ?? this.getOrCreateKey(storageKey);
     this.pendingKeys.set(storageKey, pendingKey);
     const idempotencyKey = await pendingKey.finally(() => this.pendingKeys.delete(storageKey));
@@ -27,9 +27,11 @@ export class IdempotencyKeys {
 
   private async getOrCreateKey(storageKey: string): Promise<string> {
     const { plainStorage, crypto } = this.services;
-    const [storedKey, expiresAtMs] = (await plainStorage.getItem(storageKey))?.split(' ') ?? [];
-    const idempotencyKey = storedKey && Number(expiresAtMs) > Date.now() ? storedKey : crypto.generateUuid();
-    await plainStorage.setItem(storageKey, `${idempotencyKey} ${Date.now() + KEY_TTL_MS}`);
-    return idempotencyKey;
+    const storedEntry = new URLSearchParams((await plainStorage.getItem(storageKey)) ?? '');
+    const isExpired = Number(storedEntry.get('expiresAtMs')) <= Date.now();
+    const key = (isExpired ? null : storedEntry.get('key')) ?? crypto.generateUuid();
+    const entry = new URLSearchParams({ key, expiresAtMs: String(Date.now() + KEY_TTL_MS) });
+    await plainStorage.setItem(storageKey, entry.toString());
+    return key;
   }
 }

@@ -11,6 +11,7 @@ import type { OfflineCache } from './OfflineCache';
 interface SessionDependencies {
   transport: Transport;
   publicApi: ApiClient;
+  memberApi: ApiClient;
   credentials: CredentialStorage;
   offlineCache: OfflineCache;
   queryClient: QueryClient;
@@ -49,6 +50,28 @@ export class SessionManager {
       hasSessionExpired: false,
       signInCount: signInCount + 1,
     }));
+  }
+
+  /** Signs out on this device even when the server cannot be told. */
+  async signOut(): Promise<void> {
+    const { memberApi, credentials } = this.dependencies;
+    await readData(memberApi.POST('/auth/sign-out')).catch(() => credentials.markCookieForRevocation());
+    await this.endSession();
+  }
+
+  /** Completes a browser's offline sign-out: only the server can clear its HttpOnly cookie. */
+  async revokeMarkedCookie(): Promise<void> {
+    const { publicApi, credentials } = this.dependencies;
+    if (!(await credentials.readIsCookieMarked())) {
+      return;
+    }
+    const { data: tokens, error } = await publicApi.POST('/auth/refresh', { body: {} });
+    if (tokens) {
+      await readData(publicApi.POST('/auth/sign-out', { headers: { authorization: `Bearer ${tokens.accessToken}` } }));
+    }
+    if (tokens || error.code === 'TOKEN_INVALID') {
+      await credentials.unmarkCookie();
+    }
   }
 
   /** Removes the member's tokens and data from this device. */

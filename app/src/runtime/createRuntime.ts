@@ -43,12 +43,17 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   const preferencesStore = createPreferencesStore(services.plainStorage);
   const queryClient = createQueryClient();
 
-  const transport = createTransport(services.network, (isApiReachable) => connectionStore.setState({ isApiReachable }));
+  const transport = createTransport(services.network, (isApiReachable) =>
+    // A response proves a connection, whatever the operating system last reported.
+    connectionStore.setState(isApiReachable ? { isApiReachable, isDeviceConnected: true } : { isApiReachable }),
+  );
   const publicApi = createApiClient(apiUrl, transport);
+  const memberApi = createApiClient(apiUrl, (request) => sessionManager.sendMemberRequest(request));
   const credentials = new CredentialStorage(services);
   const offlineCache = new OfflineCache(services, queryClient);
   const sessionManager = new SessionManager({
     transport,
+    memberApi,
     publicApi,
     credentials,
     offlineCache,
@@ -64,7 +69,7 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   return {
     services,
     publicApi,
-    memberApi: createApiClient(apiUrl, (request) => sessionManager.sendMemberRequest(request)),
+    memberApi,
     queryClient,
     credentials,
     sessionManager,

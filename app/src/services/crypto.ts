@@ -45,6 +45,8 @@ export const crypto: CryptoService = {
       encryptedText.slice(IV_BASE64_LENGTH),
     );
     const bytes = await aesDecryptAsync(sealedData, await AESEncryptionKey.import(key, 'base64'));
-    return new TextDecoder().decode(bytes);
+    // Android 9 and earlier return a buffer that is longer than the plaintext.
+    const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    return new TextDecoder().decode(bytes.slice(0, plaintextSize));
   },
 };

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState } from 'react-native';
 
 export interface NetworkService {
   fetch: (url: string, init: RequestInit) => Promise<Response>;
@@ -11,8 +12,10 @@ export const network: NetworkService = {
 
   watchConnection(onChange) {
     const reportState = ({ isConnected }: NetworkState): void => onChange(isConnected !== false);
-    void getNetworkStateAsync().then(reportState);
-    const subscription = addNetworkStateListener(reportState);
-    return () => subscription.remove();
+    const readState = (): void => void getNetworkStateAsync().then(reportState);
+    readState();
+    // Android can leave a stale event after a network change in the background, so foregrounding reads the state again.
+    const subscriptions = [addNetworkStateListener(reportState), AppState.addEventListener('change', readState)];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
   },
 };

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { changePrepaymentFee, injectFault, listExecutedAmounts, PIN, runJobs } from '../../../dev/testing/backend';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
 import { enterRepayment, launchAsMember } from '../support/journeys';
+import { createDeferred } from '../support/stubApi';
 
 async function confirmRepayment() {
   await enterRepayment('200000');
@@ -73,6 +74,45 @@ it('updates a pending result by itself', async () => {
   await runJobs(customer);
 
   expect(await screen.findByText('₩200,000 repaid')).toBeOnTheScreen();
+});
+
+it('updates the contract list when a payment settles after the member left its result', async () => {
+  const { customer } = await launchAsMember('loan', 'contracts');
+  await injectFault(customer, 'PUT /core/transactions', 'error');
+  await confirmRepayment();
+  await pressDigits(PIN);
+  await pressButton('Done');
+  await screen.findByText('Processing');
+
+  await runJobs(customer);
+
+  expect(await screen.findByText('₩12,200,000')).toBeOnTheScreen();
+});
+
+it('stays on the PIN step when it is closed during submission', async () => {
+  const { device } = await launchAsMember('loan', 'contracts');
+  await confirmRepayment();
+  const connection = createDeferred();
+  device.network.fetchResponse = (url, init) => connection.promise.then(() => fetch(url, init));
+  await pressDigits(PIN);
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Enter your simple password')).toBeOnTheScreen();
+  connection.resolve();
+  await screen.findByText('₩200,000 repaid');
+});
+
+it('warns on Confirm that an unanswered payment may have been made', async () => {
+  const { device } = await launchAsMember('loan', 'contracts');
+  loseNextTransactionResponse(device);
+  await confirmRepayment();
+  await pressDigits(PIN);
+  await screen.findByRole('button', { name: 'Try again' });
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('This may already have gone through.')).toBeOnTheScreen();
 });
 
 it('asks for a new confirmation when the fee changed', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getMemberRecords, PIN, WRONG_PIN } from '../../../dev/testing/backend';
+import { createCustomer, enrollCustomer, getMemberRecords, PIN, WRONG_PIN } from '../../../dev/testing/backend';
 import { launchApp, pressButton, pressDigits } from '../support/app';
 import { createPin, launchAsMember, signOut, verifyIdentity } from '../support/journeys';
 
@@ -38,6 +38,18 @@ it('signs in after a forgotten PIN is reset', async () => {
   await createPin('402817');
 
   expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});
+
+it('signs in another member on a registered device', async () => {
+  const otherCustomer = await createCustomer('empty');
+  await enrollCustomer(otherCustomer);
+  await openSignIn();
+  await pressButton('Sign in as someone else');
+  await verifyIdentity(otherCustomer);
+
+  await pressDigits(PIN);
+
+  expect(await screen.findByText('No contracts yet.')).toBeOnTheScreen();
 });
 
 it('opens a linked member screen after sign-in', async () => {

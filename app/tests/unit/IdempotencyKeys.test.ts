@@ -1,11 +1,11 @@
 import { IdempotencyKeys } from '../../src/runtime/IdempotencyKeys';
 import { createTestDevice } from '../support/testDevice';
 
-const REPAYMENT = ['loan-1', 'repayment', '200000'];
+const REPAYMENT = { contractId: 'loan-1', kind: 'repayment', amountKrw: '200000' };
 
 /** Both resolve with the key that the request carried. */
-const sendAnswered = (keys, identity) => keys.sendWithKey(identity, (key) => Promise.resolve(key));
-const sendUnanswered = (keys, identity) => keys.sendWithKey(identity, (key) => Promise.reject(key)).catch((key) => key);
+const sendAnswered = (keys, fields) => keys.sendWithKey(fields, (key) => Promise.resolve(key));
+const sendUnanswered = (keys, fields) => keys.sendWithKey(fields, (key) => Promise.reject(key)).catch((key) => key);
 
 afterEach(() => jest.useRealTimers());
 
@@ -35,7 +35,7 @@ it('uses a new key for another amount', async () => {
   const keys = new IdempotencyKeys(createTestDevice());
   const firstKey = await sendUnanswered(keys, REPAYMENT);
 
-  expect(await sendAnswered(keys, ['loan-1', 'repayment', '300000'])).not.toBe(firstKey);
+  expect(await sendAnswered(keys, { ...REPAYMENT, amountKrw: '300000' })).not.toBe(firstKey);
 });
 
 it('uses a new key a day after an unanswered request', async () => {

@@ -9,5 +9,5 @@ await runEntryPoint(async () => {
   const stack = await startTestStack({ WEB_APP_DIRECTORY: process.env.WEB_APP_DIRECTORY });
   process.send?.({ TEST_SERVER_URL: stack.serverUrl, TEST_FAKE_SERVER_URL: stack.fakeServerUrl });
   await disconnection;
-  await stack.stop();
+  await stack.stopStack();
 });

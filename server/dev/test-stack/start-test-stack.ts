@@ -12,7 +12,7 @@ export interface TestStack {
   fakeServer: FakeServer;
   serverUrl: string;
   fakeServerUrl: string;
-  stop: () => Promise<void>;
+  stopStack: () => Promise<void>;
 }
 
 /** Starts the API on a temporary database and free ports. No job worker runs; tests run jobs explicitly. */
@@ -30,10 +30,10 @@ export async function startTestStack(settings: Environment = {}): Promise<TestSt
   const app = await createApp(config);
   await app.listen(0, '127.0.0.1');
 
-  async function stop(): Promise<void> {
+  async function stopStack(): Promise<void> {
     await app.close();
     await fakeServer.server.close();
     await dropDatabase(databaseUrl);
   }
-  return { app, fakeServer, serverUrl: await app.getUrl(), fakeServerUrl, stop };
+  return { app, fakeServer, serverUrl: await app.getUrl(), fakeServerUrl, stopStack };
 }

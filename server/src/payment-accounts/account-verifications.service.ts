@@ -74,10 +74,8 @@ export class AccountVerificationsService {
       bankCode: verification.bankCode,
       accountNumber: this.cryptoService.decryptText(verification.encryptedAccountNumber),
     });
-    return this.verifications.manager.transaction(async (manager) => {
-      await this.verificationCodesService.consumeCode(manager, verificationId);
-      return this.paymentAccountsService.saveCoreAccount(manager, userId, coreAccount);
-    });
+    // The code is not consumed: registering is idempotent, so a retry after a lost response returns the account.
+    return this.paymentAccountsService.saveCoreAccount(this.verifications.manager, userId, coreAccount);
   }
 
   private consumeDailyQuota(key: string, maxRequestCount: number): Promise<void> {

@@ -50,14 +50,15 @@ export class AmountLimitsService {
   private async getRemainingContributionKrw(userId: string): Promise<string> {
     const currentYear = Number(getToday().slice(0, 4));
     const pensions = await this.contractsService.listContractsOfType(userId, 'pension');
-    const pendingTransactions = await this.transactionsService.listPendingTransactions(pensions.map(({ id }) => id));
+    const pendingTransactions = await this.transactionsService.listPendingTransactions(userId);
+    const pendingContributions = pendingTransactions.filter(({ kind }) => kind === 'contribution');
 
     const contributedKrw = sumKrw(
       pensions.map(({ terms }) =>
         terms.yearlyContribution?.year === currentYear ? terms.yearlyContribution.amountKrw : '0',
       ),
     );
-    const pendingKrw = sumKrw(pendingTransactions.map(({ amountKrw }) => amountKrw));
+    const pendingKrw = sumKrw(pendingContributions.map(({ amountKrw }) => amountKrw));
     const remainingKrw = YEARLY_CONTRIBUTION_LIMIT_KRW.minus(contributedKrw).minus(pendingKrw);
     return remainingKrw.gt(0) ? remainingKrw.toFixed() : '0';
   }

@@ -58,7 +58,8 @@ export class QuotesService {
 
   private async getEligibleContract(userId: string, { contractId, kind }: PaymentTargetDto): Promise<Contract> {
     const contract = await this.contractsService.getContract(userId, contractId);
-    const [pendingTransaction] = await this.transactionsService.listPendingTransactions([contractId]);
+    const pendingTransactions = await this.transactionsService.listPendingTransactions(userId);
+    const pendingTransaction = pendingTransactions.find((transaction) => transaction.contractId === contractId);
     if (pendingTransaction) {
       throw new DomainError('TRANSACTION_ALREADY_PENDING', `contractId ${contractId} has a pending transaction`, {
         pendingTransactionId: pendingTransaction.id,

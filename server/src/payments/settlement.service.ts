@@ -55,7 +55,7 @@ export class SettlementService implements OnModuleInit {
   }
 
   private async rescheduleOverdueRechecks(): Promise<void> {
-    const overdueTransactions = await this.transactionsService.listPendingSince(
+    const overdueTransactions = await this.transactionsService.listPendingCreatedBefore(
       getInstantAfter(-RECHECK_DELAY_SECONDS),
     );
     for (const transaction of overdueTransactions) {

@@ -12,7 +12,7 @@ export type SecurityStep = (typeof SECURITY_STEPS)[number];
 @Entity('transactions')
 @Unique(['userId', 'idempotencyKey'])
 @Unique(['contractId', 'receiptNo'])
-@Index(['contractId'], { unique: true, where: `state = 'pending'` })
+@Index(['userId', 'contractId'], { unique: true, where: `state = 'pending'` })
 @Index(['contractId', 'at'])
 export class Transaction {
   @PrimaryGeneratedColumn('uuid')

@@ -24,6 +24,13 @@ export class TransactionsController {
     return { items: transactions.map(mapToTransactionDto) };
   }
 
+  @Get('transactions/pending')
+  @ZodResponse({ status: 200, type: TransactionListDto })
+  async listPendingTransactions(@CurrentUserId() userId: string): Promise<TransactionListDto> {
+    const transactions = await this.transactionsService.listPendingTransactions(userId);
+    return { items: transactions.map(mapToTransactionDto) };
+  }
+
   @Get('transactions/:id')
   @ZodResponse({ status: 200, type: TransactionDto })
   async getTransaction(@CurrentUserId() userId: string, @Param() { id }: IdParamsDto): Promise<TransactionDto> {

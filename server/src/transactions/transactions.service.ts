@@ -49,11 +49,11 @@ export class TransactionsService {
     });
   }
 
-  listPendingTransactions(contractIds: string[]): Promise<Transaction[]> {
-    return this.transactions.findBy({ contractId: In(contractIds), state: 'pending' });
+  listPendingTransactions(userId: string): Promise<Transaction[]> {
+    return this.transactions.findBy({ userId, state: 'pending' });
   }
 
-  listPendingSince(instant: Date): Promise<Transaction[]> {
+  listPendingCreatedBefore(instant: Date): Promise<Transaction[]> {
     return this.transactions.findBy({ state: 'pending', at: LessThan(instant) });
   }
 

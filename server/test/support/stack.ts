@@ -16,7 +16,7 @@ beforeEach(() => {
   stack.fakeServer.faults.length = 0;
 });
 
-afterAll(() => stack.stop());
+afterAll(() => stack.stopStack());
 
 export function advanceClock(seconds: number) {
   vi.setSystemTime(Date.now() + seconds * 1000);

@@ -56,7 +56,7 @@ export class MemberSession {
     });
     this.assertOpen();
     // The user id differs when another browser tab has replaced the cookie with another member's.
-    if (tokens?.userId !== this.tokens.userId) {
+    if (tokens === null || tokens.userId !== this.tokens.userId) {
       return this.expireSession();
     }
     this.tokens = tokens;

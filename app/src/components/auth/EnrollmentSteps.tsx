@@ -65,7 +65,7 @@ export function EnrollmentSteps({
         <PinStep
           title={t('auth.pin.enter')}
           description={purpose === 'join' ? t('auth.pin.alreadyMember') : t('auth.pin.toSignIn')}
-          secondaryAction={{ label: t('auth.pin.forgot'), onPress: () => setStep('newPin') }}
+          secondaryActions={[{ label: t('auth.pin.forgot'), onPress: () => setStep('newPin') }]}
           onSubmit={(pin) => api.registerDevice(pin).catch(handleError)}
         />
       );

@@ -46,7 +46,7 @@ export function NewPinSteps({ initialErrorMessage, onValidate, onSubmit }: NewPi
       key="second"
       title={t('auth.pin.repeat')}
       description={t('auth.pin.repeatDescription')}
-      secondaryAction={{ label: t('auth.pin.startOver'), onPress: () => setFirstPin(null) }}
+      secondaryActions={[{ label: t('auth.pin.startOver'), onPress: () => setFirstPin(null) }]}
       onSubmit={acceptSecondPin}
     />
   );

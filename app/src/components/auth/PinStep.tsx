@@ -28,7 +28,7 @@ interface PinStepProps {
   initialErrorMessage?: string;
   /** Replaces the description while a retry is offered. */
   retryHint?: string;
-  secondaryAction?: ButtonProps;
+  secondaryActions?: ButtonProps[];
   /** Called at the sixth digit. A rejection is shown and clears the digits. */
   onSubmit: (pin: string) => Promise<void>;
 }
@@ -38,7 +38,7 @@ export function PinStep({
   description,
   initialErrorMessage,
   retryHint,
-  secondaryAction,
+  secondaryActions = [],
   onSubmit,
 }: PinStepProps): ReactNode {
   const { t } = useTranslation();
@@ -106,9 +106,10 @@ export function PinStep({
             onPress={() => changePin(submission.variables ?? '')}
           />
         )}
-        {!canRetry && secondaryAction && (
-          <Button {...secondaryAction} variant="text" size="small" isDisabled={isSubmitting} />
-        )}
+        {!canRetry &&
+          secondaryActions.map((action) => (
+            <Button key={action.label} {...action} variant="text" size="small" isDisabled={isSubmitting} />
+          ))}
       </View>
     </Screen>
   );

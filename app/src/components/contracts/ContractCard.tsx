@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { usePendingTransactions } from '../../api/transactions';
 import type { Contract } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStartPayment } from '../../hooks/useStartPayment';
@@ -10,6 +11,7 @@ import { countDaysUntil } from '../../lib/dates';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
@@ -25,6 +27,7 @@ export function ContractCard({ contract }: { contract: Contract }): ReactNode {
   const navigation = useNavigation();
   const startPayment = useStartPayment();
   const isOffline = useIsOffline();
+  const hasPendingTransaction = usePendingTransactions().some(({ contractId }) => contractId === contract.id);
   const productName = formatProductName(contract);
   return (
     <Card>
@@ -50,22 +53,26 @@ export function ContractCard({ contract }: { contract: Contract }): ReactNode {
       {contract.availableKinds.length > 0 && (
         <SplitRow style={styles.footer}>
           <FooterFigure contract={contract} />
-          <View style={styles.actions}>
-            {contract.availableKinds.map((kind) => (
-              <Button
-                key={kind}
-                variant="tonal"
-                size="small"
-                label={t(`payments.action.${kind}`)}
-                accessibilityLabel={t('payments.actionOnContract', {
-                  action: t(`payments.action.${kind}`),
-                  productName,
-                })}
-                isDisabled={isOffline}
-                onPress={() => startPayment(contract, kind)}
-              />
-            ))}
-          </View>
+          {hasPendingTransaction ? (
+            <Badge label={t('contracts.transactionStates.pending')} tone="warning" />
+          ) : (
+            <View style={styles.actions}>
+              {contract.availableKinds.map((kind) => (
+                <Button
+                  key={kind}
+                  variant="tonal"
+                  size="small"
+                  label={t(`payments.action.${kind}`)}
+                  accessibilityLabel={t('payments.actionOnContract', {
+                    action: t(`payments.action.${kind}`),
+                    productName,
+                  })}
+                  isDisabled={isOffline}
+                  onPress={() => startPayment(contract, kind)}
+                />
+              ))}
+            </View>
+          )}
         </SplitRow>
       )}
     </Card>

@@ -12,6 +12,7 @@ import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
+import { PendingTransactionBanners } from '../transactions/PendingTransactionBanners';
 import { ContractGroupsCard } from './ContractGroupsCard';
 import { ContractTotalsCard } from './ContractTotalsCard';
 import { UpcomingPayments } from './UpcomingPayments';
@@ -39,6 +40,7 @@ export function MemberHome(): ReactNode {
       {contracts && (
         <>
           <OfflineBanner updatedAt={contracts.syncedAt} />
+          <PendingTransactionBanners />
           <ContractTotalsCard contracts={contracts.items} />
           <ContractGroupsCard contracts={contracts.items} />
           {contracts.items.length > 0 && <UpcomingPayments contracts={contracts.items} />}

@@ -33,7 +33,7 @@ export function PaymentConfirmation({
   const { isDeviceConnected } = useConnectionState();
   const { data: quote, error, isFetching, refetch } = useQuote(payment);
   const [confirmedPayment, setConfirmedPayment] = useState<ConfirmedPayment | null>(null);
-  const [hasFeeChanged, setHasFeeChanged] = useState(false);
+  const [notice, setNotice] = useState<'feeChanged' | 'outcomeUnknown' | null>(null);
   const [isSecurityPromptOpen, setIsSecurityPromptOpen] = useState(false);
   const title = t('payments.confirm.title');
 
@@ -46,7 +46,7 @@ export function PaymentConfirmation({
   }
 
   function requestNewConfirmation(): void {
-    setHasFeeChanged(true);
+    setNotice('feeChanged');
     setConfirmedPayment(null);
     void refetch();
   }
@@ -56,6 +56,7 @@ export function PaymentConfirmation({
       <AuthorizationStep
         payment={confirmedPayment}
         onCancel={() => setConfirmedPayment(null)}
+        onOutcomeUnknown={() => setNotice('outcomeUnknown')}
         onFeeChanged={requestNewConfirmation}
       />
     );
@@ -93,7 +94,15 @@ export function PaymentConfirmation({
       }
     >
       {!isDeviceConnected && <Banner icon="cloud-offline-outline" title={t('common.offline.disconnected')} />}
-      {hasFeeChanged && (
+      {notice === 'outcomeUnknown' && (
+        <Banner
+          tone="warning"
+          icon="alert-circle"
+          title={t('payments.confirm.outcomeUnknown')}
+          message={t('payments.confirm.confirmToCheck')}
+        />
+      )}
+      {notice === 'feeChanged' && (
         <Banner
           tone="warning"
           icon="alert-circle"

@@ -7,6 +7,7 @@ import { type ErrorCode, hasErrorCode } from '../../lib/apiError';
 import { Button } from '../shared/Button';
 import { ErrorState } from '../shared/ErrorState';
 import { StatusView } from '../shared/StatusView';
+import { useToast } from '../shared/Toast';
 
 /** Sending the same request again cannot resolve these. */
 const FINAL_ERROR_CODES: ErrorCode[] = [
@@ -30,6 +31,7 @@ export function PaymentRefusal({ contractId, error, onRetry }: PaymentRefusalPro
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const exitPaymentFlow = useExitPaymentFlow();
+  const showToast = useToast();
   const sync = useSyncContracts();
   if (!hasErrorCode(error, ...FINAL_ERROR_CODES)) {
     return <ErrorState title={t('payments.unavailable')} error={error} onRetry={onRetry} />;
@@ -37,7 +39,7 @@ export function PaymentRefusal({ contractId, error, onRetry }: PaymentRefusalPro
 
   function openContract(): void {
     // The refusal may mean that the stored contract is outdated.
-    sync.mutate();
+    sync.mutateAsync().catch((syncError: unknown) => showToast(getErrorMessage(syncError)));
     exitPaymentFlow('ContractDetail', { contractId });
   }
 

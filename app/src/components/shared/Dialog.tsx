@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -21,7 +21,11 @@ export function Dialog({ appearance, title, message, confirmAction, dismissActio
   return (
     <ModalOverlay label={title} position="center" onClose={dismissAction.onPress}>
       <View style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={Platform.select({ web: 0 })}
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           {appearance && <IconTile {...appearance} size="medium" />}
           <AppText role="heading" variant="section" color="heading" align="center">
             {title}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../theme/ThemeContext';
 
 interface ModalOverlayProps {
@@ -12,12 +13,13 @@ interface ModalOverlayProps {
 /** Dims the screen. A tap outside, Android back and Escape call `onClose`. */
 export function ModalOverlay({ label, position, onClose, children }: ModalOverlayProps): ReactNode {
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={label}
       onRequestClose={onClose}
     >

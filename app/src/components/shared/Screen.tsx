@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeContext';
 import { contentColumn, sizes, spacing } from '../../theme/tokens';
@@ -32,12 +32,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = { paddingBottom: insets.bottom + spacing.md };
   return (
-    // Android needs the padding too: an edge-to-edge window is not resized for the keyboard.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors[background] }]}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors[background] }]}>
       <View style={styles.header}>
         <IconButton
           icon={exitIcon === 'back' ? 'chevron-back' : 'close'}
@@ -60,7 +55,7 @@ export function Screen({
         {children}
       </ScrollView>
       {footer ? <View style={[styles.footer, bottomInset]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -18,7 +18,7 @@ export function TransactionReceipt({
   const { t } = useTranslation();
   const { formatKrw, formatDate, formatProductName, formatAccount } = useFormatters();
   const account = usePaymentAccounts().data?.items.find(({ id }) => id === transaction.paymentAccountId);
-  const { kind, state, feeKrw, balanceAfterKrw, receiptNo } = transaction;
+  const { kind, state, feeKrw, dueDate, balanceAfterKrw, receiptNo } = transaction;
   return (
     <Card>
       <DetailRow label={t('payments.result.contract')} value={formatProductName(contract)} />
@@ -37,9 +37,7 @@ export function TransactionReceipt({
           value={formatKrw(balanceAfterKrw)}
         />
       )}
-      {kind === 'premium' && state === 'done' && contract.nextDueDate !== null && (
-        <DetailRow label={t('contracts.nextDue.insurance')} value={formatDate(contract.nextDueDate, 'full')} />
-      )}
+      {dueDate !== null && <DetailRow label={t('payments.confirm.dueDate')} value={formatDate(dueDate, 'full')} />}
       {receiptNo !== null && <DetailRow label={t('payments.result.receiptNo')} value={receiptNo} />}
     </Card>
   );

@@ -13,6 +13,7 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   const { sessionManager } = useRuntime();
   const { signInWithPin } = useSessionApi();
   const { isDeviceRegistered, hasSessionExpired } = useAuthState();
+  const [isAnotherPerson, setIsAnotherPerson] = useState(false);
   const [notice, setNotice] = useState<string>();
 
   async function submitPin(pin: string): Promise<void> {
@@ -29,14 +30,17 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
     }
   }
 
-  if (!isDeviceRegistered) {
+  if (!isDeviceRegistered || isAnotherPerson) {
     return <IdentityFlow purpose="signIn" initialNotice={notice} />;
   }
   return (
     <PinStep
       title={t('auth.pin.enter')}
       description={hasSessionExpired ? t('errors.SESSION_ENDED') : t('auth.pin.toSignIn')}
-      secondaryAction={{ label: t('auth.pin.forgot'), onPress: () => navigation.replace('ResetPin') }}
+      secondaryActions={[
+        { label: t('auth.pin.forgot'), onPress: () => navigation.replace('ResetPin') },
+        { label: t('auth.signInAsAnother'), onPress: () => setIsAnotherPerson(true) },
+      ]}
       onSubmit={submitPin}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContractDetail } from '../../api/contracts';
-import { hasPendingTransaction, useRecentTransactions } from '../../api/transactions';
+import { useRecentTransactions } from '../../api/transactions';
 import type { Contract } from '../../api/types';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
 import { ContractActions } from '../../components/contracts/ContractActions';
@@ -13,6 +13,7 @@ import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
 import { SectionTitle } from '../../components/shared/SectionTitle';
 import { Skeleton } from '../../components/shared/Skeleton';
+import { PendingTransactionBanners } from '../../components/transactions/PendingTransactionBanners';
 import { TransactionList } from '../../components/transactions/TransactionList';
 import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -39,9 +40,7 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
       footer={contract.availableKinds.length > 0 && <ContractActions contract={contract} />}
     >
       <OfflineBanner updatedAt={syncedAt} />
-      {hasPendingTransaction(transactionsQuery.data?.items) && (
-        <Banner tone="warning" icon="time" message={t('errors.TRANSACTION_ALREADY_PENDING')} />
-      )}
+      <PendingTransactionBanners contractId={contract.id} />
       <ContractHeaderCard contract={contract} terms={detailQuery.data?.terms} />
       {contract.status !== 'active' && <Banner message={t(`contracts.statusNotice.${contract.status}`)} />}
       <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>

@@ -17,3 +17,12 @@ it('refuses to decrypt with another key', async () => {
     name: 'OperationError',
   });
 });
+
+it('ignores the padding that Android 9 leaves after the plaintext', async () => {
+  const key = await crypto.generateKey();
+  const encryptedText = await crypto.encryptText('{}', key);
+  const nativeModule = jest.requireMock('expo-crypto/build/aes/ExpoCryptoAES').default;
+  jest.spyOn(nativeModule, 'decryptAsync').mockResolvedValueOnce(new TextEncoder().encode('{}'.padEnd(18, '\0')));
+
+  expect(await crypto.decryptText(encryptedText, key)).toBe('{}');
+});

@@ -230,7 +230,7 @@ export class InitialSchema1799428974792 implements MigrationInterface {
             CREATE INDEX "IDX_e86c95babc0a738c921bdfc1ed" ON "transactions" ("contract_id", "at")
         `);
     await queryRunner.query(`
-            CREATE UNIQUE INDEX "IDX_59e0de562b2bd91a620d0f37a8" ON "transactions" ("contract_id")
+            CREATE UNIQUE INDEX "IDX_9f2c888549176edd61a9c8e25a" ON "transactions" ("user_id", "contract_id")
             WHERE state = 'pending'
         `);
     await queryRunner.query(`
@@ -321,7 +321,7 @@ export class InitialSchema1799428974792 implements MigrationInterface {
             ALTER TABLE "contract_sync_states" DROP CONSTRAINT "FK_1ca2b48e910ea19b4ec2244aa10"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_59e0de562b2bd91a620d0f37a8"
+            DROP INDEX "public"."IDX_9f2c888549176edd61a9c8e25a"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_e86c95babc0a738c921bdfc1ed"

@@ -13,6 +13,7 @@ export const transactionSchema = z.object({
   kind: transactionKindSchema,
   amountKrw: krwSchema,
   feeKrw: krwSchema,
+  dueDate: z.iso.date().nullable(),
   state: z.enum(TRANSACTION_STATES),
   securityStep: z.enum(SECURITY_STEPS),
   receiptNo: z.string().nullable(),

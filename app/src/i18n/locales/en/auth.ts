@@ -2,6 +2,7 @@ export const auth = {
   join: 'Join',
   signIn: 'Sign in',
   resetPin: 'Reset password',
+  signInAsAnother: 'Sign in as someone else',
   prompt: {
     title: 'Sign in to continue',
     message: 'Your insurance, pension, loans and funds are all behind one sign-in.',

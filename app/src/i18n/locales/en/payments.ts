@@ -61,9 +61,12 @@ export const payments = {
       redeem: 'To redeem {{amount}}',
     },
     retryIsSafe: 'Trying again won’t charge you twice.',
+    outcomeUnknown: 'This may already have gone through.',
+    confirmToCheck: 'Confirm it again unchanged to see the result. You won’t be charged twice.',
   },
   unavailable: 'We can’t go ahead right now',
   viewPending: 'View that transaction',
+  pendingNotice: '{{amount}} is still being processed',
   securityDevice: { title: 'Register OTP or security card', changeAmount: 'Change amount' },
   result: {
     title: 'Transaction',

@@ -4,6 +4,7 @@ export const auth: Translation['auth'] = {
   join: '회원가입',
   signIn: '로그인',
   resetPin: '비밀번호 재설정',
+  signInAsAnother: '다른 사람으로 로그인',
   prompt: {
     title: '로그인이 필요해요',
     message: '한 번만 로그인하면 보험, 퇴직연금, 대출, 펀드를 모두 볼 수 있어요.',

@@ -63,9 +63,12 @@ export const payments: Translation['payments'] = {
       redeem: '{{amount}}을 환매할게요',
     },
     retryIsSafe: '다시 시도해도 두 번 처리되지 않아요.',
+    outcomeUnknown: '이미 처리됐을 수 있어요.',
+    confirmToCheck: '그대로 다시 진행하면 결과를 볼 수 있고, 두 번 처리되지 않아요.',
   },
   unavailable: '지금은 진행할 수 없어요',
   viewPending: '처리 중인 거래 보기',
+  pendingNotice: '{{amount}} 거래를 처리하고 있어요',
   securityDevice: { title: 'OTP나 보안카드를 등록해 주세요', changeAmount: '금액 바꾸기' },
   result: {
     title: '거래 결과',

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePendingTransactions } from '../../api/transactions';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Banner } from '../shared/Banner';
+import { Icon } from '../shared/Icon';
+import { Touchable } from '../shared/Touchable';
+
+/** One banner for each pending transaction of the member, or of one contract. */
+export function PendingTransactionBanners({ contractId }: { contractId?: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw } = useFormatters();
+  const navigation = useNavigation();
+  return usePendingTransactions()
+    .filter((transaction) => contractId === undefined || transaction.contractId === contractId)
+    .map(({ id, amountKrw }) => (
+      <Touchable key={id} onPress={() => navigation.navigate('Transaction', { transactionId: id })}>
+        <Banner
+          tone="warning"
+          icon="time"
+          title={t('payments.pendingNotice', { amount: formatKrw(amountKrw) })}
+          trailing={<Icon name="chevron-forward" color="warning" />}
+        />
+      </Touchable>
+    ));
+}
