@@ -43,10 +43,7 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   const preferencesStore = createPreferencesStore(services.plainStorage);
   const queryClient = createQueryClient();
 
-  const transport = createTransport(services.network, (isApiReachable) =>
-    // A response proves a connection, whatever the operating system last reported.
-    connectionStore.setState(isApiReachable ? { isApiReachable, isDeviceConnected: true } : { isApiReachable }),
-  );
+  const transport = createTransport(services.network, (isApiReachable) => connectionStore.setState({ isApiReachable }));
   const publicApi = createApiClient(apiUrl, transport);
   const memberApi = createApiClient(apiUrl, (request) => sessionManager.sendMemberRequest(request));
   const credentials = new CredentialStorage(services);
