@@ -1,6 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'kr.ondam.app';
+const FACE_ID_USAGE = {
+  en: 'Ondam uses Face ID to sign you in and confirm transactions.',
+  ko: '로그인과 거래 확인에 Face ID를 사용합니다.',
+};
 
 /** `assetsDirectory` is relative to the Expo project that uses this configuration. */
 export function createAppConfig(assetsDirectory: string): ExpoConfig {
@@ -13,15 +17,33 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
     userInterfaceStyle: 'automatic',
     icon: `${assetsDirectory}/icon.png`,
     locales: {
-      en: { ios: { CFBundleDisplayName: 'Ondam' }, android: { app_name: 'Ondam' } },
-      ko: { ios: { CFBundleDisplayName: '온담' }, android: { app_name: '온담' } },
+      en: {
+        ios: { CFBundleDisplayName: 'Ondam', NSFaceIDUsageDescription: FACE_ID_USAGE.en },
+        android: { app_name: 'Ondam' },
+      },
+      ko: {
+        ios: { CFBundleDisplayName: '온담', NSFaceIDUsageDescription: FACE_ID_USAGE.ko },
+        android: { app_name: '온담' },
+      },
     },
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      // expo-device's jailbreak check asks whether an app handles this scheme.
+      infoPlist: { LSApplicationQueriesSchemes: ['cydia'] },
+    },
     android: {
       package: APPLICATION_ID,
       // A backup would restore encrypted data without its keystore key.
       allowBackup: false,
-      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+      // Expo declares READ_EXTERNAL_STORAGE up to Android 12, and modules/device-security declares READ_PHONE_STATE.
+      permissions: ['android.permission.READ_PHONE_NUMBERS'],
+      // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture registers a callback that needs it at launch.
+      blockedPermissions: [
+        'android.permission.READ_MEDIA_IMAGES',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetsDirectory}/adaptive-icon.png`,
@@ -30,7 +52,8 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
     },
     web: { favicon: `${assetsDirectory}/favicon.png`, lang: 'ko', name: '온담' },
     plugins: [
-      'expo-secure-store',
+      ['expo-secure-store', { faceIDPermission: FACE_ID_USAGE.en }],
+      ['expo-local-authentication', { faceIDPermission: FACE_ID_USAGE.en }],
       ['expo-localization', { supportedLocales: ['ko', 'en'] }],
       [
         'expo-splash-screen',

@@ -1,0 +1,7 @@
+import type { ScreenCaptureService } from './screenCapture';
+
+/** A web page cannot block screen capture. */
+export const screenCapture: ScreenCaptureService = {
+  blockCapture: () => () => {},
+  hideAppSwitcherPreview: () => {},
+};
