@@ -7,15 +7,17 @@ import { configs as typescriptConfigs } from 'typescript-eslint';
 const SERVER_LAYERS = [
   ['common', 'config', 'jobs'],
   ['gateways'],
-  ['rate-limits'],
+  ['rate-limits', 'challenges', 'launch-checks'],
   ['verification-codes'],
   ['users'],
   ['sessions'],
   ['credentials'],
+  ['certificates'],
   ['contracts'],
   ['transactions'],
   ['payment-accounts'],
   ['contract-sync'],
+  ['security-devices'],
   ['payments'],
   ['auth'],
 ];

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
+import { LaunchGuard } from './src/components/launch-checks/LaunchGuard';
 import { AppProviders } from './src/navigation/AppProviders';
 import { AppNavigation } from './src/navigation/AppNavigation';
 import type { Runtime } from './src/runtime/createRuntime';
@@ -25,7 +26,9 @@ export function App({ runtime }: { runtime: Runtime }): ReactNode {
   }
   return (
     <AppProviders runtime={runtime}>
-      <AppNavigation />
+      <LaunchGuard>
+        <AppNavigation />
+      </LaunchGuard>
     </AppProviders>
   );
 }

@@ -42,7 +42,7 @@ async function startDevelopment(): Promise<void> {
   const { result } = concurrently(
     [
       { name: 'fakes', command: 'npm run --silent dev:fakes', cwd: 'server' },
-      { name: 'api', command: 'npm run --silent dev', cwd: 'server' },
+      { name: 'api', command: `wait-on tcp:127.0.0.1:${DEV_PORTS.fakeServer} && npm run --silent dev`, cwd: 'server' },
       {
         name: 'app',
         // Expo starts last, so an app that loads can always reach the API.

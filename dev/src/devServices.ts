@@ -1,17 +1,46 @@
 import { type DeviceServices, deviceServices } from '@ondam/app/src/services/deviceServices';
 import { Platform } from 'react-native';
+import { createFakeBiometrics } from './fakes/createFakeBiometrics';
+import { createFakeIntegrity } from './fakes/createFakeIntegrity';
+import { createFakePermissions } from './fakes/createFakePermissions';
+import { isFakeRequested } from './requestedFakes';
 
-// Browsers withhold Web Crypto from a page served over plain HTTP at a LAN address.
-const lacksWebCrypto = Platform.OS === 'web' && !window.isSecureContext;
+/** The real device services, with stand-ins where development needs them or a developer asks for them. */
+export function createDevServices(): DeviceServices {
+  const services = { ...deviceServices };
+  const { plainStorage, network, crypto } = deviceServices;
 
-const insecureCrypto: DeviceServices['crypto'] = {
-  ...deviceServices.crypto,
-  generateUuid: () => `${Date.now()}-${Math.random()}`,
-  hashText: (text) => Promise.resolve(text),
-};
+  // A debug build has an unknown signature, and emulators count as rooted.
+  services.integrity = createFakeIntegrity({ isRooted: isFakeRequested('rooted') });
 
-/** The real device services, with stand-ins where development needs them. */
-export const devServices: DeviceServices = {
-  ...deviceServices,
-  crypto: lacksWebCrypto ? insecureCrypto : deviceServices.crypto,
-};
+  // Browsers withhold Web Crypto from a page served over plain HTTP at a LAN address.
+  if (Platform.OS === 'web' && !window.isSecureContext) {
+    services.crypto = {
+      ...crypto,
+      generateUuid: () => `${Date.now()}-${Math.random()}`,
+      hashText: (text) => Promise.resolve(text),
+    };
+  }
+  if (isFakeRequested('phone')) {
+    services.secureStorage = plainStorage;
+    services.deviceInfo = { ...services.deviceInfo, platform: 'android', deviceName: 'Galaxy S26' };
+  }
+  if (isFakeRequested('outdated')) {
+    services.deviceInfo = { ...services.deviceInfo, appVersion: '0.0.0' };
+  }
+  if (isFakeRequested('fingerprint') || isFakeRequested('face')) {
+    services.biometrics = createFakeBiometrics(plainStorage, isFakeRequested('face') ? 'face' : 'fingerprint');
+  }
+  if (isFakeRequested('permissions') || isFakeRequested('permissions-denied')) {
+    const answer = isFakeRequested('permissions') ? 'granted' : 'denied';
+    services.permissions = createFakePermissions({ phone: 'undetermined', storage: 'undetermined' }, answer);
+  }
+  if (isFakeRequested('wifi')) {
+    services.network = {
+      ...network,
+      watchConnection: (onChange) =>
+        network.watchConnection(({ isConnected }) => onChange({ isConnected, isWifi: isConnected })),
+    };
+  }
+  return services;
+}

@@ -1,3 +1,4 @@
+import { getApiUrl } from '@ondam/app/src/runtime/apiUrl';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
@@ -5,5 +6,9 @@ import { Platform } from 'react-native';
 const hostname =
   Platform.OS === 'web' ? window.location.hostname : (Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost');
 
-export const API_URL = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}/api`;
-export const FAKE_SERVER_URL = `http://${hostname}:${process.env.EXPO_PUBLIC_FAKE_SERVER_PORT}`;
+// `npm run dev` sets both ports. The export for screenshots has neither, and the API serves it.
+const apiPort = process.env.EXPO_PUBLIC_API_PORT;
+const fakeServerPort = process.env.EXPO_PUBLIC_FAKE_SERVER_PORT;
+
+export const API_URL = apiPort ? `http://${hostname}:${apiPort}/api` : getApiUrl();
+export const FAKE_SERVER_URL = fakeServerPort ? `http://${hostname}:${fakeServerPort}` : null;

@@ -33,7 +33,7 @@ export function enrollCustomer(
   platform: 'ios' | 'web' = 'ios',
   fetch?: (request: Request) => Promise<Response>,
 ): Promise<Tokens> {
-  const device = { deviceId: randomUUID(), deviceName: 'Test device', platform };
+  const device = { deviceId: randomUUID(), deviceName: platform === 'web' ? 'Windows' : 'iPhone 18', platform };
   return enrollPerson(createClient<paths>({ baseUrl: API_URL, fetch }), fakeServer, { person, pin: PIN, device });
 }
 

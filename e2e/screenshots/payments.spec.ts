@@ -18,8 +18,9 @@ test('repayment', async ({ page, app, captureScreen }) => {
   await captureScreen('pay-3-amount', matchTemplate(payments.amount.remaining));
   await app.pressButton(common.next);
   await app.pressButton(/1,234,000/);
-  await captureScreen('pay-4-security-device', payments.securityDevice.title);
-  await app.pressButton(payments.securityDevice.changeAmount);
+  await captureScreen('pay-4-security-device', app.text.securityDevices.register);
+  await app.pressButton(common.back);
+  await app.pressButton(common.back);
   await app.fillField(payments.amount.label, '200000');
   await app.pressButton(common.next);
   await captureScreen('pay-5-confirm', payments.confirm.total);

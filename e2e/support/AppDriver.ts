@@ -77,6 +77,17 @@ export class AppDriver {
     return customer;
   }
 
+  /** For screenshots, whose build has the development fakes. */
+  async signInOnFakePhone(portfolio: PortfolioName): Promise<Customer> {
+    const customer = await createCustomer(portfolio);
+    const storedValues = { ...(await enrollCustomer(customer)), isDeviceRegistered: true };
+    await this.page.goto('/?fakes=phone');
+    await this.page.evaluate((values) => {
+      Object.entries(values).forEach(([name, value]) => localStorage.setItem(`ondam.${name}`, String(value)));
+    }, storedValues);
+    return customer;
+  }
+
   async signInCustomer(customer: Customer): Promise<void> {
     await this.page.goto('/metadata.json');
     const { userId } = await enrollCustomer(customer, 'web', (request) => this.postFromPage(request));

@@ -10,7 +10,7 @@ type CaptureScreen = (name: string, expectedText: string | RegExp) => Promise<vo
 
 export const test = base.extend<{ captureScreen: CaptureScreen }>({
   captureScreen: async ({ app, page, hasTouch }, runTest, testInfo) => {
-    const configuration = testInfo.project.name.replace('screenshots-', '');
+    const configuration = testInfo.project.name;
     const hasLargeText = configuration.endsWith('large-text');
     await page.emulateMedia({ reducedMotion: 'reduce' });
     if (hasLargeText) {

@@ -52,7 +52,7 @@ test('a repayment of 1,500,000 won is blocked without a security device', async 
 
   await confirmRepayment(app, '1,500,000원');
 
-  await expect(page.getByRole('dialog', { name: 'Register OTP or security card' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Register OTP or security card' })).toBeVisible();
   expect(await getMemberRecords(customer)).toMatchObject({ requestedTransactions: [] });
 });
 

@@ -3,7 +3,7 @@ import type { Environment } from '../src/config/config.js';
 export const FAKE_API_KEY = 'fake-api-key';
 
 /** Settings that point every gateway at the fake server, with secrets that protect nothing. */
-export function createDevEnvironment(databaseUrl: string, fakeServerUrl: string): Environment {
+export function createDevEnvironment(databaseUrl: string, fakeServerUrl: string, trustAnchorsPem: string): Environment {
   return {
     DATABASE_URL: databaseUrl,
     JWT_SECRET: 'development-only-jwt-secret-000000',
@@ -16,5 +16,13 @@ export function createDevEnvironment(databaseUrl: string, fakeServerUrl: string)
     IDENTITY_GATEWAY_API_KEY: FAKE_API_KEY,
     CORE_SYSTEM_URL: `${fakeServerUrl}/core`,
     CORE_SYSTEM_API_KEY: FAKE_API_KEY,
+    CERTIFICATE_PROVIDER_URL: `${fakeServerUrl}/certificate-provider`,
+    CERTIFICATE_PROVIDER_API_KEY: FAKE_API_KEY,
+    CERTIFICATE_TRUST_ANCHORS: trustAnchorsPem,
+    CERTIFICATE_CRL_URLS: `${fakeServerUrl}/pki/ca.crl`,
+    APP_SIGNATURES: 'kr.ondam.app',
+    MIN_APP_VERSION: '0.0.1',
+    IOS_STORE_URL: 'https://store.example/ios/ondam',
+    ANDROID_STORE_URL: 'https://store.example/android/ondam',
   };
 }

@@ -19,8 +19,10 @@ function listExpoOrigins(): string[] {
 }
 
 await runEntryPoint(async () => {
+  const fakeServerUrl = `http://127.0.0.1:${DEV_PORTS.fakeServer}`;
+  const trustAnchorsResponse = await fetch(`${fakeServerUrl}/pki/ca.pem`);
   const config = parseConfig({
-    ...createDevEnvironment(getDevDatabaseUrl(), `http://127.0.0.1:${DEV_PORTS.fakeServer}`),
+    ...createDevEnvironment(getDevDatabaseUrl(), fakeServerUrl, await trustAnchorsResponse.text()),
     HOST: '0.0.0.0',
     PORT: String(DEV_PORTS.api),
     LOG_LEVEL: 'warn',
@@ -30,6 +32,8 @@ await runEntryPoint(async () => {
     SMS_LIMIT_PER_DAY: DEV_RATE_LIMIT,
     ACCOUNT_CHECK_LIMIT_PER_DAY: DEV_RATE_LIMIT,
     DEPOSIT_LIMIT_PER_DAY: DEV_RATE_LIMIT,
+    APPROVAL_LIMIT_PER_DAY: DEV_RATE_LIMIT,
+    PIN_RESET_HOLD_SECONDS: '60',
   });
   await loadFixtures(await startServer(config));
 });

@@ -3,15 +3,19 @@ import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { ZodSerializerInterceptor, ZodValidationPipe } from 'nestjs-zod';
 import { AuthModule } from './auth/auth.module.js';
+import { CertificatesModule } from './certificates/certificates.module.js';
 import { CryptoModule } from './common/crypto/crypto.module.js';
 import { ProblemFilter } from './common/errors/problem.filter.js';
 import type { Config } from './config/config.js';
 import { ConfigModule } from './config/config.module.js';
 import { ContractSyncModule } from './contract-sync/contract-sync.module.js';
 import { ContractsModule } from './contracts/contracts.module.js';
+import { CredentialsModule } from './credentials/credentials.module.js';
 import { createDataSourceOptions } from './database/data-source-options.js';
+import { LaunchChecksModule } from './launch-checks/launch-checks.module.js';
 import { PaymentAccountsModule } from './payment-accounts/payment-accounts.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
+import { SecurityDevicesModule } from './security-devices/security-devices.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { UsersModule } from './users/users.module.js';
@@ -19,12 +23,16 @@ import { UsersModule } from './users/users.module.js';
 @Module({
   imports: [
     CryptoModule,
+    LaunchChecksModule,
     UsersModule,
     SessionsModule,
+    CredentialsModule,
+    CertificatesModule,
     ContractsModule,
     TransactionsModule,
     PaymentAccountsModule,
     ContractSyncModule,
+    SecurityDevicesModule,
     PaymentsModule,
     AuthModule,
   ],

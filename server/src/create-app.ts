@@ -25,7 +25,11 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   await app.register(helmet);
   await app.register(cookie);
   if (config.CORS_ORIGINS.length > 0) {
-    app.enableCors({ origin: config.CORS_ORIGINS, credentials: true });
+    app.enableCors({
+      origin: config.CORS_ORIGINS,
+      credentials: true,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    });
   }
 
   const fastify = app.getHttpAdapter().getInstance();

@@ -85,7 +85,7 @@ describe('a browser', () => {
   it('receives no refresh or device token in the body', async () => {
     const { body } = await joinInBrowser();
 
-    expect(Object.keys(body)).toEqual(['userId', 'accessToken']);
+    expect(Object.keys(body)).toEqual(['userId', 'accessToken', 'hasNewDeviceToken']);
   });
 
   it('receives both tokens as HttpOnly, Secure, SameSite cookies', async () => {
@@ -103,6 +103,10 @@ describe('a browser', () => {
 
     const { body } = await api.post(path).set('Cookie', cookies.join('; ')).send({ pin: PIN });
 
-    expect(body).toEqual({ userId: joinResponse.body.userId, accessToken: expect.any(String) });
+    expect(body).toEqual({
+      userId: joinResponse.body.userId,
+      accessToken: expect.any(String),
+      hasNewDeviceToken: false,
+    });
   });
 });

@@ -1,5 +1,6 @@
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
+import { useSessionApi } from './sessions';
 
 type PinCall = (pin: string) => Promise<void>;
 
@@ -12,11 +13,12 @@ interface EnrollmentApi {
 
 /** The calls that follow identity verification. All but `validatePin` sign the member in. */
 export function useEnrollmentApi(verificationToken: string): EnrollmentApi {
-  const { publicApi, credentials, sessionManager } = useRuntime();
+  const { publicApi, credentials } = useRuntime();
+  const { completeSignIn } = useSessionApi();
 
   async function signInMember(path: '/auth/devices' | '/auth/pin-reset', pin: string): Promise<void> {
     const body = { ...(await credentials.describeDevice()), verificationToken, pin };
-    await sessionManager.startSession(await readData(publicApi.POST(path, { body })));
+    await completeSignIn(await readData(publicApi.POST(path, { body })), 'pin');
   }
 
   return {
@@ -25,7 +27,7 @@ export function useEnrollmentApi(verificationToken: string): EnrollmentApi {
     },
     async completeJoin(pin) {
       const body = { ...(await credentials.describeDevice()), verificationToken, pin, termsAccepted: true } as const;
-      await sessionManager.startSession(await readData(publicApi.POST('/join/complete', { body })));
+      await completeSignIn(await readData(publicApi.POST('/join/complete', { body })), 'pin');
     },
     registerDevice: (pin) => signInMember('/auth/devices', pin),
     resetPin: (pin) => signInMember('/auth/pin-reset', pin),

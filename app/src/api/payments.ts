@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { useBiometricsApi } from './biometrics';
 import { CONTRACTS_KEY } from './contracts';
 import { readData } from './http/apiClient';
 import { UNCACHED_QUERY_OPTIONS } from './queryClient';
@@ -24,10 +25,17 @@ export function useQuote(payment: Payment): UseQueryResult<Quote> {
   });
 }
 
-export function useCreateTransaction(): (request: TransactionRequest) => Promise<CreatedTransaction> {
+interface PaymentApi {
+  createTransaction: (request: TransactionRequest) => Promise<CreatedTransaction>;
+  /** Signs a challenge that the server binds to this payment. */
+  createWithBiometrics: (request: TransactionRequest, promptMessage: string) => Promise<CreatedTransaction>;
+}
+
+export function usePaymentApi(): PaymentApi {
+  const { sendWithProof } = useBiometricsApi();
   const { memberApi, queryClient, idempotencyKeys } = useRuntime();
 
-  return async (body) => {
+  async function createTransaction(body: TransactionRequest): Promise<CreatedTransaction> {
     const { contractId, kind, amountKrw, paymentAccountId, dueDate } = body;
     const payment: Payment = { contractId, kind, amountKrw, paymentAccountId, dueDate };
     try {
@@ -41,5 +49,15 @@ export function useCreateTransaction(): (request: TransactionRequest) => Promise
       void queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY });
       void queryClient.invalidateQueries({ queryKey: PENDING_TRANSACTIONS_KEY });
     }
+  }
+
+  return {
+    createTransaction,
+    async createWithBiometrics({ securityCode, ...payment }, promptMessage) {
+      const { challenge } = await readData(memberApi.POST('/transactions/challenges', { body: payment }));
+      return sendWithProof(challenge, promptMessage, (biometricProof) =>
+        createTransaction({ ...payment, securityCode, biometricProof }),
+      );
+    },
   };
 }

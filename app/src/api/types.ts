@@ -31,3 +31,25 @@ export type Quote = Schemas['QuoteDto_Output'];
 export type TransactionRequest = Schemas['CreateTransactionDto'];
 export type Transaction = Schemas['TransactionDto_Output'];
 export type CreatedTransaction = Schemas['CreatedTransactionDto_Output'];
+
+export type LaunchVerdict = Schemas['LaunchVerdictDto_Output'];
+export type Device = Schemas['DeviceListDto_Output']['items'][number];
+export type LoginRecord = Schemas['LoginRecordPageDto_Output']['items'][number];
+
+export type AuthMethodList = Schemas['AuthMethodListDto_Output'];
+export type AuthMethod = AuthMethodList['items'][number];
+export type SignInMethod = AuthMethod['kind'];
+export type PinChange = Schemas['ChangePinDto'];
+export type BiometricProof = NonNullable<TransactionRequest['biometricProof']>;
+
+export type CertificateProvider = Schemas['ProviderListDto_Output']['items'][number];
+export type ApprovalRequest = Schemas['ApprovalRequestDto_Output'];
+export type ApprovalStatus = Schemas['ApprovalStatusDto_Output'];
+export type CertificateSignIn = Schemas['CertificateSignInDto'];
+export type CertificateTransfer = Schemas['TransferDto_Output'];
+
+export type SecurityDeviceList = Schemas['SecurityDeviceListDto_Output'];
+export type SecurityDevice = Schemas['SecurityDeviceDto_Output'];
+export type SecurityDeviceKind = SecurityDevice['kind'];
+export type CardChallenge = NonNullable<SecurityDevice['cardChallenge']>;
+export type OtpSecret = Schemas['OtpSecretDto_Output'];

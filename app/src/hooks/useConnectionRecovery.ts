@@ -20,8 +20,8 @@ export function useConnectionRecovery(): void {
     }
 
     const timer = setInterval(retryFailedRequests, RETRY_INTERVAL_MS);
-    const stopWatching = services.network.watchConnection((isDeviceConnected) => {
-      connectionStore.setState({ isDeviceConnected });
+    const stopWatching = services.network.watchConnection(({ isConnected, isWifi }) => {
+      connectionStore.setState({ isDeviceConnected: isConnected, isWifi });
       retryFailedRequests();
     });
     return () => {

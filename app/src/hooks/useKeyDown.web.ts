@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 export function useKeyDown(onKeyDown: (key: string) => void): void {
+  const navigation = useNavigation();
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (!event.ctrlKey && !event.metaKey && !event.altKey && !event.repeat) {
+    if (navigation.isFocused() && !event.ctrlKey && !event.metaKey && !event.altKey && !event.repeat) {
       onKeyDown(event.key);
     }
   });

@@ -1,11 +1,24 @@
 import type { Problem } from '../api/types';
 
 /** Failures that have no response from the API. */
-type ClientErrorCode = 'NETWORK_ERROR' | 'TIMEOUT' | 'SESSION_ENDED';
+type ClientErrorCode =
+  | 'NETWORK_ERROR'
+  | 'TIMEOUT'
+  | 'SESSION_ENDED'
+  | 'BIOMETRICS_CANCELED'
+  | 'BIOMETRICS_CHANGED'
+  | 'BIOMETRICS_FAILED'
+  | 'NOT_A_CERTIFICATE'
+  | 'CERTIFICATE_PAIR_INCOMPLETE'
+  | 'CERTIFICATE_PASSWORD_INCORRECT'
+  | 'CERTIFICATE_UNSUPPORTED'
+  | 'CERTIFICATE_FILE_EXPIRED';
 
 export type ErrorCode = Problem['code'] | ClientErrorCode;
 
-type ErrorDetails = Pick<Problem, 'remainingAttempts' | 'retryAfterSeconds' | 'pendingTransactionId'>;
+type ErrorDetails = Pick<Problem, 'remainingAttempts' | 'retryAfterSeconds' | 'pendingTransactionId'> & {
+  expiryDate?: string;
+};
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

@@ -57,3 +57,13 @@ export function formatSeoulTime(instant: Instant, language: Language): string {
 export function formatCountdown(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
+
+/** Rounds up to whole minutes. */
+export function splitDuration(seconds: number): { hours: number; minutes: number } {
+  const totalMinutes = Math.ceil(seconds / 60);
+  return { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
+}
+
+export function hasPassed(instant: Instant): boolean {
+  return new Date(instant).getTime() < Date.now();
+}

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { useAuthState } from '../state/authStore';
 import { useTheme } from '../theme/ThemeContext';
 import { linking } from './linking';
@@ -11,6 +12,7 @@ export function AppNavigation(): ReactNode {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const { hasSessionExpired } = useAuthState();
+  const { crashReporter } = useRuntime().services;
   const navigationRef = useNavigationContainerRef();
   useConnectionRecovery();
 
@@ -19,6 +21,13 @@ export function AppNavigation(): ReactNode {
       navigationRef.navigate('SignIn');
     }
   }, [hasSessionExpired, navigationRef]);
+
+  function recordScreen(): void {
+    const route = navigationRef.getCurrentRoute();
+    if (route) {
+      crashReporter.recordScreen(route.name);
+    }
+  }
 
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -29,6 +38,8 @@ export function AppNavigation(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
+      onReady={recordScreen}
+      onStateChange={recordScreen}
       linking={linking}
       documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · ') }}
     >

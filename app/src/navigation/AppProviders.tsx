@@ -16,7 +16,7 @@ export function AppProviders({ runtime, children }: { runtime: Runtime; children
         <I18nextProvider i18n={runtime.i18n}>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <AppearanceProvider>
-              <ErrorBoundary>
+              <ErrorBoundary onError={runtime.services.crashReporter.reportError}>
                 <KeyboardInsetView>
                   <ToastProvider>{children}</ToastProvider>
                 </KeyboardInsetView>

@@ -6,67 +6,68 @@ import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetPinScreen } from '../screens/auth/ResetPinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { TermsScreen } from '../screens/auth/TermsScreen';
+import { CertificatesScreen } from '../screens/certificates/CertificatesScreen';
+import { ImportCertificateScreen } from '../screens/certificates/ImportCertificateScreen';
+import { TransferCertificateScreen } from '../screens/certificates/TransferCertificateScreen';
 import { ContractDetailScreen } from '../screens/contracts/ContractDetailScreen';
+import { ChangePinScreen } from '../screens/credentials/ChangePinScreen';
+import { EnableBiometricsScreen } from '../screens/credentials/EnableBiometricsScreen';
 import { NotFoundScreen } from '../screens/home/NotFoundScreen';
 import { AddAccountScreen } from '../screens/payment-accounts/AddAccountScreen';
 import { PaymentAccountsScreen } from '../screens/payment-accounts/PaymentAccountsScreen';
 import { PaymentAmountScreen } from '../screens/payments/PaymentAmountScreen';
 import { PaymentConfirmScreen } from '../screens/payments/PaymentConfirmScreen';
+import { RegisterSecurityDeviceScreen } from '../screens/security-devices/RegisterSecurityDeviceScreen';
+import { SecurityDeviceScreen } from '../screens/security-devices/SecurityDeviceScreen';
+import { DevicesScreen } from '../screens/settings/DevicesScreen';
+import { LoginHistoryScreen } from '../screens/settings/LoginHistoryScreen';
+import { PermissionsScreen } from '../screens/settings/PermissionsScreen';
+import { SecurityScreen } from '../screens/settings/SecurityScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TransactionScreen } from '../screens/transactions/TransactionScreen';
 import { useAuthState } from '../state/authStore';
+import { PAGE_TITLE_KEYS } from './pageTitles';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** A screen's `title` option is its browser tab title; screens draw their own headers. */
 export function StackNavigator(): ReactNode {
   const { t } = useTranslation();
   const { userId, signInCount } = useAuthState();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Settings" component={SettingsScreen} options={{ title: t('settings.title') }} />
-      <Stack.Screen name="Terms" component={TermsScreen} options={{ title: t('settings.sections.terms') }} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
+      <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
 
       {/* A new key removes these screens, which returns the member to where the sign-in began. */}
       <Stack.Group navigationKey={`sign-in-${signInCount}`}>
-        {userId === null && <Stack.Screen name="Join" component={JoinScreen} options={{ title: t('auth.join') }} />}
-        {userId === null && (
-          <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: t('auth.signIn') }} />
-        )}
-        <Stack.Screen name="ResetPin" component={ResetPinScreen} options={{ title: t('auth.resetPin') }} />
+        {userId === null && <Stack.Screen name="Join" component={JoinScreen} />}
+        {userId === null && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        <Stack.Screen name="ResetPin" component={ResetPinScreen} />
       </Stack.Group>
 
       <Stack.Group screenLayout={({ children }) => <MemberGuard>{children}</MemberGuard>}>
-        <Stack.Screen
-          name="ContractDetail"
-          component={ContractDetailScreen}
-          options={{ title: t('contracts.detailTitle') }}
-        />
-        <Stack.Screen
-          name="PaymentAmount"
-          component={PaymentAmountScreen}
-          options={{ title: t('payments.amount.label') }}
-        />
-        <Stack.Screen
-          name="PaymentConfirm"
-          component={PaymentConfirmScreen}
-          options={{ title: t('payments.confirm.title') }}
-        />
-        <Stack.Screen
-          name="Transaction"
-          component={TransactionScreen}
-          options={{ title: t('payments.result.title') }}
-        />
-        <Stack.Screen
-          name="PaymentAccounts"
-          component={PaymentAccountsScreen}
-          options={{ title: t('paymentAccounts.title') }}
-        />
-        <Stack.Screen name="AddAccount" component={AddAccountScreen} options={{ title: t('paymentAccounts.add') }} />
+        <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
+        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} />
+        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} />
+        <Stack.Screen name="Transaction" component={TransactionScreen} />
+        <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
+        <Stack.Screen name="AddAccount" component={AddAccountScreen} />
+        <Stack.Screen name="Security" component={SecurityScreen} />
+        <Stack.Screen name="Devices" component={DevicesScreen} />
+        <Stack.Screen name="LoginHistory" component={LoginHistoryScreen} />
+        <Stack.Screen name="EnableBiometrics" component={EnableBiometricsScreen} />
+        <Stack.Screen name="Certificates" component={CertificatesScreen} />
+        <Stack.Screen name="ImportCertificate" component={ImportCertificateScreen} />
+        <Stack.Screen name="TransferCertificate" component={TransferCertificateScreen} />
+        <Stack.Screen name="SecurityDevice" component={SecurityDeviceScreen} />
+        <Stack.Screen name="RegisterSecurityDevice" component={RegisterSecurityDeviceScreen} />
+        {/* A PIN reset that starts here makes the change needless. */}
+        <Stack.Screen name="ChangePin" component={ChangePinScreen} navigationKey={`sign-in-${signInCount}`} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -7,6 +7,7 @@ import { TabPill } from '../components/navigation/TabPill';
 import { ContractsScreen } from '../screens/contracts/ContractsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useIsMember } from '../state/authStore';
+import { PAGE_TITLE_KEYS } from './pageTitles';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -20,9 +21,12 @@ const TABS = [
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Contracts" component={ContractsScreen} options={{ title: t('contracts.title') }} />
+      <Tab.Screen name="Contracts" component={ContractsScreen} />
     </Tab.Navigator>
   );
 }

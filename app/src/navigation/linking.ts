@@ -8,6 +8,7 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   Tabs: { screens: { Home: '', Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?` } },
   Settings: 'settings',
   Terms: `terms/:document(${TERMS_DOCUMENTS.join('|')})`,
+  Permissions: 'permissions',
   NotFound: '*',
 
   Join: 'join',
@@ -20,6 +21,17 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   Transaction: 'transactions/:transactionId',
   PaymentAccounts: 'accounts',
   AddAccount: 'accounts/add',
+
+  Security: 'security',
+  Devices: 'security/devices',
+  LoginHistory: 'security/history',
+  EnableBiometrics: 'security/biometrics',
+  Certificates: 'security/certificates',
+  ImportCertificate: 'security/certificates/add',
+  TransferCertificate: 'security/certificates/send',
+  SecurityDevice: 'security/:kind(digital_otp|security_card)',
+  RegisterSecurityDevice: 'security/:kind(digital_otp|security_card)/register',
+  ChangePin: 'security/password',
 };
 
 export const linking: LinkingOptions<RootStackParamList> = {

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PaymentKind } from '../api/types';
+import type { PaymentKind, SecurityDeviceKind } from '../api/types';
 import type { TermsDocument } from '../components/auth/termsDocuments';
 import type { ContractGroup } from '../lib/contracts';
 import type { PaymentDraft } from '../lib/paymentDraft';
@@ -15,6 +15,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Settings: undefined;
   Terms: { document: TermsDocument };
+  Permissions: undefined;
   NotFound: undefined;
 
   Join: undefined;
@@ -27,6 +28,17 @@ export type RootStackParamList = {
   Transaction: { transactionId: string; notice?: 'replay' };
   PaymentAccounts: undefined;
   AddAccount: undefined;
+
+  Security: undefined;
+  Devices: undefined;
+  LoginHistory: undefined;
+  EnableBiometrics: { reason: 'joined' } | undefined;
+  Certificates: undefined;
+  ImportCertificate: undefined;
+  TransferCertificate: undefined;
+  SecurityDevice: { kind: SecurityDeviceKind };
+  RegisterSecurityDevice: { kind: SecurityDeviceKind };
+  ChangePin: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;

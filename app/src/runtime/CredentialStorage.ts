@@ -37,7 +37,7 @@ export class CredentialStorage {
     await Promise.allSettled([
       ...TOKEN_NAMES.map((name) => this.saveToken(name, tokens[name])),
       plainStorage.setItem(USER_ID_KEY, tokens.userId),
-      plainStorage.setItem(IS_DEVICE_REGISTERED_KEY, 'true'),
+      tokens.hasNewDeviceToken ? plainStorage.setItem(IS_DEVICE_REGISTERED_KEY, 'true') : undefined,
       this.unmarkCookie(),
     ]);
   }
@@ -71,7 +71,8 @@ export class CredentialStorage {
   }
 
   async readIsDeviceRegistered(): Promise<boolean> {
-    return (await this.readMarker(IS_DEVICE_REGISTERED_KEY)) !== null;
+    const hasToken = this.usesCookies || (await this.readDeviceToken()) !== undefined;
+    return hasToken && (await this.readMarker(IS_DEVICE_REGISTERED_KEY)) !== null;
   }
 
   eraseDeviceRegistration(): Promise<void> {

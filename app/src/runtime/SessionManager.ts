@@ -37,16 +37,18 @@ export class SessionManager {
   }
 
   async startSession(tokens: Tokens): Promise<void> {
-    const { credentials, authStore } = this.dependencies;
+    const { credentials, authStore, queryClient } = this.dependencies;
     if (authStore.getState().userId !== tokens.userId) {
       await this.endSession();
     }
     this.session?.close();
     await credentials.saveTokens(tokens);
     await this.openSession(tokens);
-    authStore.setState(({ signInCount }) => ({
+    // A PIN reset during a session changes the member's methods and security devices.
+    void queryClient.invalidateQueries();
+    authStore.setState(({ signInCount, isDeviceRegistered }) => ({
       userId: tokens.userId,
-      isDeviceRegistered: true,
+      isDeviceRegistered: isDeviceRegistered || tokens.hasNewDeviceToken,
       hasSessionExpired: false,
       signInCount: signInCount + 1,
     }));

@@ -7,10 +7,13 @@ import { createI18n } from '../i18n/createI18n';
 import type { DeviceServices } from '../services/deviceServices';
 import { type AuthStore, createAuthStore } from '../state/authStore';
 import { type ConnectionStore, createConnectionStore } from '../state/connectionStore';
+import { createLaunchStore, type LaunchStore } from '../state/launchStore';
 import { createPreferencesStore, type PreferencesStore } from '../state/preferencesStore';
+import { CertificateStorage } from './CertificateStorage';
 import { CredentialStorage } from './CredentialStorage';
 import { IdempotencyKeys } from './IdempotencyKeys';
 import { OfflineCache } from './OfflineCache';
+import { runLaunchCheck } from './runLaunchCheck';
 import { SessionManager } from './SessionManager';
 
 interface RuntimeOptions {
@@ -29,6 +32,8 @@ export interface Runtime {
   credentials: CredentialStorage;
   sessionManager: SessionManager;
   idempotencyKeys: IdempotencyKeys;
+  certificateStorage: CertificateStorage;
+  launchStore: LaunchStore;
   authStore: AuthStore;
   connectionStore: ConnectionStore;
   preferencesStore: PreferencesStore;
@@ -38,6 +43,10 @@ export interface Runtime {
 }
 
 export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
+  services.crashReporter.start();
+  services.screenCapture.hideAppSwitcherPreview();
+
+  const launchStore = createLaunchStore();
   const authStore = createAuthStore();
   const connectionStore = createConnectionStore();
   const preferencesStore = createPreferencesStore(services.plainStorage);
@@ -59,7 +68,11 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   });
 
   async function restoreState(): Promise<void> {
-    await Promise.all([preferencesStore.persist.rehydrate(), sessionManager.restoreSession()]);
+    await Promise.all([
+      preferencesStore.persist.rehydrate(),
+      sessionManager.restoreSession(),
+      runLaunchCheck({ services, publicApi, credentials, launchStore }),
+    ]);
     authStore.setState({ isRestored: true });
   }
 
@@ -71,6 +84,8 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     credentials,
     sessionManager,
     idempotencyKeys: new IdempotencyKeys(services),
+    certificateStorage: new CertificateStorage(services.secureStorage),
+    launchStore,
     authStore,
     connectionStore,
     preferencesStore,

@@ -1,11 +1,30 @@
+import { biometrics } from './biometrics';
+import { certificateFiles } from './certificateFiles';
+import { crashReporter } from './crashReporter';
 import { crypto } from './crypto';
 import { deviceInfo } from './deviceInfo';
 import { haptics } from './haptics';
+import { integrity } from './integrity';
 import { network } from './network';
+import { permissions } from './permissions';
 import { plainStorage } from './plainStorage';
+import { screenCapture } from './screenCapture';
 import { secureStorage } from './secureStorage';
 
 /** The real device capabilities. Only entry points import this value; other code uses `useRuntime().services`. */
-export const deviceServices = { crypto, deviceInfo, haptics, network, plainStorage, secureStorage };
+export const deviceServices = {
+  biometrics,
+  certificateFiles,
+  crashReporter,
+  crypto,
+  deviceInfo,
+  haptics,
+  integrity,
+  network,
+  permissions,
+  plainStorage,
+  screenCapture,
+  secureStorage,
+};
 
 export type DeviceServices = typeof deviceServices;

@@ -45,6 +45,7 @@ it('signs in another member on a registered device', async () => {
   await enrollCustomer(otherCustomer);
   await openSignIn();
   await pressButton('Sign in as someone else');
+  await pressButton('Simple password');
   await verifyIdentity(otherCustomer);
 
   await pressDigits(PIN);

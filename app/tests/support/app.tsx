@@ -7,12 +7,16 @@ import { CredentialStorage } from '../../src/runtime/CredentialStorage';
 const API_URL = `${process.env.TEST_SERVER_URL ?? 'http://api.test'}/api`;
 
 /** Starts the app, opened by a link to `path` if one is given. */
-export async function launchApp(device, path?: string) {
+export function renderApp(device, path?: string) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `ondam://${path}` : null);
   const runtime = createRuntime({ apiUrl: API_URL, services: device });
   render(<App runtime={runtime} />);
+}
+
+/** Starts the app and waits for its first screen. */
+export async function launchApp(device, path?: string) {
+  renderApp(device, path);
   await screen.findAllByRole('button');
-  return runtime;
 }
 
 export function storeSignIn(device, tokens) {

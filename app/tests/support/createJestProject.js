@@ -10,9 +10,9 @@ function createJestProject(platform, testDirectories) {
     preset: `jest-expo/${platform}`,
     rootDir: resolve(__dirname, '../..'),
     testMatch: testDirectories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.ts?(x)`),
-    // The preset's list, plus the package whose font files must be transformed as assets.
+    // The preset's list, plus a package of font files and one that ships only ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('|expo|', '|expo|pretendard|'),
+      pattern.replace('|expo|', '|expo|pretendard|@noble|'),
     ),
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],

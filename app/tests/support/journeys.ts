@@ -17,12 +17,16 @@ export async function enterReceivedCode(label: string, { phone }) {
   await fillField(label, await fakeServer.readLatestCode(phone));
 }
 
-export async function verifyIdentity(customer) {
+export async function enterPersonalDetails(customer) {
   await fillField('Name', customer.name);
   await pressButton('Next');
   await fillField('Date of birth', customer.birthDate.replaceAll('-', ''));
   await pressButton('Next');
   await fillField('Mobile number', customer.phone);
+}
+
+export async function verifyIdentity(customer) {
+  await enterPersonalDetails(customer);
   await pressButton('Send code');
   await enterReceivedCode('6-digit code', customer);
 }
@@ -50,4 +54,15 @@ export async function enterRepayment(amount: string) {
   await pressButton(/^Repay, /);
   await fillField('Amount', amount);
   await pressButton('Next');
+}
+
+/** Opens a method of the picker on the registered phone of a member who has signed out. */
+export async function openSignInMethod(name: string) {
+  const customer = await createCustomer('loan');
+  const device = createTestDevice();
+  await storeSignIn(device, { ...(await enrollCustomer(customer)), refreshToken: undefined });
+  await launchApp(device, 'sign-in');
+  await pressButton('Other ways to sign in');
+  await pressButton(name);
+  return { customer, device };
 }

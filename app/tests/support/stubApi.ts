@@ -3,6 +3,7 @@ export const TOKENS = {
   accessToken: 'access-a',
   refreshToken: 'refresh-a',
   deviceToken: 'device-a',
+  hasNewDeviceToken: true,
 };
 
 export const LOAN = {

@@ -1,5 +1,10 @@
 import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
+import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
+import { createFakeIntegrity } from '../../../dev/src/fakes/createFakeIntegrity';
+import { createFakePermissions } from '../../../dev/src/fakes/createFakePermissions';
+import { createCertificateBundle } from '../../src/lib/certificates/createCertificateBundle';
+import { openCertificateBundle } from '../../src/lib/certificates/openCertificateBundle';
 
 const IV = Buffer.alloc(16);
 
@@ -37,19 +42,42 @@ function createNetwork(fetchResponse) {
       isConnected ? network.fetchResponse(url, init) : Promise.reject(new Error('Network is down')),
     watchConnection(onChange) {
       reportConnection = onChange;
-      onChange(isConnected);
+      onChange({ isConnected, isWifi: false });
       return () => (reportConnection = undefined);
     },
     disconnect() {
       isConnected = false;
-      reportConnection?.(false);
+      reportConnection?.({ isConnected, isWifi: false });
     },
     reconnect() {
       isConnected = true;
-      reportConnection?.(true);
+      reportConnection?.({ isConnected, isWifi: false });
     },
+    connectToWifi: () => reportConnection({ isConnected, isWifi: true }),
   };
   return network;
+}
+
+function createCertificateFiles() {
+  const certificateFiles = {
+    /** What the member chooses in the file picker. */
+    pickedFile: Buffer.alloc(0),
+    pickBundle: async () => createCertificateBundle([certificateFiles.pickedFile.toString('base64')]),
+    openBundle: async (bundle, password) => openCertificateBundle(bundle, password),
+  };
+  return certificateFiles;
+}
+
+function createScreenCapture() {
+  const screenCapture = {
+    blockCount: 0,
+    hideAppSwitcherPreview: jest.fn(),
+    blockCapture() {
+      screenCapture.blockCount += 1;
+      return () => void (screenCapture.blockCount -= 1);
+    },
+  };
+  return screenCapture;
 }
 
 /** In-memory device services. Launching the app again with the same device is a cold start. */
@@ -59,6 +87,12 @@ export function createTestDevice(fetchResponse = fetch) {
     plainStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
     crypto,
+    biometrics: createFakeBiometrics(createMemoryStorage(), 'unsupported'),
+    integrity: createFakeIntegrity(),
+    permissions: createFakePermissions(),
+    certificateFiles: createCertificateFiles(),
+    screenCapture: createScreenCapture(),
+    crashReporter: { start: jest.fn(), recordScreen: jest.fn(), reportError: jest.fn() },
     network: createNetwork(fetchResponse),
     haptics: { signalKeyPress: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },
     deviceInfo: {

@@ -1,6 +1,7 @@
 import escapeHtml from 'escape-html';
 import { TEST_LOGINS, type TestLogin } from '../fixtures/test-logins.js';
 import { OTHER_HOLDER_ACCOUNT_SUFFIX, UNKNOWN_ACCOUNT_SUFFIX } from './core-system/accounts.routes.js';
+import { renderCredentialSections } from './credential-sections.js';
 import { type Fault, faultSchema } from './faults.js';
 import { MISMATCHING_NAME } from './identity.routes.js';
 import type { FakeState } from './state.js';
@@ -14,6 +15,7 @@ const FAULT_ROUTES = [
   'POST /core/quotes',
   'POST /sms',
   'POST /identity',
+  'POST /certificate-provider',
 ];
 
 const STYLE = `
@@ -51,6 +53,7 @@ export function renderControlPage(state: FakeState, faults: Fault[], expoHost: s
       <table>${messages.map(({ sentAt, phone, text }) => `<tr>${renderCells([sentAt, phone, text])}</tr>`).join('')}</table>
       <a href="/">Reload</a>
     </section>
+    ${renderCredentialSections(state)}
     <section>
       <h2>Faults</h2>
       <form action="/control/faults">

@@ -1,13 +1,17 @@
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { approvalStateSchema } from '../../src/gateways/certificate-provider/certificate-provider.gateway.js';
 import { DEV_PORTS } from '../dev-ports.js';
+import { deriveCardCodes } from '../fixtures/security-cards.js';
 import { TEST_LOGINS } from '../fixtures/test-logins.js';
 import { renderControlPage } from './control-page.js';
+import { issueSecurityCard } from './core-system/security-cards.routes.js';
 import { type Fault, faultSchema } from './faults.js';
 import { type FakeState, getOrCreateCustomer } from './state.js';
 
 const customerQuerySchema = z.object({ ci: z.string() });
+const approvalDecisionSchema = z.object({ phone: z.string(), state: approvalStateSchema });
 const feeChangeSchema = customerQuerySchema.extend({ prepaymentFeeRatePct: z.string() });
 
 export async function addControlRoutes(server: FastifyInstance, state: FakeState, faults: Fault[]): Promise<void> {
@@ -34,6 +38,22 @@ export async function addControlRoutes(server: FastifyInstance, state: FakeState
       contract.version += 1;
     }
     return { changedCount: loans.length };
+  });
+
+  server.post('/control/security-cards', (request) => {
+    const serial = issueSecurityCard(getOrCreateCustomer(state, customerQuerySchema.parse(request.body).ci));
+    return { serial, codes: deriveCardCodes(serial) };
+  });
+
+  server.post('/control/approvals', (request) => {
+    const decision = approvalDecisionSchema.parse(request.body);
+    const approvals = state.approvals.filter(
+      (approval) => approval.phone === decision.phone && approval.state === 'pending',
+    );
+    for (const approval of approvals) {
+      approval.state = decision.state;
+    }
+    return { changedCount: approvals.length };
   });
 
   server.post('/control/faults', (request) => {

@@ -1,10 +1,13 @@
 import { fastify, type FastifyInstance } from 'fastify';
 import { FAKE_API_KEY } from '../dev-environment.js';
+import { addCertificateProviderRoutes } from './certificate-provider.routes.js';
 import { addControlRoutes } from './control.routes.js';
 import { addCoreAccountRoutes } from './core-system/accounts.routes.js';
 import { addCoreContractRoutes } from './core-system/contracts.routes.js';
+import { addCoreSecurityCardRoutes } from './core-system/security-cards.routes.js';
 import { addFaultHooks, type Fault } from './faults.js';
 import { addIdentityRoutes } from './identity.routes.js';
+import { addPkiRoutes } from './pki/pki.routes.js';
 import { addSmsRoutes } from './sms.routes.js';
 import type { FakeState } from './state.js';
 
@@ -20,6 +23,7 @@ export function createFakeServer(state: FakeState): FakeServer {
   const faults: Fault[] = [];
 
   server.register((control) => addControlRoutes(control, state, faults));
+  addPkiRoutes(server, state.authority);
   server.register((systems, _options, done) => {
     systems.addHook('onRequest', async (request, reply) => {
       if (request.headers.authorization !== `Bearer ${FAKE_API_KEY}`) {
@@ -31,6 +35,8 @@ export function createFakeServer(state: FakeState): FakeServer {
     addIdentityRoutes(systems, state);
     addCoreContractRoutes(systems, state);
     addCoreAccountRoutes(systems, state);
+    addCoreSecurityCardRoutes(systems, state);
+    addCertificateProviderRoutes(systems, state);
     done();
   });
   return { server, state, faults };

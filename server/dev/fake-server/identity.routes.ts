@@ -6,7 +6,7 @@ import { deriveCi, type FakeState, getOrCreateCustomer } from './state.js';
 /** The one name that the fake carrier reports as not matching its number. */
 export const MISMATCHING_NAME = '불일치';
 
-const personalDetailsSchema = z.object({ name: z.string(), birthDate: z.iso.date(), phone: z.string() });
+export const personalDetailsSchema = z.object({ name: z.string(), birthDate: z.iso.date(), phone: z.string() });
 
 export function addIdentityRoutes(server: FastifyInstance, state: FakeState): void {
   server.post('/identity/identity-checks', (request): IdentityCheck => {

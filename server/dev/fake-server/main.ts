@@ -6,7 +6,7 @@ import { getStateFilePath, loadState, saveState } from './state-file.js';
 
 await runEntryPoint(async () => {
   const stateFilePath = getStateFilePath(getDevDatabaseUrl());
-  const state = loadState(stateFilePath);
+  const state = await loadState(stateFilePath);
   saveState(stateFilePath, state);
 
   const { server } = createFakeServer(state);

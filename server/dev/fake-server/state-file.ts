@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import { getDatabaseName } from '../database.js';
 import { createPortfolio } from '../fixtures/portfolios.js';
 import { TEST_LOGINS } from '../fixtures/test-logins.js';
+import { issueSecurityCard } from './core-system/security-cards.routes.js';
 import { addCustomer, createEmptyState, type FakeState } from './state.js';
 
 /** One file per database, because the two must agree. */
@@ -10,10 +11,10 @@ export function getStateFilePath(databaseUrl: string): string {
   return `dev/state/${encodeURIComponent(getDatabaseName(databaseUrl))}.json`;
 }
 
-export function loadState(filePath: string): FakeState {
-  const state = createEmptyState();
+export async function loadState(filePath: string): Promise<FakeState> {
+  const state = await createEmptyState();
   for (const login of TEST_LOGINS) {
-    addCustomer(state, login, createPortfolio(login.portfolio));
+    issueSecurityCard(addCustomer(state, login, createPortfolio(login.portfolio)));
   }
   if (existsSync(filePath)) {
     Object.assign(state, JSON.parse(readFileSync(filePath, 'utf8')));

@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
+import type { ApprovalState } from '../../src/gateways/certificate-provider/certificate-provider.gateway.js';
 import type { BankAccount } from '../../src/gateways/core-system/core-accounts.gateway.js';
 import type { CoreContractWithHistory } from '../../src/gateways/core-system/core-contracts.gateway.js';
 import type { TransactionOutcome } from '../../src/gateways/core-system/core-transaction.schema.js';
 import type { PersonalDetails } from '../../src/gateways/identity/identity.gateway.js';
 import type { SmsMessage } from '../../src/gateways/sms/sms.gateway.js';
+import { type AuthorityState, createAuthority } from './pki/authority.js';
 
 const MAX_MESSAGE_COUNT = 500;
 
@@ -19,11 +21,21 @@ export interface Portfolio {
 
 export interface Customer extends Portfolio {
   phone: string;
+  /** Newest first. */
+  cardSerials: string[];
   outcomesByTransactionId: Record<string, TransactionOutcome>;
 }
 
 interface SentMessage extends SmsMessage {
   sentAt: string;
+}
+
+export interface FakeApproval {
+  requestId: string;
+  phone: string;
+  ci: string;
+  state: ApprovalState;
+  isVerified: boolean;
 }
 
 /** Everything that the fake external systems remember. It must stay JSON-serializable. */
@@ -32,10 +44,12 @@ export interface FakeState {
   messages: SentMessage[];
   customersByCi: Record<string, Customer>;
   receiptCount: number;
+  approvals: FakeApproval[];
+  authority: AuthorityState;
 }
 
-export function createEmptyState(): FakeState {
-  return { messages: [], customersByCi: {}, receiptCount: 0 };
+export async function createEmptyState(): Promise<FakeState> {
+  return { messages: [], customersByCi: {}, receiptCount: 0, approvals: [], authority: await createAuthority() };
 }
 
 /** The same name and birth date are the same person, whatever the phone number. */
@@ -44,7 +58,7 @@ export function deriveCi({ name, birthDate }: Pick<PersonalDetails, 'name' | 'bi
 }
 
 export function getOrCreateCustomer(state: FakeState, ci: string): Customer {
-  state.customersByCi[ci] ??= { phone: '', contracts: [], accounts: [], outcomesByTransactionId: {} };
+  state.customersByCi[ci] ??= { phone: '', cardSerials: [], contracts: [], accounts: [], outcomesByTransactionId: {} };
   return state.customersByCi[ci];
 }
 

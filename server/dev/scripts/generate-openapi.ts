@@ -8,9 +8,11 @@ import { ProblemDto } from '../../src/common/errors/problem.dto.js';
 import { API_PREFIX } from '../../src/common/http/api-prefix.js';
 import { parseConfig } from '../../src/config/config.js';
 import { createDevEnvironment } from '../dev-environment.js';
+import { createAuthority } from '../fake-server/pki/authority.js';
 
+const { certificatePem } = await createAuthority();
 // Preview mode instantiates no provider, so these addresses are never contacted.
-const config = parseConfig(createDevEnvironment('postgres://localhost/unused', 'http://localhost'));
+const config = parseConfig(createDevEnvironment('postgres://localhost/unused', 'http://localhost', certificatePem));
 const app = await NestFactory.create(AppModule.forRoot(config), new FastifyAdapter(), {
   preview: true,
   logger: ['error'],

@@ -18,12 +18,12 @@ export interface TestStack {
 /** Starts the API on a temporary database and free ports. No job worker runs; tests run jobs explicitly. */
 export async function startTestStack(settings: Environment = {}): Promise<TestStack> {
   const databaseUrl = await createTemporaryDatabase();
-  const fakeServer = createFakeServer(createEmptyState());
+  const fakeServer = createFakeServer(await createEmptyState());
   addTestControlRoutes(fakeServer, () => app);
   const fakeServerUrl = await fakeServer.server.listen({ host: '127.0.0.1', port: 0 });
 
   const config = parseConfig({
-    ...createDevEnvironment(databaseUrl, fakeServerUrl),
+    ...createDevEnvironment(databaseUrl, fakeServerUrl, fakeServer.state.authority.certificatePem),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ...settings,
   });

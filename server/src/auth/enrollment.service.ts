@@ -1,11 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
-import { ContractSyncService } from '../contract-sync/contract-sync.service.js';
 import { validatePinStrength } from '../credentials/pin-policy.js';
 import { PinService } from '../credentials/pin.service.js';
 import type { VerifiedIdentity } from '../gateways/identity/identity.gateway.js';
+import { OtpService } from '../security-devices/otp.service.js';
 import { DevicesService } from '../sessions/devices.service.js';
+import { LoginRecordsService } from '../sessions/login-records.service.js';
 import { type IssuedTokens, SessionsService } from '../sessions/sessions.service.js';
 import { UsersService } from '../users/users.service.js';
 import type { ValidatePinDto } from './dto/join.dto.js';
@@ -17,14 +18,14 @@ import { SignInService } from './sign-in.service.js';
 @Injectable()
 export class EnrollmentService {
   constructor(
-    private readonly dataSource: DataSource,
     private readonly phoneVerificationsService: PhoneVerificationsService,
     private readonly usersService: UsersService,
     private readonly pinService: PinService,
     private readonly devicesService: DevicesService,
     private readonly sessionsService: SessionsService,
     private readonly signInService: SignInService,
-    private readonly contractSyncService: ContractSyncService,
+    private readonly loginRecordsService: LoginRecordsService,
+    private readonly otpService: OtpService,
   ) {}
 
   async validateNewPin({ verificationToken, pin }: ValidatePinDto): Promise<void> {
@@ -36,13 +37,19 @@ export class EnrollmentService {
     const identity = await this.phoneVerificationsService.getVerifiedIdentity(request.verificationToken);
     const pinHash = await this.pinService.hashNewPin(request.pin, identity.birthDate);
 
-    return this.enrollDevice(request, (manager) => this.usersService.createUser(manager, identity, pinHash));
+    return this.enrollDevice(request, async (manager) => {
+      const userId = await this.usersService.createUser(manager, identity, pinHash);
+      await this.pinService.activatePin(manager, userId);
+      return userId;
+    });
   }
 
   async registerDevice(request: VerifiedSignInDto): Promise<IssuedTokens> {
     const identity = await this.phoneVerificationsService.getVerifiedIdentity(request.verificationToken);
     const userId = await this.getMemberId(identity);
-    await this.signInService.verifySignInPin({ userId, deviceId: request.deviceId }, request.pin);
+    await this.loginRecordsService.verifyAttempt({ ...request, userId, method: 'pin' }, () =>
+      this.pinService.verifyPin(userId, request.pin),
+    );
 
     return this.enrollDevice(request, async (manager) => {
       await this.usersService.updateIdentity(manager, userId, identity);
@@ -57,25 +64,23 @@ export class EnrollmentService {
 
     return this.enrollDevice(request, async (manager) => {
       await this.usersService.updateIdentity(manager, userId, identity);
-      await this.pinService.replacePin(manager, userId, pinHash);
+      await this.pinService.resetPin(manager, userId, pinHash);
+      await this.otpService.revokeOtp(manager, userId);
       await this.sessionsService.revokeAllSessions(manager, userId);
       return userId;
     });
   }
 
   /** `saveUser` returns the user's id. It runs in the transaction that consumes the verification token. */
-  private async enrollDevice(
+  private enrollDevice(
     request: VerifiedSignInDto,
     saveUser: (manager: EntityManager) => Promise<string>,
   ): Promise<IssuedTokens> {
-    const tokens = await this.dataSource.transaction(async (manager) => {
+    return this.signInService.completeSignIn({ method: 'pin' }, async (manager) => {
       await this.phoneVerificationsService.consumeToken(manager, request.verificationToken);
-      const userId = await saveUser(manager);
-      const { device, deviceToken } = await this.devicesService.registerDevice(manager, userId, request);
-      return { ...(await this.signInService.startSession(manager, device)), deviceToken };
+      const device = await this.devicesService.saveDevice(manager, await saveUser(manager), request);
+      return { device, deviceToken: await this.devicesService.issueDeviceToken(manager, device) };
     });
-    await this.contractSyncService.syncOrScheduleRetry(tokens.userId);
-    return tokens;
   }
 
   private async getMemberId(identity: VerifiedIdentity): Promise<string> {

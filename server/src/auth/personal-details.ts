@@ -1,6 +1,6 @@
 import { calculateAge, getToday, isCalendarDate } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
-import { normalizeTypedText, removeDigitSeparators } from '../common/typed-text.js';
+import { normalizePhone, normalizeTypedText } from '../common/typed-text.js';
 import type { PersonalDetails } from '../gateways/identity/identity.gateway.js';
 
 const MIN_MEMBER_AGE_YEARS = 14;
@@ -10,7 +10,6 @@ const NAME_PATTERN = /^\p{L}[\p{L}\p{M} .'’-]+$/u;
 const INCOMPLETE_HANGUL_PATTERN = /[\u1100-\u11ff]/;
 const COMPACT_DATE_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 const SEPARATED_DATE_PATTERN = /^(\d{4})[-./년 ]+(\d{1,2})[-./월 ]+(\d{1,2})[.일]?$/;
-const COUNTRY_CODE_PATTERN = /^\+?820?/;
 const MOBILE_NUMBER_PATTERN = /^(010\d{8}|01[16789]\d{7,8})$/;
 
 export function parsePersonalDetails({ name, birthDate, phone }: PersonalDetails): PersonalDetails {
@@ -47,9 +46,8 @@ export function parseBirthDate(text: string): string {
   return birthDate;
 }
 
-/** Returns the domestic form without separators, such as `01012345678`. */
 export function parsePhone(text: string): string {
-  const phone = removeDigitSeparators(text).replace(COUNTRY_CODE_PATTERN, '0');
+  const phone = normalizePhone(text);
   if (!MOBILE_NUMBER_PATTERN.test(phone)) {
     throw new DomainError('PHONE_INVALID', 'phone must be a Korean mobile number');
   }

@@ -1,49 +1,55 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
+import { SIGN_IN_SCOPE } from '../challenges/challenges.service.js';
 import { ContractSyncService } from '../contract-sync/contract-sync.service.js';
+import { BiometricsService } from '../credentials/biometrics.service.js';
+import type { BiometricProof } from '../credentials/dto/auth-method.dto.js';
 import { PinService } from '../credentials/pin.service.js';
 import type { Device } from '../sessions/device.entity.js';
-import { DevicesService } from '../sessions/devices.service.js';
-import { LoginRecordsService } from '../sessions/login-records.service.js';
+import { LoginRecordsService, type SignInAttempt } from '../sessions/login-records.service.js';
 import { type IssuedTokens, SessionsService } from '../sessions/sessions.service.js';
+
+interface SignInDevice {
+  device: Device;
+  deviceToken?: string;
+}
 
 @Injectable()
 export class SignInService {
   constructor(
     private readonly dataSource: DataSource,
     private readonly pinService: PinService,
-    private readonly devicesService: DevicesService,
+    private readonly biometricsService: BiometricsService,
     private readonly sessionsService: SessionsService,
     private readonly loginRecordsService: LoginRecordsService,
     private readonly contractSyncService: ContractSyncService,
   ) {}
 
-  async signInWithPin(deviceToken: string | undefined, pin: string): Promise<IssuedTokens> {
-    const device = await this.devicesService.getDeviceByToken(deviceToken);
-    await this.verifySignInPin(device, pin);
-    const tokens = await this.dataSource.transaction((manager) => this.startSession(manager, device));
-    await this.contractSyncService.syncOrScheduleRetry(device.userId);
+  async signInWithPin(device: Device, pin: string): Promise<IssuedTokens> {
+    await this.loginRecordsService.verifyAttempt({ ...device, method: 'pin' }, () =>
+      this.pinService.verifyPin(device.userId, pin),
+    );
+    return this.completeSignIn({ method: 'pin' }, () => Promise.resolve({ device }));
+  }
+
+  async signInWithBiometrics(device: Device, proof: BiometricProof): Promise<IssuedTokens> {
+    await this.loginRecordsService.verifyAttempt({ ...device, method: 'biometric' }, () =>
+      this.biometricsService.verifyProof(device, proof, SIGN_IN_SCOPE),
+    );
+    return this.completeSignIn({ method: 'biometric' }, () => Promise.resolve({ device }));
+  }
+
+  /** The end of every sign-in. `prepareDevice` runs in the transaction that creates the session. */
+  async completeSignIn(
+    attempt: Pick<SignInAttempt, 'method' | 'simPhone'>,
+    prepareDevice: (manager: EntityManager) => Promise<SignInDevice>,
+  ): Promise<IssuedTokens> {
+    const tokens = await this.dataSource.transaction(async (manager) => {
+      const { device, deviceToken } = await prepareDevice(manager);
+      await this.loginRecordsService.recordSuccess(manager, { ...device, ...attempt });
+      return { ...(await this.sessionsService.createSession(manager, device)), deviceToken };
+    });
+    await this.contractSyncService.syncOrScheduleRetry(tokens.userId);
     return tokens;
-  }
-
-  /** Checks the PIN and writes a LoginRecord if it fails. */
-  async verifySignInPin({ userId, deviceId }: Pick<Device, 'userId' | 'deviceId'>, pin: string): Promise<void> {
-    try {
-      await this.pinService.verifyPin(userId, pin);
-    } catch (error) {
-      await this.loginRecordsService.recordAttempt(this.dataSource.manager, {
-        userId,
-        deviceId,
-        method: 'pin',
-        success: false,
-      });
-      throw error;
-    }
-  }
-
-  async startSession(manager: EntityManager, device: Device): Promise<IssuedTokens> {
-    const { userId, deviceId } = device;
-    await this.loginRecordsService.recordAttempt(manager, { userId, deviceId, method: 'pin', success: true });
-    return this.sessionsService.createSession(manager, device);
   }
 }

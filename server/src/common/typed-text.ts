@@ -11,3 +11,8 @@ export function normalizeTypedText(text: string): string {
 export function removeDigitSeparators(text: string): string {
   return normalizeTypedText(text).replace(/[\p{Pd} .()]/gu, '');
 }
+
+/** Returns the domestic form without separators, such as `01012345678`. It does not validate. */
+export function normalizePhone(text: string): string {
+  return removeDigitSeparators(text).replace(/^\+?820?/, '0');
+}

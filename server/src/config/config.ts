@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { appVersionSchema } from '../common/app-version.js';
+import { parseTrustAnchors } from '../common/crypto/trust-anchors.js';
+import { SECONDS_PER_DAY } from '../common/dates.js';
 import { StartupError } from '../common/errors/startup-error.js';
 
 const secretSchema = z.string().min(32);
@@ -31,7 +34,18 @@ const configSchema = databaseSettingsSchema.extend({
   IDENTITY_GATEWAY_API_KEY: z.string().min(1),
   CORE_SYSTEM_URL: httpUrlSchema,
   CORE_SYSTEM_API_KEY: z.string().min(1),
+  CERTIFICATE_PROVIDER_URL: httpUrlSchema,
+  CERTIFICATE_PROVIDER_API_KEY: z.string().min(1),
   GATEWAY_TIMEOUT_MS: limitSchema.default(5000),
+
+  CERTIFICATE_TRUST_ANCHORS: z.string().refine(isTrustAnchorList, 'expected CA certificates in PEM format'),
+  CERTIFICATE_CRL_URLS: listSchema.pipe(z.array(httpUrlSchema)),
+
+  APP_SIGNATURES: listSchema.pipe(z.array(z.string().min(1))),
+  BLOCKED_DEVICE_IDS: listSchema.default([]),
+  MIN_APP_VERSION: appVersionSchema.default('0.0.0'),
+  IOS_STORE_URL: httpUrlSchema,
+  ANDROID_STORE_URL: httpUrlSchema,
 
   WEB_APP_DIRECTORY: z.string().min(1).optional(),
   CORS_ORIGINS: listSchema.pipe(z.array(httpUrlSchema)).default([]),
@@ -41,6 +55,8 @@ const configSchema = databaseSettingsSchema.extend({
   SMS_LIMIT_PER_DAY: limitSchema.default(10),
   ACCOUNT_CHECK_LIMIT_PER_DAY: limitSchema.default(20),
   DEPOSIT_LIMIT_PER_DAY: limitSchema.default(5),
+  APPROVAL_LIMIT_PER_DAY: limitSchema.default(20),
+  PIN_RESET_HOLD_SECONDS: limitSchema.default(SECONDS_PER_DAY),
 });
 
 export type Config = z.output<typeof configSchema>;
@@ -55,6 +71,15 @@ export function parseConfig(environment: Environment): Config {
 
 export function parseDatabaseUrl(environment: Environment): string {
   return parseSettings(databaseSettingsSchema, environment).DATABASE_URL;
+}
+
+function isTrustAnchorList(pem: string): boolean {
+  try {
+    parseTrustAnchors(pem);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {

@@ -1,6 +1,18 @@
 import { Module } from '@nestjs/common';
+import { TypeOrmModule } from '@nestjs/typeorm';
+import { ChallengesModule } from '../challenges/challenges.module.js';
+import { SessionsModule } from '../sessions/sessions.module.js';
 import { UsersModule } from '../users/users.module.js';
+import { AuthMethod } from './auth-method.entity.js';
+import { AuthMethodsController } from './auth-methods.controller.js';
+import { AuthMethodsService } from './auth-methods.service.js';
+import { BiometricsService } from './biometrics.service.js';
 import { PinService } from './pin.service.js';
 
-@Module({ imports: [UsersModule], providers: [PinService], exports: [PinService] })
+@Module({
+  imports: [TypeOrmModule.forFeature([AuthMethod]), ChallengesModule, SessionsModule, UsersModule],
+  controllers: [AuthMethodsController],
+  providers: [AuthMethodsService, BiometricsService, PinService],
+  exports: [AuthMethodsService, BiometricsService, PinService],
+})
 export class CredentialsModule {}

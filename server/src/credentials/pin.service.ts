@@ -4,6 +4,8 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { UsersService } from '../users/users.service.js';
+import { AuthMethodsService } from './auth-methods.service.js';
+import type { ChangePinDto } from './dto/auth-method.dto.js';
 import { validatePinStrength } from './pin-policy.js';
 
 const MAX_PIN_FAIL_COUNT = 5;
@@ -16,6 +18,7 @@ export class PinService {
     @Inject(CONFIG) config: Config,
     private readonly dataSource: DataSource,
     private readonly usersService: UsersService,
+    private readonly authMethodsService: AuthMethodsService,
   ) {
     this.pepper = Buffer.from(config.PIN_PEPPER);
   }
@@ -26,8 +29,39 @@ export class PinService {
     return hash(pin, { secret: this.pepper });
   }
 
-  async replacePin(manager: EntityManager, userId: string, simplePinHash: string): Promise<void> {
-    await this.usersService.updatePinState(manager, userId, { simplePinHash, pinFailCount: 0, pinLocked: false });
+  /** Lists a PIN that was just chosen among the member's sign-in methods. */
+  async activatePin(manager: EntityManager, userId: string): Promise<void> {
+    await this.authMethodsService.activateMethod({ userId, kind: 'pin', credentialId: userId }, manager);
+  }
+
+  /** Replaces a forgotten or locked PIN. Biometrics, which the old PIN authorized, end with it. */
+  async resetPin(manager: EntityManager, userId: string, simplePinHash: string): Promise<void> {
+    await this.usersService.updatePinState(manager, userId, {
+      simplePinHash,
+      pinFailCount: 0,
+      pinLocked: false,
+      pinResetAt: new Date(),
+    });
+    await this.activatePin(manager, userId);
+    await this.authMethodsService.deactivateMethods({ userId, kind: 'biometric' }, manager);
+  }
+
+  async validatePinChange(userId: string, { currentPin, newPin }: ChangePinDto): Promise<void> {
+    if (newPin === currentPin) {
+      throw new DomainError('PIN_UNCHANGED', 'newPin equals currentPin');
+    }
+    const { birthDate } = await this.usersService.getUser(userId);
+    validatePinStrength(newPin, birthDate);
+  }
+
+  async changePin(userId: string, request: ChangePinDto): Promise<void> {
+    await this.validatePinChange(userId, request);
+    const simplePinHash = await hash(request.newPin, { secret: this.pepper });
+    await this.verifyPin(userId, request.currentPin);
+    await this.dataSource.transaction(async (manager) => {
+      await this.usersService.updatePinState(manager, userId, { simplePinHash });
+      await this.activatePin(manager, userId);
+    });
   }
 
   /** Every PIN check goes through this method, so all of them share one failure counter. */
@@ -51,10 +85,12 @@ export class PinService {
 
     const isCorrect = await verify(user.simplePinHash, pin, { secret: this.pepper });
     const pinFailCount = isCorrect ? 0 : user.pinFailCount + 1;
-    await this.usersService.updatePinState(manager, userId, {
-      pinFailCount,
-      pinLocked: pinFailCount >= MAX_PIN_FAIL_COUNT,
-    });
+    const pinLocked = pinFailCount >= MAX_PIN_FAIL_COUNT;
+    await this.usersService.updatePinState(manager, userId, { pinFailCount, pinLocked });
+    if (pinLocked) {
+      await this.authMethodsService.deactivateMethods({ userId, kind: 'pin' }, manager);
+      await this.authMethodsService.deactivateMethods({ userId, kind: 'biometric' }, manager);
+    }
     return pinFailCount;
   }
 }

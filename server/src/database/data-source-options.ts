@@ -1,10 +1,16 @@
 import type { DataSourceOptions } from 'typeorm';
 import { PhoneVerification } from '../auth/phone-verification.entity.js';
+import { ApprovalRequest } from '../certificates/approval-request.entity.js';
+import { CertificateTransfer } from '../certificates/certificate-transfer.entity.js';
+import { Challenge } from '../challenges/challenge.entity.js';
 import { ContractSyncState } from '../contracts/contract-sync-state.entity.js';
 import { Contract } from '../contracts/contract.entity.js';
+import { AuthMethod } from '../credentials/auth-method.entity.js';
 import { AccountVerification } from '../payment-accounts/account-verification.entity.js';
 import { PaymentAccount } from '../payment-accounts/payment-account.entity.js';
 import { RateLimitCounter } from '../rate-limits/rate-limit-counter.entity.js';
+import { SecurityDeviceRegistration } from '../security-devices/security-device-registration.entity.js';
+import { SecurityDevice } from '../security-devices/security-device.entity.js';
 import { Device } from '../sessions/device.entity.js';
 import { LoginRecord } from '../sessions/login-record.entity.js';
 import { RefreshToken } from '../sessions/refresh-token.entity.js';
@@ -29,6 +35,10 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
     migrations: MIGRATIONS,
     entities: [
       AccountVerification,
+      ApprovalRequest,
+      AuthMethod,
+      CertificateTransfer,
+      Challenge,
       Contract,
       ContractSyncState,
       Device,
@@ -37,6 +47,8 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       PhoneVerification,
       RateLimitCounter,
       RefreshToken,
+      SecurityDevice,
+      SecurityDeviceRegistration,
       Session,
       Transaction,
       User,

@@ -1,5 +1,6 @@
 import { Inject, Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { Logger as WorkerLogger, run, type Runner, type RunnerOptions, runOnce, type TaskList } from 'graphile-worker';
+import { describeError } from '../common/logging/describe-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import type { JobDefinition } from './job-definition.js';
 
@@ -16,7 +17,11 @@ export class JobRunner implements OnModuleDestroy {
 
   /** A handler that throws is retried with exponential backoff, so it must be idempotent. */
   registerHandler<Payload>(job: JobDefinition<Payload>, handler: (payload: Payload) => Promise<void>): void {
-    this.taskList[job.name] = (payload) => handler(job.payloadSchema.parse(payload));
+    this.taskList[job.name] = (payload) =>
+      handler(job.payloadSchema.parse(payload)).catch((error: unknown) => {
+        // The queue logs and stores the message of what is thrown.
+        throw new Error(describeError(error));
+      });
     if (job.cronExpression) {
       this.crontabLines.push(`${job.cronExpression} ${job.name}`);
     }

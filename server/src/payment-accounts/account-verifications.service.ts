@@ -14,13 +14,12 @@ import {
 import { RateLimitsService } from '../rate-limits/rate-limits.service.js';
 import { UsersService } from '../users/users.service.js';
 import type { VerificationDto, VerifyCodeDto } from '../verification-codes/dto/verification.dto.js';
-import { type CodeFormat, VerificationCodesService } from '../verification-codes/verification-codes.service.js';
+import { VerificationCodesService } from '../verification-codes/verification-codes.service.js';
 import { parseAccountNumber } from './account-number.js';
 import { AccountVerification } from './account-verification.entity.js';
+import { DepositCodesService } from './deposit-codes.service.js';
 import type { PaymentAccount } from './payment-account.entity.js';
 import { PaymentAccountsService } from './payment-accounts.service.js';
-
-const DEPOSIT_CODE_FORMAT: CodeFormat = { length: 4, ttlSeconds: 600 };
 
 const HOLDER_CHECK_ERROR_CODES: Record<Exclude<HolderCheck['result'], 'match'>, ErrorCode> = {
   mismatch: 'ACCOUNT_HOLDER_MISMATCH',
@@ -38,6 +37,7 @@ export class AccountVerificationsService {
     private readonly verificationCodesService: VerificationCodesService,
     private readonly usersService: UsersService,
     private readonly paymentAccountsService: PaymentAccountsService,
+    private readonly depositCodesService: DepositCodesService,
     private readonly coreAccountsGateway: CoreAccountsGateway,
   ) {}
 
@@ -45,21 +45,24 @@ export class AccountVerificationsService {
     const account = { bankCode: typedAccount.bankCode, accountNumber: parseAccountNumber(typedAccount.accountNumber) };
     const ci = await this.usersService.getCi(userId);
 
-    await this.consumeDailyQuota(`account-check:${userId}`, this.config.ACCOUNT_CHECK_LIMIT_PER_DAY);
+    await this.rateLimitsService.consumeQuota({
+      key: `account-check:${userId}`,
+      maxRequestCount: this.config.ACCOUNT_CHECK_LIMIT_PER_DAY,
+      windowSeconds: SECONDS_PER_DAY,
+      errorCode: 'ACCOUNT_VERIFICATION_LIMIT_REACHED',
+    });
     const { result } = await this.coreAccountsGateway.checkHolder(ci, account);
     if (result !== 'match') {
       throw new DomainError(HOLDER_CHECK_ERROR_CODES[result], `Holder check of accountNumber returned ${result}`);
     }
 
-    await this.consumeDailyQuota(`account-deposit:${userId}`, this.config.DEPOSIT_LIMIT_PER_DAY);
-    const { code, verification } = await this.verificationCodesService.issueCode(DEPOSIT_CODE_FORMAT);
+    const verification = await this.depositCodesService.sendCode(userId, account);
     await this.verifications.insert({
       codeId: verification.verificationId,
       userId,
       bankCode: account.bankCode,
       encryptedAccountNumber: this.cryptoService.encryptText(account.accountNumber),
     });
-    await this.coreAccountsGateway.sendVerificationDeposit(ci, account, `온담${code}`);
     return verification;
   }
 
@@ -76,14 +79,5 @@ export class AccountVerificationsService {
     });
     // The code is not consumed: registering is idempotent, so a retry after a lost response returns the account.
     return this.paymentAccountsService.saveCoreAccount(this.verifications.manager, userId, coreAccount);
-  }
-
-  private consumeDailyQuota(key: string, maxRequestCount: number): Promise<void> {
-    return this.rateLimitsService.consumeQuota({
-      key,
-      maxRequestCount,
-      windowSeconds: SECONDS_PER_DAY,
-      errorCode: 'ACCOUNT_VERIFICATION_LIMIT_REACHED',
-    });
   }
 }

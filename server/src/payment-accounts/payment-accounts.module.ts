@@ -6,6 +6,7 @@ import { UsersModule } from '../users/users.module.js';
 import { VerificationCodesModule } from '../verification-codes/verification-codes.module.js';
 import { AccountVerification } from './account-verification.entity.js';
 import { AccountVerificationsService } from './account-verifications.service.js';
+import { DepositCodesService } from './deposit-codes.service.js';
 import { PaymentAccount } from './payment-account.entity.js';
 import { PaymentAccountsController } from './payment-accounts.controller.js';
 import { PaymentAccountsService } from './payment-accounts.service.js';
@@ -19,7 +20,7 @@ import { PaymentAccountsService } from './payment-accounts.service.js';
     VerificationCodesModule,
   ],
   controllers: [PaymentAccountsController],
-  providers: [PaymentAccountsService, AccountVerificationsService],
-  exports: [PaymentAccountsService],
+  providers: [PaymentAccountsService, AccountVerificationsService, DepositCodesService],
+  exports: [PaymentAccountsService, DepositCodesService],
 })
 export class PaymentAccountsModule {}

@@ -1,9 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
+import { ChallengesService } from '../challenges/challenges.service.js';
+import type { ChallengeDto } from '../challenges/dto/challenge.dto.js';
 import { DomainError } from '../common/errors/domain-error.js';
+import type { Principal } from '../common/http/principal.decorator.js';
+import { BiometricsService } from '../credentials/biometrics.service.js';
 import { PinService } from '../credentials/pin.service.js';
+import { SecurityDevicesService } from '../security-devices/security-devices.service.js';
+import { DevicesService } from '../sessions/devices.service.js';
 import type { SecurityStep } from '../transactions/transaction.entity.js';
-import type { CreateTransactionDto } from './dto/payment.dto.js';
+import type { CreateTransactionDto, QuoteRequestDto } from './dto/payment.dto.js';
 
 const SECURITY_DEVICE_THRESHOLD_KRW = '1000000';
 
@@ -13,16 +19,52 @@ export function requiresSecurityDevice(amountKrw: string): boolean {
 
 @Injectable()
 export class AuthorizationService {
-  constructor(private readonly pinService: PinService) {}
+  constructor(
+    private readonly devicesService: DevicesService,
+    private readonly challengesService: ChallengesService,
+    private readonly pinService: PinService,
+    private readonly biometricsService: BiometricsService,
+    private readonly securityDevicesService: SecurityDevicesService,
+  ) {}
 
-  async authorizeTransaction(userId: string, { amountKrw, pin }: CreateTransactionDto): Promise<SecurityStep> {
-    if (requiresSecurityDevice(amountKrw)) {
+  issueChallenge(userId: string, payment: QuoteRequestDto): Promise<ChallengeDto> {
+    return this.challengesService.issueChallenge(getPaymentScope(userId, payment));
+  }
+
+  async authorizeTransaction(principal: Principal, request: CreateTransactionDto): Promise<SecurityStep> {
+    const { amountKrw, securityCode } = request;
+    if (!requiresSecurityDevice(amountKrw)) {
+      await this.verifyFirstFactor(principal, request);
+      return 'none';
+    }
+
+    const securityDevices = await this.securityDevicesService.listRegisteredDevices(principal.userId);
+    const securityDevice = securityDevices.find(({ kind }) => kind === securityCode?.kind);
+    if (!securityCode || !securityDevice) {
+      const hasActiveDevice = securityDevices.some(({ status }) => status === 'active');
       throw new DomainError(
-        'SECURITY_DEVICE_REQUIRED',
-        `amountKrw ${amountKrw} is at least ${SECURITY_DEVICE_THRESHOLD_KRW} and no security device is registered`,
+        hasActiveDevice ? 'SECURITY_CODE_REQUIRED' : 'SECURITY_DEVICE_REQUIRED',
+        `amountKrw ${amountKrw} is at least ${SECURITY_DEVICE_THRESHOLD_KRW} and needs the securityCode of a registered device`,
       );
     }
-    await this.pinService.verifyPin(userId, pin);
-    return 'none';
+    // First, so that a wrong PIN does not use up the code.
+    await this.verifyFirstFactor(principal, request);
+    await this.securityDevicesService.verifyCode(securityDevice, securityCode.code);
+    return securityDevice.kind === 'digital_otp' ? 'otp' : 'card';
   }
+
+  private async verifyFirstFactor({ userId, sessionId }: Principal, request: CreateTransactionDto): Promise<void> {
+    if (request.biometricProof) {
+      const device = await this.devicesService.getSessionDevice(sessionId);
+      await this.biometricsService.verifyProof(device, request.biometricProof, getPaymentScope(userId, request));
+    } else if (request.pin) {
+      await this.pinService.verifyPin(userId, request.pin);
+    } else {
+      throw new DomainError('PIN_REQUIRED', 'Either pin or biometricProof is required');
+    }
+  }
+}
+
+function getPaymentScope(userId: string, { contractId, kind, amountKrw, paymentAccountId }: QuoteRequestDto): string {
+  return `payment:${userId}:${contractId}:${kind}:${amountKrw}:${paymentAccountId}`;
 }

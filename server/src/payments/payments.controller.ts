@@ -1,7 +1,9 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { ApiHeader } from '@nestjs/swagger';
 import { ZodResponse } from 'nestjs-zod';
-import { CurrentUserId } from '../common/http/principal.decorator.js';
+import { ChallengeDto } from '../challenges/dto/challenge.dto.js';
+import { CurrentSessionId, CurrentUserId } from '../common/http/principal.decorator.js';
+import { AuthorizationService } from './authorization.service.js';
 import {
   AmountLimitDto,
   CreatedTransactionDto,
@@ -18,6 +20,7 @@ import { QuotesService } from './quotes.service.js';
 export class PaymentsController {
   constructor(
     private readonly quotesService: QuotesService,
+    private readonly authorizationService: AuthorizationService,
     private readonly paymentsService: PaymentsService,
   ) {}
 
@@ -33,14 +36,21 @@ export class PaymentsController {
     return this.quotesService.createQuote(userId, body);
   }
 
+  @Post('challenges')
+  @ZodResponse({ status: 201, type: ChallengeDto })
+  issueChallenge(@CurrentUserId() userId: string, @Body() body: QuoteRequestDto): Promise<ChallengeDto> {
+    return this.authorizationService.issueChallenge(userId, body);
+  }
+
   @Post()
   @ApiHeader({ name: 'Idempotency-Key', required: true })
   @ZodResponse({ status: 201, type: CreatedTransactionDto })
   createTransaction(
     @CurrentUserId() userId: string,
+    @CurrentSessionId() sessionId: string,
     @IdempotencyKey() idempotencyKey: string,
     @Body() body: CreateTransactionDto,
   ): Promise<CreatedTransactionDto> {
-    return this.paymentsService.createTransaction(userId, { ...body, idempotencyKey });
+    return this.paymentsService.createTransaction(userId, { ...body, idempotencyKey, sessionId });
   }
 }

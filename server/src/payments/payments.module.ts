@@ -1,10 +1,13 @@
 import { Module } from '@nestjs/common';
+import { ChallengesModule } from '../challenges/challenges.module.js';
 import { ContractSyncModule } from '../contract-sync/contract-sync.module.js';
 import { ContractsModule } from '../contracts/contracts.module.js';
 import { CredentialsModule } from '../credentials/credentials.module.js';
 import { GatewaysModule } from '../gateways/gateways.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
 import { PaymentAccountsModule } from '../payment-accounts/payment-accounts.module.js';
+import { SecurityDevicesModule } from '../security-devices/security-devices.module.js';
+import { SessionsModule } from '../sessions/sessions.module.js';
 import { TransactionsModule } from '../transactions/transactions.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AmountLimitsService } from './amount-limits.service.js';
@@ -17,12 +20,15 @@ import { SettlementService } from './settlement.service.js';
 
 @Module({
   imports: [
+    ChallengesModule,
     ContractsModule,
     ContractSyncModule,
     CredentialsModule,
     GatewaysModule,
     JobsModule,
     PaymentAccountsModule,
+    SecurityDevicesModule,
+    SessionsModule,
     TransactionsModule,
     UsersModule,
   ],

@@ -5,7 +5,7 @@ import { User } from '../users/user.entity.js';
 export const PLATFORMS = ['ios', 'android', 'web'] as const;
 export type Platform = (typeof PLATFORMS)[number];
 
-/** A phone or browser on which the member passed identity verification. */
+/** A phone or browser on which the member has signed in. */
 @Entity('devices')
 @Unique(['userId', 'deviceId'])
 export class Device {
@@ -28,8 +28,9 @@ export class Device {
   @Column('enum', { enum: PLATFORMS })
   platform: Platform;
 
-  @Column('text', { unique: true })
-  tokenHash: string;
+  /** Null on a device that only signed in by certificate, where the PIN cannot sign in. */
+  @Column('text', { unique: true, nullable: true })
+  tokenHash: string | null;
 
   @Column(INSTANT_COLUMN)
   registeredAt: Date;

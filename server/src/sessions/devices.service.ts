@@ -4,38 +4,69 @@ import { type EntityManager, Repository } from 'typeorm';
 import { generateToken, hashToken } from '../common/crypto/opaque-token.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { Device } from './device.entity.js';
+import { Session } from './session.entity.js';
 
 export type DeviceDescription = Pick<Device, 'deviceId' | 'deviceName' | 'platform'>;
-
-interface DeviceRegistration {
-  device: Device;
-  deviceToken: string;
-}
 
 @Injectable()
 export class DevicesService {
   constructor(@InjectRepository(Device) private readonly devices: Repository<Device>) {}
 
-  /** Registering a known device again replaces its token. */
-  async registerDevice(
+  /** Adds the device to the member's list, or updates it. The PIN works there only after `issueDeviceToken`. */
+  async saveDevice(
     manager: EntityManager,
     userId: string,
     { deviceId, deviceName, platform }: DeviceDescription,
-  ): Promise<DeviceRegistration> {
+  ): Promise<Device> {
+    await manager
+      .createQueryBuilder()
+      .insert()
+      .into(Device)
+      .values({ userId, deviceId, deviceName, platform, registeredAt: new Date() })
+      .orUpdate(['device_name', 'platform'], ['user_id', 'device_id'])
+      .execute();
+    return manager.findOneByOrFail(Device, { userId, deviceId });
+  }
+
+  /** Replaces any earlier token of the device. */
+  async issueDeviceToken(manager: EntityManager, { id }: Device): Promise<string> {
     const deviceToken = generateToken();
-    await manager.upsert(
-      Device,
-      { userId, deviceId, deviceName, platform, tokenHash: hashToken(deviceToken), registeredAt: new Date() },
-      ['userId', 'deviceId'],
-    );
-    return { device: await manager.findOneByOrFail(Device, { userId, deviceId }), deviceToken };
+    await manager.update(Device, { id }, { tokenHash: hashToken(deviceToken) });
+    return deviceToken;
+  }
+
+  async findDeviceByToken(deviceToken: string | undefined): Promise<Device | null> {
+    return deviceToken ? this.devices.findOneBy({ tokenHash: hashToken(deviceToken) }) : null;
   }
 
   async getDeviceByToken(deviceToken: string | undefined): Promise<Device> {
-    const device = deviceToken ? await this.devices.findOneBy({ tokenHash: hashToken(deviceToken) }) : null;
+    const device = await this.findDeviceByToken(deviceToken);
     if (!device) {
       throw new DomainError('DEVICE_TOKEN_INVALID', 'deviceToken is missing or belongs to no registered device');
     }
     return device;
+  }
+
+  async getSessionDevice(sessionId: string): Promise<Device> {
+    const [session] = await this.devices.manager.find(Session, {
+      where: { id: sessionId },
+      relations: { device: true },
+    });
+    if (!session) {
+      throw new DomainError('TOKEN_INVALID', `Session ${sessionId} is revoked`);
+    }
+    return session.device;
+  }
+
+  listDevices(userId: string): Promise<Device[]> {
+    return this.devices.find({ where: { userId }, order: { registeredAt: 'DESC' } });
+  }
+
+  /** Its sessions, and the keys that it held, go with it through cascading deletes. */
+  async removeDevice(userId: string, id: string): Promise<void> {
+    const { affected } = await this.devices.delete({ id, userId });
+    if (!affected) {
+      throw new DomainError('NOT_FOUND', `Device ${id} not found`);
+    }
   }
 }

@@ -2,8 +2,8 @@ import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn } from 'typeor
 import { INSTANT_COLUMN } from '../database/columns.js';
 import { User } from '../users/user.entity.js';
 
-const SIGN_IN_METHODS = ['pin', 'biometric', 'third_party_cert', 'financial_cert', 'joint_cert'] as const;
-type SignInMethod = (typeof SIGN_IN_METHODS)[number];
+export const SIGN_IN_METHODS = ['pin', 'biometric', 'third_party_cert', 'financial_cert', 'joint_cert'] as const;
+export type SignInMethod = (typeof SIGN_IN_METHODS)[number];
 
 @Entity('login_records')
 @Index(['userId', 'at'])
@@ -22,6 +22,9 @@ export class LoginRecord {
 
   @Column('text')
   deviceId: string;
+
+  @Column('text')
+  deviceName: string;
 
   @Column('text')
   phoneHash: string;

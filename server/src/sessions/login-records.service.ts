@@ -1,14 +1,66 @@
 import { Injectable } from '@nestjs/common';
-import type { EntityManager } from 'typeorm';
+import { InjectRepository } from '@nestjs/typeorm';
+import { type EntityManager, Repository } from 'typeorm';
+import { CryptoService } from '../common/crypto/crypto.service.js';
+import { normalizePhone } from '../common/typed-text.js';
 import { User } from '../users/user.entity.js';
+import type { LoginRecordPageDto } from './dto/login-record.dto.js';
 import { LoginRecord } from './login-record.entity.js';
 
-type SignInAttempt = Pick<LoginRecord, 'userId' | 'method' | 'deviceId' | 'success'>;
+const PAGE_SIZE = 20;
+
+export interface SignInAttempt extends Pick<LoginRecord, 'userId' | 'method' | 'deviceId' | 'deviceName'> {
+  /** The number of the SIM in the device, where the app may read it. Otherwise the member's number is recorded. */
+  simPhone?: string;
+}
 
 @Injectable()
 export class LoginRecordsService {
-  async recordAttempt(manager: EntityManager, attempt: SignInAttempt): Promise<void> {
-    const { phoneHash } = await manager.findOneByOrFail(User, { id: attempt.userId });
-    await manager.insert(LoginRecord, { ...attempt, phoneHash, at: new Date() });
+  constructor(
+    @InjectRepository(LoginRecord) private readonly loginRecords: Repository<LoginRecord>,
+    private readonly cryptoService: CryptoService,
+  ) {}
+
+  /** Runs `verifyCredential` and records a failed attempt if it rejects. */
+  async verifyAttempt(attempt: SignInAttempt, verifyCredential: () => Promise<unknown>): Promise<void> {
+    try {
+      await verifyCredential();
+    } catch (error) {
+      await this.recordFailure(attempt);
+      throw error;
+    }
+  }
+
+  recordFailure(attempt: SignInAttempt): Promise<void> {
+    return this.insertRecord(this.loginRecords.manager, { ...attempt, success: false });
+  }
+
+  recordSuccess(manager: EntityManager, attempt: SignInAttempt): Promise<void> {
+    return this.insertRecord(manager, { ...attempt, success: true });
+  }
+
+  /** Newest first. `cursor` is the id of the previous page's last record. */
+  async listRecords(userId: string, cursor: string | undefined): Promise<LoginRecordPageDto> {
+    const query = this.loginRecords.createQueryBuilder('record').where({ userId });
+    if (cursor) {
+      query.andWhere('(record.at, record.id) < (SELECT at, id FROM login_records WHERE id = :cursor)', { cursor });
+    }
+    const records = await query
+      .orderBy({ 'record.at': 'DESC', 'record.id': 'DESC' })
+      .limit(PAGE_SIZE + 1)
+      .getMany();
+
+    const items = records.slice(0, PAGE_SIZE).map((record) => ({ ...record, at: record.at.toISOString() }));
+    return { items, nextCursor: records.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  }
+
+  private async insertRecord(
+    manager: EntityManager,
+    attempt: SignInAttempt & Pick<LoginRecord, 'success'>,
+  ): Promise<void> {
+    const { userId, method, deviceId, deviceName, simPhone, success } = attempt;
+    const user = await manager.findOneByOrFail(User, { id: userId });
+    const phoneHash = simPhone ? this.cryptoService.computeHmac(normalizePhone(simPhone)) : user.phoneHash;
+    await manager.insert(LoginRecord, { userId, method, deviceId, deviceName, phoneHash, success, at: new Date() });
   }
 }

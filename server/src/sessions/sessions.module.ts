@@ -6,7 +6,10 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { CONFIG, type Config } from '../config/config.js';
 import { AccessTokensService } from './access-tokens.service.js';
 import { Device } from './device.entity.js';
+import { DevicesController } from './devices.controller.js';
 import { DevicesService } from './devices.service.js';
+import { LoginRecord } from './login-record.entity.js';
+import { LoginRecordsController } from './login-records.controller.js';
 import { LoginRecordsService } from './login-records.service.js';
 import { SessionGuard } from './session.guard.js';
 import { SessionsController } from './sessions.controller.js';
@@ -15,7 +18,7 @@ import { TokenTransportService } from './token-transport.service.js';
 
 @Module({
   imports: [
-    TypeOrmModule.forFeature([Device]),
+    TypeOrmModule.forFeature([Device, LoginRecord]),
     JwtModule.registerAsync({
       inject: [CONFIG],
       useFactory: (config: Config): JwtModuleOptions => ({
@@ -25,7 +28,7 @@ import { TokenTransportService } from './token-transport.service.js';
       }),
     }),
   ],
-  controllers: [SessionsController],
+  controllers: [DevicesController, LoginRecordsController, SessionsController],
   providers: [
     AccessTokensService,
     DevicesService,

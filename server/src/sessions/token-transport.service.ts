@@ -27,8 +27,9 @@ export class TokenTransportService {
 
   /** Sets a browser's cookies and returns the response body. */
   deliverTokens(reply: FastifyReply, tokens: IssuedTokens): TokensDto {
+    const hasNewDeviceToken = tokens.deviceToken !== undefined;
     if (tokens.platform !== 'web') {
-      return tokens;
+      return { ...tokens, hasNewDeviceToken };
     }
 
     // Without maxAge, the sign-in ends when the browser closes.
@@ -39,7 +40,7 @@ export class TokenTransportService {
         maxAge: DEVICE_COOKIE_TTL_SECONDS,
       });
     }
-    return { userId: tokens.userId, accessToken: tokens.accessToken };
+    return { userId: tokens.userId, accessToken: tokens.accessToken, hasNewDeviceToken };
   }
 
   readRefreshCookie(request: FastifyRequest): string | undefined {

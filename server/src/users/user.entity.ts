@@ -38,6 +38,9 @@ export class User {
   @Column('boolean', { default: false })
   pinLocked: boolean;
 
+  @Column({ ...INSTANT_COLUMN, nullable: true })
+  pinResetAt: Date | null;
+
   @Column(INSTANT_COLUMN)
   createdAt: Date;
 }

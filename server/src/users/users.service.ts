@@ -4,11 +4,11 @@ import { type EntityManager, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { isUniqueViolation } from '../database/unique-violation.js';
-import type { VerifiedIdentity } from '../gateways/identity/identity.gateway.js';
+import type { PersonalDetails, VerifiedIdentity } from '../gateways/identity/identity.gateway.js';
 import { User } from './user.entity.js';
 
 type IdentityColumns = Pick<User, 'name' | 'birthDate' | 'encryptedPhone' | 'phoneHash' | 'encryptedCi' | 'ciHash'>;
-type PinState = Pick<User, 'simplePinHash' | 'pinFailCount' | 'pinLocked'>;
+type PinState = Pick<User, 'simplePinHash' | 'pinFailCount' | 'pinLocked' | 'pinResetAt'>;
 
 @Injectable()
 export class UsersService {
@@ -28,6 +28,11 @@ export class UsersService {
   async getCi(userId: string): Promise<string> {
     const user = await this.getUser(userId);
     return this.cryptoService.decryptText(user.encryptedCi);
+  }
+
+  async getPersonalDetails(userId: string): Promise<PersonalDetails> {
+    const { name, birthDate, encryptedPhone } = await this.getUser(userId);
+    return { name, birthDate, phone: this.cryptoService.decryptText(encryptedPhone) };
   }
 
   /** Returns the new user's id. */

@@ -51,6 +51,7 @@ export async function postVerified(path: string, person, overrides = {}) {
 export function createClient(accessToken: string) {
   return {
     get: (path: string) => api.get(path).auth(accessToken, { type: 'bearer' }),
+    delete: (path: string) => api.delete(path).auth(accessToken, { type: 'bearer' }),
     post: (path: string, body = {}) => api.post(path).auth(accessToken, { type: 'bearer' }).send(body),
   };
 }
@@ -64,4 +65,26 @@ export async function createMember({ contracts = [], accounts = [createAccount()
 
 export function postPin(member, pin: string) {
   return api.post('/auth/pin').send({ deviceToken: member.deviceToken, pin });
+}
+
+/** Signs the member in on a further registered device. */
+export async function addDevice(member, platform = 'android') {
+  const { body: tokens } = await postVerified('/auth/devices', member.person, { platform });
+  return { ...member, ...tokens, ...createClient(tokens.accessToken) };
+}
+
+/** Returns the member as signed in by the reset, with the same PIN as before. */
+export async function resetPin(member) {
+  const { body: tokens } = await postVerified('/auth/pin-reset', member.person);
+  return { ...member, ...createClient(tokens.accessToken) };
+}
+
+export async function listFailedSignInMethods(member) {
+  const { body } = await member.get('/login-records').expect(200);
+  return body.items.filter(({ success }) => !success).map(({ method }) => method);
+}
+
+export async function requestSignInChallenge() {
+  const { body } = await api.post('/auth/challenges').expect(201);
+  return body.challenge;
 }

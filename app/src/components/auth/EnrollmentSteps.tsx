@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBiometricKind } from '../../api/biometrics';
 import { useEnrollmentApi } from '../../api/enrollment';
 import type { VerificationResult } from '../../api/types';
 import { type ApiError, hasErrorCode } from '../../lib/apiError';
@@ -29,6 +31,8 @@ export function EnrollmentSteps({
 }: EnrollmentStepsProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
+  const navigation = useNavigation();
+  const biometricKind = useBiometricKind();
   const api = useEnrollmentApi(verification.verificationToken);
   const [step, setStep] = useState(getFirstStep(purpose, verification));
 
@@ -47,7 +51,11 @@ export function EnrollmentSteps({
       showToast(t('auth.pinWasReset'));
     } else {
       await api.completeJoin(pin);
-      showToast(t('auth.joined'));
+      if (biometricKind) {
+        navigation.navigate('EnableBiometrics', { reason: 'joined' });
+      } else {
+        showToast(t('auth.joined'));
+      }
     }
   }
 

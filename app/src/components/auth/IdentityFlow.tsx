@@ -1,10 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PersonalDetails, VerificationResult } from '../../api/types';
+import type { VerificationResult } from '../../api/types';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { BackGuard } from '../shared/BackGuard';
 import type { StepHeader } from '../shared/StepScreen';
 import { EnrollmentSteps } from './EnrollmentSteps';
+import { EMPTY_DETAILS_DRAFT } from './PersonalDetailSteps';
 import { VerificationSteps } from './VerificationSteps';
 
 const STEP_COUNT = 5;
@@ -15,12 +16,14 @@ export type IdentityPurpose = 'join' | 'signIn' | 'resetPin';
 interface IdentityFlowProps {
   purpose: IdentityPurpose;
   initialNotice?: string;
+  /** Handles back on the first step. Without it, back leaves the screen. */
+  onStepBack?: () => void;
 }
 
-export function IdentityFlow({ purpose, initialNotice }: IdentityFlowProps): ReactNode {
+export function IdentityFlow({ purpose, initialNotice, onStepBack }: IdentityFlowProps): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const [details, setDetails] = useState<PersonalDetails>({ name: '', birthDate: '', phone: '' });
+  const [draft, setDraft] = useState(EMPTY_DETAILS_DRAFT);
   const [verification, setVerification] = useState<VerificationResult | null>(null);
   const [notice, setNotice] = useState(initialNotice);
 
@@ -30,6 +33,7 @@ export function IdentityFlow({ purpose, initialNotice }: IdentityFlowProps): Rea
 
   function restartVerification(error: unknown): void {
     setNotice(getErrorMessage(error));
+    setDraft({ ...draft, field: 'name' });
     setVerification(null);
   }
 
@@ -39,8 +43,9 @@ export function IdentityFlow({ purpose, initialNotice }: IdentityFlowProps): Rea
         getHeader={getHeader}
         introduction={t(`auth.intro.${purpose}`)}
         notice={notice}
-        details={details}
-        onChangeDetails={setDetails}
+        draft={draft}
+        onChangeDraft={setDraft}
+        onStepBack={onStepBack}
         onVerified={setVerification}
       />
     );

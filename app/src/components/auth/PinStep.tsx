@@ -1,13 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useBiometricKind } from '../../api/biometrics';
+import { useCaptureBlock } from '../../hooks/useCaptureBlock';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { useKeyDown } from '../../hooks/useKeyDown';
+import { PIN_LENGTH, usePinEntry } from '../../hooks/usePinEntry';
 import { isRetryableError } from '../../lib/apiError';
 import { shuffleItems } from '../../lib/shuffle';
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { useTheme } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
@@ -17,11 +17,9 @@ import { IconTile } from '../shared/IconTile';
 import { Keypad } from '../shared/Keypad';
 import { Screen } from '../shared/Screen';
 import { PinDots } from './PinDots';
+import { SIGN_IN_METHOD_ICONS } from './signInMethodIcons';
 
-const PIN_LENGTH = 6;
-const DIGITS = [...'0123456789'];
-
-interface PinStepProps {
+export interface PinStepProps {
   title: string;
   description: string;
   /** A problem from an earlier step, shown until the member types. */
@@ -31,6 +29,10 @@ interface PinStepProps {
   secondaryActions?: ButtonProps[];
   /** Called at the sixth digit. A rejection is shown and clears the digits. */
   onSubmit: (pin: string) => Promise<void>;
+  /** Adds the biometric key to the keypad. */
+  onUseBiometrics?: () => Promise<void>;
+  /** Calls `onUseBiometrics` when the step opens. */
+  promptsOnOpen?: boolean;
 }
 
 export function PinStep({
@@ -40,38 +42,33 @@ export function PinStep({
   retryHint,
   secondaryActions = [],
   onSubmit,
+  onUseBiometrics,
+  promptsOnOpen = false,
 }: PinStepProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { haptics } = useRuntime().services;
   const getErrorMessage = useErrorMessage();
   const isCompact = useIsCompactLayout();
-  const [keypadDigits] = useState(() => shuffleItems(DIGITS));
-  const [pin, setPin] = useState('');
-  const submission = useMutation({ mutationFn: onSubmit, onError: haptics.signalError, onSettled: () => setPin('') });
-  const isSubmitting = pin.length === PIN_LENGTH;
+  const biometricName = useBiometricKind() ?? 'biometric';
+  const [keypadDigits] = useState(() => shuffleItems([...'0123456789']));
+  const entry = usePinEntry(onSubmit);
+  useCaptureBlock();
 
-  function changePin(newPin: string): void {
-    if (isSubmitting) {
-      return;
-    }
-    haptics.signalKeyPress();
-    setPin(newPin);
-    if (newPin.length === PIN_LENGTH) {
-      submission.mutate(newPin);
-    }
-  }
-
-  useKeyDown((key) => {
-    if (DIGITS.includes(key)) {
-      changePin(pin + key);
-    } else if (key === 'Backspace') {
-      changePin(pin.slice(0, -1));
+  const biometricKey = onUseBiometrics && {
+    label: t(`signIn.methods.${biometricName}`),
+    icon: SIGN_IN_METHOD_ICONS[biometricName],
+    onPress: () => entry.runAttempt(onUseBiometrics),
+  };
+  const handleOpen = useEffectEvent(() => {
+    if (promptsOnOpen) {
+      biometricKey?.onPress();
     }
   });
+  useEffect(() => handleOpen(), []);
 
-  const errorMessage = submission.error ? getErrorMessage(submission.error) : initialErrorMessage;
-  const canRetry = pin === '' && isRetryableError(submission.error);
+  const isIdle = entry.enteredCount === 0 && !entry.isSubmitting;
+  const errorMessage = entry.error ? getErrorMessage(entry.error) : initialErrorMessage;
+  const canRetry = isIdle && isRetryableError(entry.error);
   return (
     <Screen
       exitIcon="close"
@@ -79,9 +76,10 @@ export function PinStep({
       footer={
         <Keypad
           digits={keypadDigits}
-          isDisabled={isSubmitting}
-          onKeyPress={(digit) => changePin(pin + digit)}
-          onDelete={() => changePin(pin.slice(0, -1))}
+          extraKey={biometricKey}
+          isDisabled={entry.isSubmitting}
+          onDigit={entry.appendDigit}
+          onDelete={entry.deleteDigit}
         />
       }
     >
@@ -93,23 +91,20 @@ export function PinStep({
         <AppText variant="secondary" color="onSurfaceVariant" align="center">
           {canRetry && retryHint ? retryHint : description}
         </AppText>
-        <PinDots length={PIN_LENGTH} enteredCount={pin.length} />
+        <PinDots length={PIN_LENGTH} enteredCount={entry.enteredCount} />
         <View style={styles.feedback}>
-          {isSubmitting && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
-          {pin === '' && errorMessage !== undefined && <ErrorText message={errorMessage} align="center" />}
+          {entry.isSubmitting && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
+          {isIdle && errorMessage !== undefined && <ErrorText message={errorMessage} align="center" />}
         </View>
-        {canRetry && (
-          <Button
-            label={t('common.retry')}
-            variant="tonal"
-            size="small"
-            onPress={() => changePin(submission.variables ?? '')}
-          />
+        {canRetry ? (
+          <Button label={t('common.retry')} variant="tonal" size="small" onPress={entry.retryAttempt} />
+        ) : (
+          <View style={styles.actions}>
+            {secondaryActions.map((action) => (
+              <Button key={action.label} {...action} variant="text" size="small" isDisabled={entry.isSubmitting} />
+            ))}
+          </View>
         )}
-        {!canRetry &&
-          secondaryActions.map((action) => (
-            <Button key={action.label} {...action} variant="text" size="small" isDisabled={isSubmitting} />
-          ))}
       </View>
     </Screen>
   );
@@ -119,4 +114,11 @@ const styles = StyleSheet.create({
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   title: { marginTop: spacing.md },
   feedback: { minHeight: spacing.xxl, maxWidth: '100%', marginBottom: spacing.xs },
+  actions: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xxl,
+  },
 });

@@ -6,6 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getToday } from '../../lib/dates';
 import { useAuthState } from '../../state/authStore';
 import { spacing } from '../../theme/tokens';
+import { WifiWarning } from '../connection/WifiWarning';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
@@ -32,6 +33,7 @@ export function GuestHome(): ReactNode {
   return (
     <TabScreen hasGradient>
       <TabHeader overline={formatDate(getToday(), 'weekday')} title={t('common.appName')} />
+      <WifiWarning isDismissible />
       <HeaderCard>
         <WelcomeIllustration />
         <AppText role="heading" variant="section" color="heading">

@@ -8,6 +8,7 @@ import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
 import { OfflineBanner } from '../connection/OfflineBanner';
+import { WifiWarning } from '../connection/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
@@ -37,6 +38,7 @@ export function MemberHome(): ReactNode {
         overline={formatDate(getToday(), 'weekday')}
         title={profile ? t('home.greeting', { name: getGreetingName(profile.name) }) : t('home.greetingWithoutName')}
       />
+      <WifiWarning isDismissible />
       {contracts && (
         <>
           <OfflineBanner updatedAt={contracts.syncedAt} />

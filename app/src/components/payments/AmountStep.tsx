@@ -58,8 +58,8 @@ export function AmountStep({ contract, kind, limit, onSubmit }: AmountStepProps)
         <>
           <Keypad
             digits={KEYPAD_DIGITS}
-            extraKey="00"
-            onKeyPress={(digits) => enterText(appendDigits(text, digits))}
+            extraKey={{ label: '00', onPress: () => enterText(appendDigits(text, '00')) }}
+            onDigit={(digit) => enterText(appendDigits(text, digit))}
             onDelete={() => enterText(removeLastCharacter(text))}
           />
           <Button label={t('common.next')} isDisabled={amount.amountKrw === null} onPress={submitAmount} />

@@ -1,28 +1,41 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCreateTransaction } from '../../api/payments';
-import type { CreatedTransaction, TransactionRequest } from '../../api/types';
+import { usePaymentApi } from '../../api/payments';
+import type { CreatedTransaction, Payment, Quote, TransactionRequest } from '../../api/types';
 import { useExitPaymentFlow } from '../../hooks/useExitPaymentFlow';
 import { useFormatters } from '../../hooks/useFormatters';
-import { hasErrorCode, isRetryableError } from '../../lib/apiError';
+import { type ErrorCode, hasErrorCode, isRetryableError } from '../../lib/apiError';
 import { useRuntime } from '../../runtime/RuntimeContext';
-import { PinStep } from '../auth/PinStep';
-import { BackGuard } from '../shared/BackGuard';
+import { MemberPinStep } from '../auth/MemberPinStep';
+import { type SecurityCodeEntry, type SecurityCodeRejection, SecurityCodeStep } from './SecurityCodeStep';
 
-/** A payment with the fee that the member saw. */
-export type ConfirmedPayment = Omit<TransactionRequest, 'pin'>;
+const SECURITY_CODE_ERRORS: ErrorCode[] = [
+  'SECURITY_CODE_INCORRECT',
+  'SECURITY_CODE_USED',
+  'SECURITY_CODE_REQUIRED',
+  'SECURITY_DEVICE_SUSPENDED',
+  'SECURITY_DEVICE_REQUIRED',
+];
 
-interface AuthorizationStepProps {
-  payment: ConfirmedPayment;
+/** A payment with the quote that the member saw. */
+export interface ConfirmedPayment {
+  payment: Payment;
+  quote: Quote;
+}
+
+interface AuthorizationStepProps extends ConfirmedPayment {
+  hasBiometrics: boolean;
   onCancel: () => void;
   onFeeChanged: () => void;
   /** The request got no answer, so the payment may have been made. */
   onOutcomeUnknown: () => void;
 }
 
+/** Takes the security code where the amount needs one, then the PIN or biometrics, and submits. */
 export function AuthorizationStep({
   payment,
+  quote,
+  hasBiometrics,
   onCancel,
   onFeeChanged,
   onOutcomeUnknown,
@@ -30,21 +43,18 @@ export function AuthorizationStep({
   const { t } = useTranslation();
   const { formatKrw } = useFormatters();
   const { haptics } = useRuntime().services;
-  const navigation = useNavigation();
-  const createTransaction = useCreateTransaction();
+  const api = usePaymentApi();
   const exitPaymentFlow = useExitPaymentFlow();
+  const [codeEntry, setCodeEntry] = useState<SecurityCodeEntry | null>(null);
+  const [codeRejection, setCodeRejection] = useState<SecurityCodeRejection | null>(null);
   const isSubmitting = useRef(false);
+  const purpose = t(`payments.confirm.pinPurpose.${payment.kind}`, { amount: formatKrw(payment.amountKrw) });
 
   /** A submitted payment cannot be canceled, so the step stays open until its result. */
   function cancelUnlessSubmitting(): void {
     if (!isSubmitting.current) {
       onCancel();
     }
-  }
-
-  function openPinReset(params?: { reason: 'locked' }): void {
-    onCancel();
-    navigation.navigate('ResetPin', params);
   }
 
   function showResult({ id, state, failureReason, isReplay }: CreatedTransaction): void {
@@ -58,13 +68,17 @@ export function AuthorizationStep({
     exitPaymentFlow('Transaction', { transactionId: id, ...(isReplay && { notice: 'replay' }) });
   }
 
-  async function submitPin(pin: string): Promise<void> {
+  async function submitPayment(
+    sendRequest: (request: TransactionRequest) => Promise<CreatedTransaction>,
+  ): Promise<void> {
+    const securityCode = codeEntry ? { kind: codeEntry.securityDevice.kind, code: codeEntry.getCode() } : undefined;
     isSubmitting.current = true;
     try {
-      showResult(await createTransaction({ ...payment, pin }));
+      showResult(await sendRequest({ ...payment, feeKrw: quote.feeKrw, securityCode }));
     } catch (error) {
-      if (hasErrorCode(error, 'PIN_LOCKED')) {
-        openPinReset({ reason: 'locked' });
+      if (codeEntry && hasErrorCode(error, ...SECURITY_CODE_ERRORS)) {
+        setCodeRejection({ securityDevice: codeEntry.securityDevice, error });
+        setCodeEntry(null);
       } else if (isRetryableError(error)) {
         onOutcomeUnknown();
       }
@@ -74,16 +88,19 @@ export function AuthorizationStep({
     }
   }
 
+  if (quote.requiresSecurityDevice && !codeEntry) {
+    return <SecurityCodeStep rejection={codeRejection} onSubmit={setCodeEntry} onStepBack={onCancel} />;
+  }
   return (
-    <>
-      <PinStep
-        title={t('auth.pin.enter')}
-        description={t(`payments.confirm.pinPurpose.${payment.kind}`, { amount: formatKrw(payment.amountKrw) })}
-        retryHint={t('payments.confirm.retryIsSafe')}
-        secondaryActions={[{ label: t('auth.pin.forgot'), onPress: openPinReset }]}
-        onSubmit={submitPin}
-      />
-      <BackGuard onStepBack={cancelUnlessSubmitting} />
-    </>
+    <MemberPinStep
+      description={purpose}
+      retryHint={t('payments.confirm.retryIsSafe')}
+      onSubmit={(pin) => submitPayment((request) => api.createTransaction({ ...request, pin }))}
+      onUseBiometrics={
+        hasBiometrics ? () => submitPayment((request) => api.createWithBiometrics(request, purpose)) : undefined
+      }
+      promptsOnOpen
+      onCancel={cancelUnlessSubmitting}
+    />
   );
 }

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasBiometrics } from '../../api/biometrics';
 import { useQuote } from '../../api/payments';
-import type { Contract, Payment, PaymentAccount, Quote } from '../../api/types';
+import type { Contract, Payment, PaymentAccount } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useConnectionState } from '../../state/connectionStore';
+import { WifiWarning } from '../connection/WifiWarning';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';
@@ -12,7 +14,6 @@ import { AuthorizationStep, type ConfirmedPayment } from './AuthorizationStep';
 import { PaymentRefusal } from './PaymentRefusal';
 import { PaymentSummary } from './PaymentSummary';
 import { QuoteCard } from './QuoteCard';
-import { SecurityDevicePrompt } from './SecurityDevicePrompt';
 
 interface PaymentConfirmationProps {
   contract: Contract;
@@ -21,7 +22,7 @@ interface PaymentConfirmationProps {
   onChangeAccount: () => void;
 }
 
-/** Shows the core system's quote, then takes the PIN. */
+/** Shows the core system's quote, then the steps that authorize it. */
 export function PaymentConfirmation({
   contract,
   payment,
@@ -34,16 +35,8 @@ export function PaymentConfirmation({
   const { data: quote, error, isFetching, refetch } = useQuote(payment);
   const [confirmedPayment, setConfirmedPayment] = useState<ConfirmedPayment | null>(null);
   const [notice, setNotice] = useState<'feeChanged' | 'outcomeUnknown' | null>(null);
-  const [isSecurityPromptOpen, setIsSecurityPromptOpen] = useState(false);
+  const hasBiometrics = useHasBiometrics();
   const title = t('payments.confirm.title');
-
-  function confirmQuote({ feeKrw, requiresSecurityDevice }: Quote): void {
-    if (requiresSecurityDevice) {
-      setIsSecurityPromptOpen(true);
-    } else {
-      setConfirmedPayment({ ...payment, feeKrw });
-    }
-  }
 
   function requestNewConfirmation(): void {
     setNotice('feeChanged');
@@ -54,7 +47,8 @@ export function PaymentConfirmation({
   if (confirmedPayment) {
     return (
       <AuthorizationStep
-        payment={confirmedPayment}
+        {...confirmedPayment}
+        hasBiometrics={hasBiometrics}
         onCancel={() => setConfirmedPayment(null)}
         onOutcomeUnknown={() => setNotice('outcomeUnknown')}
         onFeeChanged={requestNewConfirmation}
@@ -89,7 +83,7 @@ export function PaymentConfirmation({
           label={submitLabel}
           isDisabled={!isDeviceConnected}
           isBusy={isFetching}
-          onPress={() => confirmQuote(quote)}
+          onPress={() => setConfirmedPayment({ payment, quote })}
         />
       }
     >
@@ -113,9 +107,7 @@ export function PaymentConfirmation({
       <PaymentSummary contract={contract} kind={payment.kind} amountKrw={quote.amountKrw} />
       <QuoteCard payment={payment} account={account} quote={quote} onChangeAccount={onChangeAccount} />
       {payment.kind === 'redeem' && <Banner message={t('payments.confirm.redemptionNotice')} />}
-      {isSecurityPromptOpen && (
-        <SecurityDevicePrompt payment={payment} onClose={() => setIsSecurityPromptOpen(false)} />
-      )}
+      <WifiWarning />
     </Screen>
   );
 }

@@ -1,33 +1,22 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Payment } from '../../api/types';
-import { Dialog } from '../shared/Dialog';
+import { BackGuard } from '../shared/BackGuard';
+import { Banner } from '../shared/Banner';
+import { SecurityDevicesCard } from '../security-devices/SecurityDevicesCard';
+import { StepScreen } from '../shared/StepScreen';
 
-export function SecurityDevicePrompt({
-  payment: { contractId, kind },
-  onClose,
-}: {
-  payment: Payment;
-  onClose: () => void;
-}): ReactNode {
+/** Registration opens above the payment, which continues with its amount when the member returns. */
+export function SecurityDevicePrompt({ notice, onStepBack }: { notice?: string; onStepBack: () => void }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  function changeAmount(): void {
-    onClose();
-    navigation.dispatch(StackActions.popTo('PaymentAmount', { contractId, kind }));
-  }
-
   return (
-    <Dialog
-      appearance={{ icon: 'shield-checkmark', tone: 'primary' }}
-      title={t('payments.securityDevice.title')}
-      message={t('errors.SECURITY_DEVICE_REQUIRED')}
-      confirmAction={
-        kind === 'premium' ? undefined : { label: t('payments.securityDevice.changeAmount'), onPress: changeAmount }
-      }
-      dismissAction={{ label: t('common.close'), onPress: onClose }}
-    />
+    <StepScreen
+      header={{ title: t('payments.confirm.title') }}
+      question={t('payments.registerSecurityDevice')}
+      description={t('errors.SECURITY_DEVICE_REQUIRED')}
+    >
+      {notice !== undefined && <Banner tone="error" icon="alert-circle" message={notice} />}
+      <SecurityDevicesCard />
+      <BackGuard onStepBack={onStepBack} />
+    </StepScreen>
   );
 }

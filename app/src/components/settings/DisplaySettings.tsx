@@ -13,7 +13,7 @@ export function DisplaySettings(): ReactNode {
   const { t } = useTranslation();
   const { preferencesStore } = useRuntime();
   const { language, appearance } = usePreferences();
-  const [openSheet, setOpenSheet] = useState<keyof Preferences | null>(null);
+  const [openSheet, setOpenSheet] = useState<'language' | 'appearance' | null>(null);
   return (
     <>
       <Card>

@@ -6,7 +6,8 @@ import { ListRow } from '../shared/ListRow';
 interface SettingsRowProps extends IconAppearance {
   title: string;
   subtitle?: string;
-  onPress: () => void;
+  trailing?: ReactNode;
+  onPress?: () => void;
 }
 
 export function SettingsRow({ icon, tone, ...rowProps }: SettingsRowProps): ReactNode {
@@ -15,7 +16,7 @@ export function SettingsRow({ icon, tone, ...rowProps }: SettingsRowProps): Reac
     <ListRow
       {...rowProps}
       leading={!isCompact && <IconTile icon={icon} tone={tone} />}
-      trailingIcon="chevron-forward"
+      trailingIcon={rowProps.onPress && 'chevron-forward'}
     />
   );
 }

@@ -57,6 +57,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

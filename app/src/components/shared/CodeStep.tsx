@@ -5,6 +5,7 @@ import type { CodeSubmission, Verification } from '../../api/types';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { formatCountdown } from '../../lib/dates';
+import { countDigits } from '../../lib/digits';
 import { BackGuard } from './BackGuard';
 import { Button } from './Button';
 import { type StepHeader, StepScreen } from './StepScreen';
@@ -13,7 +14,7 @@ import { useToast } from './Toast';
 
 const MAX_TYPED_CODE_LENGTH = 20;
 
-interface CodeStepProps {
+export interface CodeStepProps {
   header: StepHeader;
   question: string;
   description: string;
@@ -45,8 +46,7 @@ export function CodeStep({
   const resend = useMutation({ mutationFn: onResend, onSuccess: () => showToast(t('common.code.resent')) });
 
   function canSubmit(text: string): boolean {
-    const digitCount = text.normalize('NFKC').replace(/\D/g, '').length;
-    return digitCount === verification.codeLength && secondsUntilExpiry > 0;
+    return countDigits(text) === verification.codeLength && secondsUntilExpiry > 0;
   }
 
   function changeCode(text: string): void {

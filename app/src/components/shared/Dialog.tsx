@@ -4,19 +4,19 @@ import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { type IconAppearance, IconTile } from './IconTile';
+import { ErrorText } from './ErrorText';
 import { ModalOverlay } from './ModalOverlay';
 
 interface DialogProps {
-  appearance?: IconAppearance;
   title: string;
   message: string;
-  confirmAction?: ButtonProps;
+  errorMessage?: string;
+  confirmAction: ButtonProps;
   dismissAction: ButtonProps;
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ appearance, title, message, confirmAction, dismissAction }: DialogProps): ReactNode {
+export function Dialog({ title, message, errorMessage, confirmAction, dismissAction }: DialogProps): ReactNode {
   const styles = useStyles();
   return (
     <ModalOverlay label={title} position="center" onClose={dismissAction.onPress}>
@@ -26,15 +26,15 @@ export function Dialog({ appearance, title, message, confirmAction, dismissActio
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          {appearance && <IconTile {...appearance} size="medium" />}
           <AppText role="heading" variant="section" color="heading" align="center">
             {title}
           </AppText>
           <AppText variant="secondary" color="onSurfaceVariant" align="center">
             {message}
           </AppText>
+          {errorMessage !== undefined && <ErrorText message={errorMessage} align="center" />}
         </ScrollView>
-        {confirmAction && <Button {...confirmAction} />}
+        <Button {...confirmAction} />
         <Button {...dismissAction} variant="tonal" />
       </View>
     </ModalOverlay>

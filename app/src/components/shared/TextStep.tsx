@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { countDigits } from '../../lib/digits';
 import { BackGuard } from './BackGuard';
 import { Button } from './Button';
 import { type StepHeader, StepScreen } from './StepScreen';
@@ -11,10 +12,14 @@ interface TextStepProps {
   question: string;
   description: string;
   fieldProps: TextFieldProps;
-  initialText: string;
+  initialText?: string;
+  /** A problem from a later step, shown until the member types. */
+  initialErrorMessage?: string;
+  /** Makes the field numeric, and submits only this many digits, so a typo costs no attempt. */
+  digitCount?: number;
   submitLabel: string;
   /** A rejection is shown at the field, which keeps its text. */
-  onSubmit: (text: string) => Promise<void>;
+  onSubmit: (text: string) => void | Promise<void>;
   /** Receives the unsubmitted text, so the flow can restore it. Absent on the first step. */
   onStepBack?: (text: string) => void;
   children?: ReactNode;
@@ -23,7 +28,9 @@ interface TextStepProps {
 /** A step with one text field that the server validates. */
 export function TextStep({
   fieldProps,
-  initialText,
+  initialText = '',
+  initialErrorMessage,
+  digitCount,
   submitLabel,
   onSubmit,
   onStepBack,
@@ -34,12 +41,17 @@ export function TextStep({
   const { control, handleSubmit, setError, formState } = useForm({ defaultValues: { text: initialText } });
   const { field, fieldState } = useController({ control, name: 'text' });
   const isEmpty = field.value.trim() === '';
+  const isComplete = digitCount === undefined ? !isEmpty : countDigits(field.value) === digitCount;
 
-  const submitForm = handleSubmit(({ text }) =>
-    onSubmit(text).catch((error: unknown) => setError('text', { message: getErrorMessage(error) })),
-  );
+  const submitForm = handleSubmit(async ({ text }) => {
+    try {
+      await onSubmit(text);
+    } catch (error) {
+      setError('text', { message: getErrorMessage(error) });
+    }
+  });
   function submitIfReady(): void {
-    if (!isEmpty && !formState.isSubmitting) {
+    if (isComplete && !formState.isSubmitting) {
       void submitForm();
     }
   }
@@ -48,15 +60,16 @@ export function TextStep({
     <StepScreen
       {...stepProps}
       footer={
-        <Button label={submitLabel} isDisabled={isEmpty} isBusy={formState.isSubmitting} onPress={submitIfReady} />
+        <Button label={submitLabel} isDisabled={!isComplete} isBusy={formState.isSubmitting} onPress={submitIfReady} />
       }
     >
       <TextField
+        {...(digitCount !== undefined && { inputMode: 'numeric', autoComplete: 'off' })}
         {...fieldProps}
         autoFocus
         submitBehavior="submit"
         value={field.value}
-        errorMessage={fieldState.error?.message}
+        errorMessage={fieldState.error?.message ?? (isEmpty ? initialErrorMessage : undefined)}
         onChangeText={field.onChange}
         onSubmitEditing={submitIfReady}
       />

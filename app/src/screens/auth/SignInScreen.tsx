@@ -1,47 +1,74 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessionApi } from '../../api/sessions';
+import type { SignInMethod } from '../../api/types';
 import { IdentityFlow } from '../../components/auth/IdentityFlow';
-import { PinStep } from '../../components/auth/PinStep';
-import { hasErrorCode } from '../../lib/apiError';
-import type { RootScreenProps } from '../../navigation/routes';
+import { PinSignIn } from '../../components/auth/PinSignIn';
+import { SignInMethodPicker } from '../../components/auth/SignInMethodPicker';
+import { JointCertificateSignIn } from '../../components/certificates/JointCertificateSignIn';
+import { ProviderSignIn } from '../../components/certificates/ProviderSignIn';
+import { PermissionGuard } from '../../components/permissions/PermissionGuard';
+import { CERTIFICATE_PERMISSIONS } from '../../hooks/usePermissions';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useAuthState } from '../../state/authStore';
+import { usePreferences } from '../../state/preferencesStore';
 
-export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNode {
+export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const { sessionManager } = useRuntime();
-  const { signInWithPin } = useSessionApi();
-  const { isDeviceRegistered, hasSessionExpired } = useAuthState();
+  const { isDeviceRegistered } = useAuthState();
+  const { lastSignInMethod, isBiometricsEnabled } = usePreferences();
+  const [method, setMethod] = useState<SignInMethod | null>(lastSignInMethod ?? (isDeviceRegistered ? 'pin' : null));
   const [isAnotherPerson, setIsAnotherPerson] = useState(false);
   const [notice, setNotice] = useState<string>();
+  const isMemberKnown = isDeviceRegistered && !isAnotherPerson;
+  const hasBiometricKey = isMemberKnown && isBiometricsEnabled;
+  const openPicker = (): void => setMethod(null);
 
-  async function submitPin(pin: string): Promise<void> {
-    try {
-      await signInWithPin(pin);
-    } catch (error) {
-      if (hasErrorCode(error, 'PIN_LOCKED')) {
-        navigation.replace('ResetPin', { reason: 'locked' });
-      } else if (hasErrorCode(error, 'DEVICE_TOKEN_INVALID')) {
-        setNotice(t('errors.DEVICE_TOKEN_INVALID'));
-        await sessionManager.forgetDevice();
-      }
-      throw error;
-    }
+  function switchPerson(): void {
+    setIsAnotherPerson(true);
+    openPicker();
   }
 
-  if (!isDeviceRegistered || isAnotherPerson) {
-    return <IdentityFlow purpose="signIn" initialNotice={notice} />;
+  function forgetDevice(): void {
+    setNotice(t('errors.DEVICE_TOKEN_INVALID'));
+    void sessionManager.forgetDevice();
   }
-  return (
-    <PinStep
-      title={t('auth.pin.enter')}
-      description={hasSessionExpired ? t('errors.SESSION_ENDED') : t('auth.pin.toSignIn')}
-      secondaryActions={[
-        { label: t('auth.pin.forgot'), onPress: () => navigation.replace('ResetPin') },
-        { label: t('auth.signInAsAnother'), onPress: () => setIsAnotherPerson(true) },
-      ]}
-      onSubmit={submitPin}
-    />
-  );
+
+  switch (method) {
+    case null:
+      return <SignInMethodPicker hasBiometricKey={hasBiometricKey} onSelect={setMethod} />;
+    case 'pin':
+    case 'biometric':
+      return isMemberKnown ? (
+        <PinSignIn
+          hasBiometricKey={hasBiometricKey}
+          promptsOnOpen={method === 'biometric'}
+          otherActions={[
+            { label: t('signIn.otherMethods'), onPress: openPicker },
+            { label: t('auth.signInAsAnother'), onPress: switchPerson },
+          ]}
+          onDeviceRejected={forgetDevice}
+        />
+      ) : (
+        <IdentityFlow purpose="signIn" initialNotice={notice} onStepBack={openPicker} />
+      );
+    case 'third_party_cert':
+    case 'financial_cert':
+      return (
+        <PermissionGuard requestedNames={['phone']} blockingNames={CERTIFICATE_PERMISSIONS} onStepBack={openPicker}>
+          <ProviderSignIn
+            kind={method}
+            isMemberKnown={isMemberKnown}
+            onDeviceRejected={forgetDevice}
+            onOtherMethods={openPicker}
+          />
+        </PermissionGuard>
+      );
+    case 'joint_cert':
+      return (
+        <PermissionGuard requestedNames={CERTIFICATE_PERMISSIONS} onStepBack={openPicker}>
+          <JointCertificateSignIn onOtherMethods={openPicker} />
+        </PermissionGuard>
+      );
+  }
 }

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useAccountVerificationApi } from '../../api/paymentAccounts';
 import type { Bank, PaymentAccount, Verification } from '../../api/types';
 import { BankStep } from '../../components/payment-accounts/BankStep';
-import { Button } from '../../components/shared/Button';
-import { CodeStep } from '../../components/shared/CodeStep';
-import { Screen } from '../../components/shared/Screen';
-import { StatusView } from '../../components/shared/StatusView';
+import { DepositCodeStep } from '../../components/payment-accounts/DepositCodeStep';
 import type { StepHeader } from '../../components/shared/StepScreen';
+import { SuccessScreen } from '../../components/shared/SuccessScreen';
 import { TextStep } from '../../components/shared/TextStep';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { RootScreenProps } from '../../navigation/routes';
 
 const STEP_COUNT = 3;
 
@@ -20,7 +17,7 @@ type Step =
   | { name: 'code'; bank: Bank; verification: Verification }
   | { name: 'added'; account: PaymentAccount };
 
-export function AddAccountScreen({ navigation }: RootScreenProps<'AddAccount'>): ReactNode {
+export function AddAccountScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatAccount, formatBankName } = useFormatters();
   const api = useAccountVerificationApi();
@@ -65,12 +62,9 @@ export function AddAccountScreen({ navigation }: RootScreenProps<'AddAccount'>):
       );
     case 'code':
       return (
-        <CodeStep
-          key={step.verification.verificationId}
+        <DepositCodeStep
           header={getHeader(3)}
-          question={t('paymentAccounts.code.question')}
-          description={t('paymentAccounts.code.description', { bankName: formatBankName(step.bank) })}
-          fieldProps={{ label: t('paymentAccounts.code.label'), autoComplete: 'off' }}
+          bank={step.bank}
           verification={step.verification}
           onVerify={async (submission) => setStep({ name: 'added', account: await api.addAccount(submission) })}
           onResend={() => sendDeposit(step.bank, accountNumber)}
@@ -78,15 +72,6 @@ export function AddAccountScreen({ navigation }: RootScreenProps<'AddAccount'>):
         />
       );
     case 'added':
-      return (
-        <Screen exitIcon="close" footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}>
-          <StatusView
-            icon="checkmark"
-            tone="success"
-            title={t('paymentAccounts.added')}
-            message={formatAccount(step.account)}
-          />
-        </Screen>
-      );
+      return <SuccessScreen title={t('paymentAccounts.added')} message={formatAccount(step.account)} />;
   }
 }

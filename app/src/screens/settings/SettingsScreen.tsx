@@ -23,6 +23,13 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <GroupTitle title={t('settings.sections.account')} />
           <Card>
             <SettingsRow
+              icon="shield-checkmark"
+              tone="primary"
+              title={t('security.title')}
+              subtitle={t('security.summary')}
+              onPress={() => navigation.navigate('Security')}
+            />
+            <SettingsRow
               icon="wallet"
               tone="primary"
               title={t('paymentAccounts.title')}
@@ -33,6 +40,19 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       )}
       <GroupTitle title={t('settings.sections.display')} />
       <DisplaySettings />
+      {!isMember && (
+        <>
+          <GroupTitle title={t('security.sections.privacy')} />
+          <Card>
+            <SettingsRow
+              icon="options"
+              tone="neutral"
+              title={t('permissions.title')}
+              onPress={() => navigation.navigate('Permissions')}
+            />
+          </Card>
+        </>
+      )}
       <GroupTitle title={t('settings.sections.terms')} />
       <Card>
         {TERMS_DOCUMENTS.map((document) => (

@@ -10,7 +10,7 @@ it.each([
 ])('reports the initial state %j as connected: %s', async (state, expected) => {
   jest.mocked(getNetworkStateAsync).mockResolvedValue(state);
 
-  const isConnected = await new Promise((resolve) => network.watchConnection(resolve));
+  const { isConnected } = await new Promise((resolve) => network.watchConnection(resolve));
 
   expect(isConnected).toBe(expected);
 });
@@ -22,5 +22,13 @@ it('reports a lost connection', () => {
 
   jest.mocked(addNetworkStateListener).mock.lastCall[0]({ isConnected: false });
 
-  expect(onChange).toHaveBeenLastCalledWith(false);
+  expect(onChange).toHaveBeenLastCalledWith({ isConnected: false, isWifi: false });
+});
+
+it('reports Wi-Fi', async () => {
+  jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true, type: 'WIFI' });
+
+  const { isWifi } = await new Promise((resolve) => network.watchConnection(resolve));
+
+  expect(isWifi).toBe(true);
 });

@@ -10,7 +10,11 @@ export const UNKNOWN_ACCOUNT_SUFFIX = '0000';
 export const OTHER_HOLDER_ACCOUNT_SUFFIX = '9999';
 
 const bankAccountSchema = z.object({ bankCode: z.string(), accountNumber: z.string() });
-const depositSchema = bankAccountSchema.extend({ senderName: z.string() });
+const depositSchema = z.object({
+  bankCode: z.string().optional(),
+  accountId: z.string().optional(),
+  senderName: z.string(),
+});
 
 export function addCoreAccountRoutes(server: FastifyInstance, state: FakeState): void {
   server.get('/core/banks', () => ({ items: BANKS }));
@@ -25,9 +29,10 @@ export function addCoreAccountRoutes(server: FastifyInstance, state: FakeState):
   }));
 
   server.post('/core/verification-deposits', (request) => {
-    const { bankCode, senderName } = depositSchema.parse(request.body);
-    const { phone } = getRequestCustomer(state, request);
-    addMessage(state, { phone, text: `[${getBank(bankCode).bankName}] 입금 1원 ${senderName}` });
+    const { bankCode, accountId, senderName } = depositSchema.parse(request.body);
+    const { phone, accounts } = getRequestCustomer(state, request);
+    const bank = getBank(bankCode ?? accounts.find((account) => account.accountId === accountId)?.bankCode);
+    addMessage(state, { phone, text: `[${bank.bankName}] 입금 1원 ${senderName}` });
     return { depositId: randomUUID() };
   });
 

@@ -5,7 +5,7 @@ import { opaqueTokenSchema } from '../../sessions/dto/tokens.dto.js';
 import { verificationSchema } from '../../verification-codes/dto/verification.dto.js';
 import { verifiedSignInSchema } from './sign-in.dto.js';
 
-const personalDetailsSchema = z.object({
+export const personalDetailsSchema = z.object({
   name: z.string().max(100),
   birthDate: z.string().max(100),
   phone: z.string().max(100),

@@ -1,13 +1,14 @@
 import type { LoggerService } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { type LevelWithSilent, type Logger, pino } from 'pino';
+import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
+import { describeError } from './describe-error.js';
 
-/** Writes JSON lines. Bodies, headers, query strings and error properties may hold member data and are omitted. */
+/** Writes JSON lines. Bodies, headers, query strings and error messages may hold member data and are omitted. */
 export class PinoLogger implements LoggerService {
   private readonly logger: Logger;
 
-  constructor(level: LevelWithSilent) {
-    this.logger = pino({ level }, pino.destination({ sync: false }));
+  constructor(level: LevelWithSilent, destination: DestinationStream = pino.destination({ sync: false })) {
+    this.logger = pino({ level }, destination);
   }
 
   log(message: unknown, context?: string): void {
@@ -18,8 +19,8 @@ export class PinoLogger implements LoggerService {
     this.logger.warn({ context }, String(message));
   }
 
-  error(message: unknown, stack?: string, context?: string): void {
-    this.logger.error({ context, stack: message instanceof Error ? message.stack : stack }, String(message));
+  error(message: unknown, _stack?: string, context?: string): void {
+    this.logger.error({ context }, typeof message === 'string' ? message : describeError(message));
   }
 
   logResponse(request: FastifyRequest, reply: FastifyReply): void {

@@ -7,6 +7,9 @@ export interface BankAccount {
   accountNumber: string;
 }
 
+/** A bank account, or a payment account that the core system has registered. */
+export type DepositTarget = BankAccount | { accountId: string };
+
 export const bankSchema = z.object({ bankCode: z.string(), bankName: z.string(), bankNameEn: z.string() });
 const bankListSchema = z.object({ items: z.array(bankSchema) });
 
@@ -54,12 +57,12 @@ export class CoreAccountsGateway {
   }
 
   /** Deposits 1 won. `senderName` appears on the holder's bank statement. */
-  async sendVerificationDeposit(ci: string, account: BankAccount, senderName: string): Promise<void> {
+  async sendVerificationDeposit(ci: string, target: DepositTarget, senderName: string): Promise<void> {
     await this.client.sendRequest({
       method: 'POST',
       path: '/verification-deposits',
       ci,
-      body: { ...account, senderName },
+      body: { ...target, senderName },
       responseSchema: depositReceiptSchema,
     });
   }

@@ -7,8 +7,9 @@ export class TokensDto extends createZodDto(
   z.object({
     userId: z.string(),
     accessToken: z.string(),
+    hasNewDeviceToken: z.boolean().describe('Whether the call registered this device for PIN sign-in'),
     refreshToken: z.string().optional().describe('A cookie instead on the web'),
-    deviceToken: z.string().optional().describe('Only when the call registered a device; a cookie instead on the web'),
+    deviceToken: z.string().optional().describe('A cookie instead on the web'),
   }),
 ) {}
 

@@ -36,4 +36,9 @@ export const common = {
   },
   crash: { title: 'Something went wrong', message: 'Your contracts and payments are safe.' },
   notFound: { title: 'We can’t find this page', message: 'The link may be old or mistyped.', goHome: 'Go to Home' },
+  wifi: {
+    title: 'This Wi-Fi may be public.',
+    message: 'Switch to mobile data unless you trust it.',
+    dismiss: 'Dismiss Wi-Fi warning',
+  },
 };

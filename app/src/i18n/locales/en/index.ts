@@ -1,14 +1,38 @@
 import { auth } from './auth';
+import { biometrics } from './biometrics';
+import { certificates } from './certificates';
 import { common } from './common';
 import { contracts } from './contracts';
 import { errors } from './errors';
 import { home } from './home';
+import { launch } from './launch';
 import { paymentAccounts } from './paymentAccounts';
 import { payments } from './payments';
+import { permissions } from './permissions';
+import { security } from './security';
+import { securityDevices } from './securityDevices';
 import { settings } from './settings';
+import { signIn } from './signIn';
 import { terms } from './terms';
 
-export const en = { auth, common, contracts, errors, home, paymentAccounts, payments, settings, terms };
+export const en = {
+  auth,
+  biometrics,
+  certificates,
+  common,
+  contracts,
+  errors,
+  home,
+  launch,
+  paymentAccounts,
+  payments,
+  permissions,
+  security,
+  securityDevices,
+  settings,
+  signIn,
+  terms,
+};
 
 /** Every other language must have exactly these keys. */
 export type Translation = typeof en;

@@ -67,7 +67,6 @@ export const payments = {
   unavailable: 'We can’t go ahead right now',
   viewPending: 'View that transaction',
   pendingNotice: '{{amount}} is still being processed',
-  securityDevice: { title: 'Register OTP or security card', changeAmount: 'Change amount' },
   result: {
     title: 'Transaction',
     done: {
@@ -88,4 +87,5 @@ export const payments = {
     receiptNo: 'Receipt number',
     viewContract: 'View contract',
   },
+  registerSecurityDevice: 'Register OTP or security card',
 };

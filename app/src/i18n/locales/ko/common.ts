@@ -38,4 +38,9 @@ export const common: Translation['common'] = {
   },
   crash: { title: '문제가 생겼어요', message: '계약과 거래 내역은 안전해요.' },
   notFound: { title: '페이지를 찾을 수 없어요', message: '주소가 바뀌었거나 잘못 입력됐어요.', goHome: '홈으로 가기' },
+  wifi: {
+    title: '공용 Wi-Fi일 수 있어요.',
+    message: '믿을 수 없다면 모바일 데이터로 바꿔 주세요.',
+    dismiss: 'Wi-Fi 경고 닫기',
+  },
 };

@@ -1,12 +1,36 @@
 import type { Translation } from '../en';
 import { auth } from './auth';
+import { biometrics } from './biometrics';
+import { certificates } from './certificates';
 import { common } from './common';
 import { contracts } from './contracts';
 import { errors } from './errors';
 import { home } from './home';
+import { launch } from './launch';
 import { paymentAccounts } from './paymentAccounts';
 import { payments } from './payments';
+import { permissions } from './permissions';
+import { security } from './security';
+import { securityDevices } from './securityDevices';
 import { settings } from './settings';
+import { signIn } from './signIn';
 import { terms } from './terms';
 
-export const ko: Translation = { auth, common, contracts, errors, home, paymentAccounts, payments, settings, terms };
+export const ko: Translation = {
+  auth,
+  biometrics,
+  certificates,
+  common,
+  contracts,
+  errors,
+  home,
+  launch,
+  paymentAccounts,
+  payments,
+  permissions,
+  security,
+  securityDevices,
+  settings,
+  signIn,
+  terms,
+};

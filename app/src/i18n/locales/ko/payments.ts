@@ -69,7 +69,6 @@ export const payments: Translation['payments'] = {
   unavailable: '지금은 진행할 수 없어요',
   viewPending: '처리 중인 거래 보기',
   pendingNotice: '{{amount}} 거래를 처리하고 있어요',
-  securityDevice: { title: 'OTP나 보안카드를 등록해 주세요', changeAmount: '금액 바꾸기' },
   result: {
     title: '거래 결과',
     done: {
@@ -89,4 +88,5 @@ export const payments: Translation['payments'] = {
     receiptNo: '접수 번호',
     viewContract: '계약 보기',
   },
+  registerSecurityDevice: 'OTP나 보안카드를 등록해 주세요',
 };

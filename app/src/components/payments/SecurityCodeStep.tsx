@@ -1,0 +1,89 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSecurityDevices } from '../../api/securityDevices';
+import type { SecurityDevice } from '../../api/types';
+import { useCaptureBlock } from '../../hooks/useCaptureBlock';
+import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { CardChallengeStep } from '../security-devices/CardChallengeStep';
+import { OtpCodeStep } from '../security-devices/OtpCodeStep';
+import { BackGuard } from '../shared/BackGuard';
+import { Button } from '../shared/Button';
+import { ErrorState } from '../shared/ErrorState';
+import { Screen } from '../shared/Screen';
+import { Skeleton } from '../shared/Skeleton';
+import { SecurityDevicePrompt } from './SecurityDevicePrompt';
+
+export interface SecurityCodeEntry {
+  securityDevice: SecurityDevice;
+  getCode: () => string;
+}
+
+export interface SecurityCodeRejection {
+  securityDevice: SecurityDevice;
+  error: unknown;
+}
+
+interface SecurityCodeStepProps {
+  rejection: SecurityCodeRejection | null;
+  onSubmit: (entry: SecurityCodeEntry) => void;
+  onStepBack: () => void;
+}
+
+/** Takes an OTP or security card code, or prompts for a device when the member has no active one. */
+export function SecurityCodeStep({ rejection, onSubmit, onStepBack }: SecurityCodeStepProps): ReactNode {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const { data, error, isFetchedAfterMount, refetch } = useSecurityDevices();
+  const [selectedKind, setSelectedKind] = useState(rejection?.securityDevice.kind);
+  useCaptureBlock();
+
+  // Cached positions may be outdated, and answering those would count as a failure.
+  if (!data || error || !isFetchedAfterMount) {
+    return (
+      <Screen background="surface">
+        {error ? (
+          <ErrorState error={error} onRetry={() => void refetch()} />
+        ) : (
+          <Skeleton hasHeaderCard rowCounts={[]} />
+        )}
+        <BackGuard onStepBack={onStepBack} />
+      </Screen>
+    );
+  }
+
+  const isRejectedDeviceListed = data.items.some(({ id }) => id === rejection?.securityDevice.id);
+  const errorMessage = isRejectedDeviceListed ? getErrorMessage(rejection?.error) : undefined;
+  const activeDevices = data.items.filter(({ status }) => status === 'active');
+  const securityDevice = activeDevices.find(({ kind }) => kind === selectedKind) ?? activeDevices[0];
+  if (!securityDevice) {
+    return <SecurityDevicePrompt notice={errorMessage} onStepBack={onStepBack} />;
+  }
+
+  const otherDevice = activeDevices.find(({ id }) => id !== securityDevice.id);
+  const stepProps = {
+    initialErrorMessage: errorMessage,
+    onStepBack,
+    children: otherDevice && (
+      <Button
+        label={t(`securityDevices.useInstead.${otherDevice.kind}`)}
+        variant="text"
+        size="small"
+        onPress={() => setSelectedKind(otherDevice.kind)}
+      />
+    ),
+  };
+  return securityDevice.kind === 'digital_otp' ? (
+    <OtpCodeStep
+      {...stepProps}
+      securityDeviceId={securityDevice.id}
+      onSubmit={(getCode) => onSubmit({ securityDevice, getCode })}
+    />
+  ) : (
+    <CardChallengeStep
+      {...stepProps}
+      card={securityDevice}
+      submitLabel={t('common.next')}
+      onSubmit={(answer) => onSubmit({ securityDevice, getCode: () => answer })}
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { contentColumn, spacing } from '../../theme/tokens';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult<Item[]>;
+  header?: ReactElement;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** A virtualized list that loads the next page as its end comes into view. */
+export function PagedList<Item extends { id: string }>({ query, header, renderItem }: PagedListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      void query.fetchNextPage();
+    }
+  }
+
+  return (
+    <FlatList
+      tabIndex={Platform.select({ web: 0 })}
+      data={query.data}
+      renderItem={({ item, index }) => <View style={index > 0 && styles.divider}>{renderItem(item)}</View>}
+      ListHeaderComponent={header}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {(query.isPending || query.isFetchingNextPage) && <Skeleton rowCounts={[query.isPending ? 6 : 1]} />}
+          {query.isError && (
+            <ErrorState
+              error={query.error}
+              onRetry={() => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())}
+            />
+          )}
+        </View>
+      }
+      onEndReached={loadNextPage}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { ...contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  footer: { paddingVertical: spacing.md },
+}));

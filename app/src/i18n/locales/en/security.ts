@@ -1,0 +1,27 @@
+export const security = {
+  title: 'Security',
+  summary: 'Sign-in methods, OTP and devices',
+  sections: { signInMethods: 'Sign-in methods', securityDevices: 'For ₩1,000,000 or more', privacy: 'Privacy' },
+  pinSetOn: 'Changed {{date}}',
+  pinLocked: 'Locked',
+  toChangePin: 'Your current one, before you change it',
+  pinChanged: 'Simple password changed',
+  pinChangedMessage: 'Use the new one on all your devices.',
+  certificateCount: '{{certificateCount}} registered',
+  noCertificates: 'None registered',
+  devices: {
+    title: 'Devices',
+    current: 'This device',
+    addedOn: 'Added {{date}}',
+    signOutDevice: 'Sign out {{deviceName}}',
+    notice: 'Sign out any device that you lost or don’t recognize.',
+    confirmTitle: 'Sign out {{deviceName}}?',
+    confirmMessage: 'It will have to verify your identity again. Its biometrics and digital OTP stop working.',
+  },
+  history: {
+    title: 'Login history',
+    notice: 'If one of these wasn’t you, change your simple password and sign that device out.',
+    success: 'Signed in',
+    failure: 'Failed',
+  },
+};

@@ -1,0 +1,47 @@
+export const securityDevices = {
+  kinds: { digital_otp: 'Digital OTP', security_card: 'Security card' },
+  statuses: { active: 'Active', suspended: 'Suspended' },
+  register: 'Register',
+  replace: 'Replace',
+  explanations: {
+    digital_otp: 'A new code every 30 seconds approves transactions of ₩1,000,000 or more, on your PC too.',
+    security_card: 'Two positions on the card that Ondam issued to you approve transactions of ₩1,000,000 or more.',
+  },
+  useInstead: { digital_otp: 'Use my digital OTP instead', security_card: 'Use my security card instead' },
+  hold: {
+    title: 'You can’t register just yet',
+    hoursLeft: '{{hours}} hr {{minutes}} min left',
+    minutesLeft: '{{minutes}} min left',
+  },
+  registration: {
+    question: 'First, let’s check it’s you',
+    description: 'Enter your simple password, and we’ll deposit ₩1 with a code.',
+    pinPurpose: { digital_otp: 'To register a digital OTP', security_card: 'To register a security card' },
+    done: { digital_otp: 'Digital OTP registered', security_card: 'Security card registered' },
+    doneMessage: 'You can now make transactions of ₩1,000,000 or more.',
+  },
+  otp: {
+    codeLabel: 'OTP code',
+    question: 'Enter your OTP code',
+    description: 'Find the 6 digits in the Ondam app under Security, or in your authenticator app.',
+    installedQuestion: 'Approve with your OTP',
+    installedDescription: 'This phone holds your OTP, so there’s nothing to type.',
+    useCode: 'Use this code',
+    onThisPhone: 'On this phone',
+    elsewhere: 'On your phone or authenticator app',
+  },
+  authenticator: {
+    question: 'Add Ondam to your authenticator app',
+    description: 'Scan the QR code below, then enter the 6 digits that the app shows.',
+    qrCode: 'QR code for your authenticator app',
+    setupKey: 'Can’t scan it? Enter this key instead.',
+  },
+  card: {
+    question: 'First 2 digits of no. {{firstPosition}},\nthen last 2 of no. {{secondPosition}}',
+    warning: 'Ondam never asks for the whole card.',
+    answerLabel: '4 digits, in that order',
+    serialQuestion: 'What’s your card’s serial number?',
+    serialDescription: 'It’s printed above the table of codes.',
+    serialLabel: 'Serial number',
+  },
+};

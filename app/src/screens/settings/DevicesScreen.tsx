@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevices, useRemoveDevice } from '../../api/devices';
+import type { Device } from '../../api/types';
+import { Badge } from '../../components/shared/Badge';
+import { Banner } from '../../components/shared/Banner';
+import { Button } from '../../components/shared/Button';
+import { Card } from '../../components/shared/Card';
+import { ConfirmActionDialog } from '../../components/shared/ConfirmActionDialog';
+import { IconTile } from '../../components/shared/IconTile';
+import { ListRow } from '../../components/shared/ListRow';
+import { QueryView } from '../../components/shared/QueryView';
+import { Screen } from '../../components/shared/Screen';
+import { Skeleton } from '../../components/shared/Skeleton';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getSeoulDate } from '../../lib/dates';
+
+export function DevicesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useDevices();
+  const removeDevice = useRemoveDevice();
+  const [deviceToRemove, setDeviceToRemove] = useState<Device | null>(null);
+  return (
+    <Screen title={t('security.devices.title')}>
+      <QueryView query={query} skeleton={<Skeleton rowCounts={[2]} />}>
+        {({ items }) => (
+          <>
+            <Card>
+              {items.map((device) => (
+                <DeviceRow key={device.id} device={device} onSignOut={() => setDeviceToRemove(device)} />
+              ))}
+            </Card>
+            <Banner message={t('security.devices.notice')} />
+          </>
+        )}
+      </QueryView>
+      {deviceToRemove && (
+        <ConfirmActionDialog
+          title={t('security.devices.confirmTitle', { deviceName: deviceToRemove.deviceName })}
+          message={t('security.devices.confirmMessage')}
+          actionLabel={t('settings.signOut.action')}
+          onConfirm={() => removeDevice(deviceToRemove.id)}
+          onClose={() => setDeviceToRemove(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function DeviceRow({
+  device: { deviceName, platform, registeredAt, isCurrent },
+  onSignOut,
+}: {
+  device: Device;
+  onSignOut: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  return (
+    <ListRow
+      leading={
+        <IconTile icon={platform === 'web' ? 'desktop' : 'phone-portrait'} tone={isCurrent ? 'primary' : 'neutral'} />
+      }
+      title={deviceName}
+      subtitle={t('security.devices.addedOn', { date: formatDate(getSeoulDate(registeredAt), 'full') })}
+      trailing={
+        isCurrent ? (
+          <Badge label={t('security.devices.current')} tone="success" />
+        ) : (
+          <Button
+            label={t('settings.signOut.action')}
+            accessibilityLabel={t('security.devices.signOutDevice', { deviceName })}
+            variant="tonal"
+            size="small"
+            onPress={onSignOut}
+          />
+        )
+      }
+    />
+  );
+}

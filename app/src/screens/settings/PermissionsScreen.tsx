@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PERMISSION_ICONS } from '../../components/permissions/permissionIcons';
+import { Badge } from '../../components/shared/Badge';
+import { Banner } from '../../components/shared/Banner';
+import { Button } from '../../components/shared/Button';
+import { Card } from '../../components/shared/Card';
+import { IconTile } from '../../components/shared/IconTile';
+import { ListRow } from '../../components/shared/ListRow';
+import { Screen } from '../../components/shared/Screen';
+import { CERTIFICATE_PERMISSIONS, usePermissions } from '../../hooks/usePermissions';
+import type { PermissionStatus } from '../../services/permissions';
+import type { Tone } from '../../theme/colors';
+
+const STATUS_TONES: Record<PermissionStatus, Tone> = {
+  granted: 'success',
+  denied: 'error',
+  undetermined: 'neutral',
+  notApplicable: 'neutral',
+};
+
+export function PermissionsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { statuses, openSettings } = usePermissions();
+  const hasSystemSettings = Object.values(statuses ?? {}).some((status) => status !== 'notApplicable');
+  return (
+    <Screen
+      title={t('permissions.title')}
+      footer={
+        hasSystemSettings && <Button label={t('permissions.openSettings')} variant="tonal" onPress={openSettings} />
+      }
+    >
+      <Card>
+        {CERTIFICATE_PERMISSIONS.map((name) => (
+          <ListRow
+            key={name}
+            leading={<IconTile icon={PERMISSION_ICONS[name]} tone="primary" />}
+            title={t(`permissions.${name}.title`)}
+            subtitle={t(`permissions.${name}.purpose`)}
+            trailing={
+              statuses && (
+                <Badge label={t(`permissions.statuses.${statuses[name]}`)} tone={STATUS_TONES[statuses[name]]} />
+              )
+            }
+          />
+        ))}
+      </Card>
+      <Banner message={hasSystemSettings ? t('permissions.notice') : t('permissions.noneApply')} />
+    </Screen>
+  );
+}

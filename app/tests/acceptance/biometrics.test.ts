@@ -1,0 +1,99 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createCustomer, PIN } from '../../../dev/testing/backend';
+import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
+import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
+import { acceptTerms, createPin, enterRepayment, signOut, verifyIdentity } from '../support/journeys';
+import { createTestDevice } from '../support/testDevice';
+
+async function joinUntilOffer() {
+  const device = createTestDevice();
+  device.biometrics = createFakeBiometrics(device.secureStorage, 'fingerprint');
+  await launchApp(device, 'join');
+  await verifyIdentity(await createCustomer('loan'));
+  await acceptTerms();
+  await createPin(PIN);
+  await screen.findByText('Use your fingerprint next time?');
+  return device;
+}
+
+async function joinWithBiometrics() {
+  const device = await joinUntilOffer();
+  await pressButton('Turn on');
+  await pressButton('Done');
+  return device;
+}
+
+async function findBiometricsSwitch() {
+  await pressButton('Settings');
+  await pressButton('Security');
+  return screen.findByRole('switch', { name: 'Fingerprint' });
+}
+
+it('signs in by fingerprint after the offer at Join was accepted', async () => {
+  await joinWithBiometrics();
+  await signOut();
+  await pressButton('Sign in');
+
+  await pressButton('Fingerprint');
+
+  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});
+
+it('opens sign-in on the last method used', async () => {
+  await joinWithBiometrics();
+  await signOut();
+  await pressButton('Sign in');
+  await pressButton('Fingerprint');
+  await signOut();
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});
+
+it('approves a payment without the PIN', async () => {
+  await joinWithBiometrics();
+  await pressControl('tab', 'Contracts');
+  await enterRepayment('200000');
+
+  await pressButton('Repay ₩200,000');
+
+  expect(await screen.findByText('₩200,000 repaid')).toBeOnTheScreen();
+});
+
+it('still works after a canceled prompt', async () => {
+  const { biometrics } = await joinWithBiometrics();
+  await signOut();
+  await pressButton('Sign in');
+  biometrics.cancelNextPrompt();
+  await pressButton('Fingerprint');
+
+  await pressButton('Fingerprint');
+
+  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});
+
+it("falls back to the PIN and stays off after the phone's biometrics changed", async () => {
+  const { biometrics } = await joinWithBiometrics();
+  await signOut();
+  await biometrics.changeBiometrics();
+  await pressButton('Sign in');
+  await pressButton('Fingerprint');
+  await screen.findByText(/biometrics changed/);
+
+  await pressDigits(PIN);
+
+  expect(await findBiometricsSwitch()).not.toBeChecked();
+});
+
+it('is turned on later in Settings with the PIN', async () => {
+  await joinUntilOffer();
+  await pressButton('Not now');
+  const biometricsSwitch = await findBiometricsSwitch();
+  await act(async () => fireEvent(biometricsSwitch, 'valueChange', true));
+
+  await pressDigits(PIN);
+
+  await pressButton('Done');
+  expect(await screen.findByRole('switch', { name: 'Fingerprint' })).toBeChecked();
+});

@@ -1,0 +1,91 @@
+import { screen } from '@testing-library/react-native';
+import { PIN } from '../../../dev/testing/backend';
+import { answerCardQuestion, issueSecurityCard } from '../../../dev/testing/credentials';
+import { fillField, pressButton, pressDigits } from '../support/app';
+import { createPin, enterReceivedCode, enterRepayment, launchAsMember, verifyIdentity } from '../support/journeys';
+
+/** From the register prompt of a 1,500,000 won repayment, through the PIN and the 1-won code. */
+async function authorizeRegistration(deviceName: string) {
+  const { customer } = await launchAsMember('loan', 'contracts');
+  await enterRepayment('1500000');
+  for (const name of ['Repay ₩1,500,000', deviceName, 'Send ₩1']) {
+    await pressButton(name);
+  }
+  await pressDigits(PIN);
+  await enterReceivedCode('4-digit code', customer);
+  return customer;
+}
+
+async function readCardAnswer(card) {
+  const question = await screen.findByText(/^First 2 digits/);
+  return answerCardQuestion(card, question.props.children);
+}
+
+async function registerCard() {
+  const card = await issueSecurityCard(await authorizeRegistration('Security card'));
+  await fillField('Serial number', card.serial);
+  await pressButton('Next');
+  await fillField('4 digits, in that order', await readCardAnswer(card));
+  await pressButton('Register');
+  await pressButton('Done');
+  return card;
+}
+
+async function payWithCardAnswer(answer: string) {
+  await fillField('4 digits, in that order', answer);
+  await pressButton('Next');
+  await pressDigits(PIN);
+}
+
+async function payWithWrongCardAnswer(card) {
+  await payWithCardAnswer((await readCardAnswer(card)) === '0000' ? '1111' : '0000');
+}
+
+it('registers an OTP from the prompt and pays the kept amount with one tap', async () => {
+  await authorizeRegistration('Digital OTP');
+  await pressButton('Done');
+  await pressButton('Use this code');
+
+  await pressDigits(PIN);
+
+  expect(await screen.findByText('₩1,500,000 repaid')).toBeOnTheScreen();
+});
+
+it('registers a security card from the prompt and pays the kept amount with it', async () => {
+  const card = await registerCard();
+
+  await payWithCardAnswer(await readCardAnswer(card));
+
+  expect(await screen.findByText('₩1,500,000 repaid')).toBeOnTheScreen();
+});
+
+it('returns to the card with the attempts left after a wrong answer', async () => {
+  const card = await registerCard();
+
+  await payWithWrongCardAnswer(card);
+
+  await screen.findByLabelText('4 digits, in that order');
+  expect(screen.getByRole('alert')).toHaveTextContent('That code wasn’t right. Attempts left: 2');
+});
+
+it('offers to replace a card that 3 wrong answers suspended', async () => {
+  const card = await registerCard();
+
+  for (let attemptCount = 0; attemptCount < 3; attemptCount++) {
+    await payWithWrongCardAnswer(card);
+  }
+
+  expect(await screen.findByRole('button', { name: 'Security card' })).toHaveTextContent(/Suspended.*Replace/);
+});
+
+it('shows the time left when a PIN reset holds registration', async () => {
+  const { customer } = await launchAsMember('loan', 'reset-password');
+  await verifyIdentity(customer);
+  await createPin('402817');
+  await pressButton('Settings');
+  await pressButton('Security');
+
+  await pressButton('Digital OTP');
+
+  expect(await screen.findByText('24 hr 0 min left')).toBeOnTheScreen();
+});

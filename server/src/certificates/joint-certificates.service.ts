@@ -1,0 +1,90 @@
+import { Inject, Injectable } from '@nestjs/common';
+import { ChallengesService, SIGN_IN_SCOPE } from '../challenges/challenges.service.js';
+import type { ChallengeDto } from '../challenges/dto/challenge.dto.js';
+import { DomainError } from '../common/errors/domain-error.js';
+import { CONFIG, type Config } from '../config/config.js';
+import { AuthMethodsService } from '../credentials/auth-methods.service.js';
+import { PinService } from '../credentials/pin.service.js';
+import { isUniqueViolation } from '../database/unique-violation.js';
+import { UsersService } from '../users/users.service.js';
+import type { CertificateProof, RegisterCertificateDto } from './dto/certificate.dto.js';
+import { CertificateVerifier, computeFingerprint } from './verification/certificate-verifier.js';
+
+/** Ignores case and spacing, which issuers and carriers write differently in romanized names. */
+const NAME_COLLATOR = new Intl.Collator('ko', { sensitivity: 'base', ignorePunctuation: true });
+
+@Injectable()
+export class JointCertificatesService {
+  private readonly verifier: CertificateVerifier;
+
+  constructor(
+    @Inject(CONFIG) config: Config,
+    private readonly usersService: UsersService,
+    private readonly pinService: PinService,
+    private readonly authMethodsService: AuthMethodsService,
+    private readonly challengesService: ChallengesService,
+  ) {
+    this.verifier = new CertificateVerifier({
+      trustAnchorsPem: config.CERTIFICATE_TRUST_ANCHORS,
+      crlUrls: config.CERTIFICATE_CRL_URLS,
+      timeoutMs: config.GATEWAY_TIMEOUT_MS,
+    });
+  }
+
+  issueRegistrationChallenge(userId: string): Promise<ChallengeDto> {
+    return this.challengesService.issueChallenge(getRegistrationScope(userId));
+  }
+
+  async registerCertificate(userId: string, { pin, ...proof }: RegisterCertificateDto): Promise<void> {
+    await this.pinService.verifyPin(userId, pin);
+    await this.challengesService.consumeChallenge(proof.challenge, getRegistrationScope(userId));
+    const { holderName, issuerName, expiresAt } = await this.verifier.verifySignature({
+      ...proof,
+      message: proof.challenge,
+    });
+    const user = await this.usersService.getUser(userId);
+    if (NAME_COLLATOR.compare(holderName, user.name) !== 0) {
+      throw new DomainError(
+        'CERTIFICATE_HOLDER_MISMATCH',
+        `The certificate's subject is not the name of userId ${userId}`,
+      );
+    }
+
+    const credentialId = computeFingerprint(proof.certificate);
+    try {
+      await this.authMethodsService.activateMethod({
+        userId,
+        kind: 'joint_cert',
+        credentialId,
+        providerName: issuerName,
+        expiresAt,
+      });
+    } catch (error) {
+      throw isUniqueViolation(error)
+        ? new DomainError('CERTIFICATE_HOLDER_MISMATCH', 'Another member has registered certificate')
+        : error;
+    }
+  }
+
+  async unregisterCertificate(userId: string, id: string): Promise<void> {
+    const matchCount = await this.authMethodsService.deactivateMethods({ id, userId, kind: 'joint_cert' });
+    if (matchCount === 0) {
+      throw new DomainError('NOT_FOUND', `Certificate ${id} not found`);
+    }
+  }
+
+  /** Returns the id of the member who registered the certificate, without verifying anything. */
+  async findOwnerId(certificate: string): Promise<string | undefined> {
+    const method = await this.authMethodsService.findActiveMethod('joint_cert', computeFingerprint(certificate));
+    return method?.userId;
+  }
+
+  async verifySignInProof(proof: CertificateProof): Promise<void> {
+    await this.challengesService.consumeChallenge(proof.challenge, SIGN_IN_SCOPE);
+    await this.verifier.verifySignature({ ...proof, message: proof.challenge });
+  }
+}
+
+function getRegistrationScope(userId: string): string {
+  return `register-certificate:${userId}`;
+}

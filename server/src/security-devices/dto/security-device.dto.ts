@@ -1,0 +1,47 @@
+import { createZodDto } from 'nestjs-zod';
+import { z } from 'zod';
+import { pinSchema } from '../../credentials/pin-policy.js';
+import { cardChallengeSchema } from '../../gateways/core-system/core-security-cards.gateway.js';
+import { SECURITY_DEVICE_KINDS, SECURITY_DEVICE_STATUSES, type SecurityDevice } from '../security-device.entity.js';
+
+const codeSchema = z
+  .string()
+  .min(1)
+  .max(20)
+  .describe("An OTP's 6 digits, or the 4 digits that answer a card's challenge");
+
+export const securityCodeSchema = z.object({ kind: z.enum(SECURITY_DEVICE_KINDS), code: codeSchema });
+
+export type SecurityCode = z.output<typeof securityCodeSchema>;
+
+const securityDeviceSchema = z.object({
+  id: z.string(),
+  kind: z.enum(SECURITY_DEVICE_KINDS),
+  status: z.enum(SECURITY_DEVICE_STATUSES),
+  serialLastDigits: z.string(),
+  cardCodeCount: z.int().nullable(),
+  cardChallenge: cardChallengeSchema.nullable(),
+});
+
+export class SecurityDeviceDto extends createZodDto(securityDeviceSchema) {}
+
+export class SecurityDeviceListDto extends createZodDto(
+  z.object({
+    items: z.array(securityDeviceSchema),
+    registrationHoldSeconds: z.int().describe('The time until registration is possible after a PIN reset; otherwise 0'),
+  }),
+) {}
+
+export class StartRegistrationDto extends createZodDto(z.object({ pin: pinSchema, paymentAccountId: z.uuid() })) {}
+
+export class OtpSecretDto extends createZodDto(
+  z.object({ securityDeviceId: z.string(), uri: z.string().describe('An otpauth:// URI') }),
+) {}
+
+export class CardSerialDto extends createZodDto(z.object({ serial: z.string().max(100) })) {}
+
+export class CompleteRegistrationDto extends createZodDto(z.object({ securityDeviceId: z.uuid(), code: codeSchema })) {}
+
+export function mapToSecurityDeviceDto(securityDevice: SecurityDevice): SecurityDeviceDto {
+  return { ...securityDevice, serialLastDigits: securityDevice.serial.slice(-4) };
+}

@@ -1,0 +1,17 @@
+import { createZodDto } from 'nestjs-zod';
+import { z } from 'zod';
+import { SIGN_IN_METHODS } from '../login-record.entity.js';
+
+const loginRecordSchema = z.object({
+  id: z.string(),
+  method: z.enum(SIGN_IN_METHODS),
+  deviceName: z.string(),
+  success: z.boolean(),
+  at: z.iso.datetime(),
+});
+
+export class LoginRecordQueryDto extends createZodDto(z.object({ cursor: z.uuid().optional() })) {}
+
+export class LoginRecordPageDto extends createZodDto(
+  z.object({ items: z.array(loginRecordSchema), nextCursor: z.string().nullable() }),
+) {}

@@ -1,0 +1,16 @@
+import { Controller, Get, Query } from '@nestjs/common';
+import { ZodResponse } from 'nestjs-zod';
+import { CurrentUserId } from '../common/http/principal.decorator.js';
+import { LoginRecordPageDto, LoginRecordQueryDto } from './dto/login-record.dto.js';
+import { LoginRecordsService } from './login-records.service.js';
+
+@Controller('login-records')
+export class LoginRecordsController {
+  constructor(private readonly loginRecordsService: LoginRecordsService) {}
+
+  @Get()
+  @ZodResponse({ status: 200, type: LoginRecordPageDto })
+  listRecords(@CurrentUserId() userId: string, @Query() { cursor }: LoginRecordQueryDto): Promise<LoginRecordPageDto> {
+    return this.loginRecordsService.listRecords(userId, cursor);
+  }
+}
