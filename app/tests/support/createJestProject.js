@@ -14,6 +14,8 @@ function createJestProject(platform, testDirectories) {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('|expo|', '|expo|pretendard|@noble|'),
     ),
+    // Jest cannot load the .mjs build that otpauth selects for React Native.
+    moduleNameMapper: { '^otpauth$': require.resolve('otpauth') },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   };
