@@ -48,7 +48,7 @@ test("a provider's approval signs in", async ({ app }) => {
   await expect(app.getText('Hello, 서연')).toBeVisible();
 });
 
-test("an authenticator app's code pays 1,500,000 won", async ({ page, app }) => {
+test("an authenticator app's code pays 1,500,000 won", async ({ app }) => {
   const customer = await app.signInNewMember('loan');
   await confirmLargeRepayment(app);
   await app.pressButton(/Digital OTP/);

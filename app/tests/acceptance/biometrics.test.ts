@@ -23,10 +23,15 @@ async function joinWithBiometrics() {
   return device;
 }
 
+/** Testing Library's matchers know only the iOS switch. Android's calls its value `on`. */
+function isSwitchOn({ props }) {
+  return props.value ?? props.on;
+}
+
 async function findBiometricsSwitch() {
   await pressButton('Settings');
   await pressButton('Security');
-  return screen.findByRole('switch', { name: 'Fingerprint' });
+  return screen.findByLabelText('Fingerprint');
 }
 
 it('signs in by fingerprint after the offer at Join was accepted', async () => {
@@ -83,7 +88,7 @@ it("falls back to the PIN and stays off after the phone's biometrics changed", a
 
   await pressDigits(PIN);
 
-  expect(await findBiometricsSwitch()).not.toBeChecked();
+  expect(isSwitchOn(await findBiometricsSwitch())).toBe(false);
 });
 
 it('is turned on later in Settings with the PIN', async () => {
@@ -95,5 +100,5 @@ it('is turned on later in Settings with the PIN', async () => {
   await pressDigits(PIN);
 
   await pressButton('Done');
-  expect(await screen.findByRole('switch', { name: 'Fingerprint' })).toBeChecked();
+  expect(isSwitchOn(await screen.findByLabelText('Fingerprint'))).toBe(true);
 });

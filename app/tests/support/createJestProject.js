@@ -10,12 +10,10 @@ function createJestProject(platform, testDirectories) {
     preset: `jest-expo/${platform}`,
     rootDir: resolve(__dirname, '../..'),
     testMatch: testDirectories.map((directory) => `<rootDir>/tests/${directory}/**/*.test.ts?(x)`),
-    // The preset's list, plus a package of font files and one that ships only ES modules.
+    // The preset's list, plus a package of font files and two that ship ES modules.
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('|expo|', '|expo|pretendard|@noble|'),
+      pattern.replace('|expo|', '|expo|pretendard|@noble|otpauth|'),
     ),
-    // Jest cannot load the .mjs build that otpauth selects for React Native.
-    moduleNameMapper: { '^otpauth$': require.resolve('otpauth') },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
   };

@@ -28,7 +28,7 @@ export function readBytes(node: OptionalNode): Bytes {
   return typeof node?.value === 'string' ? node.value : readChildren(node).map(readBytes).join('');
 }
 
-export function readOid(node: OptionalNode): string {
+function readOid(node: OptionalNode): string {
   if (node?.type !== asn1.Type.OID) {
     throw new ApiError('NOT_A_CERTIFICATE', 'Expected an ASN.1 OBJECT IDENTIFIER');
   }

@@ -12,8 +12,6 @@ const codeSchema = z
 
 export const securityCodeSchema = z.object({ kind: z.enum(SECURITY_DEVICE_KINDS), code: codeSchema });
 
-export type SecurityCode = z.output<typeof securityCodeSchema>;
-
 const securityDeviceSchema = z.object({
   id: z.string(),
   kind: z.enum(SECURITY_DEVICE_KINDS),
