@@ -28,6 +28,9 @@ export async function downloadCertificate({ name }: Customer, status = 'valid'):
 }
 
 /** Answers the customer's request in the certificate provider's app. */
-export async function decideApproval({ phone }: Customer, state: 'approved' | 'declined' | 'expired'): Promise<void> {
-  await fakeServer.sendRequest('/control/approvals', { phone, state });
+export async function decideApproval(
+  { phone, ci }: Customer,
+  state: 'approved' | 'declined' | 'expired',
+): Promise<void> {
+  await fakeServer.sendRequest('/control/approvals', { phone, ci, state });
 }

@@ -55,7 +55,7 @@ test("an authenticator app's code pays 1,500,000 won", async ({ app }) => {
   await authorizeRegistration(app, customer);
   const setupKey = await app.getText(/^([A-Z2-7]{4} ?){8}$/).innerText();
   const uri = `otpauth://totp/Ondam?secret=${setupKey.replaceAll(' ', '')}`;
-  await app.submitField('OTP code', generateOtpCode(uri));
+  await app.submitField('OTP code', generateOtpCode(uri, Date.now()));
   await app.pressButton('Done');
 
   await app.submitField('OTP code', generateOtpCode(uri, Date.now() + 30_000));

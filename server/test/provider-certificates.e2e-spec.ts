@@ -57,6 +57,15 @@ describe('an approved request', () => {
     expect(body.state).toBe('approved');
   });
 
+  it('is accepted when the phone first polls just after the time limit', async () => {
+    const requestToken = await requestApproval({ person: createPerson() }, { state: 'approved' });
+    advanceClock(310);
+
+    const { body } = await pollApproval(requestToken);
+
+    expect(body.state).toBe('approved');
+  });
+
   it('signs in once', async () => {
     const { person } = await createMember();
     const requestToken = await requestApproval({ person }, { state: 'approved' });
@@ -103,7 +112,7 @@ describe('a request without approval', () => {
 
   it('is recorded once when a known member declines it', async () => {
     const member = await createMember();
-    const requestToken = await requestApproval({ deviceToken: member.deviceToken }, { state: 'declined' });
+    const requestToken = await requestApproval({ person: member.person }, { state: 'declined' });
 
     await pollApproval(requestToken);
     await pollApproval(requestToken);

@@ -28,6 +28,16 @@ describe('changing the PIN', () => {
     expect(body.code).toBe(code);
   });
 
+  it('signs out the other devices only', async () => {
+    const member = await createMember();
+    const otherDevice = await addDevice(member);
+
+    await member.post('/auth-methods/pin', { currentPin: PIN, newPin: '402817' }).expect(204);
+
+    const responses = [await member.get('/me'), await otherDevice.get('/me')];
+    expect(responses.map(({ status }) => status)).toEqual([200, 401]);
+  });
+
   it('shares the failure count with sign-in', async () => {
     const member = await createMember();
     await member.post('/auth-methods/pin', { currentPin: WRONG_PIN, newPin: '402817' }).expect(403);

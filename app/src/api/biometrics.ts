@@ -45,7 +45,7 @@ export function useBiometricsApi(): BiometricsApi {
   const { services, publicApi, memberApi, credentials, preferencesStore, queryClient } = useRuntime();
   const { completeSignIn } = useSessionApi();
 
-  async function saveState(state: { isBiometricsEnabled: boolean }): Promise<void> {
+  async function saveBiometricsPreference(state: { isBiometricsEnabled: boolean }): Promise<void> {
     void preferencesStore.setState(state);
     await queryClient.invalidateQueries({ queryKey: AUTH_METHODS_KEY });
   }
@@ -54,7 +54,7 @@ export function useBiometricsApi(): BiometricsApi {
     await readData(
       publicApi.POST('/auth/biometric/disable', { body: { deviceToken: await credentials.readDeviceToken() } }),
     );
-    await saveState({ isBiometricsEnabled: false });
+    await saveBiometricsPreference({ isBiometricsEnabled: false });
     await services.biometrics.eraseKey();
   }
 
@@ -78,7 +78,7 @@ export function useBiometricsApi(): BiometricsApi {
       return await sendProof(await signChallenge(challenge, promptMessage));
     } catch (error) {
       if (hasErrorCode(error, 'BIOMETRICS_NOT_ENABLED')) {
-        await saveState({ isBiometricsEnabled: false });
+        await saveBiometricsPreference({ isBiometricsEnabled: false });
       }
       throw error;
     }
@@ -95,14 +95,14 @@ export function useBiometricsApi(): BiometricsApi {
         return false;
       }
       await readData(memberApi.POST('/auth-methods/biometric', { body: { publicKey, pin } }));
-      await saveState({ isBiometricsEnabled: true });
+      await saveBiometricsPreference({ isBiometricsEnabled: true });
       return true;
     },
     async signIn(promptMessage) {
-      const deviceToken = await credentials.readDeviceToken();
+      const signInContext = await credentials.readSignInContext();
       const { challenge } = await readData(publicApi.POST('/auth/challenges'));
       const tokens = await sendWithProof(challenge, promptMessage, (proof) =>
-        readData(publicApi.POST('/auth/biometric', { body: { ...proof, deviceToken } })),
+        readData(publicApi.POST('/auth/biometric', { body: { ...proof, ...signInContext } })),
       );
       await completeSignIn(tokens, 'biometric');
     },

@@ -74,6 +74,7 @@ export function useCertificateSignInApi(): CertificateSignInApi {
   };
 }
 
-async function describeClientDevice({ credentials, services }: Runtime): Promise<CertificateSignIn['device']> {
-  return { ...(await credentials.describeDevice()), simPhone: (await services.integrity?.readSimPhone()) ?? undefined };
+async function describeClientDevice({ credentials }: Runtime): Promise<CertificateSignIn['device']> {
+  const { simPhone } = await credentials.readSignInContext();
+  return { ...(await credentials.describeDevice()), simPhone };
 }

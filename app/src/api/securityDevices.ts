@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { generateOtpCode } from '../lib/otp';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
@@ -13,7 +12,7 @@ interface RegistrationApi {
   createOtp: () => Promise<OtpSecret>;
   prepareCard: (serial: string) => Promise<SecurityDevice>;
   completeRegistration: (securityDeviceId: string, code: string) => Promise<void>;
-  /** Keeps the secret in this phone's secure store and proves that it works. */
+  /** Keeps the secret in this phone's secure store and erases the one that it replaces. */
   installOtp: (secret: OtpSecret) => Promise<void>;
 }
 
@@ -42,7 +41,7 @@ export function useInstalledOtp(securityDeviceId: string): UseQueryResult<string
 export function useRegistrationApi(): RegistrationApi {
   const { memberApi, services, queryClient } = useRuntime();
 
-  async function completeRegistration(securityDeviceId: string, code: string): Promise<void> {
+  async function completeRegistration(securityDeviceId: string, code?: string): Promise<void> {
     await readData(memberApi.POST('/security-devices/registration/complete', { body: { securityDeviceId, code } }));
     await queryClient.invalidateQueries({ queryKey: SECURITY_DEVICES_KEY });
   }
@@ -56,7 +55,12 @@ export function useRegistrationApi(): RegistrationApi {
     prepareCard: (serial) => readData(memberApi.POST('/security-devices/registration/card', { body: { serial } })),
     async installOtp({ securityDeviceId, uri }) {
       await services.secureStorage?.setItem(getOtpStorageKey(securityDeviceId), uri);
-      await completeRegistration(securityDeviceId, generateOtpCode(uri));
+      const previousDevices = queryClient.getQueryData<SecurityDeviceList>(SECURITY_DEVICES_KEY);
+      await completeRegistration(securityDeviceId);
+      const replacedOtp = previousDevices?.items.find(({ kind }) => kind === 'digital_otp');
+      if (replacedOtp) {
+        await services.secureStorage?.removeItem(getOtpStorageKey(replacedOtp.id));
+      }
     },
   };
 }

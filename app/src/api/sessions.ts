@@ -24,7 +24,7 @@ export function useSessionApi(): SessionApi {
   return {
     completeSignIn,
     async signInWithPin(pin) {
-      const body = { deviceToken: await credentials.readDeviceToken(), pin };
+      const body = { ...(await credentials.readSignInContext()), pin };
       await completeSignIn(await readData(publicApi.POST('/auth/pin', { body })), 'pin');
     },
     signOut: () => sessionManager.signOut(),

@@ -4,7 +4,7 @@ export const OTP_CODE_LENGTH = 6;
 export const OTP_PERIOD_SECONDS = 30;
 
 /** `uri` is an otpauth:// URI. */
-export function generateOtpCode(uri: string, timestamp = Date.now()): string {
+export function generateOtpCode(uri: string, timestamp: number): string {
   return URI.parse(uri).generate({ timestamp });
 }
 

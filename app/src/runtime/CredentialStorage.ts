@@ -79,6 +79,14 @@ export class CredentialStorage {
     return this.services.plainStorage.removeItem(IS_DEVICE_REGISTERED_KEY);
   }
 
+  /** What every sign-in on this device sends beside its credential. */
+  async readSignInContext(): Promise<{ deviceToken?: string; simPhone?: string }> {
+    return {
+      deviceToken: await this.readDeviceToken(),
+      simPhone: (await this.services.integrity?.readSimPhone()) ?? undefined,
+    };
+  }
+
   async describeDevice(): Promise<DeviceDescription> {
     const { platform, deviceName, getVendorId } = this.services.deviceInfo;
     return { platform, deviceName, deviceId: (await getVendorId()) ?? (await this.getOrCreateDeviceId()) };

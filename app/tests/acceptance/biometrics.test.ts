@@ -1,23 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createCustomer, PIN } from '../../../dev/testing/backend';
+import { createCustomer, PIN, WRONG_PIN } from '../../../dev/testing/backend';
 import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
 import { acceptTerms, createPin, enterRepayment, signOut, verifyIdentity } from '../support/journeys';
 import { createTestDevice } from '../support/testDevice';
 
-async function joinUntilOffer() {
+async function joinUntilOffer(kind = 'fingerprint') {
   const device = createTestDevice();
-  device.biometrics = createFakeBiometrics(device.secureStorage, 'fingerprint');
+  device.biometrics = createFakeBiometrics(device.secureStorage, kind);
   await launchApp(device, 'join');
   await verifyIdentity(await createCustomer('loan'));
   await acceptTerms();
   await createPin(PIN);
-  await screen.findByText('Use your fingerprint next time?');
+  await screen.findByText(`Use your ${kind} next time?`);
   return device;
 }
 
-async function joinWithBiometrics() {
-  const device = await joinUntilOffer();
+async function joinWithBiometrics(kind = 'fingerprint') {
+  const device = await joinUntilOffer(kind);
   await pressButton('Turn on');
   await pressButton('Done');
   return device;
@@ -34,12 +34,15 @@ async function findBiometricsSwitch() {
   return screen.findByLabelText('Fingerprint');
 }
 
-it('signs in by fingerprint after the offer at Join was accepted', async () => {
-  await joinWithBiometrics();
+it.each([
+  ['fingerprint', 'Fingerprint'],
+  ['face', 'Face recognition'],
+])('signs in by %s after the offer at Join was accepted', async (kind, keyName) => {
+  await joinWithBiometrics(kind);
   await signOut();
   await pressButton('Sign in');
 
-  await pressButton('Fingerprint');
+  await pressButton(keyName);
 
   expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
 });
@@ -101,4 +104,30 @@ it('is turned on later in Settings with the PIN', async () => {
 
   await pressButton('Done');
   expect(isSwitchOn(await screen.findByLabelText('Fingerprint'))).toBe(true);
+});
+
+it('points to the PIN when the sensor is locked out', async () => {
+  const { biometrics } = await joinWithBiometrics();
+  await signOut();
+  biometrics.signText = async () => ({ status: 'failed' });
+  await pressButton('Sign in');
+
+  await pressButton('Fingerprint');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Use your simple password for now/);
+});
+
+it('is refused once the PIN has locked', async () => {
+  await joinWithBiometrics();
+  await signOut();
+  await pressButton('Sign in');
+  for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+    await pressDigits(WRONG_PIN);
+  }
+  await pressButton('Back');
+  await pressButton('Sign in');
+
+  await pressButton('Fingerprint');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Biometrics were turned off/);
 });

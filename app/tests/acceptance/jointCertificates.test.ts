@@ -73,3 +73,13 @@ it('refuses a file that is not a certificate', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/isn’t a certificate/);
 });
+
+it('refuses an unknown transfer code', async () => {
+  await launchAsMember('loan', 'security/certificates/add');
+  await pressButton('Receive from my PC');
+  await fillField('13-digit code', '1234 5678 90123');
+
+  await pressButton('Next');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/wrong or no longer valid/);
+});

@@ -60,3 +60,12 @@ it('lets a member sign a lost phone out from an unregistered device', async () =
   const headers = { authorization: `Bearer ${lostPhoneTokens.accessToken}` };
   expect(await fetch(`${process.env.TEST_SERVER_URL}/api/me`, { headers })).toMatchObject({ status: 401 });
 });
+
+it("refuses an approval that carries another person's CI", async () => {
+  const customer = await requestApproval('Third-party certificate', 'MoaTalk');
+  const { ci } = await createCustomer('empty');
+
+  await decideApproval({ ...customer, ci }, 'approved');
+
+  expect(await screen.findByText('This certificate belongs to someone else.')).toBeOnTheScreen();
+});

@@ -6,14 +6,14 @@ import { createPin, enterReceivedCode, enterRepayment, launchAsMember, verifyIde
 
 /** From the register prompt of a 1,500,000 won repayment, through the PIN and the 1-won code. */
 async function authorizeRegistration(deviceName: string) {
-  const { customer } = await launchAsMember('loan', 'contracts');
+  const { customer, device } = await launchAsMember('loan', 'contracts');
   await enterRepayment('1500000');
   for (const name of ['Repay ₩1,500,000', deviceName, 'Send ₩1']) {
     await pressButton(name);
   }
   await pressDigits(PIN);
   await enterReceivedCode('4-digit code', customer);
-  return customer;
+  return { customer, device };
 }
 
 async function readCardAnswer(card) {
@@ -22,7 +22,8 @@ async function readCardAnswer(card) {
 }
 
 async function registerCard() {
-  const card = await issueSecurityCard(await authorizeRegistration('Security card'));
+  const { customer } = await authorizeRegistration('Security card');
+  const card = await issueSecurityCard(customer);
   await fillField('Serial number', card.serial);
   await pressButton('Next');
   await fillField('4 digits, in that order', await readCardAnswer(card));
@@ -88,4 +89,41 @@ it('shows the time left when a PIN reset holds registration', async () => {
   await pressButton('Digital OTP');
 
   expect(await screen.findByText('24 hr 0 min left')).toBeOnTheScreen();
+});
+
+describe('an OTP that this phone does not hold', () => {
+  async function openCodeEntry() {
+    const { device } = await authorizeRegistration('Digital OTP');
+    await pressButton('Done');
+    await pressButton('Back');
+    await device.secureStorage.removeItem(
+      [...device.secureStorage.values.keys()].find((key) => key.startsWith('ondam.otp.')),
+    );
+    await pressButton('Repay ₩1,500,000');
+  }
+
+  async function payWithWrongCode() {
+    await fillField('OTP code', '000000');
+    await pressButton('Next');
+    await pressDigits(PIN);
+  }
+
+  it('shows the attempts left after a wrong code', async () => {
+    await openCodeEntry();
+
+    await payWithWrongCode();
+
+    await screen.findByLabelText('OTP code');
+    expect(screen.getByRole('alert')).toHaveTextContent('That code wasn’t right. Attempts left: 4');
+  });
+
+  it('offers a replacement after 5 wrong codes', async () => {
+    await openCodeEntry();
+
+    for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
+      await payWithWrongCode();
+    }
+
+    expect(await screen.findByRole('button', { name: 'Digital OTP' })).toHaveTextContent(/Suspended.*Replace/);
+  });
 });

@@ -64,18 +64,18 @@ it('opens re-verification when the PIN locks in Settings', async () => {
   expect(await screen.findByText('Verify your identity to set a new simple password.')).toBeOnTheScreen();
 });
 
-it("displays the phone's OTP code", async () => {
+it("displays the OTP code for the server's time, whatever the phone's clock says", async () => {
   const otp = { id: 'otp-1', kind: 'digital_otp', status: 'active' };
-  const device = await launchStubbedMember('', { 'GET /security-devices': () => ({ items: [otp] }) });
+  const device = await launchStubbedMember('', {
+    'GET /security-devices': () => ({ items: [otp], serverTime: '2033-05-18T03:33:05Z' }),
+  });
   screen.unmount();
   // The SHA-1 test vector of RFC 6238.
   await device.secureStorage.setItem('ondam.otp.otp-1', 'otpauth://totp/Ondam?secret=GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ');
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(2_000_000_000_000);
 
   await launchApp(device, 'security/digital_otp');
 
   expect(await screen.findByText('279 037')).toBeOnTheScreen();
-  clock.mockRestore();
 });
 
 it('loads older sign-ins at the end of the history', async () => {

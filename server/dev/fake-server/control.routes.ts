@@ -11,7 +11,7 @@ import { type Fault, faultSchema } from './faults.js';
 import { type FakeState, getOrCreateCustomer } from './state.js';
 
 const customerQuerySchema = z.object({ ci: z.string() });
-const approvalDecisionSchema = z.object({ phone: z.string(), state: approvalStateSchema });
+const approvalDecisionSchema = z.object({ phone: z.string(), state: approvalStateSchema, ci: z.string().optional() });
 const feeChangeSchema = customerQuerySchema.extend({ prepaymentFeeRatePct: z.string() });
 
 export async function addControlRoutes(server: FastifyInstance, state: FakeState, faults: Fault[]): Promise<void> {
@@ -52,6 +52,7 @@ export async function addControlRoutes(server: FastifyInstance, state: FakeState
     );
     for (const approval of approvals) {
       approval.state = decision.state;
+      approval.ci = decision.ci ?? approval.ci;
     }
     return { changedCount: approvals.length };
   });

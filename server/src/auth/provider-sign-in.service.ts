@@ -31,7 +31,9 @@ export class ProviderSignInService {
 
   async requestApproval({ providerCode, person, deviceToken }: RequestApprovalDto): Promise<ApprovalRequestDto> {
     if (person) {
-      return this.approvalRequestsService.createRequest(providerCode, parsePersonalDetails(person), null);
+      const details = parsePersonalDetails(person);
+      const user = await this.usersService.findUserByDetails(details);
+      return this.approvalRequestsService.createRequest(providerCode, details, user?.id ?? null);
     }
     const { userId } = await this.devicesService.getDeviceByToken(deviceToken);
     return this.approvalRequestsService.createRequest(

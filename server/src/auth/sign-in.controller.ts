@@ -29,7 +29,7 @@ export class SignInController {
   @ZodResponse({ status: 200, type: TokensDto })
   async signInWithPin(@Body() body: PinSignInDto, @Res({ passthrough: true }) reply: FastifyReply): Promise<TokensDto> {
     const device = await this.getDevice(body, reply.request);
-    return this.tokenTransport.deliverTokens(reply, await this.signInService.signInWithPin(device, body.pin));
+    return this.tokenTransport.deliverTokens(reply, await this.signInService.signInWithPin(device, body));
   }
 
   @Post('challenges')

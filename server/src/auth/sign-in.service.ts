@@ -3,11 +3,11 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { SIGN_IN_SCOPE } from '../challenges/challenges.service.js';
 import { ContractSyncService } from '../contract-sync/contract-sync.service.js';
 import { BiometricsService } from '../credentials/biometrics.service.js';
-import type { BiometricProof } from '../credentials/dto/auth-method.dto.js';
 import { PinService } from '../credentials/pin.service.js';
 import type { Device } from '../sessions/device.entity.js';
 import { LoginRecordsService, type SignInAttempt } from '../sessions/login-records.service.js';
 import { type IssuedTokens, SessionsService } from '../sessions/sessions.service.js';
+import type { BiometricSignInDto, PinSignInDto } from './dto/sign-in.dto.js';
 
 interface SignInDevice {
   device: Device;
@@ -25,18 +25,18 @@ export class SignInService {
     private readonly contractSyncService: ContractSyncService,
   ) {}
 
-  async signInWithPin(device: Device, pin: string): Promise<IssuedTokens> {
-    await this.loginRecordsService.verifyAttempt({ ...device, method: 'pin' }, () =>
+  async signInWithPin(device: Device, { pin, simPhone }: PinSignInDto): Promise<IssuedTokens> {
+    await this.loginRecordsService.verifyAttempt({ ...device, method: 'pin', simPhone }, () =>
       this.pinService.verifyPin(device.userId, pin),
     );
-    return this.completeSignIn({ method: 'pin' }, () => Promise.resolve({ device }));
+    return this.completeSignIn({ method: 'pin', simPhone }, () => Promise.resolve({ device }));
   }
 
-  async signInWithBiometrics(device: Device, proof: BiometricProof): Promise<IssuedTokens> {
-    await this.loginRecordsService.verifyAttempt({ ...device, method: 'biometric' }, () =>
+  async signInWithBiometrics(device: Device, { simPhone, ...proof }: BiometricSignInDto): Promise<IssuedTokens> {
+    await this.loginRecordsService.verifyAttempt({ ...device, method: 'biometric', simPhone }, () =>
       this.biometricsService.verifyProof(device, proof, SIGN_IN_SCOPE),
     );
-    return this.completeSignIn({ method: 'biometric' }, () => Promise.resolve({ device }));
+    return this.completeSignIn({ method: 'biometric', simPhone }, () => Promise.resolve({ device }));
   }
 
   /** The end of every sign-in. `prepareDevice` runs in the transaction that creates the session. */

@@ -19,7 +19,7 @@ export class ApprovalRequest {
   @Column('text')
   providerRequestId: string;
 
-  /** The member of the requesting device; null when the person typed their details. */
+  /** The member whom the request names; null when the typed details match none. */
   @Column('uuid', { nullable: true })
   userId: string | null;
 

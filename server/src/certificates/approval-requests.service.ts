@@ -71,7 +71,13 @@ export class ApprovalRequestsService {
 
   /** Asks the provider about a pending request and stores the answer. */
   async refreshState({ tokenHash, providerRequestId, expiresAt }: ApprovalRequest): Promise<ApprovalRequest['state']> {
-    const state = expiresAt <= new Date() ? 'expired' : await this.providerGateway.getApprovalState(providerRequestId);
+    // A phone does not poll while the member is in the provider's app, so an approval in time can be reported late.
+    const overdueSeconds = (Date.now() - expiresAt.getTime()) / 1000;
+    const providerState =
+      overdueSeconds < APPROVAL_TTL_SECONDS
+        ? await this.providerGateway.getApprovalState(providerRequestId)
+        : 'expired';
+    const state = providerState === 'pending' && overdueSeconds >= 0 ? 'expired' : providerState;
     if (state === 'approved') {
       const encryptedCi = this.cryptoService.encryptText(await this.providerGateway.verifyApproval(providerRequestId));
       await this.requests.update(

@@ -49,8 +49,8 @@ export class AuthMethodsController {
 
   @Post('pin')
   @HttpCode(204)
-  changePin(@CurrentUserId() userId: string, @Body() body: ChangePinDto): Promise<void> {
-    return this.pinService.changePin(userId, body);
+  async changePin(@CurrentSessionId() sessionId: string, @Body() body: ChangePinDto): Promise<void> {
+    await this.pinService.changePin(await this.devicesService.getSessionDevice(sessionId), body);
   }
 
   @Post('biometric')

@@ -1,13 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, Repository } from 'typeorm';
+import { type EntityManager, type FindOptionsWhere, Repository } from 'typeorm';
 import { AuthMethod } from './auth-method.entity.js';
 
 type MethodKey = Pick<AuthMethod, 'userId' | 'kind' | 'credentialId'>;
 type MethodDetails = Partial<
   Pick<AuthMethod, 'providerName' | 'providerNameEn' | 'deviceId' | 'publicKey' | 'expiresAt'>
 >;
-type MethodFilter = Pick<AuthMethod, 'userId' | 'kind'> & Partial<Pick<AuthMethod, 'id' | 'credentialId'>>;
+type MethodFilter = Pick<AuthMethod, 'userId' | 'kind'> & Pick<FindOptionsWhere<AuthMethod>, 'id' | 'credentialId'>;
 
 @Injectable()
 export class AuthMethodsService {

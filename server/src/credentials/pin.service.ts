@@ -1,8 +1,10 @@
 import { Inject, Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, Not } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { CONFIG, type Config } from '../config/config.js';
+import type { Device } from '../sessions/device.entity.js';
+import { SessionsService } from '../sessions/sessions.service.js';
 import { UsersService } from '../users/users.service.js';
 import { AuthMethodsService } from './auth-methods.service.js';
 import type { ChangePinDto } from './dto/auth-method.dto.js';
@@ -18,6 +20,7 @@ export class PinService {
     @Inject(CONFIG) config: Config,
     private readonly dataSource: DataSource,
     private readonly usersService: UsersService,
+    private readonly sessionsService: SessionsService,
     private readonly authMethodsService: AuthMethodsService,
   ) {
     this.pepper = Buffer.from(config.PIN_PEPPER);
@@ -54,13 +57,20 @@ export class PinService {
     validatePinStrength(newPin, birthDate);
   }
 
-  async changePin(userId: string, request: ChangePinDto): Promise<void> {
+  /** The old PIN may have leaked, so the other devices lose their sessions and biometrics. */
+  async changePin(device: Device, request: ChangePinDto): Promise<void> {
+    const { userId } = device;
     await this.validatePinChange(userId, request);
     const simplePinHash = await hash(request.newPin, { secret: this.pepper });
     await this.verifyPin(userId, request.currentPin);
     await this.dataSource.transaction(async (manager) => {
       await this.usersService.updatePinState(manager, userId, { simplePinHash });
       await this.activatePin(manager, userId);
+      await this.authMethodsService.deactivateMethods(
+        { userId, kind: 'biometric', credentialId: Not(device.id) },
+        manager,
+      );
+      await this.sessionsService.revokeOtherSessions(manager, device);
     });
   }
 

@@ -71,7 +71,7 @@ export class RegistrationsService {
 
   async assertAuthorized(sessionId: string): Promise<void> {
     if (!(await this.registrations.existsBy({ sessionId, authorizedUntil: MoreThan(new Date()) }))) {
-      throw new DomainError('REGISTRATION_EXPIRED', `Session ${sessionId} has no authorized registration`);
+      throw createNotAuthorizedError(sessionId);
     }
   }
 
@@ -85,11 +85,21 @@ export class RegistrationsService {
       return;
     }
     await this.assertAuthorized(sessionId);
-    await this.securityDevicesService.verifyCode(securityDevice, code);
+    // A phone stores its OTP secret itself, so there is no card or scan for a code to prove.
+    if (securityDevice.deviceId === null) {
+      await this.securityDevicesService.verifyCode(securityDevice, code ?? '');
+    }
 
     await this.registrations.manager.transaction(async (manager) => {
-      await manager.delete(SecurityDeviceRegistration, { sessionId });
+      const { affected } = await manager.delete(SecurityDeviceRegistration, { sessionId });
+      if (!affected) {
+        throw createNotAuthorizedError(sessionId);
+      }
       await this.securityDevicesService.markRegistered(manager, securityDevice);
     });
   }
+}
+
+function createNotAuthorizedError(sessionId: string): DomainError {
+  return new DomainError('REGISTRATION_EXPIRED', `Session ${sessionId} has no authorized registration`);
 }

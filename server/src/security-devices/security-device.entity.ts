@@ -10,7 +10,7 @@ export type SecurityDeviceKind = (typeof SECURITY_DEVICE_KINDS)[number];
 export const SECURITY_DEVICE_STATUSES = ['active', 'suspended'] as const;
 type SecurityDeviceStatus = (typeof SECURITY_DEVICE_STATUSES)[number];
 
-/** The row exists before registration and after replacement, so that failures and a suspension outlast both. */
+/** A card's row exists before registration and after replacement, so that failures and a suspension outlast both. */
 @Entity('security_devices')
 @Unique(['userId', 'kind', 'serial'])
 @Index(['userId', 'kind'], { unique: true, where: 'registered_at IS NOT NULL' })

@@ -18,6 +18,7 @@ export class SecurityDevicesController {
     const securityDevices = await this.securityDevicesService.listRegisteredDevices(userId);
     return {
       items: securityDevices.map(mapToSecurityDeviceDto),
+      serverTime: new Date().toISOString(),
       registrationHoldSeconds: await this.registrationsService.getHoldSeconds(userId),
     };
   }

@@ -34,9 +34,8 @@ export class SecurityDevicesService {
   }
 
   /** Replaces the member's current device of the same kind. */
-  async markRegistered(manager: EntityManager, { id, userId, kind, deviceId }: SecurityDevice): Promise<void> {
+  async markRegistered(manager: EntityManager, { id, userId, kind }: SecurityDevice): Promise<void> {
     await manager.update(SecurityDevice, { userId, kind }, { registeredAt: null });
-    // A phone proves its OTP with a code that it never displays, so that code stays valid for the waiting payment.
-    await manager.update(SecurityDevice, { id }, { registeredAt: new Date(), ...(deviceId && { lastOtpCounter: 0 }) });
+    await manager.update(SecurityDevice, { id }, { registeredAt: new Date() });
   }
 }

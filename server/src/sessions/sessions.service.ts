@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DataSource, type EntityManager, MoreThan } from 'typeorm';
+import { DataSource, type EntityManager, MoreThan, Not } from 'typeorm';
 import { generateToken, hashToken } from '../common/crypto/opaque-token.js';
 import { getInstantAfter, SECONDS_PER_DAY } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
@@ -47,6 +47,10 @@ export class SessionsService {
 
   async revokeAllSessions(manager: EntityManager, userId: string): Promise<void> {
     await manager.delete(Session, { userId });
+  }
+
+  async revokeOtherSessions(manager: EntityManager, { id, userId }: Device): Promise<void> {
+    await manager.delete(Session, { userId, deviceId: Not(id) });
   }
 
   private async rotateToken(manager: EntityManager, refreshToken: string): Promise<IssuedTokens | null> {

@@ -1,4 +1,4 @@
-import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { INSTANT_COLUMN } from '../database/columns.js';
 
 @Entity('users')
@@ -16,6 +16,7 @@ export class User {
   encryptedPhone: string;
 
   /** Not unique: carriers reassign numbers. */
+  @Index()
   @Column('text')
   phoneHash: string;
 

@@ -25,6 +25,10 @@ export class UsersService {
     return this.users.findOneBy({ ciHash: this.cryptoService.computeHmac(ci) });
   }
 
+  findUserByDetails({ name, birthDate, phone }: PersonalDetails): Promise<User | null> {
+    return this.users.findOneBy({ name, birthDate, phoneHash: this.cryptoService.computeHmac(phone) });
+  }
+
   async getCi(userId: string): Promise<string> {
     const user = await this.getUser(userId);
     return this.cryptoService.decryptText(user.encryptedCi);

@@ -18,7 +18,7 @@ export async function registerOtp(payer) {
   await authorizeRegistration(payer);
   const { body } = await payer.post('/security-devices/registration/otp').expect(201);
   const otp = URI.parse(body.uri);
-  await payer.post('/security-devices/registration/complete', { ...body, code: otp.generate() }).expect(204);
+  await payer.post('/security-devices/registration/complete', body).expect(204);
   return otp;
 }
 

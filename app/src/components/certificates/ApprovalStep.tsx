@@ -39,7 +39,7 @@ export function ApprovalStep({ provider, request, onRequestAgain, onStepBack }: 
   const { signInWithApproval } = useCertificateSignInApi();
   const remainingSeconds = useCountdown(request.expiresInSeconds);
   const status = useApprovalStatus(request.requestToken);
-  const newRequest = useMutation({ mutationFn: onRequestAgain });
+  const requestMutation = useMutation({ mutationFn: onRequestAgain });
   const { mutate: signIn, error: signInError } = useMutation({
     mutationFn: () => signInWithApproval(provider, request.requestToken),
   });
@@ -52,7 +52,7 @@ export function ApprovalStep({ provider, request, onRequestAgain, onStepBack }: 
     }
   }, [state, signIn]);
 
-  const error = state === 'pending' ? status.error : newRequest.error;
+  const error = state === 'pending' ? status.error : requestMutation.error;
   return (
     <Screen title={t(`signIn.methods.${provider.kind}`)} background="surface">
       {signInError ? (
@@ -77,8 +77,8 @@ export function ApprovalStep({ provider, request, onRequestAgain, onStepBack }: 
           {(state === 'declined' || state === 'expired') && (
             <Button
               label={t('certificates.approval.requestAgain')}
-              isBusy={newRequest.isPending}
-              onPress={newRequest.mutate}
+              isBusy={requestMutation.isPending}
+              onPress={requestMutation.mutate}
             />
           )}
           {error && <ErrorText message={getErrorMessage(error)} align="center" />}

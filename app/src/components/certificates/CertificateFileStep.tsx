@@ -36,7 +36,7 @@ export function CertificateFileStep({
   const { t } = useTranslation();
   const { certificateFiles } = useRuntime().services;
   const getErrorMessage = useErrorMessage();
-  const selection = useMutation({
+  const pickMutation = useMutation({
     async mutationFn() {
       const bundle = await certificateFiles.pickBundle();
       if (bundle) {
@@ -52,12 +52,12 @@ export function CertificateFileStep({
       description={description}
       footer={
         <>
-          <Button label={t('certificates.file.choose')} isBusy={selection.isPending} onPress={selection.mutate} />
+          <Button label={t('certificates.file.choose')} isBusy={pickMutation.isPending} onPress={pickMutation.mutate} />
           {secondaryAction && <Button {...secondaryAction} variant="tonal" />}
         </>
       }
     >
-      {selection.error && <ErrorText message={getErrorMessage(selection.error)} />}
+      {pickMutation.error && <ErrorText message={getErrorMessage(pickMutation.error)} />}
       <Card>
         {FILE_FORMATS.map(({ format, icon }) => (
           <ListRow

@@ -24,7 +24,7 @@ export function ProviderList({ kind, onSelect }: ProviderListProps): ReactNode {
   const { selectTranslation } = useFormatters();
   const getErrorMessage = useErrorMessage();
   const query = useCertificateProviders();
-  const selection = useMutation({ mutationFn: onSelect });
+  const selectMutation = useMutation({ mutationFn: onSelect });
 
   function renderProvider(provider: CertificateProvider): ReactNode {
     const { code, isAvailable } = provider;
@@ -37,11 +37,11 @@ export function ProviderList({ kind, onSelect }: ProviderListProps): ReactNode {
         subtitle={isAvailable ? undefined : t('certificates.provider.unavailable')}
         subtitleColor="warning"
         trailing={
-          selection.isPending &&
-          selection.variables.code === code && <ActivityIndicator aria-label={t('common.loading')} />
+          selectMutation.isPending &&
+          selectMutation.variables.code === code && <ActivityIndicator aria-label={t('common.loading')} />
         }
         trailingIcon={isAvailable ? 'chevron-forward' : undefined}
-        onPress={isAvailable && !selection.isPending ? () => selection.mutate(provider) : undefined}
+        onPress={isAvailable && !selectMutation.isPending ? () => selectMutation.mutate(provider) : undefined}
       />
     );
   }
@@ -57,7 +57,7 @@ export function ProviderList({ kind, onSelect }: ProviderListProps): ReactNode {
             ) : (
               <ErrorText message={t('errors.CERTIFICATE_PROVIDER_UNAVAILABLE')} />
             )}
-            {selection.error && <ErrorText message={getErrorMessage(selection.error)} />}
+            {selectMutation.error && <ErrorText message={getErrorMessage(selectMutation.error)} />}
           </>
         );
       }}

@@ -16,6 +16,7 @@ interface ProviderSignInProps {
   /** A registered device's member need not type their details. */
   isMemberKnown: boolean;
   onDeviceRejected: () => void;
+  onSwitchPerson: () => void;
   onOtherMethods: () => void;
 }
 
@@ -23,6 +24,7 @@ export function ProviderSignIn({
   kind,
   isMemberKnown,
   onDeviceRejected,
+  onSwitchPerson,
   onOtherMethods,
 }: ProviderSignInProps): ReactNode {
   const { t } = useTranslation();
@@ -83,10 +85,13 @@ export function ProviderSignIn({
     <StepScreen
       header={{ title }}
       question={t('certificates.provider.question')}
-      description={t('certificates.provider.description')}
+      description={isMemberKnown ? t('certificates.knownRecipient') : t('certificates.provider.description')}
       footer={<Button label={t('signIn.otherMethods')} variant="tonal" onPress={onOtherMethods} />}
     >
       <ProviderList kind={kind} onSelect={selectProvider} />
+      {isMemberKnown && (
+        <Button label={t('auth.signInAsAnother')} variant="text" size="small" onPress={onSwitchPerson} />
+      )}
       <BackGuard onStepBack={onOtherMethods} />
     </StepScreen>
   );

@@ -32,5 +32,5 @@ export function LaunchGuard({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingVertical: spacing.huge },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.huge },
 });

@@ -79,12 +79,15 @@ export function PaymentConfirmation({
     <Screen
       title={title}
       footer={
-        <Button
-          label={submitLabel}
-          isDisabled={!isDeviceConnected}
-          isBusy={isFetching}
-          onPress={() => setConfirmedPayment({ payment, quote })}
-        />
+        <>
+          <WifiWarning />
+          <Button
+            label={submitLabel}
+            isDisabled={!isDeviceConnected}
+            isBusy={isFetching}
+            onPress={() => setConfirmedPayment({ payment, quote })}
+          />
+        </>
       }
     >
       {!isDeviceConnected && <Banner icon="cloud-offline-outline" title={t('common.offline.disconnected')} />}
@@ -107,7 +110,6 @@ export function PaymentConfirmation({
       <PaymentSummary contract={contract} kind={payment.kind} amountKrw={quote.amountKrw} />
       <QuoteCard payment={payment} account={account} quote={quote} onChangeAccount={onChangeAccount} />
       {payment.kind === 'redeem' && <Banner message={t('payments.confirm.redemptionNotice')} />}
-      <WifiWarning />
     </Screen>
   );
 }

@@ -61,7 +61,7 @@ export function SecurityCodeStep({ rejection, onSubmit, onStepBack }: SecurityCo
 
   const otherDevice = activeDevices.find(({ id }) => id !== securityDevice.id);
   const stepProps = {
-    initialErrorMessage: errorMessage,
+    initialErrorMessage: otherDevice?.id === rejection?.securityDevice.id ? undefined : errorMessage,
     onStepBack,
     children: otherDevice && (
       <Button
@@ -73,11 +73,7 @@ export function SecurityCodeStep({ rejection, onSubmit, onStepBack }: SecurityCo
     ),
   };
   return securityDevice.kind === 'digital_otp' ? (
-    <OtpCodeStep
-      {...stepProps}
-      securityDeviceId={securityDevice.id}
-      onSubmit={(getCode) => onSubmit({ securityDevice, getCode })}
-    />
+    <OtpCodeStep {...stepProps} otp={securityDevice} onSubmit={(getCode) => onSubmit({ securityDevice, getCode })} />
   ) : (
     <CardChallengeStep
       {...stepProps}

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstalledOtp } from '../../api/securityDevices';
+import type { SecurityDevice } from '../../api/types';
+import { useServerClock } from '../../hooks/useServerClock';
 import { generateOtpCode, OTP_CODE_LENGTH } from '../../lib/otp';
 import { BackGuard } from '../shared/BackGuard';
+import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { ErrorText } from '../shared/ErrorText';
 import { StepScreen } from '../shared/StepScreen';
@@ -10,7 +13,7 @@ import { TextStep } from '../shared/TextStep';
 import { OtpCodeCard } from './OtpCodeCard';
 
 interface OtpCodeStepProps {
-  securityDeviceId: string;
+  otp: SecurityDevice;
   initialErrorMessage?: string;
   /** `getCode` is called when the request is sent, so this phone's code cannot expire while the PIN is typed. */
   onSubmit: (getCode: () => string) => void;
@@ -19,15 +22,14 @@ interface OtpCodeStepProps {
 }
 
 /** One tap on the phone that holds the OTP; a typed code anywhere else. */
-export function OtpCodeStep({
-  securityDeviceId,
-  initialErrorMessage,
-  onSubmit,
-  onStepBack,
-  children,
-}: OtpCodeStepProps): ReactNode {
+export function OtpCodeStep({ otp, initialErrorMessage, onSubmit, onStepBack, children }: OtpCodeStepProps): ReactNode {
   const { t } = useTranslation();
-  const { data: uri, isPending } = useInstalledOtp(securityDeviceId);
+  const { data: uri, isPending } = useInstalledOtp(otp.id);
+  const clock = useServerClock();
+  const isCodeUsed = clock.now < Date.parse(otp.otpUsedUntil);
+  const usedCodeNotice = isCodeUsed && (
+    <Banner tone="warning" icon="time" message={t('securityDevices.waitForNextCode')} />
+  );
   const header = { title: t('securityDevices.kinds.digital_otp') };
 
   if (!uri && !isPending) {
@@ -43,6 +45,7 @@ export function OtpCodeStep({
         onSubmit={(code) => onSubmit(() => code)}
         onStepBack={onStepBack}
       >
+        {usedCodeNotice}
         {children}
       </TextStep>
     );
@@ -53,11 +56,18 @@ export function OtpCodeStep({
       question={t('securityDevices.otp.installedQuestion')}
       description={t('securityDevices.otp.installedDescription')}
       footer={
-        uri && <Button label={t('securityDevices.otp.useCode')} onPress={() => onSubmit(() => generateOtpCode(uri))} />
+        uri && (
+          <Button
+            label={t('securityDevices.otp.useCode')}
+            isDisabled={isCodeUsed}
+            onPress={() => onSubmit(() => generateOtpCode(uri, clock.getNow()))}
+          />
+        )
       }
     >
       {uri ? <OtpCodeCard uri={uri} /> : null}
       {initialErrorMessage !== undefined && <ErrorText message={initialErrorMessage} />}
+      {usedCodeNotice}
       {children}
       <BackGuard onStepBack={onStepBack} />
     </StepScreen>

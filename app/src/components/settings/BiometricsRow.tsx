@@ -17,7 +17,7 @@ export function BiometricsRow({ isDeviceRegistered }: { isDeviceRegistered: bool
   const availability = useBiometricAvailability();
   const name = useBiometricKind() ?? 'biometric';
   const isEnabled = useHasBiometrics();
-  const disabling = useMutation({
+  const disableMutation = useMutation({
     mutationFn: useBiometricsApi().disableBiometrics,
     onError: (error) => showToast(getErrorMessage(error)),
   });
@@ -31,7 +31,7 @@ export function BiometricsRow({ isDeviceRegistered }: { isDeviceRegistered: bool
 
   function toggleBiometrics(): void {
     if (isEnabled) {
-      disabling.mutate();
+      disableMutation.mutate();
     } else {
       navigation.navigate('EnableBiometrics');
     }
@@ -47,7 +47,7 @@ export function BiometricsRow({ isDeviceRegistered }: { isDeviceRegistered: bool
       subtitle={reason}
       trailing={
         (isEnabled || !reason) && (
-          <Toggle label={title} isOn={isEnabled && !disabling.isPending} onToggle={toggleBiometrics} />
+          <Toggle label={title} isOn={isEnabled && !disableMutation.isPending} onToggle={toggleBiometrics} />
         )
       }
     />

@@ -58,6 +58,7 @@ export function SignInScreen(): ReactNode {
         <PermissionGuard requestedNames={['phone']} blockingNames={CERTIFICATE_PERMISSIONS} onStepBack={openPicker}>
           <ProviderSignIn
             kind={method}
+            onSwitchPerson={switchPerson}
             isMemberKnown={isMemberKnown}
             onDeviceRejected={forgetDevice}
             onOtherMethods={openPicker}

@@ -25,12 +25,12 @@ export function EnableBiometricsScreen({ route, navigation }: RootScreenProps<'E
   async function enableBiometrics(pin?: string): Promise<void> {
     setIsEnabled(await api.enableBiometrics(t('biometrics.purpose'), pin));
   }
-  const offer = useMutation({ mutationFn: () => enableBiometrics() });
+  const enableMutation = useMutation({ mutationFn: () => enableBiometrics() });
 
   if (isEnabled) {
     return <SuccessScreen title={t(`biometrics.enabled.${kind}`)} message={t('biometrics.enabledMessage')} />;
   }
-  if (route.params?.reason !== 'joined' || hasErrorCode(offer.error, 'PIN_REQUIRED')) {
+  if (route.params?.reason !== 'joined' || hasErrorCode(enableMutation.error, 'PIN_REQUIRED')) {
     return (
       <MemberPinStep
         description={t('biometrics.purpose')}
@@ -44,7 +44,7 @@ export function EnableBiometricsScreen({ route, navigation }: RootScreenProps<'E
       background="surface"
       footer={
         <>
-          <Button label={t('biometrics.turnOn')} isBusy={offer.isPending} onPress={offer.mutate} />
+          <Button label={t('biometrics.turnOn')} isBusy={enableMutation.isPending} onPress={enableMutation.mutate} />
           <Button label={t('biometrics.notNow')} variant="tonal" onPress={() => navigation.goBack()} />
         </>
       }
@@ -55,7 +55,7 @@ export function EnableBiometricsScreen({ route, navigation }: RootScreenProps<'E
         title={t(`biometrics.offer.${kind}`)}
         message={t('biometrics.offerMessage')}
       >
-        {offer.isError && <ErrorText message={getErrorMessage(offer.error)} align="center" />}
+        {enableMutation.isError && <ErrorText message={getErrorMessage(enableMutation.error)} align="center" />}
       </StatusView>
     </Screen>
   );

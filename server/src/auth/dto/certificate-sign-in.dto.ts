@@ -4,9 +4,9 @@ import { certificateProofSchema } from '../../certificates/dto/certificate.dto.j
 import { approvalStateSchema } from '../../gateways/certificate-provider/certificate-provider.gateway.js';
 import { opaqueTokenSchema } from '../../sessions/dto/tokens.dto.js';
 import { personalDetailsSchema } from './join.dto.js';
-import { deviceDescriptionSchema } from './sign-in.dto.js';
+import { deviceDescriptionSchema, simPhoneSchema } from './sign-in.dto.js';
 
-const clientDeviceSchema = deviceDescriptionSchema.extend({ simPhone: z.string().max(30).optional() });
+const clientDeviceSchema = deviceDescriptionSchema.extend({ simPhone: simPhoneSchema });
 
 export type ClientDevice = z.output<typeof clientDeviceSchema>;
 

@@ -28,8 +28,14 @@ const deviceTokenSchema = z.object({
 
 export class VerifiedSignInDto extends createZodDto(verifiedSignInSchema) {}
 
+export const simPhoneSchema = z.string().max(30).optional().describe('Recorded with the attempt');
+
 export class DeviceTokenDto extends createZodDto(deviceTokenSchema) {}
 
-export class PinSignInDto extends createZodDto(deviceTokenSchema.extend({ pin: pinSchema })) {}
+export class PinSignInDto extends createZodDto(
+  deviceTokenSchema.extend({ pin: pinSchema, simPhone: simPhoneSchema }),
+) {}
 
-export class BiometricSignInDto extends createZodDto(deviceTokenSchema.extend(biometricProofSchema.shape)) {}
+export class BiometricSignInDto extends createZodDto(
+  deviceTokenSchema.extend({ ...biometricProofSchema.shape, simPhone: simPhoneSchema }),
+) {}

@@ -1,4 +1,5 @@
 import { createZodDto } from 'nestjs-zod';
+import { TOTP } from 'otpauth';
 import { z } from 'zod';
 import { pinSchema } from '../../credentials/pin-policy.js';
 import { cardChallengeSchema } from '../../gateways/core-system/core-security-cards.gateway.js';
@@ -17,6 +18,7 @@ const securityDeviceSchema = z.object({
   kind: z.enum(SECURITY_DEVICE_KINDS),
   status: z.enum(SECURITY_DEVICE_STATUSES),
   serialLastDigits: z.string(),
+  otpUsedUntil: z.iso.datetime().describe('The end of the time step whose OTP code was used last'),
   cardCodeCount: z.int().nullable(),
   cardChallenge: cardChallengeSchema.nullable(),
 });
@@ -26,6 +28,7 @@ export class SecurityDeviceDto extends createZodDto(securityDeviceSchema) {}
 export class SecurityDeviceListDto extends createZodDto(
   z.object({
     items: z.array(securityDeviceSchema),
+    serverTime: z.iso.datetime().describe('Lets a phone with a wrong clock generate valid OTP codes'),
     registrationHoldSeconds: z.int().describe('The time until registration is possible after a PIN reset; otherwise 0'),
   }),
 ) {}
@@ -38,8 +41,14 @@ export class OtpSecretDto extends createZodDto(
 
 export class CardSerialDto extends createZodDto(z.object({ serial: z.string().max(100) })) {}
 
-export class CompleteRegistrationDto extends createZodDto(z.object({ securityDeviceId: z.uuid(), code: codeSchema })) {}
+export class CompleteRegistrationDto extends createZodDto(
+  z.object({
+    securityDeviceId: z.uuid(),
+    code: codeSchema.optional().describe('Not needed for an OTP that a phone holds'),
+  }),
+) {}
 
 export function mapToSecurityDeviceDto(securityDevice: SecurityDevice): SecurityDeviceDto {
-  return { ...securityDevice, serialLastDigits: securityDevice.serial.slice(-4) };
+  const otpUsedUntil = new Date((securityDevice.lastOtpCounter + 1) * TOTP.defaults.period * 1000).toISOString();
+  return { ...securityDevice, otpUsedUntil, serialLastDigits: securityDevice.serial.slice(-4) };
 }

@@ -67,4 +67,5 @@ export const certificates = {
     title: 'Remove this certificate?',
     message: 'It will no longer sign you in to Ondam. Your original file isn’t affected.',
   },
+  knownRecipient: 'We’ll send the request to the member who registered this device.',
 };

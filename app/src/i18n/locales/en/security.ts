@@ -6,7 +6,7 @@ export const security = {
   pinLocked: 'Locked',
   toChangePin: 'Your current one, before you change it',
   pinChanged: 'Simple password changed',
-  pinChangedMessage: 'Use the new one on all your devices.',
+  pinChangedMessage: 'Your other devices were signed out.',
   certificateCount: '{{certificateCount}} registered',
   noCertificates: 'None registered',
   devices: {

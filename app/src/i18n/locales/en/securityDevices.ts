@@ -44,4 +44,5 @@ export const securityDevices = {
     serialDescription: 'It’s printed above the table of codes.',
     serialLabel: 'Serial number',
   },
+  waitForNextCode: 'The current code was just used. Wait a moment for the next one.',
 };

@@ -66,4 +66,5 @@ export const certificates: Translation['certificates'] = {
     title: '인증서를 삭제할까요?',
     message: '이 인증서로는 온담에 로그인할 수 없게 돼요. 원본 파일은 그대로예요.',
   },
+  knownRecipient: '이 기기를 등록한 회원에게 인증 요청을 보내 드려요.',
 };

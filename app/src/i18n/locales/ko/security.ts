@@ -8,7 +8,7 @@ export const security: Translation['security'] = {
   pinLocked: '잠김',
   toChangePin: '바꾸기 전에 지금 비밀번호를 확인할게요',
   pinChanged: '간편비밀번호를 바꿨어요',
-  pinChangedMessage: '이제 모든 기기에서 새 비밀번호를 써 주세요.',
+  pinChangedMessage: '다른 기기는 모두 로그아웃됐어요.',
   certificateCount: '{{certificateCount}}개 등록됨',
   noCertificates: '등록된 인증서 없음',
   devices: {

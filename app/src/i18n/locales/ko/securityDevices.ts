@@ -46,4 +46,5 @@ export const securityDevices: Translation['securityDevices'] = {
     serialDescription: '번호표 위쪽에 적혀 있어요.',
     serialLabel: '일련번호',
   },
+  waitForNextCode: '지금 번호는 방금 사용했어요. 다음 번호가 나올 때까지 잠시 기다려 주세요.',
 };
