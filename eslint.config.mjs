@@ -10,6 +10,8 @@ const SERVER_LAYERS = [
   ['rate-limits', 'challenges', 'launch-checks'],
   ['verification-codes'],
   ['users'],
+  ['files', 'audit-log'],
+  ['notifications', 'staff'],
   ['sessions'],
   ['credentials'],
   ['certificates'],
@@ -20,6 +22,7 @@ const SERVER_LAYERS = [
   ['security-devices'],
   ['payments'],
   ['auth'],
+  ['claims', 'irp'],
 ];
 const APP_LAYERS = [
   ['lib', 'theme'],
