@@ -5,6 +5,14 @@ const FACE_ID_USAGE = {
   en: 'Ondam uses Face ID to sign you in and confirm transactions.',
   ko: '로그인과 거래 확인에 Face ID를 사용합니다.',
 };
+const CAMERA_USAGE = {
+  en: 'Ondam uses the camera to photograph claim documents and your ID.',
+  ko: '보험금 청구 서류와 신분증을 촬영할 때 카메라를 사용합니다.',
+};
+const PHOTOS_USAGE = {
+  en: 'Ondam attaches the photos that you choose to a claim or an application.',
+  ko: '직접 고른 사진을 보험금 청구나 가입 신청에 첨부합니다.',
+};
 
 /** `assetsDirectory` is relative to the Expo project that uses this configuration. */
 export function createAppConfig(assetsDirectory: string): ExpoConfig {
@@ -18,11 +26,21 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
     icon: `${assetsDirectory}/icon.png`,
     locales: {
       en: {
-        ios: { CFBundleDisplayName: 'Ondam', NSFaceIDUsageDescription: FACE_ID_USAGE.en },
+        ios: {
+          CFBundleDisplayName: 'Ondam',
+          NSFaceIDUsageDescription: FACE_ID_USAGE.en,
+          NSCameraUsageDescription: CAMERA_USAGE.en,
+          NSPhotoLibraryUsageDescription: PHOTOS_USAGE.en,
+        },
         android: { app_name: 'Ondam' },
       },
       ko: {
-        ios: { CFBundleDisplayName: '온담', NSFaceIDUsageDescription: FACE_ID_USAGE.ko },
+        ios: {
+          CFBundleDisplayName: '온담',
+          NSFaceIDUsageDescription: FACE_ID_USAGE.ko,
+          NSCameraUsageDescription: CAMERA_USAGE.ko,
+          NSPhotoLibraryUsageDescription: PHOTOS_USAGE.ko,
+        },
         android: { app_name: '온담' },
       },
     },
@@ -54,6 +72,10 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
     plugins: [
       ['expo-secure-store', { faceIDPermission: FACE_ID_USAGE.en }],
       ['expo-local-authentication', { faceIDPermission: FACE_ID_USAGE.en }],
+      [
+        'expo-image-picker',
+        { cameraPermission: CAMERA_USAGE.en, photosPermission: PHOTOS_USAGE.en, microphonePermission: false },
+      ],
       ['expo-localization', { supportedLocales: ['ko', 'en'] }],
       [
         'expo-splash-screen',

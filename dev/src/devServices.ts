@@ -17,7 +17,8 @@ export function createDevServices(): DeviceServices {
   if (Platform.OS === 'web' && !window.isSecureContext) {
     services.crypto = {
       ...crypto,
-      generateUuid: () => `${Date.now()}-${Math.random()}`,
+      generateUuid: () =>
+        'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16)),
       hashText: (text) => Promise.resolve(text),
     };
   }
@@ -33,7 +34,10 @@ export function createDevServices(): DeviceServices {
   }
   if (isFakeRequested('permissions') || isFakeRequested('permissions-denied')) {
     const answer = isFakeRequested('permissions') ? 'granted' : 'denied';
-    services.permissions = createFakePermissions({ phone: 'undetermined', storage: 'undetermined' }, answer);
+    services.permissions = createFakePermissions(
+      { phone: 'undetermined', storage: 'undetermined', camera: 'undetermined' },
+      answer,
+    );
   }
   if (isFakeRequested('wifi')) {
     services.network = {

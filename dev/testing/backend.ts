@@ -8,7 +8,7 @@ import { FakeServerClient } from '../src/FakeServerClient';
 export const PIN = '135790';
 export const WRONG_PIN = '246801';
 
-const API_URL = `${process.env.TEST_SERVER_URL}/api`;
+export const API_URL = `${process.env.TEST_SERVER_URL}/api`;
 export const fakeServer = new FakeServerClient(`${process.env.TEST_FAKE_SERVER_URL}`);
 
 export type PortfolioName = 'full' | 'loan' | 'insurance' | 'empty';

@@ -7,9 +7,13 @@ test('home', async ({ page, app, captureScreen }) => {
   await page.goto('/');
   await captureScreen('home-member', home.comingUp);
   await app.pressButton(common.openActionMenu);
-  await captureScreen('home-action-menu', payments.title.redeem);
+  await captureScreen('home-action-menu', payments.trade.title);
   await app.pressButton(payments.title.premium);
   await captureScreen('home-contract-picker', payments.chooseContract);
+  await app.pressButton(common.close);
+  await app.pressButton(common.openActionMenu);
+  await app.pressButton(payments.trade.title);
+  await captureScreen('home-trade-picker', payments.trade.redeem);
 });
 
 test('each contract type', async ({ page, app, captureScreen }) => {

@@ -8,6 +8,7 @@ import {
   fakeServer,
   type PortfolioName,
 } from '../../dev/testing/backend';
+import type { SampleFile } from '../../dev/testing/sampleDocuments';
 
 /** Operates the web app as a member would. `text` holds the labels of the browser's language. */
 export class AppDriver {
@@ -42,6 +43,12 @@ export class AppDriver {
   async submitField(label: string, value: string): Promise<void> {
     await this.fillField(label, value);
     await this.page.keyboard.press('Enter');
+  }
+
+  async chooseFiles(buttonName: string, files: SampleFile[]): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.pressButton(buttonName);
+    await (await fileChooser).setFiles(files);
   }
 
   async enterReceivedCode(label: string, { phone }: Customer): Promise<void> {

@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { PAYMENT_ACCOUNTS_KEY } from './paymentAccounts';
@@ -37,4 +38,15 @@ export function useSyncContracts(): UseMutationResult<unknown, Error, void> {
         queryClient.invalidateQueries({ queryKey: PAYMENT_ACCOUNTS_KEY }),
       ]),
   });
+}
+
+/** Reloads the contracts when `records`, each of which has changed a contract on the server, first appear or differ. */
+export function useReloadContractsFor(records: { id: string }[] = []): void {
+  const { queryClient } = useRuntime();
+  const recordIds = records.map(({ id }) => id).join();
+  useEffect(() => {
+    if (recordIds !== '') {
+      void queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY });
+    }
+  }, [queryClient, recordIds]);
 }

@@ -53,3 +53,18 @@ export type SecurityDevice = Schemas['SecurityDeviceDto_Output'];
 export type SecurityDeviceKind = SecurityDevice['kind'];
 export type CardChallenge = NonNullable<SecurityDevice['cardChallenge']>;
 export type OtpSecret = Schemas['OtpSecretDto_Output'];
+
+export type Claim = Schemas['ClaimDto_Output'];
+export type ClaimSummary = Schemas['ClaimPageDto_Output']['items'][number];
+export type ClaimChanges = Schemas['UpdateClaimDto'];
+export type ClaimState = Claim['state'];
+export type ClaimDocument = Schemas['ClaimDocumentDto_Output'];
+export type TreatmentType = NonNullable<Claim['treatmentType']>;
+export type DocumentKind = Claim['checklist'][number];
+
+export type IrpOverview = Schemas['IrpApplicationListDto_Output'];
+export type IrpApplication = Schemas['IrpApplicationDto_Output'];
+export type IrpDetails = Schemas['SaveIrpDraftDto'];
+
+export type MemberNotification = Schemas['NotificationPageDto_Output']['items'][number];
+export type NotificationKind = MemberNotification['kind'];

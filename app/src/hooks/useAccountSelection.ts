@@ -10,9 +10,9 @@ export interface AccountSelection {
   addAccount: () => void;
 }
 
-export function useAccountSelection(accounts: PaymentAccount[] = []): AccountSelection {
+export function useAccountSelection(accounts: PaymentAccount[] = [], initialId?: string): AccountSelection {
   const navigation = useNavigation();
-  const [selectedId, setSelectedId] = useState<string>();
+  const [selectedId, setSelectedId] = useState(initialId);
   const [idsBeforeAdding, setIdsBeforeAdding] = useState<string[]>();
   const addedAccount = idsBeforeAdding && accounts.find(({ id }) => !idsBeforeAdding.includes(id));
 

@@ -10,7 +10,7 @@ interface Formatters {
   formatDateTime: (instant: Instant) => string;
   /** Omits the year, and says "today" where it applies. */
   formatRecentTime: (instant: Instant) => string;
-  formatProductName: (contract: Contract) => string;
+  formatProductName: (contract: Pick<Contract, 'productName' | 'productNameEn'>) => string;
   formatBankName: (bank: Bank) => string;
   formatAccount: (account: PaymentAccount) => string;
   selectTranslation: (koreanText: string, englishText: string) => string;

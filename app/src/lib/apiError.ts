@@ -16,7 +16,7 @@ type ClientErrorCode =
 
 export type ErrorCode = Problem['code'] | ClientErrorCode;
 
-type ErrorDetails = Pick<Problem, 'remainingAttempts' | 'retryAfterSeconds' | 'pendingTransactionId'> & {
+type ErrorDetails = Pick<Problem, 'remainingAttempts' | 'retryAfterSeconds' | 'pendingTransactionId' | 'fileFormat'> & {
   expiryDate?: string;
 };
 

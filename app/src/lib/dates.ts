@@ -27,6 +27,18 @@ export function getToday(): string {
   return getSeoulDate(Date.now());
 }
 
+/** Noon of `date` in the device's time zone, which is the zone that system date pickers display. */
+export function createLocalDate(date: string): Date {
+  const utcDate = new Date(date);
+  return new Date(utcDate.getUTCFullYear(), utcDate.getUTCMonth(), utcDate.getUTCDate(), 12);
+}
+
+/** The `YYYY-MM-DD` date of `localDate` in the device's time zone. */
+export function getLocalDate(localDate: Date): string {
+  const utcTime = Date.UTC(localDate.getFullYear(), localDate.getMonth(), localDate.getDate());
+  return new Date(utcTime).toISOString().slice(0, 10);
+}
+
 export function getCurrentYear(): number {
   return new Date(getToday()).getUTCFullYear();
 }

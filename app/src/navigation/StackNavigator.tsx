@@ -9,10 +9,17 @@ import { TermsScreen } from '../screens/auth/TermsScreen';
 import { CertificatesScreen } from '../screens/certificates/CertificatesScreen';
 import { ImportCertificateScreen } from '../screens/certificates/ImportCertificateScreen';
 import { TransferCertificateScreen } from '../screens/certificates/TransferCertificateScreen';
+import { ClaimScreen } from '../screens/claims/ClaimScreen';
+import { ClaimsScreen } from '../screens/claims/ClaimsScreen';
+import { EditClaimScreen } from '../screens/claims/EditClaimScreen';
+import { NewClaimScreen } from '../screens/claims/NewClaimScreen';
 import { ContractDetailScreen } from '../screens/contracts/ContractDetailScreen';
 import { ChangePinScreen } from '../screens/credentials/ChangePinScreen';
 import { EnableBiometricsScreen } from '../screens/credentials/EnableBiometricsScreen';
 import { NotFoundScreen } from '../screens/home/NotFoundScreen';
+import { IrpApplicationScreen } from '../screens/irp/IrpApplicationScreen';
+import { IrpScreen } from '../screens/irp/IrpScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { AddAccountScreen } from '../screens/payment-accounts/AddAccountScreen';
 import { PaymentAccountsScreen } from '../screens/payment-accounts/PaymentAccountsScreen';
 import { PaymentAmountScreen } from '../screens/payments/PaymentAmountScreen';
@@ -57,6 +64,13 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Transaction" component={TransactionScreen} />
         <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
         <Stack.Screen name="AddAccount" component={AddAccountScreen} />
+        <Stack.Screen name="Claims" component={ClaimsScreen} />
+        <Stack.Screen name="NewClaim" component={NewClaimScreen} />
+        <Stack.Screen name="Claim" component={ClaimScreen} />
+        <Stack.Screen name="EditClaim" component={EditClaimScreen} />
+        <Stack.Screen name="Irp" component={IrpScreen} />
+        <Stack.Screen name="IrpApplication" component={IrpApplicationScreen} />
+        <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="Security" component={SecurityScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="LoginHistory" component={LoginHistoryScreen} />

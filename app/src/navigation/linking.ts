@@ -22,6 +22,14 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   PaymentAccounts: 'accounts',
   AddAccount: 'accounts/add',
 
+  Claims: 'claims',
+  NewClaim: 'claims/new',
+  Claim: 'claims/:claimId',
+  EditClaim: 'claims/:claimId/edit',
+  Irp: 'irp',
+  IrpApplication: 'irp/apply',
+  Notifications: 'notifications',
+
   Security: 'security',
   Devices: 'security/devices',
   LoginHistory: 'security/history',

@@ -29,6 +29,14 @@ export type RootStackParamList = {
   PaymentAccounts: undefined;
   AddAccount: undefined;
 
+  Claims: undefined;
+  NewClaim: { contractId: string } | undefined;
+  Claim: { claimId: string };
+  EditClaim: { claimId: string };
+  Irp: undefined;
+  IrpApplication: undefined;
+  Notifications: undefined;
+
   Security: undefined;
   Devices: undefined;
   LoginHistory: undefined;

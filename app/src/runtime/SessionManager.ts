@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, readData } from '../api/http/apiClient';
 import { MemberSession } from '../api/http/MemberSession';
-import type { HttpRequest, HttpResponse, Transport } from '../api/http/transport';
+import type { Transport } from '../api/http/transport';
 import type { Tokens } from '../api/types';
 import { ApiError } from '../lib/apiError';
 import type { AuthStore } from '../state/authStore';
@@ -91,11 +91,11 @@ export class SessionManager {
     await this.dependencies.credentials.eraseDeviceRegistration();
   }
 
-  async sendMemberRequest(request: HttpRequest): Promise<HttpResponse> {
+  getSession(): MemberSession {
     if (!this.session) {
       throw new ApiError('SESSION_ENDED', 'No member is signed in');
     }
-    return this.session.sendRequest(request);
+    return this.session;
   }
 
   private async openSession(tokens: StoredSession): Promise<void> {

@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
 import { type ApiClient, createApiClient } from '../api/http/apiClient';
+import { FileClient } from '../api/http/FileClient';
 import { createTransport } from '../api/http/transport';
 import { createQueryClient } from '../api/queryClient';
 import { createI18n } from '../i18n/createI18n';
@@ -13,6 +14,7 @@ import { CertificateStorage } from './CertificateStorage';
 import { CredentialStorage } from './CredentialStorage';
 import { IdempotencyKeys } from './IdempotencyKeys';
 import { OfflineCache } from './OfflineCache';
+import { PickerRecovery } from './PickerRecovery';
 import { runLaunchCheck } from './runLaunchCheck';
 import { SessionManager } from './SessionManager';
 
@@ -28,11 +30,14 @@ export interface Runtime {
   publicApi: ApiClient;
   /** Calls routes as the signed-in member. */
   memberApi: ApiClient;
+  /** Uploads and downloads files as the signed-in member. */
+  memberFiles: FileClient;
   queryClient: QueryClient;
   credentials: CredentialStorage;
   sessionManager: SessionManager;
   idempotencyKeys: IdempotencyKeys;
   certificateStorage: CertificateStorage;
+  pickerRecovery: PickerRecovery;
   launchStore: LaunchStore;
   authStore: AuthStore;
   connectionStore: ConnectionStore;
@@ -54,7 +59,7 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
 
   const transport = createTransport(services.network, (isApiReachable) => connectionStore.setState({ isApiReachable }));
   const publicApi = createApiClient(apiUrl, transport);
-  const memberApi = createApiClient(apiUrl, (request) => sessionManager.sendMemberRequest(request));
+  const memberApi = createApiClient(apiUrl, (request) => sessionManager.getSession().sendRequest(request));
   const credentials = new CredentialStorage(services);
   const offlineCache = new OfflineCache(services, queryClient);
   const sessionManager = new SessionManager({
@@ -80,11 +85,13 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     services,
     publicApi,
     memberApi,
+    memberFiles: new FileClient(apiUrl, services, sessionManager),
     queryClient,
     credentials,
     sessionManager,
     idempotencyKeys: new IdempotencyKeys(services),
     certificateStorage: new CertificateStorage(services.secureStorage),
+    pickerRecovery: new PickerRecovery(services, authStore),
     launchStore,
     authStore,
     connectionStore,

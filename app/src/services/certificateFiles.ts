@@ -2,7 +2,8 @@ import { getRandomValues } from 'expo-crypto';
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
 import type { CertificateBundle, OpenedCertificate } from '../lib/certificates/certificateTypes';
 import { importCertificateParser } from './importCertificateParser';
-import { getPickedFileSize, readPickedFile, releasePickedFile } from './pickedFiles';
+import { releaseLocalFile } from './localFiles';
+import { getPickedFileSize, readPickedFile } from './pickedFiles';
 
 /** 32,000 characters in base64, the API's limit for each field of a bundle. */
 const MAX_FILE_SIZE_BYTES = 24_000;
@@ -38,7 +39,7 @@ async function readAndReleaseFiles(assets: DocumentPickerAsset[]): Promise<strin
     const assetsWithinLimit = assets.filter((asset) => getPickedFileSize(asset) <= MAX_FILE_SIZE_BYTES);
     return await Promise.all(assetsWithinLimit.map(readPickedFile));
   } finally {
-    assets.forEach(releasePickedFile);
+    assets.forEach(({ uri }) => releaseLocalFile(uri));
   }
 }
 

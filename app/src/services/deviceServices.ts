@@ -3,9 +3,12 @@ import { certificateFiles } from './certificateFiles';
 import { crashReporter } from './crashReporter';
 import { crypto } from './crypto';
 import { deviceInfo } from './deviceInfo';
+import { documentFiles } from './documentFiles';
+import { fileUploader } from './fileUploader';
 import { haptics } from './haptics';
 import { integrity } from './integrity';
 import { network } from './network';
+import { pdfViewer } from './pdfViewer';
 import { permissions } from './permissions';
 import { plainStorage } from './plainStorage';
 import { screenCapture } from './screenCapture';
@@ -18,9 +21,12 @@ export const deviceServices = {
   crashReporter,
   crypto,
   deviceInfo,
+  documentFiles,
+  fileUploader,
   haptics,
   integrity,
   network,
+  pdfViewer,
   permissions,
   plainStorage,
   screenCapture,

@@ -1,7 +1,9 @@
 import { Linking, type Permission, PermissionsAndroid, Platform } from 'react-native';
+import { getCameraStatus, requestCameraPermission } from './cameraPermission';
 import { plainStorage } from './plainStorage';
 
-export type PermissionName = 'phone' | 'storage';
+export type CertificatePermissionName = 'phone' | 'storage';
+export type PermissionName = CertificatePermissionName | 'camera';
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined' | 'notApplicable';
 
 export interface PermissionsService {
@@ -15,7 +17,7 @@ const ANDROID_8_API_LEVEL = 26;
 const ANDROID_13_API_LEVEL = 33;
 
 /** Null where the operating system has no such permission. */
-function getAndroidPermission(name: PermissionName): Permission | null {
+function getAndroidPermission(name: CertificatePermissionName): Permission | null {
   if (Platform.OS !== 'android') {
     return null;
   }
@@ -33,6 +35,9 @@ function getDenialKey(name: PermissionName): string {
 
 export const permissions: PermissionsService = {
   async getStatus(name) {
+    if (name === 'camera') {
+      return getCameraStatus();
+    }
     const permission = getAndroidPermission(name);
     if (!permission) {
       return 'notApplicable';
@@ -45,6 +50,9 @@ export const permissions: PermissionsService = {
   },
 
   async requestPermission(name) {
+    if (name === 'camera') {
+      return requestCameraPermission();
+    }
     const permission = getAndroidPermission(name);
     if (!permission) {
       return 'notApplicable';

@@ -10,11 +10,3 @@ export function getPickedFileSize({ uri }: DocumentPickerAsset): number {
 export function readPickedFile({ uri }: DocumentPickerAsset): Promise<string> {
   return new File(uri).base64();
 }
-
-/** Deletes the picker's copy. The asset must have been picked with `copyToCacheDirectory`. */
-export function releasePickedFile({ uri }: DocumentPickerAsset): void {
-  const file = new File(uri);
-  if (file.exists) {
-    file.delete();
-  }
-}

@@ -10,11 +10,6 @@ export async function readPickedFile(asset: DocumentPickerAsset): Promise<string
   return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
 }
 
-/** A browser makes no copy: the picker only creates an object URL. */
-export function releasePickedFile({ uri }: DocumentPickerAsset): void {
-  URL.revokeObjectURL(uri);
-}
-
 function getBrowserFile({ file }: DocumentPickerAsset): File {
   if (!file) {
     throw new Error('The document picker returned an asset without file');

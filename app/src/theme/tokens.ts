@@ -4,7 +4,14 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, 
 
 export const radius = { control: 12, card: 16, headerCard: 20, sheet: 24, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52, tabBar: 64, contentMaxWidth: 640, dialogMaxWidth: 380 } as const;
+export const sizes = {
+  touchTarget: 44,
+  button: 52,
+  field: 56,
+  tabBar: 64,
+  contentMaxWidth: 640,
+  dialogMaxWidth: 380,
+} as const;
 
 export const motion = { pressMs: 150, pressScale: 0.97, tabIndicatorMs: 180, menuMs: 220, sheetMs: 280 } as const;
 

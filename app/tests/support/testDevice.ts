@@ -5,6 +5,7 @@ import { createFakeIntegrity } from '../../../dev/src/fakes/createFakeIntegrity'
 import { createFakePermissions } from '../../../dev/src/fakes/createFakePermissions';
 import { createCertificateBundle } from '../../src/lib/certificates/createCertificateBundle';
 import { openCertificateBundle } from '../../src/lib/certificates/openCertificateBundle';
+import { createFileServices } from './testFiles';
 
 const IV = Buffer.alloc(16);
 
@@ -83,6 +84,7 @@ function createScreenCapture() {
 /** In-memory device services. Launching the app again with the same device is a cold start. */
 export function createTestDevice(fetchResponse = fetch) {
   const vendorId = randomUUID();
+  const network = createNetwork(fetchResponse);
   return {
     plainStorage: createMemoryStorage(),
     secureStorage: createMemoryStorage(),
@@ -93,7 +95,8 @@ export function createTestDevice(fetchResponse = fetch) {
     certificateFiles: createCertificateFiles(),
     screenCapture: createScreenCapture(),
     crashReporter: { start: jest.fn(), recordScreen: jest.fn(), reportError: jest.fn() },
-    network: createNetwork(fetchResponse),
+    network,
+    ...createFileServices(network),
     haptics: { signalKeyPress: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },
     deviceInfo: {
       platform: Platform.OS,

@@ -8,6 +8,7 @@ export function createFakePermissions(
   const currentStatuses: Record<PermissionName, PermissionStatus> = {
     phone: 'notApplicable',
     storage: 'notApplicable',
+    camera: 'notApplicable',
     ...statuses,
   };
 

@@ -3,6 +3,11 @@ import type { StoredSession } from '../../runtime/CredentialStorage';
 import type { Tokens } from '../types';
 import type { HttpRequest, HttpResponse, Transport } from './transport';
 
+type ResponseStatus = Pick<HttpResponse, 'status'>;
+
+/** Sends one request with `authorization` as its Authorization header. */
+type AuthorizedSender<Result> = (authorization: string) => Promise<Result>;
+
 interface SessionCallbacks {
   transport: Transport;
   requestTokens: (refreshToken: string | undefined) => Promise<Tokens>;
@@ -20,10 +25,17 @@ export class MemberSession {
     private readonly callbacks: SessionCallbacks,
   ) {}
 
-  async sendRequest(request: HttpRequest): Promise<HttpResponse> {
+  sendRequest(request: HttpRequest): Promise<HttpResponse> {
+    return this.sendAuthorized((authorization) =>
+      this.callbacks.transport({ ...request, headers: { ...request.headers, authorization } }),
+    );
+  }
+
+  /** Calls `send`, and once more with refreshed tokens if the server refuses the access token. */
+  async sendAuthorized<Result extends ResponseStatus>(send: AuthorizedSender<Result>): Promise<Result> {
     const { accessToken } = this.tokens;
     // A browser has no access token after a reload.
-    const response = accessToken ? await this.sendWithToken(request) : null;
+    const response = accessToken ? await this.sendWithToken(send) : null;
     if (response && response.status !== 401) {
       return response;
     }
@@ -32,7 +44,7 @@ export class MemberSession {
       this.pendingRefresh ??= this.refreshTokens().finally(() => (this.pendingRefresh = null));
       await this.pendingRefresh;
     }
-    const retriedResponse = await this.sendWithToken(request);
+    const retriedResponse = await this.sendWithToken(send);
     return retriedResponse.status === 401 ? this.expireSession() : retriedResponse;
   }
 
@@ -40,9 +52,8 @@ export class MemberSession {
     this.isClosed = true;
   }
 
-  private async sendWithToken(request: HttpRequest): Promise<HttpResponse> {
-    const headers = { ...request.headers, authorization: `Bearer ${this.tokens.accessToken}` };
-    const response = await this.callbacks.transport({ ...request, headers });
+  private async sendWithToken<Result>(send: AuthorizedSender<Result>): Promise<Result> {
+    const response = await send(`Bearer ${this.tokens.accessToken}`);
     this.assertOpen();
     return response;
   }

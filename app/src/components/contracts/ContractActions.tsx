@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import { SplitRow } from '../shared/SplitRow';
 
 export function ContractActions({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const startPayment = useStartPayment();
   const isOffline = useIsOffline();
   return (
@@ -23,6 +25,15 @@ export function ContractActions({ contract }: { contract: Contract }): ReactNode
           style={styles.action}
         />
       ))}
+      {contract.type === 'insurance' && (
+        <Button
+          label={t('claims.file')}
+          variant={contract.availableKinds.length === 0 ? 'filled' : 'tonal'}
+          isDisabled={isOffline}
+          onPress={() => navigation.navigate('NewClaim', { contractId: contract.id })}
+          style={styles.action}
+        />
+      )}
     </SplitRow>
   );
 }

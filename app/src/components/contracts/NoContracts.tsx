@@ -7,7 +7,13 @@ import type { IconAppearance } from '../shared/IconTile';
 import { StatusView } from '../shared/StatusView';
 import { useToast } from '../shared/Toast';
 
-export function NoContracts({ message, ...appearance }: IconAppearance & { message: string }): ReactNode {
+interface NoContractsProps extends IconAppearance {
+  message: string;
+  /** Takes precedence over "Check again". */
+  mainAction?: ReactNode;
+}
+
+export function NoContracts({ message, mainAction, ...appearance }: NoContractsProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
@@ -22,7 +28,13 @@ export function NoContracts({ message, ...appearance }: IconAppearance & { messa
 
   return (
     <StatusView {...appearance} title={t('contracts.empty.title')} message={message}>
-      <Button label={t('contracts.empty.refresh')} variant="tonal" isBusy={sync.isPending} onPress={checkAgain} />
+      {mainAction}
+      <Button
+        label={t('contracts.empty.refresh')}
+        variant={mainAction ? 'text' : 'tonal'}
+        isBusy={sync.isPending}
+        onPress={checkAgain}
+      />
     </StatusView>
   );
 }

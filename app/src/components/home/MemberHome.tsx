@@ -4,12 +4,16 @@ import { useContracts } from '../../api/contracts';
 import { useProfile } from '../../api/users';
 import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
 import { useFormatters } from '../../hooks/useFormatters';
+import { usePickerRecovery } from '../../hooks/usePickerRecovery';
 import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
+import { ClaimsCard } from '../claims/ClaimsCard';
+import { DocumentRequestBanners } from '../claims/DocumentRequestBanners';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
@@ -25,6 +29,7 @@ export function MemberHome(): ReactNode {
   const { data: contracts, error } = useContracts();
   const refreshControl = useContractsRefreshControl();
   useSyncWhenStale();
+  usePickerRecovery();
 
   return (
     <TabScreen
@@ -37,14 +42,17 @@ export function MemberHome(): ReactNode {
       <TabHeader
         overline={formatDate(getToday(), 'weekday')}
         title={profile ? t('home.greeting', { name: getGreetingName(profile.name) }) : t('home.greetingWithoutName')}
+        action={<NotificationBell />}
       />
       <WifiWarning isDismissible />
       {contracts && (
         <>
           <OfflineBanner updatedAt={contracts.syncedAt} />
           <PendingTransactionBanners />
+          <DocumentRequestBanners />
           <ContractTotalsCard contracts={contracts.items} />
           <ContractGroupsCard contracts={contracts.items} />
+          {contracts.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
           {contracts.items.length > 0 && <UpcomingPayments contracts={contracts.items} />}
         </>
       )}

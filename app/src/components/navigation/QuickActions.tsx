@@ -6,20 +6,14 @@ import type { Contract, PaymentKind } from '../../api/types';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useStartPayment } from '../../hooks/useStartPayment';
 import { useIsOffline } from '../../state/connectionStore';
+import { CLAIM_APPEARANCE } from '../claims/claimAppearance';
+import { GROUP_APPEARANCES } from '../contracts/contractAppearance';
 import { ContractPicker } from '../payments/ContractPicker';
-import type { IconAppearance } from '../shared/IconTile';
+import { TradePicker } from '../payments/TradePicker';
 import { ModalOverlay } from '../shared/ModalOverlay';
 import { useToast } from '../shared/Toast';
 import { ActionButton } from './ActionButton';
 import { ActionMenu, type MenuAction } from './ActionMenu';
-
-const PAYMENT_ACTIONS: (IconAppearance & { kind: PaymentKind })[] = [
-  { kind: 'premium', icon: 'card', tone: 'primary' },
-  { kind: 'repayment', icon: 'cash', tone: 'warning' },
-  { kind: 'contribution', icon: 'leaf', tone: 'pension' },
-  { kind: 'buy', icon: 'trending-up', tone: 'investment' },
-  { kind: 'redeem', icon: 'arrow-down-circle', tone: 'investment' },
-];
 
 /** The round button beside the tab bar, with its menu. */
 export function QuickActions(): ReactNode {
@@ -30,7 +24,7 @@ export function QuickActions(): ReactNode {
     <>
       <ActionButton icon="add" label={t('common.openActionMenu')} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        // The menu and the contract picker share one modal, because iOS cannot present one while it dismisses another.
+        // The menu and its pickers share one modal, because iOS cannot present one while it dismisses another.
         <ModalOverlay label={t('common.actionMenu')} position="flex-end" onClose={closeMenu}>
           <QuickActionSteps onClose={closeMenu} />
         </ModalOverlay>
@@ -47,6 +41,7 @@ function QuickActionSteps({ onClose }: { onClose: () => void }): ReactNode {
   const startPayment = useStartPayment();
   const isOffline = useIsOffline();
   const { data, error } = useContracts();
+  const [isChoosingTrade, setIsChoosingTrade] = useState(false);
   const [choice, setChoice] = useState<{ kind: PaymentKind; contracts: Contract[] } | null>(null);
 
   function openPayment(contract: Contract, kind: PaymentKind): void {
@@ -66,9 +61,9 @@ function QuickActionSteps({ onClose }: { onClose: () => void }): ReactNode {
     }
   }
 
-  function addAccount(): void {
+  function openScreen(name: 'NewClaim' | 'Irp'): void {
     onClose();
-    navigation.navigate('AddAccount');
+    navigation.navigate(name);
   }
 
   function getUnavailableReason(): string | undefined {
@@ -84,13 +79,21 @@ function QuickActionSteps({ onClose }: { onClose: () => void }): ReactNode {
   if (choice) {
     return <ContractPicker {...choice} onSelect={(contract) => openPayment(contract, choice.kind)} onClose={onClose} />;
   }
+  if (isChoosingTrade) {
+    return <TradePicker onSelect={selectKind} onClose={onClose} />;
+  }
   const actions: MenuAction[] = [
-    ...PAYMENT_ACTIONS.map(({ kind, ...appearance }) => ({
-      ...appearance,
-      label: t(`payments.title.${kind}`),
-      onPress: () => selectKind(kind),
-    })),
-    { icon: 'wallet', tone: 'success', label: t('paymentAccounts.add'), onPress: addAccount },
+    { icon: 'card', tone: 'primary', label: t('payments.title.premium'), onPress: () => selectKind('premium') },
+    { ...CLAIM_APPEARANCE, label: t('claims.file'), onPress: () => openScreen('NewClaim') },
+    { ...GROUP_APPEARANCES.loan, label: t('payments.title.repayment'), onPress: () => selectKind('repayment') },
+    { ...GROUP_APPEARANCES.pension, label: t('irp.open'), onPress: () => openScreen('Irp') },
+    {
+      icon: 'wallet',
+      tone: 'success',
+      label: t('payments.title.contribution'),
+      onPress: () => selectKind('contribution'),
+    },
+    { ...GROUP_APPEARANCES.investment, label: t('payments.trade.title'), onPress: () => setIsChoosingTrade(true) },
   ];
   return <ActionMenu actions={actions} unavailableReason={getUnavailableReason()} onClose={onClose} />;
 }

@@ -3,19 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AmountLimit, Contract, PaymentKind } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { appendDigits, increaseAmount, parseAmount, removeLastCharacter } from '../../lib/amountInput';
+import { increaseAmount, parseAmount } from '../../lib/amountInput';
 import { getNextInstallment } from '../../lib/contracts';
 import { groupDigits } from '../../lib/money';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../shared/Button';
 import { Chip } from '../shared/Chip';
-import { Keypad } from '../shared/Keypad';
 import { StepScreen } from '../shared/StepScreen';
 import { AmountFeedback } from './AmountFeedback';
 import { AmountField } from './AmountField';
+import { AmountKeypad } from './AmountKeypad';
 
-const KEYPAD_DIGITS = [...'1234567890'];
 const INCREMENTS_KRW = ['10000', '100000', '1000000'];
 
 interface AmountStepProps {
@@ -56,12 +55,7 @@ export function AmountStep({ contract, kind, limit, onSubmit }: AmountStepProps)
       })}
       footer={
         <>
-          <Keypad
-            digits={KEYPAD_DIGITS}
-            extraKey={{ label: '00', onPress: () => enterText(appendDigits(text, '00')) }}
-            onDigit={(digit) => enterText(appendDigits(text, digit))}
-            onDelete={() => enterText(removeLastCharacter(text))}
-          />
+          <AmountKeypad text={text} onChangeText={enterText} />
           <Button label={t('common.next')} isDisabled={amount.amountKrw === null} onPress={submitAmount} />
         </>
       }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePermissions } from '../../hooks/usePermissions';
-import type { PermissionName } from '../../services/permissions';
+import type { CertificatePermissionName } from '../../services/permissions';
 import { BackGuard } from '../shared/BackGuard';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';
@@ -10,9 +10,9 @@ import { PERMISSION_ICONS } from './permissionIcons';
 
 interface PermissionGuardProps {
   /** Explained and requested, unless the member has already answered. */
-  requestedNames: PermissionName[];
+  requestedNames: CertificatePermissionName[];
   /** A denial of any of these withholds the children. */
-  blockingNames?: PermissionName[];
+  blockingNames?: CertificatePermissionName[];
   onStepBack?: () => void;
   children: ReactNode;
 }
@@ -50,7 +50,7 @@ export function PermissionGuard({
           title={t(`permissions.${unansweredName}.request`)}
           message={t(`permissions.${unansweredName}.purpose`)}
         >
-          <Button label={t('permissions.continue')} onPress={() => requestPermission(unansweredName)} />
+          <Button label={t('permissions.continue')} onPress={() => void requestPermission(unansweredName)} />
         </StatusView>
       )}
       <BackGuard onStepBack={onStepBack} />

@@ -1,4 +1,8 @@
 import type { PermissionName } from '../../services/permissions';
 import type { IconName } from '../shared/Icon';
 
-export const PERMISSION_ICONS: Record<PermissionName, IconName> = { phone: 'call', storage: 'folder' };
+export const PERMISSION_ICONS: Record<PermissionName, IconName> = {
+  phone: 'call',
+  storage: 'folder',
+  camera: 'camera',
+};

@@ -4,6 +4,7 @@ import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'filled' | 'tonal' | 'text';
@@ -15,6 +16,7 @@ export interface ButtonProps {
   onPress: () => void;
   /** Replaces `label` for screen readers where the label alone is ambiguous. */
   accessibilityLabel?: string;
+  icon?: IconName;
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
   isDisabled?: boolean;
@@ -26,6 +28,7 @@ export function Button({
   label,
   onPress,
   accessibilityLabel = label,
+  icon,
   variant = 'filled',
   size = 'regular',
   isDisabled = false,
@@ -44,6 +47,7 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, styles[size], variant === 'text' ? styles.text : background, style]}
     >
+      {icon && !isBusy && <Icon name={icon} size={18} color={labelColor} />}
       {isBusy ? (
         <ActivityIndicator color={colors[labelColor]} aria-hidden />
       ) : (
@@ -58,6 +62,8 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    gap: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.control,

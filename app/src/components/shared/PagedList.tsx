@@ -2,6 +2,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { contentColumn, spacing } from '../../theme/tokens';
 import { ErrorState } from './ErrorState';
@@ -10,13 +11,21 @@ import { Skeleton } from './Skeleton';
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<Item[]>;
   header?: ReactElement;
+  /** Fills the list when it has loaded and has no items. */
+  emptyContent?: ReactElement;
   renderItem: (item: Item) => ReactElement;
 }
 
 /** A virtualized list that loads the next page as its end comes into view. */
-export function PagedList<Item extends { id: string }>({ query, header, renderItem }: PagedListProps<Item>): ReactNode {
+export function PagedList<Item extends { id: string }>({
+  query,
+  header,
+  emptyContent,
+  renderItem,
+}: PagedListProps<Item>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(() => query.refetch());
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -30,6 +39,7 @@ export function PagedList<Item extends { id: string }>({ query, header, renderIt
       data={query.data}
       renderItem={({ item, index }) => <View style={index > 0 && styles.divider}>{renderItem(item)}</View>}
       ListHeaderComponent={header}
+      ListEmptyComponent={query.isSuccess ? emptyContent : null}
       ListFooterComponent={
         <View style={styles.footer}>
           {(query.isPending || query.isFetchingNextPage) && <Skeleton rowCounts={[query.isPending ? 6 : 1]} />}
@@ -41,6 +51,7 @@ export function PagedList<Item extends { id: string }>({ query, header, renderIt
           )}
         </View>
       }
+      refreshControl={refreshControl}
       onEndReached={loadNextPage}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
     />
@@ -48,7 +59,7 @@ export function PagedList<Item extends { id: string }>({ query, header, renderIt
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { ...contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: { paddingVertical: spacing.md },
 }));

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentColumn, spacing } from '../../theme/tokens';
+import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 interface ScreenProps extends ScreenFrameProps, Pick<ScrollViewProps, 'refreshControl'> {
@@ -23,7 +24,7 @@ export function Screen({ refreshControl, footer, children, ...frameProps }: Scre
       >
         {children}
       </ScrollView>
-      {footer ? <View style={[styles.footer, bottomInset]}>{footer}</View> : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </ScreenFrame>
   );
 }
@@ -36,5 +37,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  footer: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

@@ -6,12 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeContext';
 import { contentColumn, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
 import { IconButton } from './IconButton';
 
 export interface ScreenFrameProps {
   title?: string;
   exitIcon?: 'back' | 'close';
   background?: 'background' | 'surface';
+  /** A text button at the end of the header. */
+  headerAction?: ButtonProps;
   children: ReactNode;
 }
 
@@ -20,6 +23,7 @@ export function ScreenFrame({
   title,
   exitIcon = 'back',
   background = 'background',
+  headerAction,
   children,
 }: ScreenFrameProps): ReactNode {
   const { t } = useTranslation();
@@ -35,10 +39,16 @@ export function ScreenFrame({
           onPress={() => navigation.goBack()}
         />
         {title !== undefined && (
-          <AppText role="heading" variant="cardTitle" align="center" style={styles.title}>
+          <AppText
+            role="heading"
+            variant="cardTitle"
+            align="center"
+            style={[styles.title, !headerAction && styles.centeredTitle]}
+          >
             {title}
           </AppText>
         )}
+        {headerAction && <Button {...headerAction} variant="text" size="small" style={styles.action} />}
       </View>
       {children}
     </View>
@@ -54,5 +64,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1, marginRight: sizes.touchTarget },
+  title: { flex: 1 },
+  centeredTitle: { marginRight: sizes.touchTarget },
+  action: { paddingRight: spacing.md },
 });

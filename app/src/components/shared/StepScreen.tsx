@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
+import type { ButtonProps } from './Button';
 import { Screen } from './Screen';
 
 export interface StepHeader {
   title: string;
   progress?: { stepNumber: number; stepCount: number };
+  action?: ButtonProps;
 }
 
 interface StepScreenProps {
@@ -23,9 +25,9 @@ interface StepScreenProps {
 export function StepScreen({ header, question, description, footer, children }: StepScreenProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, progress } = header;
+  const { title, progress, action } = header;
   return (
-    <Screen title={title} background="surface" footer={footer}>
+    <Screen title={title} background="surface" headerAction={action} footer={footer}>
       {progress && (
         <View accessible role="img" aria-label={t('common.stepProgress', progress)} style={styles.progress}>
           {Array.from({ length: progress.stepCount }, (_, index) => (

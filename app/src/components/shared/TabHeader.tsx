@@ -6,7 +6,14 @@ import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
-export function TabHeader({ title, overline }: { title: string; overline?: string }): ReactNode {
+interface TabHeaderProps {
+  title: string;
+  overline?: string;
+  /** A button before the one that opens Settings. */
+  action?: ReactNode;
+}
+
+export function TabHeader({ title, overline, action }: TabHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -21,6 +28,7 @@ export function TabHeader({ title, overline }: { title: string; overline?: strin
           {title}
         </AppText>
       </View>
+      {action}
       <IconButton
         icon="settings-outline"
         label={t('settings.title')}

@@ -1,22 +1,15 @@
 import { type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import { getFontFamily } from '../../theme/fontFamilies';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import { AppText } from './AppText';
-import { ErrorText } from './ErrorText';
-import { SplitRow } from './SplitRow';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 const MAX_INPUT_LENGTH = 100;
 
-export interface TextFieldProps extends TextInputProps {
-  label: string;
-  /** Shown opposite the label, such as a countdown. */
-  hint?: string;
-  errorMessage?: string;
-}
+export type TextFieldProps = FieldFrameProps & TextInputProps;
 
 export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
@@ -24,15 +17,7 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
   const fontFamily = getFontFamily(useLanguage(), 'regular');
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
-      <SplitRow style={styles.caption}>
-        <AppText variant="secondary" weight="semibold" color="onSurfaceVariant">
-          {label}
-        </AppText>
-        <AppText variant="secondary" color="primary" style={styles.hint}>
-          {hint}
-        </AppText>
-      </SplitRow>
+    <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
       <TextInput
         aria-label={label}
         maxLength={MAX_INPUT_LENGTH}
@@ -45,26 +30,19 @@ export function TextField({ label, hint, errorMessage, ...inputProps }: TextFiel
         style={[
           styles.input,
           { fontFamily },
+          inputProps.multiline && styles.multiline,
           isFocused && styles.focused,
           errorMessage !== undefined && styles.invalid,
         ]}
         {...inputProps}
       />
-      {errorMessage !== undefined && (
-        <View style={styles.caption}>
-          <ErrorText message={errorMessage} />
-        </View>
-      )}
-    </View>
+    </FieldFrame>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  field: { gap: spacing.sm },
-  caption: { marginHorizontal: spacing.xs },
-  hint: { fontVariant: ['tabular-nums'] },
   input: {
-    minHeight: 56,
+    minHeight: sizes.field,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     fontSize: TEXT_VARIANTS.section.style.fontSize,
@@ -74,6 +52,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.outline,
   },
+  multiline: { minHeight: 132, fontSize: TEXT_VARIANTS.body.style.fontSize, textAlignVertical: 'top' },
   focused: { borderColor: colors.primary, outlineStyle: 'solid', outlineWidth: 1, outlineColor: colors.primary },
   invalid: { borderColor: colors.error, outlineColor: colors.error },
 }));

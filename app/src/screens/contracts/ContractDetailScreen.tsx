@@ -33,11 +33,12 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
   const refreshControl = useContractsRefreshControl();
   const detailQuery = useContractDetail(contract.id);
   const transactionsQuery = useRecentTransactions(contract.id);
+  const hasActions = contract.availableKinds.length > 0 || contract.type === 'insurance';
   return (
     <Screen
       title={formatProductName(contract)}
       refreshControl={refreshControl}
-      footer={contract.availableKinds.length > 0 && <ContractActions contract={contract} />}
+      footer={hasActions && <ContractActions contract={contract} />}
     >
       <OfflineBanner updatedAt={syncedAt} />
       <PendingTransactionBanners contractId={contract.id} />

@@ -2,11 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContracts } from '../../api/contracts';
 import { SignInPrompt } from '../../components/auth/SignInPrompt';
+import { ClaimsCard } from '../../components/claims/ClaimsCard';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
 import { GROUP_APPEARANCES } from '../../components/contracts/contractAppearance';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { ContractsPlaceholder } from '../../components/contracts/ContractsPlaceholder';
 import { NoContracts } from '../../components/contracts/NoContracts';
+import { IrpButton } from '../../components/irp/IrpButton';
+import { IrpCard } from '../../components/irp/IrpCard';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { TabHeader } from '../../components/shared/TabHeader';
@@ -34,26 +38,33 @@ function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): Re
   const refreshControl = useContractsRefreshControl();
   const contracts = data?.items ?? [];
   const group = route.params?.group ?? getDefaultGroup(contracts);
+  const groupContracts = filterByGroup(contracts, group);
   return (
     <TabScreen
       refreshControl={refreshControl}
-      items={filterByGroup(contracts, group)}
+      items={groupContracts}
       renderItem={(contract) => <ContractCard contract={contract} />}
       emptyContent={
         data ? (
-          <NoContracts {...GROUP_APPEARANCES[group]} message={t(`contracts.empty.${group}`)} />
+          <NoContracts
+            {...GROUP_APPEARANCES[group]}
+            message={t(`contracts.empty.${group}`)}
+            mainAction={group === 'pension' && <IrpButton />}
+          />
         ) : (
           <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[2, 2, 2]} />} />
         )
       }
     >
-      <TabHeader title={t('contracts.title')} />
+      <TabHeader title={t('contracts.title')} action={<NotificationBell />} />
       {data && <OfflineBanner updatedAt={data.syncedAt} />}
       <SegmentedControl
         options={CONTRACT_GROUPS.map((value) => ({ value, label: t(`contracts.groups.${value}`) }))}
         selectedValue={group}
         onSelect={(value) => navigation.setParams({ group: value })}
       />
+      {group === 'insurance' && groupContracts.length > 0 && <ClaimsCard />}
+      {group === 'pension' && groupContracts.length > 0 && <IrpCard />}
     </TabScreen>
   );
 }

@@ -9,8 +9,10 @@ import { IconTile } from '../../components/shared/IconTile';
 import { ListRow } from '../../components/shared/ListRow';
 import { Screen } from '../../components/shared/Screen';
 import { CERTIFICATE_PERMISSIONS, usePermissions } from '../../hooks/usePermissions';
-import type { PermissionStatus } from '../../services/permissions';
+import type { PermissionName, PermissionStatus } from '../../services/permissions';
 import type { Tone } from '../../theme/colors';
+
+const PERMISSION_NAMES: PermissionName[] = [...CERTIFICATE_PERMISSIONS, 'camera'];
 
 const STATUS_TONES: Record<PermissionStatus, Tone> = {
   granted: 'success',
@@ -31,7 +33,7 @@ export function PermissionsScreen(): ReactNode {
       }
     >
       <Card>
-        {CERTIFICATE_PERMISSIONS.map((name) => (
+        {PERMISSION_NAMES.map((name) => (
           <ListRow
             key={name}
             leading={<IconTile icon={PERMISSION_ICONS[name]} tone="primary" />}
@@ -44,6 +46,12 @@ export function PermissionsScreen(): ReactNode {
             }
           />
         ))}
+        <ListRow
+          leading={<IconTile icon="images" tone="primary" />}
+          title={t('permissions.photos.title')}
+          subtitle={t('permissions.photos.purpose')}
+          trailing={<Badge label={t('permissions.statuses.notApplicable')} tone={STATUS_TONES.notApplicable} />}
+        />
       </Card>
       <Banner message={hasSystemSettings ? t('permissions.notice') : t('permissions.noneApply')} />
     </Screen>

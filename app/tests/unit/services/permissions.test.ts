@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { requestCameraPermissionsAsync } from 'expo-image-picker';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { permissions } from '../../../src/services/permissions';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-image-picker', () => ({ requestCameraPermissionsAsync: jest.fn() }));
 
 function mockAndroid({ apiLevel = 34, isGranted = false, answer = 'granted' } = {}) {
   jest.replaceProperty(Platform, 'OS', 'android');
@@ -59,4 +61,17 @@ it('is granted once a denied permission is allowed in the system settings', asyn
   mockAndroid({ isGranted: true });
 
   expect(await permissions.getStatus('phone')).toBe('granted');
+});
+
+it("reports the system's answer to the camera request", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ status: 'denied' });
+
+  expect(await permissions.requestPermission('camera')).toBe('denied');
+});
+
+it('reports the camera as not applicable in a browser', async () => {
+  jest.replaceProperty(Platform, 'OS', 'web');
+
+  expect(await permissions.getStatus('camera')).toBe('notApplicable');
 });

@@ -8,6 +8,7 @@ export const errors: Record<ErrorCode, string> = {
   TOKEN_INVALID: 'You were signed out. Please sign in again.',
   NOT_FOUND: 'We can’t find this in your account.',
   PAYLOAD_TOO_LARGE: 'This is too large to send.',
+  STATE_CONFLICT: 'This has changed in the meantime. Check its current status.',
   INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
 
   NAME_INVALID: 'Enter your full name as it appears on your ID.',
@@ -89,4 +90,23 @@ export const errors: Record<ErrorCode, string> = {
   SECURITY_CARD_NOT_FOUND: 'No card with that serial number was issued to you.',
   REGISTRATION_ON_HOLD: 'Your simple password was reset recently. The wait protects you in case it wasn’t you.',
   REGISTRATION_EXPIRED: 'The registration took too long. Please start again.',
+
+  FILE_EMPTY: 'This file is empty. Choose another one.',
+  FILE_TOO_LARGE: 'This file is over 10 MB. Choose a smaller one, or take a photo of it.',
+  FILE_TYPE_UNSUPPORTED: 'This isn’t a JPEG, PNG or PDF file.',
+  FILE_DAMAGED: 'This file is damaged. Save or photograph it again.',
+  IMAGE_FORMAT_UNSUPPORTED: 'We can’t read {{fileFormat}} images. Save it as JPEG or PNG.',
+  IMAGE_TOO_LARGE: 'This image has too many pixels. Use a lower resolution.',
+  PDF_PASSWORD_PROTECTED: 'This PDF has a password. Remove it, or take a photo of the document.',
+
+  CONTRACT_NOT_CLAIMABLE: 'You can only claim on an insurance policy.',
+  ACCIDENT_DATE_IN_FUTURE: 'The accident date can’t be in the future.',
+  ACCIDENT_DATE_NOT_COVERED:
+    'This policy wasn’t in force on the accident date. Check the date or choose another policy.',
+  CLAIM_INCOMPLETE: 'Some details are missing. Go back and fill them in.',
+  DRAFT_LIMIT_REACHED: 'You have too many drafts. Finish or delete one first.',
+  DOCUMENT_REQUIRED: 'Add at least one document to submit.',
+  DOCUMENT_LIMIT_REACHED: 'You can send up to 10 documents at a time.',
+  PHOTO_REQUIRED: 'Add a JPEG or PNG photo of your ID.',
+  IRP_ALREADY_OPEN: 'You already have an IRP application in progress.',
 };

@@ -1,11 +1,15 @@
 import { auth } from './auth';
 import { biometrics } from './biometrics';
 import { certificates } from './certificates';
+import { claims } from './claims';
 import { common } from './common';
 import { contracts } from './contracts';
+import { documents } from './documents';
 import { errors } from './errors';
 import { home } from './home';
+import { irp } from './irp';
 import { launch } from './launch';
+import { notifications } from './notifications';
 import { paymentAccounts } from './paymentAccounts';
 import { payments } from './payments';
 import { permissions } from './permissions';
@@ -19,11 +23,15 @@ export const en = {
   auth,
   biometrics,
   certificates,
+  claims,
   common,
   contracts,
+  documents,
   errors,
   home,
+  irp,
   launch,
+  notifications,
   paymentAccounts,
   payments,
   permissions,

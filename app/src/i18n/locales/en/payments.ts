@@ -8,6 +8,7 @@ export const payments = {
   },
   action: { premium: 'Pay', repayment: 'Repay', contribution: 'Contribute', buy: 'Buy', redeem: 'Redeem' },
   actionOnContract: '{{action}}, {{productName}}',
+  trade: { title: 'Buy or redeem', buy: 'Add to a fund or trust', redeem: 'Take money out of a fund or trust' },
   chooseContract: 'Which contract?',
   noEligibleContract: {
     premium: 'You have no premium to pay.',

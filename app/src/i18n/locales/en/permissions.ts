@@ -3,7 +3,8 @@ export const permissions = {
   continue: 'Continue',
   openSettings: 'Open Settings',
   deniedMessage: 'Allow it in your phone’s settings. Your simple password and biometrics still work.',
-  notice: 'We ask only when one is first needed. Without them, only certificate sign-in is unavailable.',
+  notice:
+    'We ask only when one is first needed. Without them, only certificate sign-in and taking photos are unavailable.',
   noneApply: 'This device doesn’t have these permissions, so there’s nothing to allow.',
   statuses: { granted: 'Allowed', denied: 'Denied', undetermined: 'Not asked', notApplicable: 'Not needed' },
   phone: {
@@ -20,4 +21,11 @@ export const permissions = {
     denied: 'Storage access is needed to import certificates',
     missing: 'Needs storage access',
   },
+  camera: {
+    title: 'Camera (optional)',
+    purpose: 'To photograph claim documents and your ID.',
+    denied: 'Camera access is off',
+    alternative: 'Choose from your photos instead, or save your draft and finish later.',
+  },
+  photos: { title: 'Photos (optional)', purpose: 'We receive only the photos that you choose.' },
 };

@@ -8,6 +8,7 @@ export const errors: Translation['errors'] = {
   TOKEN_INVALID: '로그아웃됐어요. 다시 로그인해 주세요.',
   NOT_FOUND: '내 계정에서 찾을 수 없어요.',
   PAYLOAD_TOO_LARGE: '용량이 너무 커서 보낼 수 없어요.',
+  STATE_CONFLICT: '그사이 상태가 바뀌었어요. 현재 상태를 확인해 주세요.',
   INTERNAL_ERROR: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
 
   NAME_INVALID: '신분증에 적힌 이름을 그대로 입력해 주세요.',
@@ -89,4 +90,22 @@ export const errors: Translation['errors'] = {
   SECURITY_CARD_NOT_FOUND: '본인에게 발급된 보안카드의 일련번호가 아니에요.',
   REGISTRATION_ON_HOLD: '최근에 간편비밀번호를 재설정했어요. 다른 사람의 시도일 수도 있어 잠시 등록을 막고 있어요.',
   REGISTRATION_EXPIRED: '등록 시간이 지났어요. 처음부터 다시 진행해 주세요.',
+
+  FILE_EMPTY: '내용이 없는 파일이에요. 다른 파일을 골라 주세요.',
+  FILE_TOO_LARGE: '10MB가 넘는 파일이에요. 더 작은 파일을 고르거나 사진으로 찍어 주세요.',
+  FILE_TYPE_UNSUPPORTED: 'JPEG, PNG, PDF 파일만 올릴 수 있어요.',
+  FILE_DAMAGED: '손상된 파일이에요. 다시 저장하거나 촬영해 주세요.',
+  IMAGE_FORMAT_UNSUPPORTED: '{{fileFormat}} 형식은 읽을 수 없어요. JPEG나 PNG로 저장해 주세요.',
+  IMAGE_TOO_LARGE: '해상도가 너무 높아요. 크기를 줄여서 올려 주세요.',
+  PDF_PASSWORD_PROTECTED: '암호가 걸린 PDF예요. 암호를 풀거나 사진으로 찍어 주세요.',
+
+  CONTRACT_NOT_CLAIMABLE: '보험 계약으로만 청구할 수 있어요.',
+  ACCIDENT_DATE_IN_FUTURE: '사고일은 오늘까지만 고를 수 있어요.',
+  ACCIDENT_DATE_NOT_COVERED: '사고일이 이 보험의 보장 기간이 아니에요. 날짜를 확인하거나 다른 보험을 골라 주세요.',
+  CLAIM_INCOMPLETE: '빠진 내용이 있어요. 이전 단계에서 입력해 주세요.',
+  DRAFT_LIMIT_REACHED: '작성 중인 청구가 너무 많아요. 먼저 마치거나 삭제해 주세요.',
+  DOCUMENT_REQUIRED: '서류를 1개 이상 올려 주세요.',
+  DOCUMENT_LIMIT_REACHED: '서류는 한 번에 10개까지 낼 수 있어요.',
+  PHOTO_REQUIRED: '신분증 사진을 JPEG나 PNG로 올려 주세요.',
+  IRP_ALREADY_OPEN: '이미 진행 중인 IRP 신청이 있어요.',
 };

@@ -5,7 +5,7 @@ export const permissions: Translation['permissions'] = {
   continue: '계속',
   openSettings: '설정 열기',
   deniedMessage: '휴대폰 설정에서 허용해 주세요. 간편비밀번호와 생체인증은 그대로 쓸 수 있어요.',
-  notice: '필요할 때 처음 한 번만 요청해요. 허용하지 않아도 인증서 로그인 외에는 모두 쓸 수 있어요.',
+  notice: '필요할 때 처음 한 번만 요청해요. 허용하지 않아도 인증서 로그인과 사진 촬영 외에는 모두 쓸 수 있어요.',
   noneApply: '이 기기에는 없는 권한이라 따로 허용할 필요가 없어요.',
   statuses: { granted: '허용', denied: '거부', undetermined: '요청 전', notApplicable: '해당 없음' },
   phone: {
@@ -22,4 +22,11 @@ export const permissions: Translation['permissions'] = {
     denied: '인증서를 가져오려면 저장공간 권한이 필요해요',
     missing: '저장공간 권한이 필요해요',
   },
+  camera: {
+    title: '카메라(선택)',
+    purpose: '보험금 청구 서류와 신분증을 촬영해요.',
+    denied: '카메라 권한이 꺼져 있어요',
+    alternative: '사진에서 고르거나, 저장해 두고 나중에 이어서 할 수 있어요.',
+  },
+  photos: { title: '사진(선택)', purpose: '직접 고른 사진만 전달받아요.' },
 };

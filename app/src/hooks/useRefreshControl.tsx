@@ -1,20 +1,20 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useSyncContracts } from '../api/contracts';
 import { useToast } from '../components/shared/Toast';
 import { useTheme } from '../theme/ThemeContext';
 import { useErrorMessage } from './useErrorMessage';
 
-/** Pull to refresh that syncs with the core system. */
-export function useContractsRefreshControl(): ReactElement<RefreshControlProps> {
+/** Pull to refresh. A rejection of `refreshData` is shown as a toast. */
+export function useRefreshControl(refreshData: () => Promise<unknown>): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const sync = useSyncContracts();
+  const refresh = useMutation({ mutationFn: refreshData, onError: (error) => showToast(getErrorMessage(error)) });
   return (
     <RefreshControl
-      refreshing={sync.isPending}
-      onRefresh={() => sync.mutate(undefined, { onError: (error) => showToast(getErrorMessage(error)) })}
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Claim } from '../../api/types';
+import { getCurrentMessage } from '../../lib/claims';
+import { groupDigits } from '../../lib/money';
+import { DisplayAmount } from '../shared/DisplayAmount';
+import { StatusCard } from '../shared/StatusCard';
+import { ClaimStateBadge } from './ClaimStateBadge';
+
+export function ClaimStatusCard({ claim }: { claim: Claim }): ReactNode {
+  const { t } = useTranslation();
+  const { state } = claim;
+  const amountKrw = claim.paidAmountKrw ?? claim.approvedAmountKrw;
+  return (
+    <StatusCard
+      badge={<ClaimStateBadge state={state} />}
+      title={t(`claims.status.${state}.title`)}
+      message={getCurrentMessage(claim) ?? t(`claims.status.${state}.message`)}
+    >
+      {amountKrw !== null && <DisplayAmount groupedDigits={groupDigits(amountKrw)} />}
+    </StatusCard>
+  );
+}

@@ -1,0 +1,97 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
+import { createLocalDate, getLocalDate } from '../../lib/dates';
+import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
+
+/** Dates are `YYYY-MM-DD`. */
+export interface DateFieldProps extends FieldFrameProps {
+  date: string | null;
+  maxDate: string;
+  onChange: (date: string) => void;
+}
+
+/** Opens the system's date dialog on Android, and its calendar in a sheet on iOS. */
+export function DateField({ date, maxDate, onChange, ...frameProps }: DateFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { colors, scheme } = useTheme();
+  const language = useLanguage();
+  const styles = useStyles();
+  const [sheetDate, setSheetDate] = useState<string | null>(null);
+  const dateText = date ? formatDate(date, 'full') : t('common.chooseDate');
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      DateTimePickerAndroid.open({
+        value: createLocalDate(date ?? maxDate),
+        maximumDate: createLocalDate(maxDate),
+        onValueChange: (_event, pickedDate) => onChange(getLocalDate(pickedDate)),
+      });
+    } else {
+      setSheetDate(date ?? maxDate);
+    }
+  }
+
+  function confirmDate(confirmedDate: string): void {
+    setSheetDate(null);
+    onChange(confirmedDate);
+  }
+
+  return (
+    <FieldFrame {...frameProps}>
+      <Touchable
+        aria-label={`${frameProps.label}, ${dateText}`}
+        onPress={openPicker}
+        style={[styles.input, frameProps.errorMessage !== undefined && styles.invalid]}
+      >
+        <AppText color={date ? 'onSurface' : 'caption'}>{dateText}</AppText>
+        <Icon name="calendar-outline" />
+      </Touchable>
+      {sheetDate !== null && (
+        <Sheet title={frameProps.label} onClose={() => setSheetDate(null)}>
+          <DateTimePicker
+            display="inline"
+            locale={language}
+            themeVariant={scheme}
+            accentColor={colors.primary}
+            value={createLocalDate(sheetDate)}
+            maximumDate={createLocalDate(maxDate)}
+            onValueChange={(_event, pickedDate) => setSheetDate(getLocalDate(pickedDate))}
+            style={styles.calendar}
+          />
+          <Button label={t('common.done')} onPress={() => confirmDate(sheetDate)} />
+        </Sheet>
+      )}
+    </FieldFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.error },
+  calendar: { alignSelf: 'center', marginBottom: spacing.md },
+}));

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReloadNotifiedData } from '../../api/notifications';
+import type { Claim, ClaimState } from '../../api/types';
+import { ClaimDetails } from '../../components/claims/ClaimDetails';
+import { ClaimLoader } from '../../components/claims/ClaimLoader';
+import { ClaimStatusCard } from '../../components/claims/ClaimStatusCard';
+import { ClaimTimeline } from '../../components/claims/ClaimTimeline';
+import { DocumentGrid } from '../../components/claims/DocumentGrid';
+import { OfflineNotice } from '../../components/connection/OfflineNotice';
+import { Button, type ButtonProps } from '../../components/shared/Button';
+import { Screen } from '../../components/shared/Screen';
+import { SectionTitle } from '../../components/shared/SectionTitle';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useIsOffline } from '../../state/connectionStore';
+
+export function ClaimScreen({ route }: RootScreenProps<'Claim'>): ReactNode {
+  return <ClaimLoader claimId={route.params.claimId}>{(claim) => <ClaimStatus claim={claim} />}</ClaimLoader>;
+}
+
+function ClaimStatus({ claim }: { claim: Claim }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const refreshControl = useRefreshControl(useReloadNotifiedData());
+  const { id, claimNo, contractId, state } = claim;
+  const submittedDocuments = claim.documents.filter(({ isSubmitted }) => isSubmitted);
+
+  const editClaim = (): void => navigation.navigate('EditClaim', { claimId: id });
+  const actions: Partial<Record<ClaimState, ButtonProps>> = {
+    draft: { label: t('common.draft.continue'), isDisabled: isOffline, onPress: editClaim },
+    more_info: { label: t('claims.addDocument'), isDisabled: isOffline, onPress: editClaim },
+    paid: {
+      label: t('claims.viewContract'),
+      variant: 'tonal',
+      onPress: () => navigation.navigate('ContractDetail', { contractId }),
+    },
+  };
+  const action = actions[state];
+
+  return (
+    <Screen
+      title={claimNo ? t('claims.numberedTitle', { claimNo }) : t('claims.title')}
+      refreshControl={refreshControl}
+      footer={action && <Button {...action} />}
+    >
+      <OfflineNotice />
+      <ClaimStatusCard claim={claim} />
+      <ClaimTimeline claim={claim} />
+      <ClaimDetails claim={claim} />
+      {submittedDocuments.length > 0 && <SectionTitle title={t('claims.submittedDocuments')} />}
+      <DocumentGrid claimId={id} documents={submittedDocuments} />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+
+/** An A4 page at about 240 dpi, at which 6-point print stays legible. */
+const MAX_EDGE_PIXELS = 2800;
+const JPEG_QUALITY = 0.85;
+
+/** Writes the image as a JPEG no larger than MAX_EDGE_PIXELS, and returns the URI of the new file. */
+export async function convertPhoto(uri: string): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  // A decoded photo holds tens of megabytes of native memory until it is released.
+  const nativeObjects: { release: () => void }[] = [context];
+  try {
+    let image = await context.renderAsync();
+    nativeObjects.push(image);
+    const scale = MAX_EDGE_PIXELS / Math.max(image.width, image.height);
+    if (scale < 1) {
+      const size = { width: Math.round(image.width * scale), height: Math.round(image.height * scale) };
+      image = await context.resize(size).renderAsync();
+      nativeObjects.push(image);
+    }
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return result.uri;
+  } finally {
+    nativeObjects.forEach((nativeObject) => nativeObject.release());
+  }
+}

@@ -1,0 +1,68 @@
+import { screen } from '@testing-library/react-native';
+import { runJobs } from '../../../dev/testing/backend';
+import { createSubmittedClaim, decideClaim } from '../../../dev/testing/claims';
+import { createPdf } from '../../../dev/testing/sampleDocuments';
+import { launchApp, pressButton, pullToRefresh } from '../support/app';
+import { acceptClaimConsent, createMember, pickFiles } from '../support/claimJourneys';
+
+async function createDecidedClaim(decision) {
+  const { customer, tokens, device } = await createMember();
+  const claim = await createSubmittedClaim(tokens);
+  await decideClaim(customer, { decision: 'in_review' });
+  await decideClaim(customer, decision);
+  return { customer, device, claim };
+}
+
+it('resubmits a claim with the document that the reviewer asked for', async () => {
+  const { device } = await createDecidedClaim({ decision: 'more_info', message: 'Please add the itemized bill.' });
+  await launchApp(device);
+  await pressButton('Your claim needs one more document');
+  await screen.findByText('Please add the itemized bill.');
+  await pressButton('Add document');
+  await pickFiles(device, 'Files', [createPdf()]);
+  await acceptClaimConsent();
+
+  await pressButton('Send documents');
+
+  await screen.findByText('We received your claim');
+  expect(screen.getByText('2 files')).toBeOnTheScreen();
+});
+
+it('offers no way to remove a submitted document', async () => {
+  const { device, claim } = await createDecidedClaim({ decision: 'more_info', message: 'Please add the receipt.' });
+
+  await launchApp(device, `claims/${claim.id}`);
+
+  await screen.findByRole('button', { name: 'Preview bill.png' });
+  expect(screen.queryByRole('button', { name: 'Remove bill.png' })).toBeNull();
+});
+
+it('shows the reason for a rejection', async () => {
+  const { device, claim } = await createDecidedClaim({ decision: 'rejected', message: 'Cosmetic care isn’t covered.' });
+
+  await launchApp(device, `claims/${claim.id}`);
+
+  expect(await screen.findByText('Cosmetic care isn’t covered.')).toBeOnTheScreen();
+});
+
+it('shows the payout on the contract once the claim is paid', async () => {
+  const { customer, device, claim } = await createDecidedClaim({ decision: 'approved', amountKrw: '184000' });
+  await launchApp(device, `claims/${claim.id}`);
+  await screen.findByText('Your claim is approved');
+
+  await runJobs(customer);
+
+  await pullToRefresh();
+  await pressButton('View contract');
+  expect(await screen.findByRole('button', { name: '+₩184,000' })).toHaveTextContent(/Claim payout/);
+});
+
+it("does not find another member's claim", async () => {
+  const owner = await createMember();
+  const claim = await createSubmittedClaim(owner.tokens);
+  const { device } = await createMember();
+
+  await launchApp(device, `claims/${claim.id}`);
+
+  expect(await screen.findByText('We can’t find this claim')).toBeOnTheScreen();
+});

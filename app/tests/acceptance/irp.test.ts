@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+import { runJobs } from '../../../dev/testing/backend';
+import { createIrpDraft, createSubmittedIrpApplication, decideIrpApplication } from '../../../dev/testing/claims';
+import { createIdCardImage } from '../../../dev/testing/sampleDocuments';
+import { fillField, launchApp, pressButton, pressControl, pullToRefresh } from '../support/app';
+import { createMember, pickFiles } from '../support/claimJourneys';
+import { launchAsMember } from '../support/journeys';
+
+async function reachContributionStep() {
+  const { device } = await launchAsMember('loan', 'contracts/pension');
+  await pressButton('Open an IRP');
+  await pressButton('Start application');
+  await pressControl('radio', 'Self-employed');
+  await pressButton('Next');
+  return device;
+}
+
+async function reachPhotoStep() {
+  const device = await reachContributionStep();
+  await fillField('Amount', '1500000');
+  await pressButton('Next');
+  await pressButton('Next');
+  await screen.findByText('Add a photo of your ID');
+  return device;
+}
+
+it('submits the application of a self-employed member', async () => {
+  const device = await reachPhotoStep();
+  await pickFiles(device, 'Camera', [createIdCardImage()]);
+
+  await pressButton('Submit application');
+
+  expect(await screen.findByText('We received your application')).toBeOnTheScreen();
+});
+
+it('refuses a contribution over the yearly limit', async () => {
+  await reachContributionStep();
+
+  await fillField('Amount', '1500001');
+
+  expect(screen.getByText(/^That’s over the yearly limit/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+});
+
+it('disables Submit without a photo', async () => {
+  await reachPhotoStep();
+
+  expect(screen.getByRole('button', { name: 'Submit application' })).toBeDisabled();
+});
+
+it('keeps an application without a photo as a draft', async () => {
+  await reachPhotoStep();
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Your application isn’t submitted yet')).toBeOnTheScreen();
+});
+
+it('deletes a draft', async () => {
+  const { tokens, device } = await createMember('loan');
+  await createIrpDraft(tokens);
+  await launchApp(device, 'irp');
+  await pressButton('Delete draft');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByRole('button', { name: 'Start application' })).toBeOnTheScreen();
+});
+
+it('starts a new application from the details of a rejected one', async () => {
+  const { customer, tokens, device } = await createMember('loan');
+  await createSubmittedIrpApplication(tokens);
+  await decideIrpApplication(customer, { decision: 'rejected', message: 'The photo is blurred.' });
+  await launchApp(device, 'irp');
+  await screen.findByText('The photo is blurred.');
+
+  await pressButton('Apply again');
+
+  expect(await screen.findByDisplayValue('Hanul Trading')).toBeOnTheScreen();
+});
+
+it('adds the opened IRP to My Contracts', async () => {
+  const { customer, tokens, device } = await createMember('loan');
+  await createSubmittedIrpApplication(tokens);
+  await launchApp(device, 'contracts/pension');
+  await pressButton('View my application');
+  await decideIrpApplication(customer, { decision: 'approved' });
+
+  await runJobs(customer);
+
+  await pullToRefresh();
+  await screen.findByText('Your IRP is open');
+  await pressButton('Back');
+  expect(await screen.findByRole('button', { name: /^Contribute, / })).toBeOnTheScreen();
+});

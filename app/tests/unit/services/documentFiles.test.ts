@@ -1,0 +1,95 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import { documentFiles } from '../../../src/services/documentFiles';
+import { releaseLocalFile } from '../../../src/services/localFiles';
+
+jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+jest.mock('../../../src/services/localFiles');
+
+const PHOTO = { uri: 'file:///cache/original.heic', fileName: 'IMG_0042.HEIC', isImage: true };
+
+function mockImage(width: number, height: number) {
+  const image = {
+    width,
+    height,
+    release: jest.fn(),
+    saveAsync: async ({ format }) => ({ uri: `file:///cache/new.${format}` }),
+  };
+  const context = { renderAsync: jest.fn(async () => image), resize: jest.fn(() => context), release: jest.fn() };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
+  return context;
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+it('converts a photo to a JPEG with a matching name', async () => {
+  mockImage(1200, 1600);
+
+  expect(await documentFiles.prepareFile(PHOTO)).toMatchObject({
+    uri: 'file:///cache/new.jpeg',
+    fileName: 'IMG_0042.jpg',
+  });
+});
+
+it("deletes the picker's copy after the conversion", async () => {
+  mockImage(1200, 1600);
+
+  await documentFiles.prepareFile(PHOTO);
+
+  expect(releaseLocalFile).toHaveBeenCalledWith('file:///cache/original.heic');
+});
+
+it.each([
+  [3024, 4032, { width: 2100, height: 2800 }],
+  [4032, 3024, { width: 2800, height: 2100 }],
+])('scales %i × %i down to a long edge of 2,800 pixels', async (width, height, expected) => {
+  const context = mockImage(width, height);
+
+  await documentFiles.prepareFile(PHOTO);
+
+  expect(context.resize).toHaveBeenCalledWith(expected);
+});
+
+it('does not enlarge a small photo', async () => {
+  const context = mockImage(600, 800);
+
+  await documentFiles.prepareFile(PHOTO);
+
+  expect(context.resize).not.toHaveBeenCalled();
+});
+
+it('leaves an image that does not decode for the server to refuse', async () => {
+  mockImage(0, 0).renderAsync.mockRejectedValue(new Error('Could not load the image'));
+
+  expect(await documentFiles.prepareFile(PHOTO)).toMatchObject({ uri: PHOTO.uri, fileName: 'IMG_0042.HEIC' });
+});
+
+it('leaves a PDF unchanged', async () => {
+  const pdf = { uri: 'file:///cache/1.pdf', fileName: '진단서 (1).pdf', isImage: false };
+
+  expect(await documentFiles.prepareFile(pdf)).toEqual(pdf);
+});
+
+it('returns no files when the member cancels', async () => {
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await documentFiles.pickFiles('library', 10)).toEqual([]);
+});
+
+it("returns the photo in Android's pending result", async () => {
+  jest
+    .mocked(getPendingResultAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ uri: PHOTO.uri, fileName: null }] });
+
+  expect(await documentFiles.takePendingFiles()).toEqual([{ uri: PHOTO.uri, fileName: 'photo.jpg', isImage: true }]);
+});
+
+it("returns no files when Android's pending result is an error", async () => {
+  jest.mocked(getPendingResultAsync).mockResolvedValue({ code: 'ERR_FAILED', message: 'Failed' });
+
+  expect(await documentFiles.takePendingFiles()).toEqual([]);
+});

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+import { getCurrentYear } from '../../app/src/lib/dates';
+import { enrollCustomer, runJobs } from '../../dev/testing/backend';
+import { decideClaim } from '../../dev/testing/claims';
+import { createBillImage, createPdf } from '../../dev/testing/sampleDocuments';
+import {
+  addDocuments,
+  addRequestedDocument,
+  chooseMedicalPolicy,
+  enterAccident,
+  fileClaim,
+  startClaim,
+} from '../support/claimJourneys';
+import { matchTemplate, test } from '../support/screenshotTest';
+
+test('claim steps', async ({ page, app, captureScreen }) => {
+  const { claims, common, documents, errors } = app.text;
+  await app.signInNewMember('full');
+  await page.goto('/claims');
+  await captureScreen('claims-empty', claims.empty.title);
+  await app.pressButton(claims.file);
+  await chooseMedicalPolicy(app);
+  await captureScreen('claim-policy', claims.policy.question);
+  await app.pressButton(common.next);
+  await page.getByLabel(claims.fields.accidentDate).fill('2001-01-01');
+  await captureScreen('claim-accident-not-covered', errors.ACCIDENT_DATE_NOT_COVERED);
+  await page.getByLabel(claims.fields.accidentDate).fill(`${getCurrentYear() - 4}-12-01`);
+  await captureScreen('claim-accident-late', claims.pastClaimPeriod);
+  await enterAccident(app);
+  await captureScreen('claim-accident', claims.accident.question);
+  await app.pressButton(common.next);
+  await addDocuments(app, documents.sources.files, [
+    createBillImage('bill.png'),
+    createBillImage('receipt.png'),
+    createPdf(),
+  ]);
+  await captureScreen('claim-documents', claims.documents.question);
+  await app.pressButton(documents.preview.replace('{{fileName}}', 'bill.jpg'));
+  await captureScreen('claim-preview-photo', documents.zoomIn);
+  await app.pressButton(documents.zoomIn);
+  await captureScreen('claim-preview-zoomed', documents.zoomOut);
+  await app.pressButton(common.close);
+  await app.getText(createPdf().name).click();
+  await captureScreen('claim-preview-pdf', documents.openPdf);
+  await app.pressButton(common.close);
+  await app.pressButton(claims.documents.next);
+  await page.getByRole('checkbox').click();
+  await captureScreen('claim-review', claims.review.question);
+});
+
+test('claim uploads', async ({ page, context, app, captureScreen }) => {
+  const { common, documents } = app.text;
+  await app.signInNewMember('full');
+  await startClaim(app);
+  await page.route(/fileName=receipt/, (route) => route.abort());
+  await page.route(/fileName=bill/, () => undefined);
+  await app.chooseFiles(documents.sources.files, [
+    { ...createPdf('empty.pdf'), buffer: Buffer.alloc(0) },
+    createBillImage('receipt.png'),
+    createBillImage('bill.png'),
+  ]);
+  await app.getText(matchTemplate(documents.uploading)).waitFor();
+  await app.getText('bill.jpg').scrollIntoViewIfNeeded();
+  await captureScreen('claim-uploads', common.retry);
+  await context.setOffline(true);
+  await app.getText(common.offline.formPaused).scrollIntoViewIfNeeded();
+  await captureScreen('claim-offline', common.offline.formPaused);
+});
+
+test('claim draft with the camera denied', async ({ page, app, captureScreen }) => {
+  const { claims, common, documents, permissions } = app.text;
+  await app.signInNewMember('full');
+  await page.goto('/?fakes=permissions-denied');
+  await startClaim(app);
+  await app.pressButton(documents.sources.camera);
+  await app.getButton(permissions.openSettings).scrollIntoViewIfNeeded();
+  await captureScreen('claim-camera-denied', permissions.camera.denied);
+  await app.pressButton(common.draft.delete);
+  await captureScreen('claim-delete', common.draft.deleteTitle);
+  await app.pressButton(common.cancel);
+  await app.pressButton(claims.documents.next);
+  await captureScreen('claim-review-no-document', claims.review.needsDocument);
+  await page.goto('/claims/new');
+  await captureScreen('claim-policy-with-draft', common.draft.continue);
+});
+
+test('claim from submission to payout', async ({ page, app, captureScreen }) => {
+  const { claims, notifications } = app.text;
+  const customer = await app.signInNewMember('full');
+  await fileClaim(app);
+  await captureScreen('claim-status-submitted', claims.status.submitted.title);
+  await decideClaim(customer, { decision: 'in_review' });
+  await page.reload();
+  await captureScreen('claim-status-in-review', claims.status.in_review.title);
+  await decideClaim(customer, {
+    decision: 'more_info',
+    message: '진료비 세부내역서를 올려 주세요. 병원 원무과에서 받을 수 있어요.',
+  });
+  await page.goto('/');
+  await captureScreen('home-document-request', claims.documentRequest);
+  await app.getText(claims.documentRequest).click();
+  await captureScreen('claim-status-more-info', claims.status.more_info.title);
+  await app.pressButton(claims.addDocument);
+  await captureScreen('claim-add-document', claims.request.question);
+  await addRequestedDocument(app);
+  await decideClaim(customer, { decision: 'in_review' });
+  await decideClaim(customer, { decision: 'approved', amountKrw: '184000' });
+  await page.reload();
+  await captureScreen('claim-status-approved', claims.status.approved.title);
+  await runJobs(customer);
+  await captureScreen('claim-status-paid', claims.status.paid.title);
+  await app.getText(claims.submittedDocuments).evaluate((element) => element.scrollIntoView());
+  await captureScreen('claim-status-documents', claims.submittedDocuments);
+
+  await fileClaim(app);
+  await decideClaim(customer, { decision: 'in_review' });
+  await decideClaim(customer, { decision: 'rejected', message: '미용 목적의 치료는 보장하지 않아요.' });
+  await page.reload();
+  await captureScreen('claim-status-rejected', claims.status.rejected.title);
+  await startClaim(app);
+  await page.goto('/claims');
+  await captureScreen('claims-list', claims.states.paid);
+  await enrollCustomer(customer);
+  await page.goto('/notifications');
+  await captureScreen('notifications', notifications.kinds.claim_paid);
+});
+
+test('claims and notifications without data', async ({ page, app, captureScreen }) => {
+  const { claims, common, notifications } = app.text;
+  await app.signInNewMember('empty');
+  await page.goto('/claims/new');
+  await captureScreen('claim-no-policy', claims.policy.none);
+  await page.goto(`/claims/${randomUUID()}`);
+  await captureScreen('claim-not-found', claims.notFound.title);
+  await page.goto('/notifications');
+  await captureScreen('notifications-empty', notifications.empty.title);
+  await page.route('**/api/claims', (route) => route.abort());
+  await page.goto('/claims');
+  await captureScreen('claims-error', common.loadFailed);
+  await page.route('**/api/claims', () => undefined);
+  await page.reload();
+  await captureScreen('claims-loading', claims.title);
+});
