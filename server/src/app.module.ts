@@ -4,6 +4,8 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { ZodSerializerInterceptor, ZodValidationPipe } from 'nestjs-zod';
 import { AuthModule } from './auth/auth.module.js';
 import { CertificatesModule } from './certificates/certificates.module.js';
+import { ClaimReviewsModule } from './claims/claim-reviews.module.js';
+import { ClaimsModule } from './claims/claims.module.js';
 import { CryptoModule } from './common/crypto/crypto.module.js';
 import { ProblemFilter } from './common/errors/problem.filter.js';
 import type { Config } from './config/config.js';
@@ -12,30 +14,40 @@ import { ContractSyncModule } from './contract-sync/contract-sync.module.js';
 import { ContractsModule } from './contracts/contracts.module.js';
 import { CredentialsModule } from './credentials/credentials.module.js';
 import { createDataSourceOptions } from './database/data-source-options.js';
+import { IrpReviewsModule } from './irp/irp-reviews.module.js';
+import { IrpModule } from './irp/irp.module.js';
 import { LaunchChecksModule } from './launch-checks/launch-checks.module.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentAccountsModule } from './payment-accounts/payment-accounts.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { SecurityDevicesModule } from './security-devices/security-devices.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
+import { StaffModule } from './staff/staff.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { UsersModule } from './users/users.module.js';
 
+export const MEMBER_API_MODULES = [
+  LaunchChecksModule,
+  UsersModule,
+  SessionsModule,
+  CredentialsModule,
+  CertificatesModule,
+  ContractsModule,
+  TransactionsModule,
+  PaymentAccountsModule,
+  ContractSyncModule,
+  SecurityDevicesModule,
+  PaymentsModule,
+  AuthModule,
+  NotificationsModule,
+  ClaimsModule,
+  IrpModule,
+];
+
+export const STAFF_API_MODULES = [StaffModule, ClaimReviewsModule, IrpReviewsModule];
+
 @Module({
-  imports: [
-    CryptoModule,
-    LaunchChecksModule,
-    UsersModule,
-    SessionsModule,
-    CredentialsModule,
-    CertificatesModule,
-    ContractsModule,
-    TransactionsModule,
-    PaymentAccountsModule,
-    ContractSyncModule,
-    SecurityDevicesModule,
-    PaymentsModule,
-    AuthModule,
-  ],
+  imports: [CryptoModule, ...MEMBER_API_MODULES, ...STAFF_API_MODULES],
   providers: [
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_INTERCEPTOR, useClass: ZodSerializerInterceptor },

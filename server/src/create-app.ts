@@ -8,8 +8,16 @@ import { API_PREFIX } from './common/http/api-prefix.js';
 import { serveWebApp } from './common/http/serve-web-app.js';
 import { PinoLogger } from './common/logging/pino-logger.js';
 import type { Config } from './config/config.js';
+import { registerUploadParser } from './files/file-http.js';
 
 const MAX_JSON_BODY_SIZE_BYTES = 65_536;
+
+/** Beside helmet's defaults: documents are shown and read through blob URLs, and pdf.js decodes scans in WebAssembly. */
+const CSP_DIRECTIVES = {
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  connectSrc: ["'self'", 'blob:'],
+  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+};
 
 export async function createApp(config: Config): Promise<NestFastifyApplication> {
   const logger = new PinoLogger(config.LOG_LEVEL);
@@ -22,7 +30,7 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   });
 
   app.setGlobalPrefix(API_PREFIX);
-  await app.register(helmet);
+  await app.register(helmet, { contentSecurityPolicy: { directives: CSP_DIRECTIVES } });
   await app.register(cookie);
   if (config.CORS_ORIGINS.length > 0) {
     app.enableCors({
@@ -33,6 +41,7 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   }
 
   const fastify = app.getHttpAdapter().getInstance();
+  registerUploadParser(fastify);
   fastify.addHook('onRequest', (request, reply, done) => {
     // Without it, browsers and the phones' HTTP clients write member data to their disk caches.
     if (request.url.startsWith(`${API_PREFIX}/`)) {
@@ -46,6 +55,9 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   });
   if (config.WEB_APP_DIRECTORY) {
     await serveWebApp(fastify, config.WEB_APP_DIRECTORY);
+  }
+  if (config.CONSOLE_DIRECTORY) {
+    await serveWebApp(fastify, config.CONSOLE_DIRECTORY, '/console');
   }
   return app;
 }

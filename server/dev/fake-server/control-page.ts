@@ -1,4 +1,7 @@
 import escapeHtml from 'escape-html';
+import { TOTP } from 'otpauth';
+import { DEV_PORTS } from '../dev-ports.js';
+import { STAFF_LOGINS, STAFF_PASSWORD, STAFF_TOTP_SECRET } from '../fixtures/staff-logins.js';
 import { TEST_LOGINS, type TestLogin } from '../fixtures/test-logins.js';
 import { OTHER_HOLDER_ACCOUNT_SUFFIX, UNKNOWN_ACCOUNT_SUFFIX } from './core-system/accounts.routes.js';
 import { renderCredentialSections } from './credential-sections.js';
@@ -11,6 +14,8 @@ const VISIBLE_MESSAGE_COUNT = 10;
 const FAULT_ROUTES = [
   'PUT /core/transactions',
   'GET /core/transactions',
+  'PUT /core/payouts',
+  'PUT /core/pensions',
   'GET /core/contracts',
   'POST /core/quotes',
   'POST /sms',
@@ -47,6 +52,12 @@ export function renderControlPage(state: FakeState, faults: Fault[], expoHost: s
       <table>${TEST_LOGINS.map((login) => renderLoginRow(login, expoHost)).join('')}</table>
       <p>Any other name and birth date joins with no contracts. The name ${MISMATCHING_NAME} fails the identity check.
       An account number ending in ${UNKNOWN_ACCOUNT_SUFFIX} does not exist; one ending in ${OTHER_HOLDER_ACCOUNT_SUFFIX} has another holder.</p>
+    </section>
+    <section>
+      <h2>Staff logins</h2>
+      <table>${STAFF_LOGINS.map(({ name, email, roles }) => `<tr>${renderCells([name, email, roles.join(', ')])}</tr>`).join('')}</table>
+      <p>Password <code>${STAFF_PASSWORD}</code>, current code <code>${new TOTP({ secret: STAFF_TOTP_SECRET }).generate()}</code>.
+      <a href="/">Reload</a> <a href="http://localhost:${DEV_PORTS.console}/console/">Console</a></p>
     </section>
     <section>
       <h2>Messages</h2>

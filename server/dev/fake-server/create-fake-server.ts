@@ -4,6 +4,8 @@ import { addCertificateProviderRoutes } from './certificate-provider.routes.js';
 import { addControlRoutes } from './control.routes.js';
 import { addCoreAccountRoutes } from './core-system/accounts.routes.js';
 import { addCoreContractRoutes } from './core-system/contracts.routes.js';
+import { addCorePayoutRoutes } from './core-system/payouts.routes.js';
+import { addCorePensionRoutes } from './core-system/pensions.routes.js';
 import { addCoreSecurityCardRoutes } from './core-system/security-cards.routes.js';
 import { addFaultHooks, type Fault } from './faults.js';
 import { addIdentityRoutes } from './identity.routes.js';
@@ -34,6 +36,8 @@ export function createFakeServer(state: FakeState): FakeServer {
     addSmsRoutes(systems, state);
     addIdentityRoutes(systems, state);
     addCoreContractRoutes(systems, state);
+    addCorePayoutRoutes(systems, state);
+    addCorePensionRoutes(systems, state);
     addCoreAccountRoutes(systems, state);
     addCoreSecurityCardRoutes(systems, state);
     addCertificateProviderRoutes(systems, state);

@@ -6,7 +6,8 @@ import { startTestStack } from './start-test-stack.js';
 
 await runEntryPoint(async () => {
   const disconnection = once(process, 'disconnect');
-  const stack = await startTestStack({ WEB_APP_DIRECTORY: process.env.WEB_APP_DIRECTORY });
+  const { WEB_APP_DIRECTORY, CONSOLE_DIRECTORY } = process.env;
+  const stack = await startTestStack({ WEB_APP_DIRECTORY, CONSOLE_DIRECTORY });
   process.send?.({ TEST_SERVER_URL: stack.serverUrl, TEST_FAKE_SERVER_URL: stack.fakeServerUrl });
   await disconnection;
   await stack.stopStack();

@@ -3,6 +3,7 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { ChallengesModule } from '../challenges/challenges.module.js';
 import { CredentialsModule } from '../credentials/credentials.module.js';
 import { GatewaysModule } from '../gateways/gateways.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { RateLimitsModule } from '../rate-limits/rate-limits.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { VerificationCodesModule } from '../verification-codes/verification-codes.module.js';
@@ -16,6 +17,7 @@ import { JointCertificatesService } from './joint-certificates.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([ApprovalRequest, CertificateTransfer]),
+    NotificationsModule,
     ChallengesModule,
     CredentialsModule,
     GatewaysModule,

@@ -1,4 +1,5 @@
 import { Inject, Injectable } from '@nestjs/common';
+import { DataSource } from 'typeorm';
 import { ChallengesService, SIGN_IN_SCOPE } from '../challenges/challenges.service.js';
 import type { ChallengeDto } from '../challenges/dto/challenge.dto.js';
 import { DomainError } from '../common/errors/domain-error.js';
@@ -6,6 +7,7 @@ import { CONFIG, type Config } from '../config/config.js';
 import { AuthMethodsService } from '../credentials/auth-methods.service.js';
 import { PinService } from '../credentials/pin.service.js';
 import { isUniqueViolation } from '../database/unique-violation.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { UsersService } from '../users/users.service.js';
 import type { CertificateProof, RegisterCertificateDto } from './dto/certificate.dto.js';
 import { CertificateVerifier, computeFingerprint } from './verification/certificate-verifier.js';
@@ -19,10 +21,12 @@ export class JointCertificatesService {
 
   constructor(
     @Inject(CONFIG) config: Config,
+    private readonly dataSource: DataSource,
     private readonly usersService: UsersService,
     private readonly pinService: PinService,
     private readonly authMethodsService: AuthMethodsService,
     private readonly challengesService: ChallengesService,
+    private readonly notificationsService: NotificationsService,
   ) {
     this.verifier = new CertificateVerifier({
       trustAnchorsPem: config.CERTIFICATE_TRUST_ANCHORS,
@@ -52,12 +56,12 @@ export class JointCertificatesService {
 
     const credentialId = computeFingerprint(proof.certificate);
     try {
-      await this.authMethodsService.activateMethod({
-        userId,
-        kind: 'joint_cert',
-        credentialId,
-        providerName: issuerName,
-        expiresAt,
+      await this.dataSource.transaction(async (manager) => {
+        await this.authMethodsService.activateMethod(
+          { userId, kind: 'joint_cert', credentialId, providerName: issuerName, expiresAt },
+          manager,
+        );
+        await this.notificationsService.notifyMember(manager, userId, 'certificate_registered');
       });
     } catch (error) {
       throw isUniqueViolation(error)
@@ -67,10 +71,13 @@ export class JointCertificatesService {
   }
 
   async unregisterCertificate(userId: string, id: string): Promise<void> {
-    const matchCount = await this.authMethodsService.deactivateMethods({ id, userId, kind: 'joint_cert' });
-    if (matchCount === 0) {
-      throw new DomainError('NOT_FOUND', `Certificate ${id} not found`);
-    }
+    await this.dataSource.transaction(async (manager) => {
+      const matchCount = await this.authMethodsService.deactivateMethods({ id, userId, kind: 'joint_cert' }, manager);
+      if (matchCount === 0) {
+        throw new DomainError('NOT_FOUND', `Certificate ${id} not found`);
+      }
+      await this.notificationsService.notifyMember(manager, userId, 'certificate_removed');
+    });
   }
 
   /** Returns the id of the member who registered the certificate, without verifying anything. */

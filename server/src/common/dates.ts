@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
 const BUSINESS_TIME_ZONE = 'Asia/Seoul';
+const SATURDAY = 6;
 
 export const SECONDS_PER_DAY = 86_400;
 
@@ -15,6 +16,10 @@ export function getToday(): string {
 
 export function isCalendarDate(text: string): boolean {
   return parseCalendarDate(text).isValid;
+}
+
+export function isWeekend(date: string): boolean {
+  return parseCalendarDate(date).weekday >= SATURDAY;
 }
 
 /** Month and year arithmetic clamps to the end of a shorter month. */

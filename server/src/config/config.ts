@@ -48,6 +48,7 @@ const configSchema = databaseSettingsSchema.extend({
   ANDROID_STORE_URL: httpUrlSchema,
 
   WEB_APP_DIRECTORY: z.string().min(1).optional(),
+  CONSOLE_DIRECTORY: z.string().min(1).optional(),
   CORS_ORIGINS: listSchema.pipe(z.array(httpUrlSchema)).default([]),
   SECURE_COOKIES: z.stringbool().default(true),
 

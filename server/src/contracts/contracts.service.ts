@@ -34,12 +34,16 @@ export class ContractsService {
     return this.contracts.findBy({ userId, type });
   }
 
-  async getContract(userId: string, id: string): Promise<Contract> {
-    const contract = await this.contracts.findOneBy({ id, userId });
+  async getContract(userId: string, id: string, manager: EntityManager = this.contracts.manager): Promise<Contract> {
+    const contract = await manager.findOneBy(Contract, { id, userId });
     if (!contract) {
       throw new DomainError('NOT_FOUND', `Contract ${id} not found`);
     }
     return contract;
+  }
+
+  lockContract(manager: EntityManager, id: string): Promise<Contract> {
+    return manager.findOneOrFail(Contract, { where: { id }, lock: { mode: 'for_no_key_update' } });
   }
 
   async getContractDetail(userId: string, id: string): Promise<ContractDetailDto> {

@@ -4,6 +4,7 @@ import { DataSource } from 'typeorm';
 import { ChallengesService } from '../challenges/challenges.service.js';
 import { getInstantAfter } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import type { Device } from '../sessions/device.entity.js';
 import { UsersService } from '../users/users.service.js';
 import { AuthMethodsService } from './auth-methods.service.js';
@@ -21,6 +22,7 @@ export class BiometricsService {
     private readonly pinService: PinService,
     private readonly authMethodsService: AuthMethodsService,
     private readonly challengesService: ChallengesService,
+    private readonly notificationsService: NotificationsService,
   ) {}
 
   async enableBiometrics({ id, userId, tokenHash }: Device, { publicKey, pin }: EnableBiometricsDto): Promise<void> {
@@ -47,6 +49,7 @@ export class BiometricsService {
         { userId, kind: 'biometric', credentialId: id, deviceId: id, publicKey },
         manager,
       );
+      await this.notificationsService.notifyMember(manager, userId, 'biometrics_enabled');
     });
   }
 

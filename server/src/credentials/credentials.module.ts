@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { ChallengesModule } from '../challenges/challenges.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { SessionsModule } from '../sessions/sessions.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { AuthMethod } from './auth-method.entity.js';
@@ -10,7 +11,7 @@ import { BiometricsService } from './biometrics.service.js';
 import { PinService } from './pin.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([AuthMethod]), ChallengesModule, SessionsModule, UsersModule],
+  imports: [TypeOrmModule.forFeature([AuthMethod]), NotificationsModule, ChallengesModule, SessionsModule, UsersModule],
   controllers: [AuthMethodsController],
   providers: [AuthMethodsService, BiometricsService, PinService],
   exports: [AuthMethodsService, BiometricsService, PinService],

@@ -3,6 +3,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { DataSource, type EntityManager, Not } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { CONFIG, type Config } from '../config/config.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import type { Device } from '../sessions/device.entity.js';
 import { SessionsService } from '../sessions/sessions.service.js';
 import { UsersService } from '../users/users.service.js';
@@ -22,6 +23,7 @@ export class PinService {
     private readonly usersService: UsersService,
     private readonly sessionsService: SessionsService,
     private readonly authMethodsService: AuthMethodsService,
+    private readonly notificationsService: NotificationsService,
   ) {
     this.pepper = Buffer.from(config.PIN_PEPPER);
   }
@@ -47,6 +49,7 @@ export class PinService {
     });
     await this.activatePin(manager, userId);
     await this.authMethodsService.deactivateMethods({ userId, kind: 'biometric' }, manager);
+    await this.notificationsService.notifyMember(manager, userId, 'pin_reset');
   }
 
   async validatePinChange(userId: string, { currentPin, newPin }: ChangePinDto): Promise<void> {
@@ -71,6 +74,7 @@ export class PinService {
         manager,
       );
       await this.sessionsService.revokeOtherSessions(manager, device);
+      await this.notificationsService.notifyMember(manager, userId, 'pin_changed');
     });
   }
 
@@ -100,6 +104,7 @@ export class PinService {
     if (pinLocked) {
       await this.authMethodsService.deactivateMethods({ userId, kind: 'pin' }, manager);
       await this.authMethodsService.deactivateMethods({ userId, kind: 'biometric' }, manager);
+      await this.notificationsService.notifyMember(manager, userId, 'pin_locked');
     }
     return pinFailCount;
   }

@@ -1,11 +1,18 @@
 import type { DataSourceOptions } from 'typeorm';
+import { AuditEntry } from '../audit-log/audit-entry.entity.js';
 import { PhoneVerification } from '../auth/phone-verification.entity.js';
 import { ApprovalRequest } from '../certificates/approval-request.entity.js';
 import { CertificateTransfer } from '../certificates/certificate-transfer.entity.js';
 import { Challenge } from '../challenges/challenge.entity.js';
+import { ClaimDocument } from '../claims/claim-document.entity.js';
+import { ClaimEvent } from '../claims/claim-event.entity.js';
+import { Claim } from '../claims/claim.entity.js';
 import { ContractSyncState } from '../contracts/contract-sync-state.entity.js';
 import { Contract } from '../contracts/contract.entity.js';
 import { AuthMethod } from '../credentials/auth-method.entity.js';
+import { StoredFile } from '../files/stored-file.entity.js';
+import { IrpApplication } from '../irp/irp-application.entity.js';
+import { Notification } from '../notifications/notification.entity.js';
 import { AccountVerification } from '../payment-accounts/account-verification.entity.js';
 import { PaymentAccount } from '../payment-accounts/payment-account.entity.js';
 import { RateLimitCounter } from '../rate-limits/rate-limit-counter.entity.js';
@@ -15,6 +22,8 @@ import { Device } from '../sessions/device.entity.js';
 import { LoginRecord } from '../sessions/login-record.entity.js';
 import { RefreshToken } from '../sessions/refresh-token.entity.js';
 import { Session } from '../sessions/session.entity.js';
+import { StaffAccount } from '../staff/staff-account.entity.js';
+import { StaffSession } from '../staff/staff-session.entity.js';
 import { Transaction } from '../transactions/transaction.entity.js';
 import { User } from '../users/user.entity.js';
 import { VerificationCode } from '../verification-codes/verification-code.entity.js';
@@ -36,13 +45,19 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
     entities: [
       AccountVerification,
       ApprovalRequest,
+      AuditEntry,
       AuthMethod,
       CertificateTransfer,
       Challenge,
+      Claim,
+      ClaimDocument,
+      ClaimEvent,
       Contract,
       ContractSyncState,
       Device,
+      IrpApplication,
       LoginRecord,
+      Notification,
       PaymentAccount,
       PhoneVerification,
       RateLimitCounter,
@@ -50,6 +65,9 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       SecurityDevice,
       SecurityDeviceRegistration,
       Session,
+      StaffAccount,
+      StaffSession,
+      StoredFile,
       Transaction,
       User,
       VerificationCode,

@@ -24,16 +24,24 @@ export class PaymentAccountsService {
   }
 
   async getActiveAccount(userId: string, id: string): Promise<PaymentAccount> {
-    const account = await this.accounts.findOneBy({ id, userId, isActive: true });
-    if (!account) {
-      throw new DomainError('NOT_FOUND', `Payment account ${id} not found`);
+    const account = await this.getReferencedAccount(userId, id);
+    if (!account.isActive) {
+      throw new DomainError('NOT_FOUND', `Payment account ${id} was removed`);
     }
     return account;
   }
 
-  /** Also returns an account that was removed after a transaction referred to it. */
-  getReferencedAccount(userId: string, id: string): Promise<PaymentAccount> {
-    return this.accounts.findOneByOrFail({ id, userId });
+  /** Also returns an account that was removed after a transaction or claim referred to it. */
+  async getReferencedAccount(
+    userId: string,
+    id: string,
+    manager: EntityManager = this.accounts.manager,
+  ): Promise<PaymentAccount> {
+    const account = await manager.findOneBy(PaymentAccount, { id, userId });
+    if (!account) {
+      throw new DomainError('NOT_FOUND', `Payment account ${id} not found`);
+    }
+    return account;
   }
 
   async saveCoreAccount(manager: EntityManager, userId: string, coreAccount: CoreAccount): Promise<PaymentAccount> {

@@ -5,12 +5,10 @@ import { DomainError } from '../common/errors/domain-error.js';
 import { sumKrw } from '../common/money.js';
 import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
+import { YEARLY_CONTRIBUTION_LIMIT_KRW } from '../contracts/contribution-limit.js';
 import type { PaymentKind } from '../gateways/core-system/core-transaction.schema.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import type { QuoteRequestDto } from './dto/payment.dto.js';
-
-/** Statutory, per person and calendar year, across all pension contracts. */
-const YEARLY_CONTRIBUTION_LIMIT_KRW = new Big(18_000_000);
 
 @Injectable()
 export class AmountLimitsService {

@@ -5,6 +5,7 @@ import { ContractsModule } from '../contracts/contracts.module.js';
 import { CredentialsModule } from '../credentials/credentials.module.js';
 import { GatewaysModule } from '../gateways/gateways.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { PaymentAccountsModule } from '../payment-accounts/payment-accounts.module.js';
 import { SecurityDevicesModule } from '../security-devices/security-devices.module.js';
 import { SessionsModule } from '../sessions/sessions.module.js';
@@ -20,6 +21,7 @@ import { SettlementService } from './settlement.service.js';
 
 @Module({
   imports: [
+    NotificationsModule,
     ChallengesModule,
     ContractsModule,
     ContractSyncModule,

@@ -7,6 +7,7 @@ import type { TransactionOutcome } from '../gateways/core-system/core-transactio
 import { GatewayError } from '../gateways/gateway-client.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import { JobRunner } from '../jobs/job-runner.service.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import type { Transaction } from '../transactions/transaction.entity.js';
 import { type NewTransaction, TransactionsService } from '../transactions/transactions.service.js';
 import { CoreSubmissionService } from './core-submission.service.js';
@@ -26,6 +27,7 @@ export class SettlementService implements OnModuleInit {
     private readonly transactionsService: TransactionsService,
     private readonly contractSyncService: ContractSyncService,
     private readonly coreSubmissionService: CoreSubmissionService,
+    private readonly notificationsService: NotificationsService,
   ) {}
 
   onModuleInit(): void {
@@ -43,15 +45,29 @@ export class SettlementService implements OnModuleInit {
       return pendingTransaction;
     });
 
-    await this.settleTransaction(transaction, () => this.coreSubmissionService.submitTransaction(transaction));
+    const outcome = await this.awaitOutcome(transaction, this.coreSubmissionService.submitTransaction(transaction));
+    if (outcome) {
+      await this.dataSource.transaction((manager) => this.saveOutcome(manager, transaction, outcome));
+    }
     return this.transactionsService.getTransaction(transaction.userId, transaction.id);
   }
 
   private async recheckTransaction(userId: string, transactionId: string): Promise<void> {
     const transaction = await this.transactionsService.getTransaction(userId, transactionId);
-    if (transaction.state === 'pending') {
-      await this.settleTransaction(transaction, () => this.coreSubmissionService.recoverOutcome(transaction));
+    if (transaction.state !== 'pending') {
+      return;
     }
+    const outcome = await this.awaitOutcome(transaction, this.coreSubmissionService.recoverOutcome(transaction));
+    if (!outcome) {
+      return;
+    }
+
+    await this.dataSource.transaction(async (manager) => {
+      if (await this.saveOutcome(manager, transaction, outcome)) {
+        const kind = outcome.result === 'done' ? 'transaction_done' : 'transaction_failed';
+        await this.notificationsService.notifyMember(manager, userId, kind, transactionId);
+      }
+    });
   }
 
   private async rescheduleOverdueRechecks(): Promise<void> {
@@ -63,32 +79,36 @@ export class SettlementService implements OnModuleInit {
     }
   }
 
-  private async settleTransaction(
+  /** Without an answer from the core system, schedules the next recheck and returns null. */
+  private async awaitOutcome(
     transaction: Transaction,
-    fetchOutcome: () => Promise<TransactionOutcome>,
-  ): Promise<void> {
+    coreCall: Promise<TransactionOutcome>,
+  ): Promise<TransactionOutcome | null> {
     try {
-      await this.saveOutcome(transaction, await fetchOutcome());
+      return await coreCall;
     } catch (error) {
       if (!(error instanceof GatewayError)) {
         throw error;
       }
       this.logger.warn(`Transaction ${transaction.id} stays pending. ${error.message}`);
       await this.scheduleRecheck(this.dataSource.manager, transaction, RECHECK_DELAY_SECONDS);
+      return null;
     }
   }
 
-  private async saveOutcome({ id, userId }: Transaction, outcome: TransactionOutcome): Promise<void> {
-    await this.dataSource.transaction(async (manager) => {
-      if (outcome.result === 'done') {
-        const { contract, receiptNo, balanceAfterKrw } = outcome;
-        await this.contractsService.saveCoreContract(manager, userId, contract);
-        await this.transactionsService.changeState(manager, id, { state: 'done', receiptNo, balanceAfterKrw });
-      } else {
-        await this.transactionsService.changeState(manager, id, { state: 'failed', failureReason: outcome.reason });
-      }
-      await this.contractSyncService.scheduleSync(manager, userId);
-    });
+  /** Returns false when a parallel call has settled the transaction first. */
+  private async saveOutcome(
+    manager: EntityManager,
+    { id, userId }: Transaction,
+    outcome: TransactionOutcome,
+  ): Promise<boolean> {
+    await this.contractSyncService.scheduleSync(manager, userId);
+    if (outcome.result === 'refused') {
+      return this.transactionsService.changeState(manager, id, { state: 'failed', failureReason: outcome.reason });
+    }
+    const { contract, receiptNo, balanceAfterKrw } = outcome;
+    await this.contractsService.saveCoreContract(manager, userId, contract);
+    return this.transactionsService.changeState(manager, id, { state: 'done', receiptNo, balanceAfterKrw });
   }
 
   private async scheduleRecheck(

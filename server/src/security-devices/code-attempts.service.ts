@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { SecurityDevice, type SecurityDeviceKind } from './security-device.entity.js';
 
 const MAX_FAIL_COUNTS: Record<SecurityDeviceKind, number> = { digital_otp: 5, security_card: 3 };
@@ -15,7 +16,10 @@ type EvaluateCode = (lockedDevice: SecurityDevice) => CodeVerdict;
 /** Counts failures and suspends. The row lock lets only one of several parallel requests use a code. */
 @Injectable()
 export class CodeAttemptsService {
-  constructor(private readonly dataSource: DataSource) {}
+  constructor(
+    private readonly dataSource: DataSource,
+    private readonly notificationsService: NotificationsService,
+  ) {}
 
   async verifyAttempt(securityDeviceId: string, evaluateCode: EvaluateCode): Promise<void> {
     // Thrown after the commit, because an exception inside the transaction would roll back failCount.
@@ -52,16 +56,23 @@ export class CodeAttemptsService {
     }
   }
 
-  private async recordFailure(manager: EntityManager, { id, kind, failCount }: SecurityDevice): Promise<DomainError> {
+  private async recordFailure(
+    manager: EntityManager,
+    { id, userId, kind, failCount }: SecurityDevice,
+  ): Promise<DomainError> {
     const remainingAttempts = MAX_FAIL_COUNTS[kind] - (failCount + 1);
     await manager.update(
       SecurityDevice,
       { id },
       { failCount: failCount + 1, status: remainingAttempts > 0 ? 'active' : 'suspended' },
     );
-    return remainingAttempts > 0
-      ? new DomainError('SECURITY_CODE_INCORRECT', `code is incorrect for security device ${id}`, { remainingAttempts })
-      : createSuspendedError(id);
+    if (remainingAttempts > 0) {
+      return new DomainError('SECURITY_CODE_INCORRECT', `code is incorrect for security device ${id}`, {
+        remainingAttempts,
+      });
+    }
+    await this.notificationsService.notifyMember(manager, userId, 'security_device_suspended');
+    return createSuspendedError(id);
   }
 }
 

@@ -6,6 +6,7 @@ import { DomainError } from '../common/errors/domain-error.js';
 import type { Principal } from '../common/http/principal.decorator.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { PinService } from '../credentials/pin.service.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { DepositCodesService } from '../payment-accounts/deposit-codes.service.js';
 import { PaymentAccountsService } from '../payment-accounts/payment-accounts.service.js';
 import { UsersService } from '../users/users.service.js';
@@ -30,6 +31,7 @@ export class RegistrationsService {
     private readonly depositCodesService: DepositCodesService,
     private readonly verificationCodesService: VerificationCodesService,
     private readonly securityDevicesService: SecurityDevicesService,
+    private readonly notificationsService: NotificationsService,
   ) {}
 
   /** Whoever holds the member's phone can reset the PIN, so a reset delays the next registration. */
@@ -96,6 +98,7 @@ export class RegistrationsService {
         throw createNotAuthorizedError(sessionId);
       }
       await this.securityDevicesService.markRegistered(manager, securityDevice);
+      await this.notificationsService.notifyMember(manager, userId, 'security_device_registered');
     });
   }
 }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { CredentialsModule } from '../credentials/credentials.module.js';
 import { GatewaysModule } from '../gateways/gateways.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { PaymentAccountsModule } from '../payment-accounts/payment-accounts.module.js';
 import { SessionsModule } from '../sessions/sessions.module.js';
 import { UsersModule } from '../users/users.module.js';
@@ -19,6 +20,7 @@ import { SecurityDevicesService } from './security-devices.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([SecurityDevice, SecurityDeviceRegistration]),
+    NotificationsModule,
     CredentialsModule,
     GatewaysModule,
     PaymentAccountsModule,

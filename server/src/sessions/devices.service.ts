@@ -3,14 +3,19 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, Repository } from 'typeorm';
 import { generateToken, hashToken } from '../common/crypto/opaque-token.js';
 import { DomainError } from '../common/errors/domain-error.js';
+import { NotificationsService } from '../notifications/notifications.service.js';
 import { Device } from './device.entity.js';
+import { LoginRecord } from './login-record.entity.js';
 import { Session } from './session.entity.js';
 
 export type DeviceDescription = Pick<Device, 'deviceId' | 'deviceName' | 'platform'>;
 
 @Injectable()
 export class DevicesService {
-  constructor(@InjectRepository(Device) private readonly devices: Repository<Device>) {}
+  constructor(
+    @InjectRepository(Device) private readonly devices: Repository<Device>,
+    private readonly notificationsService: NotificationsService,
+  ) {}
 
   /** Adds the device to the member's list, or updates it. The PIN works there only after `issueDeviceToken`. */
   async saveDevice(
@@ -18,6 +23,10 @@ export class DevicesService {
     userId: string,
     { deviceId, deviceName, platform }: DeviceDescription,
   ): Promise<Device> {
+    const hasSignedInBefore = await manager.existsBy(LoginRecord, { userId });
+    if (hasSignedInBefore && !(await manager.existsBy(Device, { userId, deviceId }))) {
+      await this.notificationsService.notifyMember(manager, userId, 'device_added');
+    }
     await manager
       .createQueryBuilder()
       .insert()
@@ -64,9 +73,12 @@ export class DevicesService {
 
   /** Its sessions, and the keys that it held, go with it through cascading deletes. */
   async removeDevice(userId: string, id: string): Promise<void> {
-    const { affected } = await this.devices.delete({ id, userId });
-    if (!affected) {
-      throw new DomainError('NOT_FOUND', `Device ${id} not found`);
-    }
+    await this.devices.manager.transaction(async (manager) => {
+      const { affected } = await manager.delete(Device, { id, userId });
+      if (!affected) {
+        throw new DomainError('NOT_FOUND', `Device ${id} not found`);
+      }
+      await this.notificationsService.notifyMember(manager, userId, 'device_removed');
+    });
   }
 }

@@ -1,7 +1,8 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
-import { LoginRecordPageDto, LoginRecordQueryDto } from './dto/login-record.dto.js';
+import { PageQueryDto } from '../common/pagination.js';
+import { LoginRecordPageDto } from './dto/login-record.dto.js';
 import { LoginRecordsService } from './login-records.service.js';
 
 @Controller('login-records')
@@ -10,7 +11,7 @@ export class LoginRecordsController {
 
   @Get()
   @ZodResponse({ status: 200, type: LoginRecordPageDto })
-  listRecords(@CurrentUserId() userId: string, @Query() { cursor }: LoginRecordQueryDto): Promise<LoginRecordPageDto> {
+  listRecords(@CurrentUserId() userId: string, @Query() { cursor }: PageQueryDto): Promise<LoginRecordPageDto> {
     return this.loginRecordsService.listRecords(userId, cursor);
   }
 }

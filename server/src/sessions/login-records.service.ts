@@ -2,12 +2,11 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
+import { fetchPage } from '../common/pagination.js';
 import { normalizePhone } from '../common/typed-text.js';
 import { User } from '../users/user.entity.js';
 import type { LoginRecordPageDto } from './dto/login-record.dto.js';
 import { LoginRecord } from './login-record.entity.js';
-
-const PAGE_SIZE = 20;
 
 export interface SignInAttempt extends Pick<LoginRecord, 'userId' | 'method' | 'deviceId' | 'deviceName'> {
   /** The number of the SIM in the device, where the app may read it. Otherwise the member's number is recorded. */
@@ -39,19 +38,13 @@ export class LoginRecordsService {
     return this.insertRecord(manager, { ...attempt, success: true });
   }
 
-  /** Newest first. `cursor` is the id of the previous page's last record. */
-  async listRecords(userId: string, cursor: string | undefined): Promise<LoginRecordPageDto> {
-    const query = this.loginRecords.createQueryBuilder('record').where({ userId });
-    if (cursor) {
-      query.andWhere('(record.at, record.id) < (SELECT at, id FROM login_records WHERE id = :cursor)', { cursor });
-    }
-    const records = await query
-      .orderBy({ 'record.at': 'DESC', 'record.id': 'DESC' })
-      .limit(PAGE_SIZE + 1)
-      .getMany();
-
-    const items = records.slice(0, PAGE_SIZE).map((record) => ({ ...record, at: record.at.toISOString() }));
-    return { items, nextCursor: records.length > PAGE_SIZE ? (items.at(-1)?.id ?? null) : null };
+  listRecords(userId: string, cursor: string | undefined): Promise<LoginRecordPageDto> {
+    return fetchPage(this.loginRecords.createQueryBuilder('record').where({ userId }), {
+      sortProperty: 'at',
+      direction: 'DESC',
+      cursor,
+      mapRow: (record) => ({ ...record, at: record.at.toISOString() }),
+    });
   }
 
   private async insertRecord(

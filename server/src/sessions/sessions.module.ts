@@ -4,6 +4,7 @@ import { APP_GUARD } from '@nestjs/core';
 import { JwtModule, type JwtModuleOptions } from '@nestjs/jwt';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { CONFIG, type Config } from '../config/config.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { AccessTokensService } from './access-tokens.service.js';
 import { Device } from './device.entity.js';
 import { DevicesController } from './devices.controller.js';
@@ -19,6 +20,7 @@ import { TokenTransportService } from './token-transport.service.js';
 @Module({
   imports: [
     TypeOrmModule.forFeature([Device, LoginRecord]),
+    NotificationsModule,
     JwtModule.registerAsync({
       inject: [CONFIG],
       useFactory: (config: Config): JwtModuleOptions => ({

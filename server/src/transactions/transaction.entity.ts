@@ -12,7 +12,8 @@ export type SecurityStep = (typeof SECURITY_STEPS)[number];
 @Entity('transactions')
 @Unique(['userId', 'idempotencyKey'])
 @Unique(['contractId', 'receiptNo'])
-@Index(['userId', 'contractId'], { unique: true, where: `state = 'pending'` })
+@Index(['userId', 'contractId'], { unique: true, where: `state = 'pending' AND kind <> 'payout'` })
+@Index(['at'], { where: `state = 'pending' AND kind = 'payout'` })
 @Index(['contractId', 'at'])
 export class Transaction {
   @PrimaryGeneratedColumn('uuid')
@@ -36,6 +37,10 @@ export class Transaction {
 
   @Column('uuid', { nullable: true })
   paymentAccountId: string | null;
+
+  /** The claim that a payout pays. */
+  @Column('uuid', { nullable: true, unique: true })
+  claimId: string | null;
 
   @Column('enum', { enum: transactionKindSchema.options })
   kind: TransactionKind;

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, In, LessThan, Repository } from 'typeorm';
+import { type EntityManager, In, LessThan, Not, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { isUniqueViolation } from '../database/unique-violation.js';
 import type { CoreHistoryEntry } from '../gateways/core-system/core-contract.schema.js';
@@ -21,6 +21,8 @@ export type NewTransaction = Pick<
   | 'dueDate'
   | 'securityStep'
 >;
+
+type NewPayout = Pick<Transaction, 'claimId' | 'userId' | 'contractId' | 'paymentAccountId' | 'amountKrw'>;
 
 type StateChange = Pick<Transaction, 'state'> &
   Partial<Pick<Transaction, 'receiptNo' | 'balanceAfterKrw' | 'failureReason'>>;
@@ -49,12 +51,23 @@ export class TransactionsService {
     });
   }
 
+  /** Payouts are excluded here and below: they block no payment, and their claim settles them. */
   listPendingTransactions(userId: string): Promise<Transaction[]> {
-    return this.transactions.findBy({ userId, state: 'pending' });
+    return this.transactions.findBy({ userId, state: 'pending', kind: Not('payout') });
   }
 
   listPendingCreatedBefore(instant: Date): Promise<Transaction[]> {
-    return this.transactions.findBy({ state: 'pending', at: LessThan(instant) });
+    return this.transactions.findBy({ state: 'pending', kind: Not('payout'), at: LessThan(instant) });
+  }
+
+  listPendingPayouts(): Promise<Transaction[]> {
+    return this.transactions.findBy({ state: 'pending', kind: 'payout' });
+  }
+
+  insertPendingPayout(manager: EntityManager, fields: NewPayout): Promise<Transaction> {
+    return manager.save(
+      manager.create(Transaction, { ...fields, kind: 'payout', feeKrw: '0', state: 'pending', at: new Date() }),
+    );
   }
 
   async insertPendingTransaction(manager: EntityManager, fields: NewTransaction): Promise<Transaction> {
@@ -66,9 +79,10 @@ export class TransactionsService {
     }
   }
 
-  /** Does nothing when the transition table forbids the change, so settling twice is harmless. */
-  async changeState(manager: EntityManager, id: string, change: StateChange): Promise<void> {
-    await manager.update(Transaction, { id, state: In(listSourceStates(change.state)) }, change);
+  /** Returns false, and does nothing, when the transition table forbids the change. */
+  async changeState(manager: EntityManager, id: string, change: StateChange): Promise<boolean> {
+    const { affected } = await manager.update(Transaction, { id, state: In(listSourceStates(change.state)) }, change);
+    return affected === 1;
   }
 
   /** Skips entries that are stored already, by transaction id or by receipt number. */

@@ -24,7 +24,8 @@ export function createDevice(platform = 'ios') {
 
 /** Reads the code in the newest SMS or deposit notice sent to `phone`. */
 export function readLatestCode(phone: string) {
-  return fakeState.messages.find((message) => message.phone === phone)?.text.match(/\d{4,6}/)?.[0] ?? '';
+  const messages = fakeState.messages.filter((message) => message.phone === phone);
+  return messages.flatMap(({ text }) => text.match(/\d{4,6}/) ?? [])[0] ?? '';
 }
 
 export function createWrongCode(code: string) {
@@ -53,6 +54,9 @@ export function createClient(accessToken: string) {
     get: (path: string) => api.get(path).auth(accessToken, { type: 'bearer' }),
     delete: (path: string) => api.delete(path).auth(accessToken, { type: 'bearer' }),
     post: (path: string, body = {}) => api.post(path).auth(accessToken, { type: 'bearer' }).send(body),
+    patch: (path: string, body = {}) => api.patch(path).auth(accessToken, { type: 'bearer' }).send(body),
+    upload: (path: string, content: Buffer) =>
+      api.post(path).auth(accessToken, { type: 'bearer' }).type('application/octet-stream').send(content),
   };
 }
 

@@ -7,6 +7,7 @@ import { JobRunner } from '../../src/jobs/job-runner.service.js';
 
 const stack = await startTestStack({ GATEWAY_TIMEOUT_MS: '3000' });
 
+export const { app } = stack;
 export const api = supertest(`${stack.serverUrl}/api`);
 export const database = stack.app.get(DataSource).manager;
 export const fakeState = stack.fakeServer.state;
@@ -24,6 +25,15 @@ export function advanceClock(seconds: number) {
 
 export function runDueJobs() {
   return stack.app.get(JobRunner).runDueJobs();
+}
+
+/** The retry delay of a failed job follows the database's clock, which tests cannot advance. */
+export async function retryFailedJobs() {
+  await database.query(
+    'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => $1) FROM graphile_worker.jobs WHERE attempts > 0',
+    [new Date()],
+  );
+  await runDueJobs();
 }
 
 export function injectFault(route: string, mode: Fault['mode'], ci?: string) {

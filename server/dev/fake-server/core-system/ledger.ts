@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { addToDate, getToday } from '../../../src/common/dates.js';
-import type { CoreContract } from '../../../src/gateways/core-system/core-contract.schema.js';
+import type { CoreContract, CoreHistoryEntry } from '../../../src/gateways/core-system/core-contract.schema.js';
 import type { TransactionOutcome } from '../../../src/gateways/core-system/core-transaction.schema.js';
 import { formatReceiptNo } from '../../fixtures/history.js';
 import type { FakeState } from '../state.js';
@@ -31,10 +31,20 @@ export function executePayment(
 
   account.balanceKrw = new Big(account.balanceKrw).minus(debitKrw).toFixed();
   updateContract(payment, quote.balanceAfterKrw);
+  const receiptNo = issueReceipt(state, history, { transactionId, kind, amountKrw, feeKrw });
+  return { result: 'done', receiptNo, balanceAfterKrw: quote.balanceAfterKrw, contract: structuredClone(contract) };
+}
+
+/** Adds `entry` to `history` and returns its receipt number. */
+export function issueReceipt(
+  state: FakeState,
+  history: CoreHistoryEntry[],
+  entry: Omit<CoreHistoryEntry, 'receiptNo' | 'at'>,
+): string {
   state.receiptCount += 1;
   const receiptNo = formatReceiptNo(getToday(), state.receiptCount);
-  history.unshift({ transactionId, receiptNo, kind, amountKrw, feeKrw, at: new Date().toISOString() });
-  return { result: 'done', receiptNo, balanceAfterKrw: quote.balanceAfterKrw, contract: structuredClone(contract) };
+  history.unshift({ ...entry, receiptNo, at: new Date().toISOString() });
+  return receiptNo;
 }
 
 function updateContract({ contract, kind, amountKrw }: Payment, balanceAfterKrw: string): void {

@@ -11,6 +11,8 @@ const percentageSchema = z.string().regex(/^-?\d{1,4}(\.\d{1,4})?$/);
 export const contractTermsSchema = z.object({
   startDate: z.iso.date(),
   maturityDate: z.iso.date().optional(),
+  /** The last covered day of a policy that lapsed or was closed early. */
+  coverageEndDate: z.iso.date().optional(),
   paidInstallmentCount: z.int().nonnegative().optional(),
   totalInstallmentCount: z.int().positive().optional(),
   interestRatePct: percentageSchema.optional(),
@@ -26,6 +28,8 @@ export const benefitSchema = z.object({
   name: z.string(),
   nameEn: z.string(),
   coverageKrw: krwSchema,
+  /** The part of the coverage that is used up; absent when none is. */
+  paidKrw: krwSchema.optional(),
 });
 
 export const coreContractSchema = z.object({

@@ -62,3 +62,7 @@ export interface CoreTransactionRequest extends CoreQuoteRequest {
   /** The fee that the member confirmed. The core system refuses any other with FEE_CHANGED. */
   feeKrw: string;
 }
+
+export interface CorePayoutRequest extends Pick<CoreQuoteRequest, 'contractNo' | 'accountId' | 'amountKrw'> {
+  benefitName: string;
+}

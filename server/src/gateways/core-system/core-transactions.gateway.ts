@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { CoreSystemClient } from './core-system.client.js';
 import {
+  type CorePayoutRequest,
   type CoreQuoteRequest,
   type CoreTransactionRequest,
   type QuoteOutcome,
@@ -30,6 +31,17 @@ export class CoreTransactionsGateway {
     return this.client.sendRequest({
       method: 'PUT',
       path: `/transactions/${transactionId}`,
+      ci,
+      body: request,
+      responseSchema: transactionOutcomeSchema,
+    });
+  }
+
+  /** Idempotent, like `submitTransaction`. */
+  submitPayout(ci: string, transactionId: string, request: CorePayoutRequest): Promise<TransactionOutcome> {
+    return this.client.sendRequest({
+      method: 'PUT',
+      path: `/payouts/${transactionId}`,
       ci,
       body: request,
       responseSchema: transactionOutcomeSchema,

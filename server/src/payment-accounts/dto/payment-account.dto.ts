@@ -2,7 +2,7 @@ import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { bankSchema } from '../../gateways/core-system/core-accounts.gateway.js';
 
-const paymentAccountSchema = bankSchema.extend({ id: z.string(), lastFourDigits: z.string() });
+export const paymentAccountSchema = bankSchema.extend({ id: z.string(), lastFourDigits: z.string() });
 
 export class PaymentAccountDto extends createZodDto(paymentAccountSchema) {}
 

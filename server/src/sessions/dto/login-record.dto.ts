@@ -10,8 +10,6 @@ const loginRecordSchema = z.object({
   at: z.iso.datetime(),
 });
 
-export class LoginRecordQueryDto extends createZodDto(z.object({ cursor: z.uuid().optional() })) {}
-
 export class LoginRecordPageDto extends createZodDto(
   z.object({ items: z.array(loginRecordSchema), nextCursor: z.string().nullable() }),
 ) {}

@@ -1,0 +1,48 @@
+import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import { INSTANT_COLUMN, KRW_COLUMN } from '../database/columns.js';
+
+export const AUDIT_ACTIONS = [
+  'claim_in_review',
+  'claim_more_info',
+  'claim_approved',
+  'claim_rejected',
+  'claim_document_viewed',
+  'irp_approved',
+  'irp_rejected',
+  'irp_photo_viewed',
+  'staff_created',
+  'staff_updated',
+  'staff_reset',
+] as const;
+type AuditAction = (typeof AUDIT_ACTIONS)[number];
+
+/** Append-only: a database trigger refuses UPDATE, DELETE and TRUNCATE. Names are copied as they were at the time. */
+@Entity('audit_entries')
+@Index(['at', 'id'])
+export class AuditEntry {
+  @PrimaryGeneratedColumn('uuid')
+  id: string;
+
+  @Column('uuid')
+  staffId: string;
+
+  @Column('text')
+  staffName: string;
+
+  @Column('enum', { enum: AUDIT_ACTIONS })
+  action: AuditAction;
+
+  /** The claim, document, application or staff account. */
+  @Column('uuid')
+  targetId: string;
+
+  /** A claim number, an application number or an email address. */
+  @Column('text')
+  targetLabel: string;
+
+  @Column({ ...KRW_COLUMN, nullable: true })
+  amountKrw: string | null;
+
+  @Column(INSTANT_COLUMN)
+  at: Date;
+}

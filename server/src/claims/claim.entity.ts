@@ -1,0 +1,85 @@
+import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn } from 'typeorm';
+import { Contract } from '../contracts/contract.entity.js';
+import { INSTANT_COLUMN, KRW_COLUMN } from '../database/columns.js';
+import { PaymentAccount } from '../payment-accounts/payment-account.entity.js';
+import { StaffAccount } from '../staff/staff-account.entity.js';
+import { User } from '../users/user.entity.js';
+import { CLAIM_STATES, type ClaimState } from './claim-state.js';
+import { TREATMENT_TYPES, type TreatmentType } from './treatment-types.js';
+
+@Entity('claims')
+@Index(['userId', 'createdAt'])
+@Index(['state', 'dueDate', 'id'])
+@Index(['dueDate', 'id'], { where: `state IN ('submitted', 'in_review')` })
+export class Claim {
+  @PrimaryGeneratedColumn('uuid')
+  id: string;
+
+  @Column('integer', { generated: 'increment' })
+  sequenceNumber: number;
+
+  /** Assigned at the first submission. */
+  @Column('text', { nullable: true, unique: true })
+  claimNo: string | null;
+
+  @Column('uuid')
+  userId: string;
+
+  @ManyToOne(() => User, { nullable: false })
+  user: User;
+
+  @Index()
+  @Column('uuid')
+  contractId: string;
+
+  @ManyToOne(() => Contract, { nullable: false })
+  contract: Contract;
+
+  @Column('enum', { enum: CLAIM_STATES })
+  state: ClaimState;
+
+  /** The number of state changes so far. A decision names the version that the reviewer saw. */
+  @Column('integer', { default: 0 })
+  version: number;
+
+  @Column('date', { nullable: true })
+  accidentDate: string | null;
+
+  @Column('enum', { enum: TREATMENT_TYPES, nullable: true })
+  treatmentType: TreatmentType | null;
+
+  @Column('text', { default: '' })
+  description: string;
+
+  @Column('uuid', { nullable: true })
+  payoutAccountId: string | null;
+
+  @ManyToOne(() => PaymentAccount)
+  payoutAccount: PaymentAccount | null;
+
+  /** When payment is due, counted from the latest submission. */
+  @Column('date', { nullable: true })
+  dueDate: string | null;
+
+  @Column('uuid', { nullable: true })
+  reviewerId: string | null;
+
+  @ManyToOne(() => StaffAccount)
+  reviewer: StaffAccount | null;
+
+  /** The policy's benefit under which the claim was approved. */
+  @Column('text', { nullable: true })
+  benefitName: string | null;
+
+  @Column({ ...KRW_COLUMN, nullable: true })
+  approvedAmountKrw: string | null;
+
+  @Column({ ...KRW_COLUMN, nullable: true })
+  paidAmountKrw: string | null;
+
+  @Column(INSTANT_COLUMN)
+  createdAt: Date;
+
+  @Column(INSTANT_COLUMN)
+  updatedAt: Date;
+}

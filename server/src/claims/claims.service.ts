@@ -1,0 +1,105 @@
+import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { type EntityManager, type FindOptionsWhere, Repository } from 'typeorm';
+import { DomainError } from '../common/errors/domain-error.js';
+import { fetchPage } from '../common/pagination.js';
+import { ClaimDocument } from './claim-document.entity.js';
+import { isPastClaimPeriod } from './claim-eligibility.js';
+import { ClaimEvent } from './claim-event.entity.js';
+import { assertTransition, canTransition } from './claim-state.js';
+import { Claim } from './claim.entity.js';
+import { type ClaimDto, type ClaimPageDto, mapToClaimDocumentDto, mapToClaimSummary } from './dto/claim.dto.js';
+import { CHECKLISTS } from './treatment-types.js';
+
+const MAX_DOCUMENTS_PER_SUBMISSION = 10;
+
+/** A member's filter has the owner as well as the id. */
+export type ClaimFilter = FindOptionsWhere<Claim> & { id: string };
+
+type StateChange = Pick<ClaimEvent, 'state'> & Partial<Pick<ClaimEvent, 'message' | 'staffName'>>;
+
+export function countRemainingDocuments({ state }: Claim, documents: ClaimDocument[]): number {
+  const unsubmittedDocuments = documents.filter(({ submittedInVersion }) => submittedInVersion === null);
+  return canTransition(state, 'submitted') ? MAX_DOCUMENTS_PER_SUBMISSION - unsubmittedDocuments.length : 0;
+}
+
+/** Reads claims and records their state changes. */
+@Injectable()
+export class ClaimsService {
+  constructor(@InjectRepository(Claim) private readonly claims: Repository<Claim>) {}
+
+  listClaims(userId: string, cursor: string | undefined): Promise<ClaimPageDto> {
+    const query = this.claims
+      .createQueryBuilder('claim')
+      .innerJoinAndSelect('claim.contract', 'contract')
+      .where({ userId });
+    return fetchPage(query, { sortProperty: 'createdAt', direction: 'DESC', cursor, mapRow: mapToClaimSummary });
+  }
+
+  async getClaim(where: ClaimFilter): Promise<Claim> {
+    const [claim] = await this.claims.find({
+      where,
+      relations: { contract: true, payoutAccount: true, reviewer: true },
+    });
+    if (!claim) {
+      throw createNotFoundError(where.id);
+    }
+    return claim;
+  }
+
+  /** Every change to a claim or its documents holds this lock. */
+  async lockClaim(manager: EntityManager, where: ClaimFilter): Promise<Claim> {
+    const claim = await manager.findOne(Claim, { where, lock: { mode: 'for_no_key_update' } });
+    if (!claim) {
+      throw createNotFoundError(where.id);
+    }
+    return claim;
+  }
+
+  listDocuments(claimId: string, manager: EntityManager = this.claims.manager): Promise<ClaimDocument[]> {
+    return manager.find(ClaimDocument, {
+      where: { claimId },
+      relations: { file: true },
+      order: { sequenceNumber: 'ASC' },
+    });
+  }
+
+  listEvents(claimId: string): Promise<ClaimEvent[]> {
+    return this.claims.manager.find(ClaimEvent, { where: { claimId }, order: { version: 'ASC' } });
+  }
+
+  async describeClaim(userId: string, id: string): Promise<ClaimDto> {
+    const claim = await this.getClaim({ id, userId });
+    const [documents, events] = await Promise.all([this.listDocuments(id), this.listEvents(id)]);
+    return mapToClaimDto(claim, documents, events);
+  }
+
+  /** Saves the locked `claim`, with any fields that the caller has set, in its new state. */
+  async changeState(manager: EntityManager, claim: Claim, change: StateChange): Promise<void> {
+    assertTransition(claim.state, change.state);
+    claim.state = change.state;
+    claim.version += 1;
+    claim.updatedAt = new Date();
+    await manager.save(claim);
+    await manager.insert(ClaimEvent, { ...change, claimId: claim.id, version: claim.version, at: claim.updatedAt });
+  }
+}
+
+export function mapToClaimDto(claim: Claim, documents: ClaimDocument[], events: ClaimEvent[]): ClaimDto {
+  const { description, payoutAccountId, payoutAccount, accidentDate, treatmentType } = claim;
+  return {
+    ...mapToClaimSummary(claim),
+    description,
+    payoutAccountId,
+    payoutAccount,
+    isPastClaimPeriod: accidentDate !== null && isPastClaimPeriod(accidentDate),
+    checklist: treatmentType ? CHECKLISTS[treatmentType] : [],
+    documents: documents.map(mapToClaimDocumentDto),
+    remainingDocumentCount: countRemainingDocuments(claim, documents),
+    events: events.map((event) => ({ ...event, at: event.at.toISOString() })),
+  };
+}
+
+function createNotFoundError(id: string): DomainError {
+  return new DomainError('NOT_FOUND', `Claim ${id} not found`);
+}

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+/** Decomposed Hangul takes up to three code units a syllable. */
+const MAX_CODE_UNITS_PER_CHARACTER = 3;
+
+/** Free text of at most `maxLength` code points, counted in NFC with one code point a line break. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength * MAX_CODE_UNITS_PER_CHARACTER)
+    .overwrite((text) => text.normalize('NFC').replaceAll('\r\n', '\n').trim())
+    .refine((text) => [...text].length <= maxLength, `must have at most ${maxLength} characters`)
+    .refine((text) => !text.includes('\0'), 'must not contain NUL');
+}

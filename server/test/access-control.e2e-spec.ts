@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import memberApi from '../openapi.json' with { type: 'json' };
+import staffApi from '../staff-openapi.json' with { type: 'json' };
+import { createDraft, createPolicyholder, PHOTO, postDocument, postDraft } from './support/claims.js';
+import { postIrpDraft } from './support/irp.js';
+import { addDevice, createMember } from './support/members.js';
+import { api } from './support/stack.js';
+import { createSignedInStaff } from './support/staff.js';
+
+/** Reads the OpenAPI files, so a new route is covered without a change here. Only public routes set `security`. */
+function listProtectedRoutes({ paths }) {
+  return Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations)
+      .filter(([, operation]) => !operation.security)
+      .map(([method, operation]) => ({
+        method,
+        path,
+        isUpload: 'application/octet-stream' in (operation.requestBody?.content ?? {}),
+      })),
+  );
+}
+
+function fillPath(path: string, ids = {}) {
+  return path.replace(/\{(\w+)\}/g, (_match, name) => ids[name] ?? randomUUID());
+}
+
+async function createOwnedIds() {
+  const owner = await addDevice(await createPolicyholder());
+  const claimId = await createDraft(owner);
+  const { body: document } = await postDocument(owner, claimId);
+  const { body: application } = await postIrpDraft(owner);
+  await owner.upload(`/irp/${application.id}/photo`, PHOTO);
+  const { body: notifications } = await owner.get('/notifications');
+  return {
+    claims: { id: claimId, documentId: document.id },
+    irp: { id: application.id },
+    notifications: { id: notifications.items[0].id },
+  };
+}
+
+const MEMBER_ROUTES = listProtectedRoutes(memberApi);
+const STAFF_ROUTES = listProtectedRoutes(staffApi);
+
+describe("another member's id", () => {
+  it.each(MEMBER_ROUTES.filter(({ path }) => /^\/(claims|irp|notifications)\/\{id\}/.test(path)))(
+    '$method $path answers 404',
+    async ({ method, path, isUpload }) => {
+      const idsByResource = await createOwnedIds();
+      const url = fillPath(path, idsByResource[path.split('/')[1]]);
+      const member = await createMember();
+
+      const { status } = await (isUpload
+        ? member.upload(url, PHOTO).query({ uploadId: randomUUID(), fileName: 'bill.jpg' })
+        : member[method](url, { consentAccepted: true }));
+
+      expect(status).toBe(404);
+    },
+  );
+
+  it.each(['contractId', 'paymentAccountId'])('as the %s of a claim answers 404', async (field) => {
+    const owner = await createPolicyholder();
+
+    expect((await postDraft({ ...(await createPolicyholder()), [field]: owner[field] })).status).toBe(404);
+  });
+
+  it('as the account of an IRP application answers 404', async () => {
+    const { paymentAccountId } = await createPolicyholder();
+
+    expect((await postIrpDraft(await createPolicyholder(), { paymentAccountId })).status).toBe(404);
+  });
+});
+
+describe('separation of member and staff credentials', () => {
+  it.each(STAFF_ROUTES)('$method $path refuses a member token', async ({ method, path }) => {
+    const { accessToken } = await createMember();
+
+    const { status } = await api[method](fillPath(path))
+      .auth(accessToken, { type: 'bearer' })
+      .set('Cookie', `ondam_staff_session=${accessToken}`);
+
+    expect(status).toBe(401);
+  });
+
+  it('every member route refuses a staff session', async () => {
+    const { cookie } = await createSignedInStaff(['reviewer', 'editor', 'admin']);
+    const [, token] = cookie.split('=');
+
+    const responses = await Promise.all(
+      MEMBER_ROUTES.map(({ method, path }) =>
+        api[method](fillPath(path)).auth(token, { type: 'bearer' }).set('Cookie', cookie),
+      ),
+    );
+
+    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([401]));
+  });
+});
+
+describe('staff roles', () => {
+  it.each([
+    ['reviewer', /^\/staff\/(claims|irp)/, ['editor', 'admin']],
+    ['admin', /^\/staff\/(accounts|audit-log)/, ['editor', 'reviewer']],
+  ])('refuses the routes of the %s role to the other roles', async (_role, pathPattern, otherRoles) => {
+    const staff = await createSignedInStaff(otherRoles);
+    const routes = STAFF_ROUTES.filter(({ path }) => pathPattern.test(path));
+
+    const responses = await Promise.all(routes.map(({ method, path }) => staff[method](fillPath(path))));
+
+    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([403]));
+  });
+});

@@ -1,0 +1,155 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { createSampleDocument } from '../dev/fixtures/sample-documents.js';
+import {
+  createDraft,
+  createImage,
+  createPolicyholder,
+  getClaim,
+  getClaimReview,
+  PHOTO,
+  postDocument,
+  submitDocument,
+} from './support/claims.js';
+import { database, sendInParallel } from './support/stack.js';
+import { createSignedInStaff } from './support/staff.js';
+
+const MAX_SIZE_BYTES = 10_485_760;
+const PDF = await createSampleDocument('bill.pdf');
+
+async function createClaimant() {
+  const member = await createPolicyholder();
+  return { member, claimId: await createDraft(member) };
+}
+
+async function uploadAndDownload(content: Buffer, variant = 'original') {
+  const { member, claimId } = await createClaimant();
+  const { body } = await postDocument(member, claimId, content).expect(201);
+  return member.get(`/claims/${claimId}/documents/${body.id}`).query({ variant }).responseType('blob').expect(200);
+}
+
+describe('document uploads', () => {
+  it('stores 10 of 15 parallel uploads', async () => {
+    const { member, claimId } = await createClaimant();
+
+    const responses = await sendInParallel(15, () => postDocument(member, claimId));
+
+    expect(responses.filter(({ body }) => body.code === 'DOCUMENT_LIMIT_REACHED')).toHaveLength(5);
+    expect((await getClaim(member, claimId)).documents).toHaveLength(10);
+  });
+
+  it('stores a retried upload once', async () => {
+    const { member, claimId } = await createClaimant();
+    const uploadId = randomUUID();
+
+    await sendInParallel(3, () => postDocument(member, claimId, PHOTO, { uploadId }).expect(201));
+
+    expect((await getClaim(member, claimId)).documents).toHaveLength(1);
+  });
+
+  it('accepts a file of exactly the size limit', async () => {
+    const { member, claimId } = await createClaimant();
+
+    expect((await postDocument(member, claimId, Buffer.concat([PHOTO], MAX_SIZE_BYTES))).status).toBe(201);
+  });
+
+  it.each([
+    ['a file one byte over the limit', 'FILE_TOO_LARGE', () => Buffer.concat([PHOTO], MAX_SIZE_BYTES + 1)],
+    ['HTML named .jpg', 'FILE_TYPE_UNSUPPORTED', () => Buffer.from('<html><script>alert(1)</script></html>')],
+    [
+      'an SVG',
+      'FILE_TYPE_UNSUPPORTED',
+      () => Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    ],
+    ['an empty file', 'FILE_EMPTY', () => Buffer.alloc(0)],
+    ['a truncated JPEG', 'FILE_DAMAGED', async () => (await createSampleDocument('bill.jpg')).subarray(0, 5000)],
+    ['a WebP image', 'IMAGE_FORMAT_UNSUPPORTED', () => createImage().webp().toBuffer()],
+  ])('refuses %s with %s and keeps the other documents', async (_name, code, createContent) => {
+    const { member, claimId } = await createClaimant();
+    await postDocument(member, claimId).expect(201);
+
+    const { body } = await postDocument(member, claimId, await createContent());
+
+    expect(body.code).toBe(code);
+    expect((await getClaim(member, claimId)).documents).toHaveLength(1);
+  });
+
+  it.each(['진단서 (1).pdf', '<script>alert(1)</script>.pdf'])(
+    'shows the name %s to member and reviewer',
+    async (fileName) => {
+      const { member, claimId } = await createClaimant();
+
+      await submitDocument(member, claimId, PDF, { fileName });
+
+      expect((await getClaim(member, claimId)).documents).toMatchObject([{ fileName }]);
+      expect((await getClaimReview(await createSignedInStaff(), claimId)).documents).toMatchObject([{ fileName }]);
+    },
+  );
+
+  it('composes a file name that macOS saved decomposed', async () => {
+    const { member, claimId } = await createClaimant();
+
+    const { body } = await postDocument(member, claimId, PDF, { fileName: '진단서.pdf'.normalize('NFD') });
+
+    expect(body.fileName).toBe('진단서.pdf');
+  });
+
+  it('removes an unsubmitted document', async () => {
+    const { member, claimId } = await createClaimant();
+    const { body } = await postDocument(member, claimId);
+
+    await member.delete(`/claims/${claimId}/documents/${body.id}`).expect(204);
+
+    expect((await getClaim(member, claimId)).documents).toEqual([]);
+  });
+
+  it('keeps a submitted document', async () => {
+    const { member, claimId } = await createClaimant();
+    const documentId = await submitDocument(member, claimId);
+
+    expect((await member.delete(`/claims/${claimId}/documents/${documentId}`)).body.code).toBe('STATE_CONFLICT');
+  });
+});
+
+describe('stored documents', () => {
+  it('takes the type from the content, not the name', async () => {
+    expect((await uploadAndDownload(PDF)).type).toBe('application/pdf');
+  });
+
+  it('applies the EXIF orientation', async () => {
+    const { body } = await uploadAndDownload(
+      await createImage(60, 40).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    );
+
+    expect(await sharp(body).metadata()).toMatchObject({ width: 40, height: 60 });
+  });
+
+  it('removes the metadata', async () => {
+    const { body } = await uploadAndDownload(
+      await createImage()
+        .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
+        .jpeg()
+        .toBuffer(),
+    );
+
+    expect(await sharp(body).metadata()).not.toHaveProperty('exif');
+  });
+
+  it.each([
+    ['original', 4096],
+    ['thumbnail', 320],
+  ])('limits the long edge of the %s to %i pixels', async (variant, width) => {
+    const { body } = await uploadAndDownload(await createImage(5000, 100).png().toBuffer(), variant);
+
+    expect(await sharp(body).metadata()).toMatchObject({ width });
+  });
+
+  it('encrypts the content', async () => {
+    await uploadAndDownload(PDF);
+
+    const rows = await database.query('SELECT encrypted_content FROM files');
+
+    expect(Buffer.concat(rows.map((row) => row.encrypted_content)).includes('%PDF')).toBe(false);
+  });
+});

@@ -1,0 +1,103 @@
+import { describe, expect, it } from 'vitest';
+import { createLapsedAccidentPolicy } from '../dev/fixtures/insurance-contracts.js';
+import { RECONCILE_PAYOUTS_JOB } from '../src/claims/claim-payouts.service.js';
+import { enqueueJob } from '../src/jobs/enqueue-job.js';
+import {
+  createApproval,
+  createPolicyholder,
+  getClaim,
+  postDecision,
+  startReview,
+  submitClaim,
+} from './support/claims.js';
+import { createPayer, listRequestedTransactions, postPayment } from './support/payments.js';
+import { database, injectFault, retryFailedJobs, runDueJobs, sendInParallel } from './support/stack.js';
+import { createSignedInStaff } from './support/staff.js';
+
+async function createApprovedClaim() {
+  const member = await createPolicyholder();
+  const claimId = await submitClaim(member);
+  await postDecision(await createSignedInStaff(), claimId, createApproval('148500'));
+  return { member, claimId };
+}
+
+describe('claim payouts', () => {
+  it('stays approved until the core system has paid', async () => {
+    const { member, claimId } = await createApprovedClaim();
+    expect(await getClaim(member, claimId)).toMatchObject({ state: 'approved', paidAmountKrw: null });
+
+    await runDueJobs();
+
+    expect(await getClaim(member, claimId)).toMatchObject({ state: 'paid', paidAmountKrw: '148500' });
+  });
+
+  it('pays once for 10 parallel approvals', async () => {
+    const member = await createPolicyholder();
+    const claimId = await submitClaim(member);
+    const reviewer = await createSignedInStaff();
+    const version = await startReview(reviewer, claimId);
+
+    const responses = await sendInParallel(10, () =>
+      reviewer.post(`/staff/claims/${claimId}/decision`, { version, decision: createApproval('1000') }),
+    );
+    await runDueJobs();
+
+    expect(responses.filter(({ ok }) => ok)).toHaveLength(1);
+    expect(await listRequestedTransactions(member)).toMatchObject([
+      { kind: 'payout', amountKrw: '1000', state: 'done' },
+    ]);
+    expect(member.bankAccount.balanceKrw).toBe('10001000');
+  });
+
+  it.each(['lost_response', 'error'] as const)('pays once when the first attempt ends in %s', async (mode) => {
+    const { member, claimId } = await createApprovedClaim();
+    injectFault('PUT /core/payouts', mode, member.ci);
+
+    await runDueJobs();
+    await retryFailedJobs();
+
+    expect((await getClaim(member, claimId)).state).toBe('paid');
+    expect(member.bankAccount.balanceKrw).toBe('10148500');
+  });
+
+  it('reconciles a payout whose job is gone', async () => {
+    const { member, claimId } = await createApprovedClaim();
+    await database.query('SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs');
+
+    await enqueueJob(database, RECONCILE_PAYOUTS_JOB, { payload: {}, key: 'test' });
+    await runDueJobs();
+
+    expect((await getClaim(member, claimId)).state).toBe('paid');
+  });
+
+  it('does not report a payout that the core system refused as paid', async () => {
+    const { member, claimId } = await createApprovedClaim();
+    member.customer.accounts = [];
+
+    await runDueJobs();
+
+    expect((await getClaim(member, claimId)).state).toBe('approved');
+    expect(await listRequestedTransactions(member)).toMatchObject([{ kind: 'payout', state: 'failed' }]);
+  });
+
+  it('pays on a lapsed policy', async () => {
+    const member = await createPayer(createLapsedAccidentPolicy());
+    const claimId = await submitClaim(member, { accidentDate: '2026-07-01' });
+
+    await postDecision(await createSignedInStaff(), claimId, {
+      ...createApproval(),
+      benefitName: '상해 치료·후유장해',
+    });
+    await runDueJobs();
+
+    expect((await getClaim(member, claimId)).state).toBe('paid');
+  });
+
+  it('accepts a premium while a payout on the policy is pending', async () => {
+    const { member } = await createApprovedClaim();
+
+    const { body } = await postPayment(member, { kind: 'premium', amountKrw: '34200', dueDate: '2027-01-25' });
+
+    expect(body.state).toBe('done');
+  });
+});

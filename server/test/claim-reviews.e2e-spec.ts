@@ -1,0 +1,194 @@
+import { describe, expect, it } from 'vitest';
+import {
+  createApproval,
+  createDraft,
+  createImage,
+  createPolicyholder,
+  getClaim,
+  getClaimReview,
+  postDecision,
+  postDocument,
+  startReview,
+  submitClaim,
+  submitDocument,
+} from './support/claims.js';
+import { advanceClock, runDueJobs, sendInParallel } from './support/stack.js';
+import { createSignedInStaff } from './support/staff.js';
+
+const MORE_INFO = { type: 'more_info', message: '진료비 세부내역서를 보내 주세요.' };
+
+async function createReviewCase() {
+  const member = await createPolicyholder();
+  return { member, claimId: await submitClaim(member), reviewer: await createSignedInStaff() };
+}
+
+async function listQueueIds(reviewer, query) {
+  const { body } = await reviewer.get('/staff/claims').query(query).expect(200);
+  return body.items.map(({ id }) => id);
+}
+
+describe('claim queue', () => {
+  it('lists the earliest due date first', async () => {
+    const { claimId: laterClaimId } = await createReviewCase();
+    advanceClock(-3 * 86_400);
+    const { claimId: earlierClaimId, reviewer } = await createReviewCase();
+
+    expect(await listQueueIds(reviewer, {})).toEqual([earlierClaimId, laterClaimId]);
+  });
+
+  it('finds a claim by member name and leaves drafts out', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await createDraft(member);
+
+    expect(await listQueueIds(reviewer, { state: 'all', search: member.person.name })).toEqual([claimId]);
+  });
+
+  it('searches for % as text', async () => {
+    const { reviewer } = await createReviewCase();
+
+    expect(await listQueueIds(reviewer, { search: '%' })).toEqual([]);
+  });
+
+  it('filters by the reviewer who started the review', async () => {
+    const { claimId, reviewer } = await createReviewCase();
+
+    await startReview(reviewer, claimId);
+
+    expect(await listQueueIds(reviewer, { assignee: 'me' })).toEqual([claimId]);
+  });
+
+  it('pages through claims with one due date without a gap or repeat', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    const claimIds = [claimId];
+    while (claimIds.length < 35) {
+      claimIds.push(await submitClaim(member));
+    }
+    const search = member.person.name;
+
+    const { body: firstPage } = await reviewer.get('/staff/claims').query({ search });
+    const secondPageIds = await listQueueIds(reviewer, { search, cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items.map(({ id }) => id), ...secondPageIds]).toEqual(claimIds.toSorted());
+  });
+});
+
+describe('request for more information', () => {
+  it.each(['more_info', 'rejected'])('refuses %s without a message', async (type) => {
+    const { claimId, reviewer } = await createReviewCase();
+
+    expect((await postDecision(reviewer, claimId, { type, message: ' ' })).status).toBe(400);
+  });
+
+  it("shows the member the message but not the reviewer's name", async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+
+    await postDecision(reviewer, claimId, MORE_INFO);
+
+    expect((await getClaim(member, claimId)).events.at(-1)).toEqual({
+      state: 'more_info',
+      message: MORE_INFO.message,
+      at: new Date().toISOString(),
+    });
+  });
+
+  it('allows 10 more documents', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await postDecision(reviewer, claimId, MORE_INFO);
+
+    await sendInParallel(11, () => postDocument(member, claimId));
+
+    expect((await getClaim(member, claimId)).documents).toHaveLength(11);
+  });
+
+  it('hides an added document from the reviewer until it is submitted', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await postDecision(reviewer, claimId, MORE_INFO);
+
+    const { body } = await postDocument(member, claimId);
+
+    expect((await getClaimReview(reviewer, claimId)).documents).toHaveLength(1);
+    await reviewer.get(`/staff/claims/${claimId}/documents/${body.id}`).expect(404);
+  });
+
+  it('marks the resubmitted document as new', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await postDecision(reviewer, claimId, MORE_INFO);
+
+    await submitDocument(member, claimId);
+
+    expect(await getClaimReview(reviewer, claimId)).toMatchObject({
+      state: 'submitted',
+      documents: [{ isNew: false }, { isNew: true }],
+    });
+  });
+});
+
+describe('claim decisions', () => {
+  it('refuses a decision on a claim that changed meanwhile', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    const version = await startReview(reviewer, claimId);
+    const otherReviewer = await createSignedInStaff();
+    await otherReviewer.post(`/staff/claims/${claimId}/decision`, { version, decision: MORE_INFO });
+    await submitDocument(member, claimId);
+
+    const { status, body } = await reviewer.post(`/staff/claims/${claimId}/decision`, {
+      version,
+      decision: createApproval(),
+    });
+
+    expect([status, body.code]).toEqual([409, 'VERSION_CONFLICT']);
+  });
+
+  it('refuses to approve a rejected claim', async () => {
+    const { claimId, reviewer } = await createReviewCase();
+    const { body: claim } = await postDecision(reviewer, claimId, {
+      type: 'rejected',
+      message: '보장하지 않는 치료예요.',
+    });
+
+    const { body } = await reviewer.post(`/staff/claims/${claimId}/decision`, {
+      version: claim.version,
+      decision: createApproval(),
+    });
+
+    expect(body.code).toBe('STATE_CONFLICT');
+  });
+
+  it.each([
+    ['100000', 200],
+    ['100001', 422],
+  ])('answers an approval of %s with %i when 100,000 of the coverage remains', async (amountKrw, status) => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await postDecision(reviewer, claimId, createApproval('200000'));
+    await runDueJobs();
+
+    expect((await postDecision(reviewer, await submitClaim(member), createApproval(amountKrw))).status).toBe(status);
+  });
+
+  it('lets only one of two parallel claims take the remaining coverage', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    const claimIds = [claimId, await submitClaim(member)];
+
+    const responses = await Promise.all(claimIds.map((id) => postDecision(reviewer, id, createApproval('200000'))));
+
+    expect(responses.map(({ body }) => body.code ?? body.state).toSorted()).toEqual([
+      'AMOUNT_EXCEEDS_COVERAGE',
+      'approved',
+    ]);
+  });
+
+  it('flags only the file that a paid claim on the policy already used', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    const { body: paidClaim } = await postDecision(reviewer, claimId, createApproval());
+    await runDueJobs();
+    const nextClaimId = await createDraft(member);
+    await postDocument(member, nextClaimId, await createImage(60, 40, 'gray').jpeg().toBuffer());
+
+    await submitDocument(member, nextClaimId);
+
+    expect((await getClaimReview(reviewer, nextClaimId)).documents).toMatchObject([
+      { duplicateOfClaimNo: null },
+      { duplicateOfClaimNo: paidClaim.claimNo },
+    ]);
+  });
+});
