@@ -1,5 +1,6 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
@@ -31,6 +32,7 @@ const APP_LAYERS = [
   ['screens'],
   ['navigation'],
 ];
+const CONSOLE_LAYERS = [['lib', 'theme'], ['api', 'state', 'i18n'], ['components', 'hooks'], ['pages'], ['navigation']];
 
 const TEST_FILES = ['**/*.spec.ts', 'server/test/**', 'app/tests/**'];
 const DEV_IMPORT = { regex: '(^|/)dev/', message: 'Production source must not import from a dev directory.' };
@@ -67,6 +69,7 @@ export default defineConfig(
     '**/expo-env.d.ts',
   ]),
   { files: ['{app,dev}/**/*.{ts,tsx}'], extends: [expoConfig] },
+  { files: ['console/src/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: { globals: globals.node, parserOptions: { projectService: true } },
@@ -83,12 +86,13 @@ export default defineConfig(
     },
   },
   {
-    files: ['{app,server}/src/**/*.{ts,tsx}'],
+    files: ['{app,console,server}/src/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }] },
   },
-  restrictImports(['app/*.{ts,tsx}', 'server/src/**/*.ts'], ['dev']),
+  restrictImports(['app/*.{ts,tsx}', 'console/src/*.tsx', 'server/src/**/*.ts'], ['dev']),
   restrictLayers('server/src', SERVER_LAYERS),
   restrictLayers('app/src', APP_LAYERS),
+  restrictLayers('console/src', CONSOLE_LAYERS),
   restrictImports(
     ['app/src/components/shared/**/*.{ts,tsx}'],
     ['api', 'state', 'services', 'runtime', 'screens', 'navigation'],

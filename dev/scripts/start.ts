@@ -31,10 +31,12 @@ async function startDevelopment(): Promise<void> {
   await exitIfPortIsInUse(DEV_PORTS.api, 'API_PORT');
   await exitIfPortIsInUse(DEV_PORTS.fakeServer, 'FAKE_SERVER_PORT');
   await exitIfPortIsInUse(DEV_PORTS.expo, 'EXPO_PORT');
+  await exitIfPortIsInUse(DEV_PORTS.console, 'CONSOLE_PORT');
   prepareDatabase();
 
   console.log(`
   App          http://localhost:${DEV_PORTS.expo}
+  Console      http://localhost:${DEV_PORTS.console}/console/
   API          http://localhost:${DEV_PORTS.api}/api
   Test logins  http://localhost:${DEV_PORTS.fakeServer} (also in dev/README.md)
 `);
@@ -43,6 +45,11 @@ async function startDevelopment(): Promise<void> {
     [
       { name: 'fakes', command: 'npm run --silent dev:fakes', cwd: 'server' },
       { name: 'api', command: `wait-on tcp:127.0.0.1:${DEV_PORTS.fakeServer} && npm run --silent dev`, cwd: 'server' },
+      {
+        name: 'console',
+        command: `wait-on tcp:127.0.0.1:${DEV_PORTS.api} && vite --port ${DEV_PORTS.console} --strictPort --logLevel warn`,
+        cwd: 'console',
+      },
       {
         name: 'app',
         // Expo starts last, so an app that loads can always reach the API.

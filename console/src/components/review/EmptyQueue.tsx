@@ -1,0 +1,47 @@
+import { Button } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoCheckmarkDoneOutline, IoSearchOutline } from 'react-icons/io5';
+import { useSearchParams } from 'react-router';
+import { useRefreshQueue } from '../../api/reviews';
+import type { QueueName } from '../../api/types';
+import { useQueueView } from '../../hooks/useQueueView';
+import { useUrlFilters } from '../../hooks/useUrlFilters';
+import { EmptyState } from '../shared/EmptyState';
+
+export function EmptyQueue({ queueName }: { queueName: QueueName }): ReactElement {
+  const { t } = useTranslation();
+  const [searchParams, setSearchParams] = useSearchParams();
+  const { updateFilters } = useUrlFilters();
+  const view = useQueueView(queueName);
+  const refreshQueue = useRefreshQueue(queueName);
+  const isFiltered = [...searchParams.keys()].some((name) => name !== 'view');
+
+  if (!isFiltered) {
+    return (
+      <EmptyState
+        icon={IoCheckmarkDoneOutline}
+        tone="success"
+        title={t('queue.empty.title')}
+        message={t(`queue.empty.${view}`)}
+      >
+        <Button variant="light" onClick={refreshQueue}>
+          {t('queue.empty.action')}
+        </Button>
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState icon={IoSearchOutline} title={t('common.noMatches.title')} message={t('common.noMatches.message')}>
+      {view === 'all' ? (
+        <Button variant="light" onClick={() => setSearchParams({ view })}>
+          {t('common.clearFilters')}
+        </Button>
+      ) : (
+        <Button variant="light" onClick={() => updateFilters({ view: 'all' })}>
+          {t('queue.searchAll')}
+        </Button>
+      )}
+    </EmptyState>
+  );
+}

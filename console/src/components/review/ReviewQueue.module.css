@@ -1,0 +1,35 @@
+.workspace {
+  display: flex;
+  min-width: 640px;
+  height: 100%;
+  background: var(--color-surfaceVariant);
+}
+
+.queue {
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  width: 280px;
+  border-right: 1px solid var(--color-border);
+  background: var(--color-background);
+}
+
+.list {
+  display: grid;
+  flex: 1;
+  grid-template-columns: 100%;
+  grid-auto-rows: max-content;
+  gap: 8px;
+  overflow-y: auto;
+  padding: 0 14px 14px;
+}
+
+.hints {
+  display: flex;
+  justify-content: center;
+  gap: 16px;
+  padding: 8px;
+  border-top: 1px solid var(--color-border);
+  color: var(--color-caption);
+  font-size: 0.75rem;
+}

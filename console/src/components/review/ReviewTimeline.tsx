@@ -1,0 +1,39 @@
+import { Text } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoCheckmarkCircle } from 'react-icons/io5';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Quote } from '../shared/Quote';
+import { DetailSection } from './DetailSection';
+import classes from './ReviewTimeline.module.css';
+
+export interface TimelineEvent {
+  title: string;
+  at: string;
+  staffName?: string | null;
+  message?: string | null;
+}
+
+export function ReviewTimeline({ events }: { events: TimelineEvent[] }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  return (
+    <DetailSection title={t('review.timeline')}>
+      <ol className={classes.timeline}>
+        {events.map(({ title, at, staffName, message }, index) => (
+          <li key={index} className={classes.event}>
+            <IoCheckmarkCircle size={22} className={classes.marker} aria-hidden />
+            <Text size="sm" fw={600}>
+              {title}
+            </Text>
+            <Text size="xs" c="dimmed" mb={4}>
+              {formatDateTime(at)}
+              {staffName && ` · ${staffName}`}
+            </Text>
+            {message && <Quote text={message} />}
+          </li>
+        ))}
+      </ol>
+    </DetailSection>
+  );
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDecisionDraft } from '../../state/decisionDraftStore';
+import { Quote } from '../shared/Quote';
+import { DetailSection } from './DetailSection';
+
+/** Shows what the reviewer typed for an item that cannot be decided in its current state. */
+export function UnsentDraft({ id }: { id: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const [{ amountText, message }] = useDecisionDraft(id);
+  if (!amountText && !message) {
+    return null;
+  }
+  return (
+    <DetailSection title={t('review.unsentDraft')}>
+      {amountText && <Quote text={amountText} />}
+      {message && <Quote text={message} />}
+    </DetailSection>
+  );
+}

@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { ApiError } from '../lib/apiError';
+
+export function useErrorMessage(error: unknown): string {
+  const { t } = useTranslation();
+  if (!(error instanceof ApiError)) {
+    return t('errors.INTERNAL_ERROR');
+  }
+  const { retryAfterSeconds = 60 } = error.details;
+  return t(`errors.${error.code}`, { minutes: Math.ceil(retryAfterSeconds / 60) });
+}

@@ -1,0 +1,68 @@
+export const accounts = {
+  title: 'Staff',
+  description: 'Who can sign in to the console, and what they can do.',
+  add: 'Add staff member',
+  create: 'Create setup link',
+  name: 'Name',
+  nameRequired: 'Enter a name.',
+  roles: 'Roles',
+  rolesRequired: 'Choose at least one role.',
+  changeRoles: 'Change roles',
+  actions: 'Actions',
+  manage: 'Manage {{name}}',
+  roleNames: { reviewer: 'Reviewer', editor: 'Editor', admin: 'Admin' },
+  roleDescriptions: {
+    reviewer: 'Reads documents and decides claims and IRP applications',
+    editor: 'Responsible for content; sees no member data',
+    admin: 'Manages staff and reads the audit log',
+  },
+  statuses: { active: 'Active', pending: 'Setup pending', inactive: 'Deactivated' },
+  invitation: {
+    title: 'Send this setup link',
+    message: 'Give it only to {{name}}. It works once, until {{expiresAt}}, and won’t be shown again.',
+    link: 'Setup link',
+    copy: 'Copy link',
+    copied: 'Copied',
+  },
+  reset: {
+    action: 'Reset sign-in',
+    title: 'Reset this sign-in?',
+    message:
+      '{{name}} is signed out, and their password and authenticator stop working. You get a new setup link for them.',
+  },
+  deactivate: {
+    action: 'Deactivate',
+    title: 'Deactivate this account?',
+    message: '{{name}} is signed out at once and can’t sign in until reactivated.',
+  },
+  activate: {
+    action: 'Reactivate',
+    title: 'Reactivate this account?',
+    message: '{{name}} can sign in again with the same roles.',
+  },
+};
+
+export const auditLog = {
+  title: 'Audit log',
+  description: 'Every decision, document view and staff change. Entries can’t be edited or deleted.',
+  search: 'Staff name, number or email',
+  time: 'Time (Seoul)',
+  staff: 'Staff member',
+  action: 'Action',
+  anyAction: 'Any action',
+  target: 'Subject',
+  amount: 'Amount',
+  actions: {
+    claim_in_review: 'Started a claim review',
+    claim_more_info: 'Asked for more information',
+    claim_approved: 'Approved a claim',
+    claim_rejected: 'Rejected a claim',
+    claim_document_viewed: 'Viewed a claim document',
+    irp_approved: 'Approved an IRP application',
+    irp_rejected: 'Rejected an IRP application',
+    irp_photo_viewed: 'Viewed an ID photo',
+    staff_created: 'Added a staff member',
+    staff_updated: 'Changed a staff account',
+    staff_reset: 'Reset a staff sign-in',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '../en';
+import { accounts, auditLog } from './admin';
+import { auth, setup } from './auth';
+import { claims } from './claims';
+import { common, navigation, settings } from './common';
+import { errors } from './errors';
+import { irp } from './irp';
+import { documents, queue, review, shortcuts } from './review';
+
+export const ko: Translation = {
+  accounts,
+  auditLog,
+  auth,
+  claims,
+  common,
+  documents,
+  errors,
+  irp,
+  navigation,
+  queue,
+  review,
+  settings,
+  setup,
+  shortcuts,
+};

@@ -1,0 +1,13 @@
+.shell {
+  display: flex;
+  height: 100dvh;
+}
+
+.main {
+  position: relative;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+  overflow: auto;
+}
