@@ -1,0 +1,20 @@
+import { expect } from '@playwright/test';
+import { en } from '../../console/src/i18n/locales/en';
+import { ko } from '../../console/src/i18n/locales/ko';
+import { ConsoleDriver } from './ConsoleDriver';
+import { test as base } from './test';
+
+export const test = base.extend<{ staff: ConsoleDriver }>({
+  staff: async ({ page, locale }, runTest) => {
+    const pageErrors: string[] = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) {
+        pageErrors.push(message.text());
+      }
+    });
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await runTest(new ConsoleDriver(page, locale === 'ko-KR' ? ko : en));
+    expect(pageErrors).toEqual([]);
+  },
+});
