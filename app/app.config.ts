@@ -57,11 +57,8 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
       // Expo declares READ_EXTERNAL_STORAGE up to Android 12, and modules/device-security declares READ_PHONE_STATE.
       permissions: ['android.permission.READ_PHONE_NUMBERS'],
       // DETECT_SCREEN_CAPTURE must stay: expo-screen-capture registers a callback that needs it at launch.
-      blockedPermissions: [
-        'android.permission.READ_MEDIA_IMAGES',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-      ],
+      // So must WRITE_EXTERNAL_STORAGE: below Android 10, expo-image-picker opens the camera only with it.
+      blockedPermissions: ['android.permission.READ_MEDIA_IMAGES', 'android.permission.SYSTEM_ALERT_WINDOW'],
       adaptiveIcon: {
         foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
         monochromeImage: `${assetsDirectory}/adaptive-icon.png`,

@@ -18,7 +18,7 @@ interface IrpDecision {
   message?: string;
 }
 
-/** Acts as a reviewer on the customer's newest submitted claim. `in_review` precedes every other decision. */
+/** Acts as a reviewer on the customer's newest submitted claim. */
 export async function decideClaim({ ci }: Customer, decision: ClaimDecision): Promise<void> {
   await fakeServer.sendRequest('/test/claim-decisions', { ci, ...decision });
 }

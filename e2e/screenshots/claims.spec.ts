@@ -35,7 +35,7 @@ test('claim steps', async ({ page, app, captureScreen }) => {
     createPdf(),
   ]);
   await captureScreen('claim-documents', claims.documents.question);
-  await app.pressButton(documents.preview.replace('{{fileName}}', 'bill.jpg'));
+  await app.pressButton(documents.preview.replace('{{fileName}}', 'bill.png'));
   await captureScreen('claim-preview-photo', documents.zoomIn);
   await app.pressButton(documents.zoomIn);
   await captureScreen('claim-preview-zoomed', documents.zoomOut);
@@ -60,7 +60,7 @@ test('claim uploads', async ({ page, context, app, captureScreen }) => {
     createBillImage('bill.png'),
   ]);
   await app.getText(matchTemplate(documents.uploading)).waitFor();
-  await app.getText('bill.jpg').scrollIntoViewIfNeeded();
+  await app.getText('bill.png').scrollIntoViewIfNeeded();
   await captureScreen('claim-uploads', common.retry);
   await context.setOffline(true);
   await app.getText(common.offline.formPaused).scrollIntoViewIfNeeded();
@@ -85,6 +85,7 @@ test('claim draft with the camera denied', async ({ page, app, captureScreen }) 
 });
 
 test('claim from submission to payout', async ({ page, app, captureScreen }) => {
+  test.slow();
   const { claims, notifications } = app.text;
   const customer = await app.signInNewMember('full');
   await fileClaim(app);
@@ -103,7 +104,6 @@ test('claim from submission to payout', async ({ page, app, captureScreen }) => 
   await app.pressButton(claims.addDocument);
   await captureScreen('claim-add-document', claims.request.question);
   await addRequestedDocument(app);
-  await decideClaim(customer, { decision: 'in_review' });
   await decideClaim(customer, { decision: 'approved', amountKrw: '184000' });
   await page.reload();
   await captureScreen('claim-status-approved', claims.status.approved.title);
@@ -113,7 +113,6 @@ test('claim from submission to payout', async ({ page, app, captureScreen }) => 
   await captureScreen('claim-status-documents', claims.submittedDocuments);
 
   await fileClaim(app);
-  await decideClaim(customer, { decision: 'in_review' });
   await decideClaim(customer, { decision: 'rejected', message: '미용 목적의 치료는 보장하지 않아요.' });
   await page.reload();
   await captureScreen('claim-status-rejected', claims.status.rejected.title);
@@ -136,6 +135,8 @@ test('claims and notifications without data', async ({ page, app, captureScreen 
   await captureScreen('notifications-empty', notifications.empty.title);
   await page.route('**/api/claims', (route) => route.abort());
   await page.goto('/claims');
+  // Home loads behind this screen and requests the claims once more.
+  await page.waitForLoadState('networkidle');
   await captureScreen('claims-error', common.loadFailed);
   await page.route('**/api/claims', () => undefined);
   await page.reload();

@@ -15,7 +15,7 @@ export type DocumentSource = 'camera' | 'library' | 'files';
 export interface LocalFile {
   uri: string;
   fileName: string;
-  isImage: boolean;
+  isPhoto: boolean;
 }
 
 export interface DocumentFilesService {
@@ -23,7 +23,7 @@ export interface DocumentFilesService {
   pickFiles: (source: DocumentSource, maxCount: number) => Promise<LocalFile[]>;
   /** Returns, once, the photos of a picker during which Android destroyed the app's activity. */
   takePendingFiles: () => Promise<LocalFile[]>;
-  /** Replaces an image with a scaled JPEG. Any other file is returned unchanged. */
+  /** Replaces a photo with a scaled JPEG. Any other file is returned unchanged. */
   prepareFile: (file: LocalFile) => Promise<LocalFile>;
   /** Returns the size in bytes. */
   measureFile: (file: LocalFile) => Promise<number>;
@@ -55,7 +55,7 @@ export const documentFiles: DocumentFilesService = {
         return (assets ?? []).map(({ uri, name, mimeType }) => ({
           uri,
           fileName: name,
-          isImage: mimeType?.startsWith('image/') ?? false,
+          isPhoto: isPhotoType(mimeType),
         }));
       }
     }
@@ -69,12 +69,12 @@ export const documentFiles: DocumentFilesService = {
   async prepareFile(file) {
     // A JPEG is converted too, because iOS labels some HEIC photos as JPEG.
     // An image that does not decode is sent as it is, so that the server names the cause.
-    const jpegUri = file.isImage ? await convertPhoto(file.uri).catch(() => null) : null;
+    const jpegUri = file.isPhoto ? await convertPhoto(file.uri).catch(() => null) : null;
     if (jpegUri === null) {
-      return { ...file, isImage: false };
+      return { ...file, isPhoto: false };
     }
     releaseLocalFile(file.uri);
-    return { uri: jpegUri, fileName: `${file.fileName.replace(/\.\w+$/, '')}.jpg`, isImage: true };
+    return { uri: jpegUri, fileName: `${file.fileName.replace(/\.\w+$/, '')}.jpg`, isPhoto: true };
   },
 
   measureFile: ({ uri }) => measureLocalFile(uri),
@@ -82,6 +82,11 @@ export const documentFiles: DocumentFilesService = {
   releaseFile: ({ uri }) => releaseLocalFile(uri),
 };
 
+/** A PNG file stays as it is: JPEG would turn a scan's transparent background black. */
+function isPhotoType(mimeType: string | undefined): boolean {
+  return mimeType !== 'image/png' && Boolean(mimeType?.startsWith('image/'));
+}
+
 function listPhotos({ assets }: ImagePickerResult): LocalFile[] {
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, fileName: fileName ?? DEFAULT_PHOTO_NAME, isImage: true }));
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, fileName: fileName ?? DEFAULT_PHOTO_NAME, isPhoto: true }));
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useImageUri } from '../../api/files';
 import type { StoredFile } from '../../lib/storedFile';
 import { spacing } from '../../theme/tokens';
@@ -10,13 +10,8 @@ import { PrivateImage } from '../shared/PrivateImage';
 import { Touchable } from '../shared/Touchable';
 import { FilePreview } from './FilePreview';
 
-interface FileThumbnailProps {
-  file: StoredFile;
-  contentFit?: 'cover' | 'contain';
-}
-
 /** Fills a FileTile, and opens the file's preview. */
-export function FileThumbnail({ file, contentFit }: FileThumbnailProps): ReactNode {
+export function FileThumbnail({ file }: { file: StoredFile }): ReactNode {
   const { t } = useTranslation();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const { fileName, thumbnailPath } = file;
@@ -30,7 +25,7 @@ export function FileThumbnail({ file, contentFit }: FileThumbnailProps): ReactNo
         {thumbnailPath === null ? (
           <FileLabel icon="document-text" fileName={fileName} />
         ) : (
-          <ImageThumbnail file={file} path={thumbnailPath} contentFit={contentFit} />
+          <ImageThumbnail file={file} path={thumbnailPath} />
         )}
       </Touchable>
       {isPreviewOpen && <FilePreview file={file} onClose={() => setIsPreviewOpen(false)} />}
@@ -38,9 +33,15 @@ export function FileThumbnail({ file, contentFit }: FileThumbnailProps): ReactNo
   );
 }
 
-function ImageThumbnail({ file, path, contentFit }: FileThumbnailProps & { path: string }): ReactNode {
+function ImageThumbnail({ file, path }: { file: StoredFile; path: string }): ReactNode {
   const { data: uri } = useImageUri(file.id, path);
-  return uri ? <PrivateImage uri={uri} contentFit={contentFit} /> : <FileLabel icon="image" fileName={file.fileName} />;
+  return uri ? (
+    <View style={styles.image}>
+      <PrivateImage uri={uri} contentFit="contain" />
+    </View>
+  ) : (
+    <FileLabel icon="image" fileName={file.fileName} />
+  );
 }
 
 function FileLabel({ icon, fileName }: { icon: IconName; fileName: string }): ReactNode {
@@ -56,4 +57,5 @@ function FileLabel({ icon, fileName }: { icon: IconName; fileName: string }): Re
 
 const styles = StyleSheet.create({
   thumbnail: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
+  image: { flex: 1, alignSelf: 'stretch' },
 });

@@ -53,9 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     overflow: 'hidden',
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surfaceVariant,
+    backgroundColor: colors.border,
   },
   page: { width: '31.4%', maxWidth: 132, aspectRatio: 0.87 },
   card: { width: '100%', maxWidth: sizes.dialogMaxWidth, aspectRatio: 1.586, alignSelf: 'center' },

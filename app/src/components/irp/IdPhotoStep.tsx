@@ -70,7 +70,7 @@ export function IdPhotoStep({ header, draft, onExit }: IdPhotoStepProps): ReactN
       <OfflineNotice />
       <FileTile fileName={t('irp.fields.idPhoto')} shape="card">
         {photo ? (
-          <FileThumbnail file={photo} contentFit="contain" />
+          <FileThumbnail file={photo} />
         ) : (
           <View style={styles.guide}>
             <Icon name="id-card-outline" size={56} color="primary" />

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ export function ChoiceField<Value extends string>({
   ...frameProps
 }: ChoiceFieldProps<Value>): ReactNode {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <FieldFrame {...frameProps}>
       <View role="radiogroup" aria-label={frameProps.label} style={styles.options}>
@@ -31,9 +33,14 @@ export function ChoiceField<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onSelect(value)}
-              style={[styles.option, isSelected && styles.selectedOption]}
+              style={[styles.option, isCompact && styles.fullWidthOption, isSelected && styles.selectedOption]}
             >
-              <AppText variant="secondary" weight="semibold" color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}>
+              <AppText
+                variant="secondary"
+                weight="semibold"
+                align="center"
+                color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}
+              >
                 {label}
               </AppText>
             </Touchable>
@@ -48,8 +55,7 @@ const useStyles = createThemedStyles((colors) => ({
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flexGrow: 1,
-    minWidth: '30%',
-    maxWidth: '100%',
+    flexBasis: '30%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
@@ -57,5 +63,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
+  fullWidthOption: { flexBasis: '100%' },
   selectedOption: { backgroundColor: colors.primary },
 }));

@@ -1,8 +1,10 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { documentFiles } from '../../../src/services/documentFiles';
 import { releaseLocalFile } from '../../../src/services/localFiles';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -10,7 +12,7 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('../../../src/services/localFiles');
 
-const PHOTO = { uri: 'file:///cache/original.heic', fileName: 'IMG_0042.HEIC', isImage: true };
+const PHOTO = { uri: 'file:///cache/original.heic', fileName: 'IMG_0042.HEIC', isPhoto: true };
 
 function mockImage(width: number, height: number) {
   const image = {
@@ -69,9 +71,19 @@ it('leaves an image that does not decode for the server to refuse', async () => 
 });
 
 it('leaves a PDF unchanged', async () => {
-  const pdf = { uri: 'file:///cache/1.pdf', fileName: '진단서 (1).pdf', isImage: false };
+  const pdf = { uri: 'file:///cache/1.pdf', fileName: '진단서 (1).pdf', isPhoto: false };
 
   expect(await documentFiles.prepareFile(pdf)).toEqual(pdf);
+});
+
+it.each([
+  ['image/heic', true],
+  ['image/png', false],
+  ['application/pdf', false],
+])('gives a picked file of type %s isPhoto %s', async (mimeType, expected) => {
+  jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: 'file:///cache/1', name: 'bill', mimeType }] });
+
+  expect(await documentFiles.pickFiles('files', 10)).toMatchObject([{ isPhoto: expected }]);
 });
 
 it('returns no files when the member cancels', async () => {
@@ -85,7 +97,7 @@ it("returns the photo in Android's pending result", async () => {
     .mocked(getPendingResultAsync)
     .mockResolvedValue({ canceled: false, assets: [{ uri: PHOTO.uri, fileName: null }] });
 
-  expect(await documentFiles.takePendingFiles()).toEqual([{ uri: PHOTO.uri, fileName: 'photo.jpg', isImage: true }]);
+  expect(await documentFiles.takePendingFiles()).toEqual([{ uri: PHOTO.uri, fileName: 'photo.jpg', isPhoto: true }]);
 });
 
 it("returns no files when Android's pending result is an error", async () => {
