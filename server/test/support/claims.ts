@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { createMedicalPolicy } from '../../dev/fixtures/insurance-contracts.js';
 import { createPayer } from './payments.js';
 
-export const FRACTURE_BENEFIT = '골절 진단비';
+const FRACTURE_BENEFIT = '골절 진단비';
 
 export function createImage(width = 60, height = 40, background = 'white') {
   return sharp({ create: { width, height, channels: 3, background } });
