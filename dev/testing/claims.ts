@@ -27,6 +27,11 @@ export async function decideIrpApplication({ ci }: Customer, decision: IrpDecisi
   await fakeServer.sendRequest('/test/irp-decisions', { ci, ...decision });
 }
 
+/** Closes the default account in the core system, which then refuses a payout to it. */
+export async function closeDefaultAccount({ ci }: Customer): Promise<void> {
+  await fakeServer.sendRequest('/control/account-closures', { ci });
+}
+
 /** A draft that lacks only its documents, on the medical policy of the `full` portfolio. */
 export async function createClaimDraft(tokens: Tokens, changes: ClaimChanges = {}): Promise<Claim> {
   const api = createMemberApi(tokens);

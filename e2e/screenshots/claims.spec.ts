@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getCurrentYear } from '../../app/src/lib/dates';
 import { enrollCustomer, runJobs } from '../../dev/testing/backend';
-import { decideClaim } from '../../dev/testing/claims';
+import { closeDefaultAccount, decideClaim } from '../../dev/testing/claims';
 import { createBillImage, createPdf } from '../../dev/testing/sampleDocuments';
 import {
   addDocuments,
@@ -103,6 +103,8 @@ test('claim from submission to payout', async ({ page, app, captureScreen }) => 
   await captureScreen('claim-status-more-info', claims.status.more_info.title);
   await app.pressButton(claims.addDocument);
   await captureScreen('claim-add-document', claims.request.question);
+  await app.pressButton(claims.request.skip.action);
+  await captureScreen('claim-skip-document', claims.request.skip.title);
   await addRequestedDocument(app);
   await decideClaim(customer, { decision: 'approved', amountKrw: '184000' });
   await page.reload();
@@ -122,6 +124,19 @@ test('claim from submission to payout', async ({ page, app, captureScreen }) => 
   await enrollCustomer(customer);
   await page.goto('/notifications');
   await captureScreen('notifications', notifications.kinds.claim_paid);
+});
+
+test('claim with a refused payout', async ({ page, app, captureScreen }) => {
+  const { refusedPayout } = app.text.claims;
+  const customer = await app.signInNewMember('full');
+  await fileClaim(app);
+  await decideClaim(customer, { decision: 'approved' });
+  await closeDefaultAccount(customer);
+  await runJobs(customer);
+  await page.reload();
+  await captureScreen('claim-payout-refused', refusedPayout.message);
+  await app.pressButton(refusedPayout.action);
+  await captureScreen('claim-payout-account', refusedPayout.submit);
 });
 
 test('claims and notifications without data', async ({ page, app, captureScreen }) => {

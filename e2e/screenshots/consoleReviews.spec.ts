@@ -36,6 +36,9 @@ test('claim review', async ({ page, staff, captureScreen }) => {
   await staff.pressButton(review.reject);
   await staff.pressButton(review.message.rejected.submit);
   await captureScreen('claim-8-reject', review.message.rejected.required);
+  await staff.getField(review.message.rejected.label).fill('미용 목적의 치료는 보장하지 않아요.');
+  await staff.pressButton(review.message.rejected.submit);
+  await captureScreen('claim-9-confirm-rejection', review.rejection.title);
 });
 
 test('claim conflicts and warnings', async ({ page, context, staff, captureScreen }) => {

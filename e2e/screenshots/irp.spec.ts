@@ -2,7 +2,7 @@ import { runJobs } from '../../dev/testing/backend';
 import { decideIrpApplication } from '../../dev/testing/claims';
 import { createIdCardImage } from '../../dev/testing/sampleDocuments';
 import { applyForIrp } from '../support/claimJourneys';
-import { test } from '../support/screenshotTest';
+import { matchTemplate, test } from '../support/screenshotTest';
 
 test('IRP steps', async ({ page, app, captureScreen }) => {
   const { common, documents, irp, payments } = app.text;
@@ -14,7 +14,7 @@ test('IRP steps', async ({ page, app, captureScreen }) => {
   await captureScreen('irp-employer', irp.employer.question);
   await app.pressButton(common.next);
   await app.fillField(payments.amount.label, '2000000');
-  await captureScreen('irp-over-limit', irp.contribution.overLimit);
+  await captureScreen('irp-over-limit', matchTemplate(irp.contribution.overLimit));
   await app.fillField(payments.amount.label, '300000');
   await captureScreen('irp-contribution', irp.contribution.question);
   await app.pressButton(common.next);

@@ -116,7 +116,8 @@ export class ConsoleDriver {
     const { review } = this.text;
     await this.pressButton(review.reject);
     await this.getField(review.message.rejected.label).fill(reason);
-    await this.sendDecision(review.message.rejected.submit);
+    await this.pressButton(review.message.rejected.submit);
+    await this.sendDecision(review.rejection.confirm);
   }
 
   async submitNewAccount(name: string, email: string): Promise<void> {

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createBillImage, createPdf } from '../../dev/testing/sampleDocuments';
+import { createPdf } from '../../dev/testing/sampleDocuments';
 import { addDocuments, chooseMedicalPolicy, startClaim } from '../support/claimJourneys';
 import { test } from '../support/test';
 
@@ -7,7 +7,8 @@ test.beforeEach(({ app }) => app.signInNewMember('full'));
 
 test('converts a photo to a JPEG that the preview shows', async ({ app, page }) => {
   await startClaim(app);
-  await addDocuments(app, 'Photos', [createBillImage('bill.png')]);
+  const buffer = await page.screenshot({ type: 'jpeg' });
+  await addDocuments(app, 'Photos', [{ name: 'bill.jpeg', mimeType: 'image/jpeg', buffer }]);
 
   await app.pressButton('Preview bill.jpg');
 

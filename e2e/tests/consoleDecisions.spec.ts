@@ -117,6 +117,7 @@ test('keeps the typed reason when another reviewer decided first', async ({ page
   await decideClaim(member, { decision: 'approved', amountKrw: '90000' });
 
   await staff.pressButton('Send rejection');
+  await staff.pressButton('Reject and notify');
 
   await expect(page.getByRole('alert')).toContainText('This changed while you had it open');
   await expect(staff.getText('₩90,000')).toBeVisible();
@@ -145,6 +146,42 @@ test('keeps the typed amount after a network failure', async ({ page, staff }) =
 
   await expect(page.getByRole('alert')).toContainText('We can’t reach the server.');
   await expect(staff.getField('Amount to pay')).toHaveValue('148,500');
+});
+
+test('focuses a message that is opened again, so that typing runs no shortcut', async ({ staff }) => {
+  await openClaimInReview(staff);
+  await staff.pressButton('Ask for more');
+  await staff.getField('What should the member send?').fill('Please send');
+  await staff.pressButton('Back');
+
+  await staff.pressButton('Ask for more');
+
+  await expect(staff.getField('What should the member send?')).toBeFocused();
+});
+
+test("does not reuse a request's text as the reason for a rejection", async ({ staff }) => {
+  await openClaimInReview(staff);
+  await staff.pressButton('Ask for more');
+  await staff.getField('What should the member send?').fill('Please send the itemized bill.');
+  await staff.pressButton('Back');
+
+  await staff.pressButton('Reject');
+
+  await expect(staff.getField('Reason for rejection')).toHaveValue('');
+});
+
+test('reports a decision that fails after the reviewer has left the claim', async ({ page, staff }) => {
+  const { claimNo } = await openClaimInReview(staff);
+  const pendingRoutes = [];
+  await page.route('**/decision', (route) => pendingRoutes.push(route));
+  await staff.submitAmount('148500');
+  await staff.pressButton('Approve and pay');
+  await page.getByRole('link', { name: 'IRP applications' }).click();
+  await expect(staff.getHeading('IRP applications')).toBeVisible();
+
+  await pendingRoutes[0].abort();
+
+  await expect(page.getByRole('alert')).toContainText(`Your decision on ${claimNo} wasn’t confirmed.`);
 });
 
 test('warns that another reviewer has the claim', async ({ page, staff }) => {

@@ -52,7 +52,7 @@ describe("another member's id", () => {
 
       const { status } = await (isUpload
         ? member.upload(url, PHOTO).query({ uploadId: randomUUID(), fileName: 'bill.jpg' })
-        : member[method](url, { consentAccepted: true }));
+        : member[method](url, { consentAccepted: true, payoutAccountId: randomUUID() }));
 
       expect(status).toBe(404);
     },

@@ -64,6 +64,7 @@ describe('document uploads', () => {
     ],
     ['an empty file', 'FILE_EMPTY', () => Buffer.alloc(0)],
     ['a truncated JPEG', 'FILE_DAMAGED', async () => (await createSampleDocument('bill.jpg')).subarray(0, 5000)],
+    ['a truncated PDF', 'FILE_DAMAGED', () => PDF.subarray(0, 60)],
     ['a WebP image', 'IMAGE_FORMAT_UNSUPPORTED', () => createImage().webp().toBuffer()],
   ])('refuses %s with %s and keeps the other documents', async (_name, code, createContent) => {
     const { member, claimId } = await createClaimant();
@@ -137,12 +138,22 @@ describe('stored documents', () => {
   });
 
   it.each([
-    ['original', 4096],
-    ['thumbnail', 320],
-  ])('limits the long edge of the %s to %i pixels', async (variant, width) => {
-    const { body } = await uploadAndDownload(await createImage(5000, 100).png().toBuffer(), variant);
+    ['a large photo', [8000, 8000], { width: 4000, height: 4000 }],
+    ['a scrolling screenshot', [1080, 14_000], { width: 1080, height: 14_000 }],
+  ])('stores %s of %j pixels as %j', async (_name, size, expectedSize) => {
+    const { body } = await uploadAndDownload(
+      await createImage(...size)
+        .jpeg()
+        .toBuffer(),
+    );
 
-    expect(await sharp(body).metadata()).toMatchObject({ width });
+    expect(await sharp(body).metadata()).toMatchObject(expectedSize);
+  });
+
+  it('limits a thumbnail to 320 pixels', async () => {
+    const { body } = await uploadAndDownload(await createImage(1000, 500).png().toBuffer(), 'thumbnail');
+
+    expect(await sharp(body).metadata()).toMatchObject({ width: 320, height: 160 });
   });
 
   it('encrypts the content', async () => {

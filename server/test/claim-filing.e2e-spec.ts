@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { createLapsedAccidentPolicy } from '../dev/fixtures/insurance-contracts.js';
+import { createLapsedAccidentPolicy, createMedicalPolicy } from '../dev/fixtures/insurance-contracts.js';
 import { StoredFile } from '../src/files/stored-file.entity.js';
 import {
   createDraft,
@@ -12,7 +12,7 @@ import {
 } from './support/claims.js';
 import { addDevice } from './support/members.js';
 import { createBorrower, createPayer } from './support/payments.js';
-import { database } from './support/stack.js';
+import { advanceClock, database } from './support/stack.js';
 
 describe('claim drafts', () => {
   it('continues on another device', async () => {
@@ -57,6 +57,18 @@ describe('accident date', () => {
     vi.setSystemTime('2027-03-02T00:30:00+09:00');
 
     expect((await postDraft(await createPolicyholder(), { accidentDate: '2027-03-02' })).status).toBe(201);
+  });
+
+  it.each([
+    ['2026-07-01', '2026-07-01'],
+    ['2027-01-02', null],
+  ])('changes %s to %s when the draft moves to a lapsed policy', async (accidentDate, expectedDate) => {
+    const member = await createPayer(createMedicalPolicy(), createLapsedAccidentPolicy());
+    const claimId = await createDraft(member, { accidentDate });
+
+    const { body } = await member.patch(`/claims/${claimId}`, { contractId: member.contractIds[1] });
+
+    expect(body).toMatchObject({ contractId: member.contractIds[1], accidentDate: expectedDate });
   });
 
   it('refuses tomorrow', async () => {
@@ -109,6 +121,17 @@ describe('claim submission', () => {
     expect((await postSubmission(member, await createDraft(member, { [field]: undefined }))).body.code).toBe(
       'CLAIM_INCOMPLETE',
     );
+  });
+
+  it('refuses an account that was removed after the draft was saved', async () => {
+    const member = await createPolicyholder();
+    const claimId = await createDraft(member);
+    await postDocument(member, claimId);
+    member.customer.accounts = [];
+    advanceClock(1);
+    await member.post('/contracts/sync');
+
+    expect((await postSubmission(member, claimId)).body.detail).toContain('was removed');
   });
 
   it('counts a retried submission once', async () => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createAccount } from '../dev/fixtures/banks.js';
 import { createLapsedAccidentPolicy } from '../dev/fixtures/insurance-contracts.js';
 import { RECONCILE_PAYOUTS_JOB } from '../src/claims/claim-payouts.service.js';
 import { enqueueJob } from '../src/jobs/enqueue-job.js';
@@ -11,7 +12,7 @@ import {
   submitClaim,
 } from './support/claims.js';
 import { createPayer, listRequestedTransactions, postPayment } from './support/payments.js';
-import { database, injectFault, retryFailedJobs, runDueJobs, sendInParallel } from './support/stack.js';
+import { advanceClock, database, injectFault, retryFailedJobs, runDueJobs, sendInParallel } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 async function createApprovedClaim() {
@@ -70,16 +71,6 @@ describe('claim payouts', () => {
     expect((await getClaim(member, claimId)).state).toBe('paid');
   });
 
-  it('does not report a payout that the core system refused as paid', async () => {
-    const { member, claimId } = await createApprovedClaim();
-    member.customer.accounts = [];
-
-    await runDueJobs();
-
-    expect((await getClaim(member, claimId)).state).toBe('approved');
-    expect(await listRequestedTransactions(member)).toMatchObject([{ kind: 'payout', state: 'failed' }]);
-  });
-
   it('pays on a lapsed policy', async () => {
     const member = await createPayer(createLapsedAccidentPolicy());
     const claimId = await submitClaim(member, { accidentDate: '2026-07-01' });
@@ -99,5 +90,55 @@ describe('claim payouts', () => {
     const { body } = await postPayment(member, { kind: 'premium', amountKrw: '34200', dueDate: '2027-01-25' });
 
     expect(body.state).toBe('done');
+  });
+});
+
+describe('a refused payout', () => {
+  async function createRefusedPayout() {
+    const { member, claimId } = await createApprovedClaim();
+    const newAccount = createAccount({ bankCode: '902', accountNumber: '3560912277305', balanceKrw: '0' });
+    member.customer.accounts = [newAccount];
+    await runDueJobs();
+    advanceClock(1);
+    await member.post('/contracts/sync');
+    const { body } = await member.get('/payment-accounts');
+    return { member, claimId, newAccount, payoutAccountId: body.items[0].id };
+  }
+
+  it('tells the member that the claim is unpaid', async () => {
+    const { member, claimId } = await createRefusedPayout();
+
+    const { body } = await member.get('/notifications');
+
+    expect(body.items.map(({ kind }) => kind)).toContain('claim_payout_refused');
+    expect(await getClaim(member, claimId)).toMatchObject({ state: 'approved', isPayoutRefused: true });
+  });
+
+  it('pays the new account once for 10 parallel retries', async () => {
+    const { member, claimId, newAccount, payoutAccountId } = await createRefusedPayout();
+
+    await sendInParallel(10, () => member.post(`/claims/${claimId}/payout`, { payoutAccountId }).expect(200));
+    await runDueJobs();
+
+    expect((await getClaim(member, claimId)).state).toBe('paid');
+    expect(newAccount.balanceKrw).toBe('148500');
+  });
+
+  it('refuses a retry to the removed account', async () => {
+    const { member, claimId } = await createRefusedPayout();
+
+    const { status } = await member.post(`/claims/${claimId}/payout`, { payoutAccountId: member.paymentAccountId });
+
+    expect(status).toBe(404);
+  });
+
+  it('ignores a retry of a payout that was not refused', async () => {
+    const { member, claimId } = await createApprovedClaim();
+    await runDueJobs();
+
+    await member.post(`/claims/${claimId}/payout`, { payoutAccountId: member.paymentAccountId });
+    await runDueJobs();
+
+    expect(member.bankAccount.balanceKrw).toBe('10148500');
   });
 });

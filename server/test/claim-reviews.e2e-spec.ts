@@ -8,6 +8,7 @@ import {
   getClaimReview,
   postDecision,
   postDocument,
+  postSubmission,
   startReview,
   submitClaim,
   submitDocument,
@@ -43,6 +44,13 @@ describe('claim queue', () => {
     expect(await listQueueIds(reviewer, { state: 'all', search: member.person.name })).toEqual([claimId]);
   });
 
+  it('finds a claim number typed without hyphens', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    const { claimNo } = await getClaim(member, claimId);
+
+    expect(await listQueueIds(reviewer, { search: claimNo.replaceAll('-', '').toLowerCase() })).toEqual([claimId]);
+  });
+
   it('searches for % as text', async () => {
     const { reviewer } = await createReviewCase();
 
@@ -57,7 +65,7 @@ describe('claim queue', () => {
     expect(await listQueueIds(reviewer, { assignee: 'me' })).toEqual([claimId]);
   });
 
-  it('pages through claims with one due date without a gap or repeat', async () => {
+  it('pages through claims with one due date in the order of filing', async () => {
     const { member, claimId, reviewer } = await createReviewCase();
     const claimIds = [claimId];
     while (claimIds.length < 35) {
@@ -68,7 +76,7 @@ describe('claim queue', () => {
     const { body: firstPage } = await reviewer.get('/staff/claims').query({ search });
     const secondPageIds = await listQueueIds(reviewer, { search, cursor: firstPage.nextCursor });
 
-    expect([...firstPage.items.map(({ id }) => id), ...secondPageIds]).toEqual(claimIds.toSorted());
+    expect([...firstPage.items.map(({ id }) => id), ...secondPageIds]).toEqual(claimIds);
   });
 });
 
@@ -89,6 +97,13 @@ describe('request for more information', () => {
       message: MORE_INFO.message,
       at: new Date().toISOString(),
     });
+  });
+
+  it('returns to the reviewer when the member has no further document', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await postDecision(reviewer, claimId, MORE_INFO);
+
+    expect((await postSubmission(member, claimId)).body.state).toBe('submitted');
   });
 
   it('allows 10 more documents', async () => {

@@ -13,7 +13,7 @@ describe('IRP drafts', () => {
     const member = await createPayer();
     const { body: draft } = await postIrpDraft(member);
 
-    const { body } = await member.post(`/irp/${draft.id}/submit`, { consentAccepted: true });
+    const { body } = await member.post(`/irp/${draft.id}/submit`);
 
     expect(body.code).toBe('PHOTO_REQUIRED');
     expect(await getLatestIrpApplication(member)).toMatchObject({ state: 'draft', employer: '한빛전자' });
@@ -46,6 +46,14 @@ describe('IRP drafts', () => {
     const { body } = await postIrpDraft(await createPayer(createPension()), { monthlyKrw: '1010000' });
 
     expect(body.code).toBe('CONTRIBUTION_LIMIT_EXCEEDED');
+  });
+
+  it("counts this year's contributions toward the yearly limit", async () => {
+    const pension = createPension();
+    pension.contract.terms.yearlyContribution = { year: 2027, amountKrw: '17900000' };
+    const member = await createPayer(pension);
+
+    expect((await member.get('/irp')).body.maxMonthlyKrw).toBe('100000');
   });
 
   it('keeps one draft for parallel requests', async () => {

@@ -45,12 +45,26 @@ describe('staff sign-in', () => {
     expect(responses.filter(({ body }) => body.code === 'STAFF_LOCKED')).toHaveLength(7);
   });
 
-  it('refuses the right credentials for 15 minutes after 5 failures', async () => {
+  it('refuses the right credentials for 15 minutes after the fifth failure', async () => {
     const { email } = await createStaffAccount();
-    await sendInParallel(5, () => postStaffSignIn(email, WRONG_PASSWORD));
+    await postStaffSignIn(email, WRONG_PASSWORD);
+    advanceClock(890);
+    await sendInParallel(4, () => postStaffSignIn(email, WRONG_PASSWORD));
 
+    advanceClock(899);
     expect((await postStaffSignIn(email)).body.code).toBe('STAFF_LOCKED');
-    advanceClock(901);
+    advanceClock(1);
+    expect((await postStaffSignIn(email)).status).toBe(201);
+  });
+
+  it('restarts the failure count at a successful sign-in', async () => {
+    const { email } = await createStaffAccount();
+    await sendInParallel(4, () => postStaffSignIn(email, WRONG_PASSWORD));
+    await postStaffSignIn(email).expect(201);
+    advanceClock(30);
+
+    await postStaffSignIn(email, WRONG_PASSWORD);
+
     expect((await postStaffSignIn(email)).status).toBe(201);
   });
 

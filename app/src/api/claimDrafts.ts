@@ -9,6 +9,7 @@ interface ClaimDraftApi {
   updateClaim: (changes: ClaimChanges) => Promise<Claim>;
   deleteClaim: () => Promise<void>;
   submitClaim: () => Promise<void>;
+  retryPayout: (payoutAccountId: string) => Promise<void>;
   uploadDocument: SendFile;
   removeDocument: (documentId: string) => Promise<void>;
   reloadClaim: () => Promise<void>;
@@ -68,10 +69,15 @@ export function useClaimDraftApi(id: string): ClaimDraftApi {
       }
     },
 
+    async retryPayout(payoutAccountId) {
+      storeClaim(await readData(memberApi.POST('/claims/{id}/payout', { params, body: { payoutAccountId } })));
+    },
+
     async uploadDocument({ uploadId, fileName, ...options }) {
       const query = `uploadId=${uploadId}&fileName=${encodeURIComponent(fileName)}`;
       await memberFiles.uploadFile(`/claims/${id}/documents?${query}`, options);
-      await reloadClaim();
+      // A failed reload fails the upload, so its row stays with a retry instead of disappearing.
+      await queryClient.invalidateQueries({ queryKey: getClaimKey(id) }, { throwOnError: true });
     },
 
     async removeDocument(documentId) {

@@ -14,6 +14,10 @@ export function getClaimKey(id: string): string[] {
   return [...CLAIMS_KEY, 'detail', id];
 }
 
+function isAwaitingPayout(claim: ClaimSummary | undefined): boolean {
+  return claim?.state === 'approved' && !claim.isPayoutRefused;
+}
+
 /** Polls while a claim awaits its payout, and reloads the contracts when it is paid. */
 export function useClaims(): UseInfiniteQueryResult<ClaimSummary[]> {
   const { memberApi } = useRuntime();
@@ -26,7 +30,7 @@ export function useClaims(): UseInfiniteQueryResult<ClaimSummary[]> {
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     refetchInterval({ state }) {
       const claims = state.data?.pages.flatMap(({ items }) => items) ?? [];
-      return claims.some((claim) => claim.state === 'approved') && PAYOUT_POLL_INTERVAL_MS;
+      return claims.some(isAwaitingPayout) && PAYOUT_POLL_INTERVAL_MS;
     },
   });
   useReloadContractsFor(query.data?.filter(({ state }) => state === 'paid'));
@@ -39,7 +43,7 @@ export function useClaim(id: string): UseQueryResult<Claim> {
   const query = useQuery({
     queryKey: getClaimKey(id),
     queryFn: () => readData(memberApi.GET('/claims/{id}', { params: { path: { id } } })),
-    refetchInterval: ({ state }) => state.data?.state === 'approved' && PAYOUT_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => isAwaitingPayout(state.data) && PAYOUT_POLL_INTERVAL_MS,
     // A reviewer or another channel may have changed it at any time.
     staleTime: 0,
   });

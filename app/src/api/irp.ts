@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { ApiError } from '../lib/apiError';
 import { isOpeningContract } from '../lib/irp';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useReloadContractsFor } from './contracts';
@@ -13,7 +14,7 @@ export const IRP_KEY = ['irp'];
 interface IrpDraftApi {
   saveDraft: (details: IrpDetails) => Promise<void>;
   deleteDraft: (id: string) => Promise<void>;
-  uploadPhoto: (id: string, options: UploadOptions) => Promise<void>;
+  uploadPhoto: (options: UploadOptions) => Promise<void>;
   submitDraft: (id: string) => Promise<void>;
 }
 
@@ -56,6 +57,12 @@ export function useIrpDraftApi(): IrpDraftApi {
     saveDraft: (body) => reloadAfter(readData(memberApi.POST('/irp', { body }))),
     deleteDraft: (id) => reloadAfter(readData(memberApi.DELETE('/irp/{id}', { params: { path: { id } } }))),
     submitDraft: (id) => reloadAfter(readData(memberApi.POST('/irp/{id}/submit', { params: { path: { id } } }))),
-    uploadPhoto: (id, options) => reloadAfter(memberFiles.uploadFile(`/irp/${id}/photo`, options)),
+    async uploadPhoto(options) {
+      const draft = queryClient.getQueryData<IrpOverview>(IRP_KEY)?.items.find(({ state }) => state === 'draft');
+      if (!draft) {
+        throw new ApiError('NOT_FOUND', 'The member has no IRP draft');
+      }
+      await reloadAfter(memberFiles.uploadFile(`/irp/${draft.id}/photo`, options));
+    },
   };
 }

@@ -16,9 +16,15 @@ export interface AccidentForm {
 /** Each field saves by itself, so a refused date does not keep the description from being saved. */
 export function useAccidentForm(claim: Claim): AccidentForm {
   const { updateClaim } = useClaimDraftApi(claim.id);
-  const accidentDate = useAutosavedField(claim.accidentDate, (value) => updateClaim({ accidentDate: value }));
-  const treatmentType = useAutosavedField(claim.treatmentType, (value) => updateClaim({ treatmentType: value }));
-  const description = useAutosavedField(claim.description, (value) => updateClaim({ description: value }));
+  const accidentDate = useAutosavedField(claim.accidentDate, (value) =>
+    updateClaim({ accidentDate: value }).then((savedClaim) => savedClaim.accidentDate),
+  );
+  const treatmentType = useAutosavedField(claim.treatmentType, (value) =>
+    updateClaim({ treatmentType: value }).then((savedClaim) => savedClaim.treatmentType),
+  );
+  const description = useAutosavedField(claim.description, (value) =>
+    updateClaim({ description: value }).then((savedClaim) => savedClaim.description),
+  );
   const fields = [accidentDate, treatmentType, description];
   return {
     accidentDate,

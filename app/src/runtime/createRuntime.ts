@@ -72,6 +72,13 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     authStore,
   });
 
+  // Runs at launch, when `isRestored` is set, and at sign-out.
+  authStore.subscribe((state, previousState) => {
+    if (state.userId !== previousState.userId || state.isRestored !== previousState.isRestored) {
+      services.pdfViewer.deleteCopy();
+    }
+  });
+
   async function restoreState(): Promise<void> {
     await Promise.all([
       preferencesStore.persist.rehydrate(),

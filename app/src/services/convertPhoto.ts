@@ -1,10 +1,10 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
 /** An A4 page at about 240 dpi, at which 6-point print stays legible. */
-const MAX_EDGE_PIXELS = 2800;
+const MAX_PIXEL_COUNT = 2100 * 2800;
 const JPEG_QUALITY = 0.85;
 
-/** Writes the image as a JPEG no larger than MAX_EDGE_PIXELS, and returns the URI of the new file. */
+/** Writes the image as a JPEG of at most MAX_PIXEL_COUNT, and returns the URI of the new file. */
 export async function convertPhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   // A decoded photo holds tens of megabytes of native memory until it is released.
@@ -12,7 +12,8 @@ export async function convertPhoto(uri: string): Promise<string> {
   try {
     let image = await context.renderAsync();
     nativeObjects.push(image);
-    const scale = MAX_EDGE_PIXELS / Math.max(image.width, image.height);
+    // A limit on the long edge would make a scrolling screenshot unreadable.
+    const scale = Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height));
     if (scale < 1) {
       const size = { width: Math.round(image.width * scale), height: Math.round(image.height * scale) };
       image = await context.resize(size).renderAsync();

@@ -88,5 +88,9 @@ function isPhotoType(mimeType: string | undefined): boolean {
 }
 
 function listPhotos({ assets }: ImagePickerResult): LocalFile[] {
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, fileName: fileName ?? DEFAULT_PHOTO_NAME, isPhoto: true }));
+  return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
+    uri,
+    fileName: fileName ?? DEFAULT_PHOTO_NAME,
+    isPhoto: isPhotoType(mimeType ?? 'image/jpeg'),
+  }));
 }

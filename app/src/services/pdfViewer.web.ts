@@ -12,4 +12,7 @@ export const pdfViewer: PdfViewerService = {
     setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_TTL_MS);
     return Promise.resolve();
   },
+
+  // A download belongs to the member.
+  deleteCopy: () => undefined,
 };

@@ -126,6 +126,18 @@ it('asks before leaving with text that could not be saved', async () => {
   expect(await screen.findByText('Leave without finishing?')).toBeOnTheScreen();
 });
 
+it('saves text that was typed offline when the connection returns', async () => {
+  const { device } = await openAccidentStep();
+  await screen.findByLabelText('What happened');
+  await act(async () => device.network.disconnect());
+  await fillField('What happened', 'I slipped on the stairs.');
+  await screen.findByText(/^We can’t reach Ondam/);
+
+  await act(async () => device.network.reconnect());
+
+  await waitFor(() => expect(screen.queryByText(/^We can’t reach Ondam/)).toBeNull());
+});
+
 it('deletes a draft', async () => {
   await openAccidentStep();
   await pressButton('Delete draft');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { runJobs } from '../../../dev/testing/backend';
-import { createSubmittedClaim, decideClaim } from '../../../dev/testing/claims';
+import { closeDefaultAccount, createSubmittedClaim, decideClaim } from '../../../dev/testing/claims';
 import { createPdf } from '../../../dev/testing/sampleDocuments';
 import { launchApp, pressButton, pullToRefresh } from '../support/app';
 import { acceptClaimConsent, createMember, pickFiles } from '../support/claimJourneys';
@@ -25,6 +25,30 @@ it('resubmits a claim with the document that the reviewer asked for', async () =
 
   await screen.findByText('We received your claim');
   expect(screen.getByText('2 files')).toBeOnTheScreen();
+});
+
+it('returns a claim to review when the member cannot get the document', async () => {
+  const { device, claim } = await createDecidedClaim({ decision: 'more_info', message: 'Please add the receipt.' });
+  await launchApp(device, `claims/${claim.id}/edit`);
+  await pressButton('I can’t get this document');
+
+  await pressButton('Continue review');
+
+  expect(await screen.findByText('We received your claim')).toBeOnTheScreen();
+});
+
+it('sends a refused payout to another account', async () => {
+  const { customer, device } = await createDecidedClaim({ decision: 'approved' });
+  await closeDefaultAccount(customer);
+  await runJobs(customer);
+  await launchApp(device);
+  await pressButton('We couldn’t deposit your payout');
+  await pressButton('Choose an account');
+
+  await pressButton('Send to this account');
+
+  await screen.findByText('Your claim is approved');
+  expect(screen.getByText(/^To Nuri Bank/)).toBeOnTheScreen();
 });
 
 it('offers no way to remove a submitted document', async () => {

@@ -32,5 +32,5 @@ export function createFileServices(network) {
     },
   };
 
-  return { documentFiles, fileUploader, pdfViewer: { openPdf: jest.fn() } };
+  return { documentFiles, fileUploader, pdfViewer: { openPdf: jest.fn(), deleteCopy: jest.fn() } };
 }

@@ -16,5 +16,5 @@ const BENEFIT_KINDS: Record<TreatmentType, Benefit['kind'][]> = {
 export function suggestBenefit({ benefits, treatmentType }: Claim): Benefit | undefined {
   const preferredKinds = treatmentType ? BENEFIT_KINDS[treatmentType] : [];
   const [preferredBenefit] = preferredKinds.flatMap((kind) => benefits.filter((benefit) => benefit.kind === kind));
-  return preferredBenefit ?? benefits[0];
+  return preferredBenefit;
 }

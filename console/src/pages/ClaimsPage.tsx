@@ -40,6 +40,7 @@ export function ClaimsPage(): ReactElement {
     state,
     dueDate,
     treatmentType,
+    reviewerId,
     reviewerName,
   }: QueuedClaim): QueueItem {
     const assigneeName = state === 'in_review' ? reviewerName : null;
@@ -51,7 +52,7 @@ export function ClaimsPage(): ReactElement {
       caption: captionParts.filter(Boolean).join(' · '),
       state,
       dueDate,
-      isAvailable: state === 'submitted' || assigneeName === account.name,
+      isAvailable: state === 'submitted' || (state === 'in_review' && reviewerId === account.id),
     };
   }
 

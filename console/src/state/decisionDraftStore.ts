@@ -1,15 +1,21 @@
 import { create } from 'zustand';
 
 export type MessageDecisionType = 'more_info' | 'rejected';
+export type DecisionType = 'approved' | MessageDecisionType;
 
 interface DecisionDraft {
-  type: 'approved' | MessageDecisionType;
+  type: DecisionType;
   benefitName: string | null;
   amountText: string;
-  message: string;
+  messages: Record<MessageDecisionType, string>;
 }
 
-const EMPTY_DRAFT: DecisionDraft = { type: 'approved', benefitName: null, amountText: '', message: '' };
+const EMPTY_DRAFT: DecisionDraft = {
+  type: 'approved',
+  benefitName: null,
+  amountText: '',
+  messages: { more_info: '', rejected: '' },
+};
 
 /** Keyed by claim or application id. Kept in memory only, because a message can hold medical detail. */
 const useDraftStore = create<Record<string, DecisionDraft>>(() => ({}));

@@ -40,6 +40,11 @@ export async function addControlRoutes(server: FastifyInstance, state: FakeState
     return { changedCount: loans.length };
   });
 
+  server.post('/control/account-closures', (request) => {
+    const { accounts } = getOrCreateCustomer(state, customerQuerySchema.parse(request.body).ci);
+    return { accountId: accounts.shift()?.accountId };
+  });
+
   server.post('/control/security-cards', (request) => {
     const serial = issueSecurityCard(getOrCreateCustomer(state, customerQuerySchema.parse(request.body).ci));
     return { serial, codes: deriveCardCodes(serial) };

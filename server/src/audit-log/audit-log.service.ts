@@ -28,7 +28,7 @@ export class AuditLogService {
     }
     addTextSearch(query, ['entry.staffName', 'entry.targetLabel'], search);
     return fetchPage(query, {
-      sortProperty: 'at',
+      sortProperties: ['at', 'id'],
       direction: 'DESC',
       cursor,
       mapRow: (entry) => ({ ...entry, at: entry.at.toISOString() }),

@@ -4,7 +4,7 @@ import { DomainError } from '../common/errors/domain-error.js';
 import { decodeFile } from '../files/decode-file.js';
 import { FilesService } from '../files/files.service.js';
 import { ClaimDocument } from './claim-document.entity.js';
-import { assertTransition } from './claim-state.js';
+import { canTransition } from './claim-state.js';
 import { type ClaimFilter, ClaimsService, countRemainingDocuments } from './claims.service.js';
 import type { DocumentUploadDto } from './dto/claim.dto.js';
 
@@ -32,7 +32,9 @@ export class ClaimDocumentsService {
       if (retriedDocument) {
         return retriedDocument;
       }
-      assertTransition(claim.state, 'submitted');
+      if (!canTransition(claim.state, 'submitted')) {
+        throw new DomainError('STATE_CONFLICT', `Claim ${claim.id} in state ${claim.state} accepts no document`);
+      }
       if (countRemainingDocuments(claim, documents) === 0) {
         throw new DomainError(
           'DOCUMENT_LIMIT_REACHED',

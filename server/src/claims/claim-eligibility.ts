@@ -6,7 +6,8 @@ import type { Contract } from '../contracts/contract.entity.js';
 const CLAIM_PERIOD_YEARS = 3;
 
 /** The accident date decides, not today's status, so a policy that lapsed afterwards qualifies. */
-export function validateEligibility({ id, type, terms }: Contract, accidentDate: string | null): void {
+export function validateEligibility(contract: Contract, accidentDate: string | null): void {
+  const { id, type } = contract;
   if (type !== 'insurance') {
     throw new DomainError('CONTRACT_NOT_CLAIMABLE', `contractId ${id} has type ${type}`);
   }
@@ -18,13 +19,13 @@ export function validateEligibility({ id, type, terms }: Contract, accidentDate:
   if (accidentDate > today) {
     throw new DomainError('ACCIDENT_DATE_IN_FUTURE', `accidentDate ${accidentDate} is after ${today}`);
   }
-  const endDate = terms.coverageEndDate ?? terms.maturityDate ?? today;
-  if (accidentDate < terms.startDate || accidentDate > endDate) {
-    throw new DomainError(
-      'ACCIDENT_DATE_NOT_COVERED',
-      `accidentDate ${accidentDate} is outside ${terms.startDate} to ${endDate}`,
-    );
+  if (!isDateCovered(contract, accidentDate)) {
+    throw new DomainError('ACCIDENT_DATE_NOT_COVERED', `contractId ${id} does not cover accidentDate ${accidentDate}`);
   }
+}
+
+export function isDateCovered({ terms }: Contract, date: string): boolean {
+  return date >= terms.startDate && date <= (terms.coverageEndDate ?? terms.maturityDate ?? date);
 }
 
 export function isPastClaimPeriod(accidentDate: string): boolean {

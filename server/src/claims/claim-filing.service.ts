@@ -8,8 +8,8 @@ import { PaymentAccountsService } from '../payment-accounts/payment-accounts.ser
 import { calculateDueDate } from '../staff/review-queue.js';
 import { UsersService } from '../users/users.service.js';
 import { ClaimDocument } from './claim-document.entity.js';
-import { validateEligibility } from './claim-eligibility.js';
-import { OPEN_CLAIM_STATES } from './claim-state.js';
+import { isDateCovered, validateEligibility } from './claim-eligibility.js';
+import { canTransition } from './claim-state.js';
 import { Claim } from './claim.entity.js';
 import { ClaimsService } from './claims.service.js';
 import type { CreateClaimDto, UpdateClaimDto } from './dto/claim.dto.js';
@@ -53,6 +53,11 @@ export class ClaimFilingService {
   async updateDraft(userId: string, id: string, changes: UpdateClaimDto): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
       const claim = manager.merge(Claim, await this.lockDraft(manager, userId, id), changes, { updatedAt: new Date() });
+      // A saved date that the new policy does not cover is asked again, so that it cannot block the change of policy.
+      if (changes.contractId && !changes.accidentDate && claim.accidentDate) {
+        const policy = await this.contractsService.getContract(userId, changes.contractId, manager);
+        claim.accidentDate = isDateCovered(policy, claim.accidentDate) ? claim.accidentDate : null;
+      }
       await this.validateFields(manager, claim);
       await manager.save(claim);
     });
@@ -74,11 +79,15 @@ export class ClaimFilingService {
     await this.dataSource.transaction(async (manager) => {
       const claim = await this.claimsService.lockClaim(manager, { id, userId });
       // A retry after a lost response.
-      if (OPEN_CLAIM_STATES.includes(claim.state)) {
+      if (!canTransition(claim.state, 'submitted')) {
         return;
       }
       await this.validateFields(manager, claim);
       validateCompleteness(claim, await this.claimsService.listDocuments(id, manager));
+      // After the first submission the account cannot be edited, and a removed one ends in a refused payout.
+      if (claim.state === 'draft' && claim.payoutAccountId) {
+        await this.paymentAccountsService.getActiveAccount(userId, claim.payoutAccountId, manager);
+      }
 
       claim.claimNo ??= formatReferenceNumber('C', claim.sequenceNumber);
       claim.dueDate = await calculateDueDate();
@@ -115,7 +124,7 @@ function validateCompleteness(claim: Claim, documents: ClaimDocument[]): void {
   if (missingFields.length > 0) {
     throw new DomainError('CLAIM_INCOMPLETE', `Claim ${claim.id} lacks ${missingFields.join(', ')}`);
   }
-  if (!documents.some(({ submittedInVersion }) => submittedInVersion === null)) {
-    throw new DomainError('DOCUMENT_REQUIRED', `Claim ${claim.id} has no document to submit`);
+  if (documents.length === 0) {
+    throw new DomainError('DOCUMENT_REQUIRED', `Claim ${claim.id} has no document`);
   }
 }

@@ -8,10 +8,11 @@ import { enqueueJob } from '../jobs/enqueue-job.js';
 import { defineReconciliationJob, type JobDefinition } from '../jobs/job-definition.js';
 import { JobRunner } from '../jobs/job-runner.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
+import { PaymentAccountsService } from '../payment-accounts/payment-accounts.service.js';
 import type { Transaction } from '../transactions/transaction.entity.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import { UsersService } from '../users/users.service.js';
-import type { Claim } from './claim.entity.js';
+import { Claim } from './claim.entity.js';
 import { ClaimsService } from './claims.service.js';
 
 const PAY_CLAIM_JOB: JobDefinition<{ userId: string; transactionId: string }> = {
@@ -21,7 +22,7 @@ const PAY_CLAIM_JOB: JobDefinition<{ userId: string; transactionId: string }> = 
 
 export const RECONCILE_PAYOUTS_JOB = defineReconciliationJob('reconcile_payouts');
 
-/** Pays an approved claim exactly once: it has one payout row, whose id the core system executes at most once. */
+/** Pays an approved claim exactly once: it has one payout that has not failed, whose id the core system executes once. */
 @Injectable()
 export class ClaimPayoutsService implements OnModuleInit {
   private readonly logger = new Logger(ClaimPayoutsService.name);
@@ -32,6 +33,7 @@ export class ClaimPayoutsService implements OnModuleInit {
     private readonly usersService: UsersService,
     private readonly notificationsService: NotificationsService,
     private readonly contractsService: ContractsService,
+    private readonly paymentAccountsService: PaymentAccountsService,
     private readonly transactionsService: TransactionsService,
     private readonly claimsService: ClaimsService,
     private readonly coreTransactionsGateway: CoreTransactionsGateway,
@@ -53,6 +55,19 @@ export class ClaimPayoutsService implements OnModuleInit {
   ): Promise<void> {
     const fields = { claimId: id, userId, contractId, paymentAccountId: payoutAccountId, amountKrw };
     await this.schedulePayout(manager, await this.transactionsService.insertPendingPayout(manager, fields));
+  }
+
+  /** Does nothing unless the latest payout was refused, so a repeated request starts one payout. */
+  async retryPayout(userId: string, id: string, payoutAccountId: string): Promise<void> {
+    await this.dataSource.transaction(async (manager) => {
+      const claim = await this.claimsService.lockClaim(manager, { id, userId });
+      if (!claim.isPayoutRefused || claim.approvedAmountKrw === null) {
+        return;
+      }
+      await this.paymentAccountsService.getActiveAccount(userId, payoutAccountId, manager);
+      await manager.save(manager.merge(Claim, claim, { payoutAccountId, isPayoutRefused: false }));
+      await this.startPayout(manager, claim, claim.approvedAmountKrw);
+    });
   }
 
   private async schedulePayout(manager: EntityManager, { id, userId }: Transaction): Promise<void> {
@@ -91,21 +106,22 @@ export class ClaimPayoutsService implements OnModuleInit {
     transactionId: string,
     outcome: TransactionOutcome,
   ): Promise<void> {
-    if (outcome.result === 'refused') {
-      this.logger.error(`The core system refused payout ${transactionId} with ${outcome.reason}`);
-      await this.transactionsService.changeState(manager, transactionId, {
-        state: 'failed',
-        failureReason: outcome.reason,
-      });
+    const change =
+      outcome.result === 'done'
+        ? ({ state: 'done', receiptNo: outcome.receiptNo } as const)
+        : ({ state: 'failed', failureReason: outcome.reason } as const);
+    // False if a parallel job has stored the same outcome.
+    if (!(await this.transactionsService.changeState(manager, transactionId, change))) {
       return;
     }
-    // A parallel job has stored the same outcome.
-    if (claim.state === 'paid') {
+    if (outcome.result === 'refused') {
+      this.logger.error(`The core system refused payout ${transactionId} with ${outcome.reason}`);
+      await manager.update(Claim, { id: claim.id }, { isPayoutRefused: true });
+      await this.notificationsService.notifyMember(manager, claim.userId, 'claim_payout_refused', claim.id);
       return;
     }
 
     await this.contractsService.saveCoreContract(manager, claim.userId, outcome.contract);
-    await this.transactionsService.changeState(manager, transactionId, { state: 'done', receiptNo: outcome.receiptNo });
     claim.paidAmountKrw = claim.approvedAmountKrw;
     await this.claimsService.changeState(manager, claim, { state: 'paid' });
     await this.notificationsService.notifyMember(manager, claim.userId, 'claim_paid', claim.id);

@@ -44,19 +44,22 @@ export class ClaimQueueService {
       .where({ state: In(states), ...(treatmentType && { treatmentType }), ...(assignee && { reviewerId }) });
     addTextSearch(query, ['claim.claimNo', 'contract.contractNo', 'member.name'], search);
     return fetchPage(query, {
-      sortProperty: 'dueDate',
+      sortProperties: ['dueDate', 'sequenceNumber'],
       direction: states.every((listedState) => OPEN_CLAIM_STATES.includes(listedState)) ? 'ASC' : 'DESC',
       cursor,
       mapRow: (claim) => ({
         ...mapToClaimSummary(claim),
         memberName: claim.user.name,
+        reviewerId: claim.reviewerId,
         reviewerName: claim.reviewer?.name ?? null,
       }),
     });
   }
 
-  summarizeClaims(): Promise<QueueSummaryDto> {
-    return summarizeQueue(this.claims.createQueryBuilder('claim').where({ state: In(OPEN_CLAIM_STATES) }));
+  async summarizeClaims(reviewerId: string): Promise<QueueSummaryDto> {
+    const state = In(OPEN_CLAIM_STATES);
+    const summary = await summarizeQueue(this.claims.createQueryBuilder('claim').where({ state }));
+    return { ...summary, assignedCount: await this.claims.countBy({ state, reviewerId }) };
   }
 
   async describeClaim(id: string): Promise<ClaimReviewDto> {

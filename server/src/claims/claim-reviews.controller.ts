@@ -35,8 +35,8 @@ export class ClaimReviewsController {
 
   @Get('summary')
   @ZodResponse({ status: 200, type: QueueSummaryDto })
-  summarizeClaims(): Promise<QueueSummaryDto> {
-    return this.queueService.summarizeClaims();
+  summarizeClaims(@CurrentStaff() reviewer: StaffAccount): Promise<QueueSummaryDto> {
+    return this.queueService.summarizeClaims(reviewer.id);
   }
 
   @Get(':id')

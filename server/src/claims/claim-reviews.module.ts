@@ -3,13 +3,9 @@ import { TypeOrmModule } from '@nestjs/typeorm';
 import { AuditLogModule } from '../audit-log/audit-log.module.js';
 import { ContractsModule } from '../contracts/contracts.module.js';
 import { FilesModule } from '../files/files.module.js';
-import { GatewaysModule } from '../gateways/gateways.module.js';
-import { JobsModule } from '../jobs/jobs.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { StaffModule } from '../staff/staff.module.js';
-import { TransactionsModule } from '../transactions/transactions.module.js';
 import { UsersModule } from '../users/users.module.js';
-import { ClaimPayoutsService } from './claim-payouts.service.js';
 import { ClaimQueueService } from './claim-queue.service.js';
 import { ClaimReviewsController } from './claim-reviews.controller.js';
 import { ClaimReviewsService } from './claim-reviews.service.js';
@@ -23,14 +19,11 @@ import { ClaimsModule } from './claims.module.js';
     ClaimsModule,
     ContractsModule,
     FilesModule,
-    GatewaysModule,
-    JobsModule,
     NotificationsModule,
     StaffModule,
-    TransactionsModule,
     UsersModule,
   ],
   controllers: [ClaimReviewsController],
-  providers: [ClaimPayoutsService, ClaimQueueService, ClaimReviewsService],
+  providers: [ClaimQueueService, ClaimReviewsService],
 })
 export class ClaimReviewsModule {}

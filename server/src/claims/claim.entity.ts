@@ -8,9 +8,9 @@ import { CLAIM_STATES, type ClaimState } from './claim-state.js';
 import { TREATMENT_TYPES, type TreatmentType } from './treatment-types.js';
 
 @Entity('claims')
-@Index(['userId', 'createdAt'])
-@Index(['state', 'dueDate', 'id'])
-@Index(['dueDate', 'id'], { where: `state IN ('submitted', 'in_review')` })
+@Index(['userId', 'sequenceNumber'])
+@Index(['state', 'dueDate', 'sequenceNumber'])
+@Index(['dueDate', 'sequenceNumber'], { where: `state IN ('submitted', 'in_review')` })
 export class Claim {
   @PrimaryGeneratedColumn('uuid')
   id: string;
@@ -76,6 +76,10 @@ export class Claim {
 
   @Column({ ...KRW_COLUMN, nullable: true })
   paidAmountKrw: string | null;
+
+  /** The core system refused the latest payout, and the member has yet to choose an account for the next. */
+  @Column('boolean', { default: false })
+  isPayoutRefused: boolean;
 
   @Column(INSTANT_COLUMN)
   createdAt: Date;

@@ -33,7 +33,12 @@ export class ClaimsService {
       .createQueryBuilder('claim')
       .innerJoinAndSelect('claim.contract', 'contract')
       .where({ userId });
-    return fetchPage(query, { sortProperty: 'createdAt', direction: 'DESC', cursor, mapRow: mapToClaimSummary });
+    return fetchPage(query, {
+      sortProperties: ['sequenceNumber'],
+      direction: 'DESC',
+      cursor,
+      mapRow: mapToClaimSummary,
+    });
   }
 
   async getClaim(where: ClaimFilter): Promise<Claim> {

@@ -15,8 +15,8 @@ export interface Page<Item> {
 }
 
 interface PageOptions<Entity, Item> {
-  /** A property of the query's main entity. The id breaks ties. */
-  sortProperty: keyof Entity & string;
+  /** Properties of the query's main entity. The last one must be unique. */
+  sortProperties: (keyof Entity & string)[];
   direction: 'ASC' | 'DESC';
   /** The id of the previous page's last row. */
   cursor: string | undefined;
@@ -26,22 +26,16 @@ interface PageOptions<Entity, Item> {
 /** Keyset pagination. `query` may join to-one relations only. */
 export async function fetchPage<Entity extends { id: string }, Item>(
   query: SelectQueryBuilder<Entity>,
-  { sortProperty, direction, cursor, mapRow }: PageOptions<Entity, Item>,
+  { sortProperties, direction, cursor, mapRow }: PageOptions<Entity, Item>,
 ): Promise<Page<Item>> {
-  const sortColumn = `${query.alias}.${sortProperty}`;
-  const idColumn = `${query.alias}.id`;
+  const sortColumns = sortProperties.map((property) => `${query.alias}.${property}`);
   if (cursor) {
-    const cursorKey = query
-      .clone()
-      .select(sortColumn, 'sort_key')
-      .addSelect(idColumn, 'id')
-      .where(`${idColumn} = :cursor`);
-    query.andWhere(`(${sortColumn}, ${idColumn}) ${direction === 'ASC' ? '>' : '<'} (${cursorKey.getQuery()})`, {
-      cursor,
-    });
+    const sortKey = sortColumns.join(', ');
+    const cursorKey = query.clone().select(sortKey).where(`${query.alias}.id = :cursor`);
+    query.andWhere(`(${sortKey}) ${direction === 'ASC' ? '>' : '<'} (${cursorKey.getQuery()})`, { cursor });
   }
   const rows = await query
-    .orderBy({ [sortColumn]: direction, [idColumn]: direction })
+    .orderBy(Object.fromEntries(sortColumns.map((column) => [column, direction])))
     .limit(PAGE_SIZE + 1)
     .getMany();
 

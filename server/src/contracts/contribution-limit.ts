@@ -1,16 +1,29 @@
 import Big from 'big.js';
+import { getToday } from '../common/dates.js';
 import { sumKrw } from '../common/money.js';
 import type { Contract } from './contract.entity.js';
 
 const MONTHS_PER_YEAR = 12;
 
 /** Statutory, per person and calendar year, across all pension contracts. */
-export const YEARLY_CONTRIBUTION_LIMIT_KRW = new Big(18_000_000);
+const YEARLY_CONTRIBUTION_LIMIT_KRW = new Big(18_000_000);
 
-/** The monthly contribution that a further pension can have beside the installments of `pensions`. */
+export function calculateYearlyRemainderKrw(pensions: Contract[]): Big {
+  const currentYear = Number(getToday().slice(0, 4));
+  const contributedKrw = sumKrw(
+    pensions.map(({ terms }) =>
+      terms.yearlyContribution?.year === currentYear ? terms.yearlyContribution.amountKrw : '0',
+    ),
+  );
+  return YEARLY_CONTRIBUTION_LIMIT_KRW.minus(contributedKrw);
+}
+
+/** The monthly contribution of a further pension must fit beside the installments of `pensions`, and once into this year. */
 export function calculateMaxMonthlyKrw(pensions: Contract[]): string {
   const activePensions = pensions.filter(({ status }) => status === 'active');
   const scheduledKrw = sumKrw(activePensions.map(({ nextDueAmount }) => nextDueAmount ?? '0'));
-  const remainingKrw = YEARLY_CONTRIBUTION_LIMIT_KRW.div(MONTHS_PER_YEAR).minus(scheduledKrw);
-  return remainingKrw.gt(0) ? remainingKrw.toFixed(0, Big.roundDown) : '0';
+  const monthlyRemainderKrw = YEARLY_CONTRIBUTION_LIMIT_KRW.div(MONTHS_PER_YEAR).minus(scheduledKrw);
+  const yearlyRemainderKrw = calculateYearlyRemainderKrw(pensions);
+  const maxKrw = monthlyRemainderKrw.lt(yearlyRemainderKrw) ? monthlyRemainderKrw : yearlyRemainderKrw;
+  return maxKrw.gt(0) ? maxKrw.toFixed(0, Big.roundDown) : '0';
 }

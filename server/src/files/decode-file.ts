@@ -1,12 +1,18 @@
+import pLimit from 'p-limit';
 import sharp, { type Metadata } from 'sharp';
 import { getResolvedPDFJS } from 'unpdf';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { FileMime } from './stored-file.entity.js';
 
-const MAX_INPUT_PIXEL_COUNT = 110_000_000;
-const MAX_IMAGE_EDGE_PX = 4096;
+const MAX_INPUT_PIXEL_COUNT = 65_000_000;
+/** A limit on the long edge would make a scrolling screenshot unreadable. */
+const MAX_STORED_PIXEL_COUNT = 16_000_000;
 const THUMBNAIL_EDGE_PX = 320;
 const JPEG_QUALITY = 88;
+const PDF_HEADER_RANGE_BYTES = 1024;
+
+// sharp shares libuv's 4 threads with the PIN hash, so more parallel decoding would stall sign-ins.
+const limitDecoding = pLimit(2);
 
 // An SVG would be parsed in full just to report its format. The cache would keep member documents in memory.
 sharp.block({ operation: ['VipsForeignLoadSvg'] });
@@ -26,10 +32,11 @@ export async function decodeFile(bytes: Buffer): Promise<DecodedFile> {
   const metadata = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(() => null);
-  return metadata ? decodeImage(bytes, metadata) : decodePdf(bytes);
+  return metadata ? limitDecoding(decodeImage, bytes, metadata) : decodePdf(bytes);
 }
 
-async function decodeImage(bytes: Buffer, { format, compression, width, height }: Metadata): Promise<DecodedFile> {
+async function decodeImage(bytes: Buffer, { format, compression, space, autoOrient }: Metadata): Promise<DecodedFile> {
+  const { width, height } = autoOrient;
   if (format !== 'jpeg' && format !== 'png') {
     const fileFormat = compression === 'hevc' ? 'HEIC' : format.toUpperCase();
     throw new DomainError('IMAGE_FORMAT_UNSUPPORTED', `The file is ${fileFormat}; expected JPEG, PNG or PDF`, {
@@ -40,10 +47,12 @@ async function decodeImage(bytes: Buffer, { format, compression, width, height }
     throw new DomainError('IMAGE_TOO_LARGE', `${width} × ${height} exceeds ${MAX_INPUT_PIXEL_COUNT} pixels`);
   }
 
+  const scale = Math.min(1, Math.sqrt(MAX_STORED_PIXEL_COUNT / (width * height)));
   try {
     const image = sharp(bytes, { failOn: 'error' })
       .autoOrient()
-      .resize(MAX_IMAGE_EDGE_PX, MAX_IMAGE_EDGE_PX, { fit: 'inside', withoutEnlargement: true });
+      .resize(Math.ceil(width * scale))
+      .toColorspace(space === 'b-w' ? 'b-w' : 'srgb');
     const content = await (format === 'jpeg' ? image.jpeg({ quality: JPEG_QUALITY }) : image.png()).toBuffer();
     return { mime: `image/${format}`, content, thumbnail: await createThumbnail(content) };
   } catch {
@@ -60,6 +69,10 @@ function createThumbnail(image: Buffer): Promise<Buffer> {
 }
 
 async function decodePdf(bytes: Buffer): Promise<DecodedFile> {
+  if (!bytes.subarray(0, PDF_HEADER_RANGE_BYTES).includes('%PDF-')) {
+    throw new DomainError('FILE_TYPE_UNSUPPORTED', 'The content is not a JPEG, PNG or PDF');
+  }
+
   const { getDocument } = await getResolvedPDFJS();
   // A copy, because pdf.js takes ownership of its input.
   const loadingTask = getDocument({ data: new Uint8Array(bytes), verbosity: 0 });
@@ -70,7 +83,7 @@ async function decodePdf(bytes: Buffer): Promise<DecodedFile> {
   } catch (error) {
     throw error instanceof Error && error.name === 'PasswordException'
       ? new DomainError('PDF_PASSWORD_PROTECTED', 'The PDF needs a password; remove the password and upload it again')
-      : new DomainError('FILE_TYPE_UNSUPPORTED', 'The content is not a readable JPEG, PNG or PDF');
+      : new DomainError('FILE_DAMAGED', 'The PDF cannot be decoded');
   } finally {
     await loadingTask.destroy();
   }

@@ -8,8 +8,8 @@ import { IRP_STATES, type IrpState } from './irp-state.js';
 
 /** An application for an individual retirement pension. */
 @Entity('irp_applications')
-@Index(['userId', 'createdAt'])
-@Index(['state', 'dueDate', 'id'])
+@Index(['userId', 'sequenceNumber'])
+@Index(['state', 'dueDate', 'sequenceNumber'])
 export class IrpApplication {
   @PrimaryGeneratedColumn('uuid')
   id: string;

@@ -76,13 +76,16 @@ export class IrpFilingService {
   }
 
   async submitApplication(userId: string, id: string): Promise<void> {
-    const { monthlyKrw } = await this.applicationsService.getApplication({ id, userId });
-    await this.validateMonthlyAmount(userId, monthlyKrw);
+    const { state, linkedAccountId, monthlyKrw } = await this.applicationsService.getApplication({ id, userId });
+    if (state === 'draft') {
+      await this.paymentAccountsService.getActiveAccount(userId, linkedAccountId);
+      await this.validateMonthlyAmount(userId, monthlyKrw);
+    }
 
     await this.dataSource.transaction(async (manager) => {
       const application = await this.applicationsService.lockApplication(manager, { id, userId });
       // A retry after a lost response.
-      if (application.state === 'submitted') {
+      if (application.state !== 'draft') {
         return;
       }
       if (application.idPhotoId === null) {

@@ -46,7 +46,7 @@ export class IrpReviewsService {
       .where({ state: STATE_FILTERS[state] });
     addTextSearch(query, ['application.applicationNo', 'application.employer', 'member.name'], search);
     return fetchPage(query, {
-      sortProperty: 'dueDate',
+      sortProperties: ['dueDate', 'sequenceNumber'],
       direction: state === 'open' ? 'ASC' : 'DESC',
       cursor,
       mapRow: mapToIrpReviewDto,

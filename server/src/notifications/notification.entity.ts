@@ -7,6 +7,7 @@ export const NOTIFICATION_KINDS = [
   'claim_approved',
   'claim_rejected',
   'claim_paid',
+  'claim_payout_refused',
   'irp_approved',
   'irp_rejected',
   'transaction_done',

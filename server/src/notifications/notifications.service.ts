@@ -45,7 +45,7 @@ export class NotificationsService implements OnModuleInit {
 
   listNotifications(userId: string, cursor: string | undefined): Promise<NotificationPageDto> {
     return fetchPage(this.notifications.createQueryBuilder('notification').where({ userId }), {
-      sortProperty: 'at',
+      sortProperties: ['at', 'id'],
       direction: 'DESC',
       cursor,
       mapRow: (notification) => ({ ...notification, at: notification.at.toISOString() }),

@@ -13,6 +13,7 @@ export const SMS_TEXTS: Record<NotificationKind, string | null> = {
   claim_approved: CLAIM_DECISION_TEXT,
   claim_rejected: CLAIM_DECISION_TEXT,
   claim_paid: null,
+  claim_payout_refused: '[온담] 청구하신 건을 입금하지 못했어요. 앱에서 받을 계좌를 확인해 주세요.',
   irp_approved: IRP_DECISION_TEXT,
   irp_rejected: IRP_DECISION_TEXT,
   transaction_done: null,

@@ -23,8 +23,8 @@ export class PaymentAccountsService {
     });
   }
 
-  async getActiveAccount(userId: string, id: string): Promise<PaymentAccount> {
-    const account = await this.getReferencedAccount(userId, id);
+  async getActiveAccount(userId: string, id: string, manager?: EntityManager): Promise<PaymentAccount> {
+    const account = await this.getReferencedAccount(userId, id, manager);
     if (!account.isActive) {
       throw new DomainError('NOT_FOUND', `Payment account ${id} was removed`);
     }

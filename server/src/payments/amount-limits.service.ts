@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
-import { getToday } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { sumKrw } from '../common/money.js';
 import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
-import { YEARLY_CONTRIBUTION_LIMIT_KRW } from '../contracts/contribution-limit.js';
+import { calculateYearlyRemainderKrw } from '../contracts/contribution-limit.js';
 import type { PaymentKind } from '../gateways/core-system/core-transaction.schema.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import type { QuoteRequestDto } from './dto/payment.dto.js';
@@ -46,18 +45,12 @@ export class AmountLimitsService {
   }
 
   private async getRemainingContributionKrw(userId: string): Promise<string> {
-    const currentYear = Number(getToday().slice(0, 4));
     const pensions = await this.contractsService.listContractsOfType(userId, 'pension');
     const pendingTransactions = await this.transactionsService.listPendingTransactions(userId);
     const pendingContributions = pendingTransactions.filter(({ kind }) => kind === 'contribution');
 
-    const contributedKrw = sumKrw(
-      pensions.map(({ terms }) =>
-        terms.yearlyContribution?.year === currentYear ? terms.yearlyContribution.amountKrw : '0',
-      ),
-    );
     const pendingKrw = sumKrw(pendingContributions.map(({ amountKrw }) => amountKrw));
-    const remainingKrw = YEARLY_CONTRIBUTION_LIMIT_KRW.minus(contributedKrw).minus(pendingKrw);
+    const remainingKrw = calculateYearlyRemainderKrw(pensions).minus(pendingKrw);
     return remainingKrw.gt(0) ? remainingKrw.toFixed() : '0';
   }
 }

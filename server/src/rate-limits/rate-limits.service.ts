@@ -11,6 +11,8 @@ export interface RateLimit {
   maxRequestCount: number;
   /** The window opens with its first request. */
   windowSeconds: number;
+  /** Each counted request restarts the window, so a full one blocks for all of `windowSeconds`. */
+  isSliding?: boolean;
   errorCode: ErrorCode;
 }
 
@@ -19,7 +21,7 @@ export class RateLimitsService {
   constructor(@InjectRepository(RateLimitCounter) private readonly counters: Repository<RateLimitCounter>) {}
 
   /** Counts one request, or throws the limit's `errorCode` when its window is full. */
-  async consumeQuota({ key, maxRequestCount, windowSeconds, errorCode }: RateLimit): Promise<void> {
+  async consumeQuota({ key, maxRequestCount, windowSeconds, isSliding, errorCode }: RateLimit): Promise<void> {
     await this.counters.manager.transaction(async (manager) => {
       const counter = await this.lockCounter(manager, key);
       const retryAfterSeconds = Math.ceil((counter.windowEndsAt.getTime() - Date.now()) / 1000);
@@ -30,7 +32,8 @@ export class RateLimitsService {
           { requestCount: 1, windowEndsAt: getInstantAfter(windowSeconds) },
         );
       } else if (counter.requestCount < maxRequestCount) {
-        await manager.increment(RateLimitCounter, { key }, 'requestCount', 1);
+        const windowEndsAt = isSliding ? getInstantAfter(windowSeconds) : counter.windowEndsAt;
+        await manager.update(RateLimitCounter, { key }, { requestCount: counter.requestCount + 1, windowEndsAt });
       } else {
         const message = `Rate limit of ${maxRequestCount} per ${windowSeconds} s reached`;
         throw new DomainError(errorCode, message, { retryAfterSeconds });
@@ -40,6 +43,10 @@ export class RateLimitsService {
 
   async refundQuota({ key }: RateLimit): Promise<void> {
     await this.counters.decrement({ key, requestCount: MoreThan(0) }, 'requestCount', 1);
+  }
+
+  async resetQuota({ key }: RateLimit): Promise<void> {
+    await this.counters.update({ key }, { requestCount: 0 });
   }
 
   private async lockCounter(manager: EntityManager, key: string): Promise<RateLimitCounter> {

@@ -40,7 +40,7 @@ export class LoginRecordsService {
 
   listRecords(userId: string, cursor: string | undefined): Promise<LoginRecordPageDto> {
     return fetchPage(this.loginRecords.createQueryBuilder('record').where({ userId }), {
-      sortProperty: 'at',
+      sortProperties: ['at', 'id'],
       direction: 'DESC',
       cursor,
       mapRow: (record) => ({ ...record, at: record.at.toISOString() }),

@@ -37,7 +37,7 @@ export class StaffAccountsService {
         await this.auditLogService.recordAction(manager, admin ?? account, {
           action: 'staff_created',
           targetId: account.id,
-          targetLabel: account.email,
+          targetLabel: describeAccess(account),
         });
       });
     } catch (error) {
@@ -78,7 +78,11 @@ export class StaffAccountsService {
       if (!account.isActive || account.passwordHash === null) {
         await manager.delete(StaffSession, { accountId: id });
       }
-      await this.auditLogService.recordAction(manager, admin, { action, targetId: id, targetLabel: account.email });
+      await this.auditLogService.recordAction(manager, admin, {
+        action,
+        targetId: id,
+        targetLabel: describeAccess(account),
+      });
       return account;
     });
   }
@@ -92,6 +96,10 @@ export class StaffAccountsService {
       setupExpiresAt: new Date(expiresAt),
     };
   }
+}
+
+function describeAccess({ email, roles, isActive }: StaffAccount): string {
+  return `${email} (${isActive ? roles.join(', ') : 'inactive'})`;
 }
 
 function createInvitation(): SetupInvitationDto {

@@ -40,16 +40,12 @@ export class StaffCredentialsService {
     }
     const passwordHash = await hash(password, { secret: this.pepper });
     await this.accounts.update({ setupTokenHash: hashToken(setupToken) }, { passwordHash, setupTokenHash: null });
+    await this.rateLimitsService.resetQuota(this.createLockout(account.email));
   }
 
   /** Answers and locks an unknown email like a known one, so a failure reveals no account. */
   async verifyCredentials({ email, password, totpCode }: StaffSignInDto): Promise<StaffAccount> {
-    const lockout: RateLimit = {
-      key: `staff-sign-in:${this.cryptoService.computeHmac(email)}`,
-      maxRequestCount: MAX_SIGN_IN_FAIL_COUNT,
-      windowSeconds: LOCKOUT_WINDOW_SECONDS,
-      errorCode: 'STAFF_LOCKED',
-    };
+    const lockout = this.createLockout(email);
     await this.rateLimitsService.consumeQuota(lockout);
 
     const account = await this.accounts.findOneBy({ email, isActive: true });
@@ -57,8 +53,18 @@ export class StaffCredentialsService {
     if (!account || !isPasswordCorrect || !(await this.consumeTotpCode(account, totpCode))) {
       throw new DomainError('STAFF_CREDENTIALS_INCORRECT', 'email, password or totpCode is incorrect');
     }
-    await this.rateLimitsService.refundQuota(lockout);
+    await this.rateLimitsService.resetQuota(lockout);
     return account;
+  }
+
+  private createLockout(email: string): RateLimit {
+    return {
+      key: `staff-sign-in:${this.cryptoService.computeHmac(email)}`,
+      maxRequestCount: MAX_SIGN_IN_FAIL_COUNT,
+      windowSeconds: LOCKOUT_WINDOW_SECONDS,
+      isSliding: true,
+      errorCode: 'STAFF_LOCKED',
+    };
   }
 
   private async checkPassword(passwordHash: string | null, password: string): Promise<boolean> {

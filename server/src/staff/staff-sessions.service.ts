@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { MoreThan, Repository } from 'typeorm';
+import { LessThan, MoreThan, Repository } from 'typeorm';
 import { generateToken, hashToken } from '../common/crypto/opaque-token.js';
 import { getInstantAfter } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
@@ -18,6 +18,7 @@ export class StaffSessionsService {
 
   /** Returns the session token. */
   async createSession(accountId: string): Promise<string> {
+    await this.sessions.delete({ accountId, createdAt: LessThan(getInstantAfter(-MAX_AGE_SECONDS)) });
     const token = generateToken();
     await this.sessions.insert({
       tokenHash: hashToken(token),

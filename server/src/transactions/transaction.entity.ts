@@ -39,7 +39,8 @@ export class Transaction {
   paymentAccountId: string | null;
 
   /** The claim that a payout pays. */
-  @Column('uuid', { nullable: true, unique: true })
+  @Index({ unique: true, where: `claim_id IS NOT NULL AND state <> 'failed'` })
+  @Column('uuid', { nullable: true })
   claimId: string | null;
 
   @Column('enum', { enum: transactionKindSchema.options })

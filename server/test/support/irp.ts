@@ -13,7 +13,7 @@ export function postIrpDraft({ post, paymentAccountId }, overrides = {}) {
 export async function submitIrpApplication(member, overrides = {}) {
   const { body } = await postIrpDraft(member, overrides);
   await member.upload(`/irp/${body.id}/photo`, PHOTO);
-  await member.post(`/irp/${body.id}/submit`, { consentAccepted: true }).expect(200);
+  await member.post(`/irp/${body.id}/submit`).expect(200);
   return body.id;
 }
 

@@ -50,7 +50,11 @@ export function ClaimDraftSteps({ claim }: { claim: Claim }): ReactNode {
   }
 
   async function changePolicy(contractId: string): Promise<void> {
-    await updateClaim({ contractId });
+    const { accidentDate } = await updateClaim({ contractId });
+    // The server drops a date that the new policy does not cover. Saving it again shows the cause at its field.
+    if (accidentDate === null && form.accidentDate.value !== null) {
+      form.accidentDate.setValue(form.accidentDate.value);
+    }
     setStep('accident');
   }
 

@@ -10,12 +10,13 @@ import { ClaimStateBadge } from './ClaimStateBadge';
 export function ClaimStatusCard({ claim }: { claim: Claim }): ReactNode {
   const { t } = useTranslation();
   const { state } = claim;
+  const textKey = claim.isPayoutRefused ? 'claims.refusedPayout' : (`claims.status.${state}` as const);
   const amountKrw = claim.paidAmountKrw ?? claim.approvedAmountKrw;
   return (
     <StatusCard
       badge={<ClaimStateBadge state={state} />}
-      title={t(`claims.status.${state}.title`)}
-      message={getCurrentMessage(claim) ?? t(`claims.status.${state}.message`)}
+      title={t(`${textKey}.title`)}
+      message={getCurrentMessage(claim) ?? t(`${textKey}.message`)}
     >
       {amountKrw !== null && <DisplayAmount groupedDigits={groupDigits(amountKrw)} />}
     </StatusCard>

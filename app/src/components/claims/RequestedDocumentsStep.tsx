@@ -9,6 +9,8 @@ import { useIsOffline } from '../../state/connectionStore';
 import { OfflineNotice } from '../connection/OfflineNotice';
 import { BackGuard } from '../shared/BackGuard';
 import { Banner } from '../shared/Banner';
+import { Button } from '../shared/Button';
+import { ConfirmActionDialog } from '../shared/ConfirmActionDialog';
 import { StepScreen } from '../shared/StepScreen';
 import { SubmitButton } from '../shared/SubmitButton';
 import { ClaimConsent } from './ClaimConsent';
@@ -22,8 +24,10 @@ export function RequestedDocumentsStep({ claim }: { claim: Claim }): ReactNode {
   const uploadQueue = useClaimUploads(claim);
   const isOffline = useIsOffline();
   const [hasConsent, setHasConsent] = useState(false);
+  const [isSkipDialogOpen, setIsSkipDialogOpen] = useState(false);
+  const hasNewDocument = listNewDocuments(claim).length > 0;
   const hasUploads = uploadQueue.uploads.length > 0;
-  const isReady = listNewDocuments(claim).length > 0 && !hasUploads && hasConsent;
+  const isReady = hasNewDocument && !hasUploads && hasConsent;
   return (
     <StepScreen
       header={{ title: t('claims.addDocument') }}
@@ -46,6 +50,23 @@ export function RequestedDocumentsStep({ claim }: { claim: Claim }): ReactNode {
       />
       <DocumentEditor claim={claim} uploadQueue={uploadQueue} />
       <ClaimConsent isChecked={hasConsent} onToggle={() => setHasConsent(!hasConsent)} />
+      {!hasNewDocument && !hasUploads && (
+        <Button
+          label={t('claims.request.skip.action')}
+          variant="text"
+          size="small"
+          onPress={() => setIsSkipDialogOpen(true)}
+        />
+      )}
+      {isSkipDialogOpen && (
+        <ConfirmActionDialog
+          title={t('claims.request.skip.title')}
+          message={t('claims.request.skip.message')}
+          actionLabel={t('claims.request.skip.confirm')}
+          onConfirm={submitClaim}
+          onClose={() => setIsSkipDialogOpen(false)}
+        />
+      )}
       <BackGuard hasUnsavedInput={hasUploads} />
     </StepScreen>
   );

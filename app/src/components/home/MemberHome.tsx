@@ -9,7 +9,7 @@ import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
 import { ClaimsCard } from '../claims/ClaimsCard';
-import { DocumentRequestBanners } from '../claims/DocumentRequestBanners';
+import { ClaimRequestBanners } from '../claims/ClaimRequestBanners';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
@@ -49,7 +49,7 @@ export function MemberHome(): ReactNode {
         <>
           <OfflineBanner updatedAt={contracts.syncedAt} />
           <PendingTransactionBanners />
-          <DocumentRequestBanners />
+          <ClaimRequestBanners />
           <ContractTotalsCard contracts={contracts.items} />
           <ContractGroupsCard contracts={contracts.items} />
           {contracts.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}

@@ -34,7 +34,6 @@ export function ContributionStep({
   onNext,
 }: ContributionStepProps): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw } = useFormatters();
   const { haptics } = useRuntime().services;
   const amount = parseAmount(text, maxMonthlyKrw);
 
@@ -53,7 +52,6 @@ export function ContributionStep({
     <StepScreen
       header={header}
       question={t('irp.contribution.question')}
-      description={t('irp.contribution.description', { amount: formatKrw(maxMonthlyKrw) })}
       footer={
         <>
           <AmountKeypad text={text} onChangeText={enterText} />
@@ -64,7 +62,7 @@ export function ContributionStep({
       <View style={styles.entry}>
         <AmountField text={text} onChangeText={onChangeText} />
         <View style={styles.feedback}>
-          <ContributionFeedback amount={amount} />
+          <ContributionFeedback amount={amount} maxMonthlyKrw={maxMonthlyKrw} />
         </View>
         <View style={styles.chips}>
           {INCREMENTS_KRW.map((incrementKrw) => (
@@ -80,16 +78,27 @@ export function ContributionStep({
   );
 }
 
-function ContributionFeedback({ amount: { amountKrw, problem } }: { amount: ParsedAmount }): ReactNode {
+function ContributionFeedback({
+  amount: { amountKrw, problem },
+  maxMonthlyKrw,
+}: {
+  amount: ParsedAmount;
+  maxMonthlyKrw: string;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatKrw } = useFormatters();
   const formatAmount = useLanguage() === 'ko' ? formatKoreanUnits : formatKrw;
+  const limit = { amount: formatKrw(maxMonthlyKrw) };
   if (problem === 'empty') {
-    return null;
+    return (
+      <AppText variant="secondary" color="onSurfaceVariant" align="center">
+        {t('irp.contribution.description', limit)}
+      </AppText>
+    );
   }
   if (problem !== null) {
     const message =
-      problem === 'overLimit' ? t('irp.contribution.overLimit') : t(`payments.amount.problems.${problem}`);
+      problem === 'overLimit' ? t('irp.contribution.overLimit', limit) : t(`payments.amount.problems.${problem}`);
     return <ErrorText message={message} align="center" />;
   }
   return (

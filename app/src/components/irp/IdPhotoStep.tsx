@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIrpDraftApi } from '../../api/irp';
 import type { IrpApplication } from '../../api/types';
 import { useCaptureBlock } from '../../hooks/useCaptureBlock';
-import { useUploadQueue } from '../../hooks/useUploadQueue';
+import type { UploadQueueState } from '../../hooks/useUploadQueue';
 import { getIdPhotoFile } from '../../lib/irp';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { LocalFile } from '../../services/documentFiles';
@@ -25,16 +25,16 @@ import { IrpDetailsCard } from './IrpDetailsCard';
 interface IdPhotoStepProps {
   header: StepHeader;
   draft: IrpApplication;
+  uploadQueue: UploadQueueState;
   onExit: () => void;
 }
 
 /** The last step. The draft is already saved, so the member can leave and add the photo later. */
-export function IdPhotoStep({ header, draft, onExit }: IdPhotoStepProps): ReactNode {
+export function IdPhotoStep({ header, draft, uploadQueue: { queue, uploads }, onExit }: IdPhotoStepProps): ReactNode {
   const { t } = useTranslation();
   const showToast = useToast();
   const { haptics } = useRuntime().services;
-  const { uploadPhoto, submitDraft } = useIrpDraftApi();
-  const { queue, uploads } = useUploadQueue((options) => uploadPhoto(draft.id, options));
+  const { submitDraft } = useIrpDraftApi();
   const isOffline = useIsOffline();
   const photo = getIdPhotoFile(draft, t('irp.fields.idPhoto'));
   const hasUploads = uploads.length > 0;

@@ -5,12 +5,13 @@ import { useIrpDraftApi } from '../../api/irp';
 import { usePaymentAccounts } from '../../api/paymentAccounts';
 import type { IrpApplication } from '../../api/types';
 import { useAccountSelection } from '../../hooks/useAccountSelection';
+import { useUploadQueue } from '../../hooks/useUploadQueue';
+import { AccountChoiceStep } from '../payment-accounts/AccountChoiceStep';
 import { BackGuard } from '../shared/BackGuard';
 import type { StepHeader } from '../shared/StepScreen';
 import { ContributionStep } from './ContributionStep';
 import { type Employment, EmployerStep } from './EmployerStep';
 import { IdPhotoStep } from './IdPhotoStep';
-import { LinkedAccountStep } from './LinkedAccountStep';
 
 const STEPS = ['employer', 'contribution', 'account', 'photo'] as const;
 
@@ -26,7 +27,8 @@ interface IrpApplicationStepsProps {
 export function IrpApplicationSteps({ draft, initialValues, maxMonthlyKrw }: IrpApplicationStepsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { saveDraft } = useIrpDraftApi();
+  const { saveDraft, uploadPhoto } = useIrpDraftApi();
+  const uploadQueue = useUploadQueue(uploadPhoto);
   const selection = useAccountSelection(usePaymentAccounts().data?.items, initialValues?.linkedAccount.id);
   const [employment, setEmployment] = useState<Employment>({
     type: initialValues?.isSelfEmployed ? 'selfEmployed' : 'employee',
@@ -71,19 +73,30 @@ export function IrpApplicationSteps({ draft, initialValues, maxMonthlyKrw }: Irp
           onNext={confirmAmount}
         />
       )}
-      {step === 'account' && <LinkedAccountStep header={header} selection={selection} onSubmit={saveDetails} />}
+      {step === 'account' && (
+        <AccountChoiceStep
+          question={t('irp.account.question')}
+          description={t('irp.account.description')}
+          submitLabel={t('common.next')}
+          header={header}
+          selection={selection}
+          onSubmit={saveDetails}
+        />
+      )}
       {step === 'photo' && draft && (
         <IdPhotoStep
-          key={draft.id}
           header={header}
           draft={draft}
+          uploadQueue={uploadQueue}
           onExit={() => navigation.dispatch(StackActions.popTo('Irp'))}
         />
       )}
       <BackGuard
         onStepBack={previousStep && (() => setStep(previousStep))}
         hasUnsavedInput={
-          employment.employer !== (initialValues?.employer ?? '') || amountText !== (initialValues?.monthlyKrw ?? '')
+          uploadQueue.uploads.length > 0 ||
+          employment.employer !== (initialValues?.employer ?? '') ||
+          amountText !== (initialValues?.monthlyKrw ?? '')
         }
       />
     </>

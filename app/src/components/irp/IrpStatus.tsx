@@ -23,7 +23,13 @@ const STATE_TONES: Record<IrpApplication['state'], Tone> = {
   rejected: 'error',
 };
 
-export function IrpStatus({ application }: { application: IrpApplication }): ReactNode {
+export function IrpStatus({
+  application,
+  maxMonthlyKrw,
+}: {
+  application: IrpApplication;
+  maxMonthlyKrw: string;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { deleteDraft } = useIrpDraftApi();
@@ -55,7 +61,9 @@ export function IrpStatus({ application }: { application: IrpApplication }): Rea
       <IrpTimeline application={application} />
       <IrpDetailsCard application={application} />
       {stage === 'draft' && <DeleteDraftButton onDelete={() => deleteDraft(id)} />}
-      {stage === 'opened' && <Button {...formAction} label={t('irp.openAnother')} variant="text" size="small" />}
+      {stage === 'opened' && maxMonthlyKrw !== '0' && (
+        <Button {...formAction} label={t('irp.openAnother')} variant="text" size="small" />
+      )}
     </Screen>
   );
 }

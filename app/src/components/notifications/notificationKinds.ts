@@ -10,6 +10,7 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindPresentation> = {
   claim_approved: { icon: 'medkit', tone: 'success', routeName: 'Claim' },
   claim_rejected: { icon: 'medkit', tone: 'error', routeName: 'Claim' },
   claim_paid: { icon: 'cash', tone: 'success', routeName: 'Claim' },
+  claim_payout_refused: { icon: 'cash', tone: 'warning', routeName: 'Claim' },
   irp_approved: { icon: 'leaf', tone: 'pension', routeName: 'Irp' },
   irp_rejected: { icon: 'leaf', tone: 'error', routeName: 'Irp' },
   transaction_done: { icon: 'card', tone: 'success', routeName: 'Transaction' },

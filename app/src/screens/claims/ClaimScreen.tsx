@@ -32,6 +32,9 @@ function ClaimStatus({ claim }: { claim: Claim }): ReactNode {
   const actions: Partial<Record<ClaimState, ButtonProps>> = {
     draft: { label: t('common.draft.continue'), isDisabled: isOffline, onPress: editClaim },
     more_info: { label: t('claims.addDocument'), isDisabled: isOffline, onPress: editClaim },
+    approved: claim.isPayoutRefused
+      ? { label: t('claims.refusedPayout.action'), isDisabled: isOffline, onPress: editClaim }
+      : undefined,
     paid: {
       label: t('claims.viewContract'),
       variant: 'tonal',

@@ -3,6 +3,7 @@ import { type ReactNode, useCallback } from 'react';
 import type { Claim } from '../../api/types';
 import { ClaimDraftSteps } from '../../components/claims/ClaimDraftSteps';
 import { ClaimLoader } from '../../components/claims/ClaimLoader';
+import { PayoutAccountStep } from '../../components/claims/PayoutAccountStep';
 import { RequestedDocumentsStep } from '../../components/claims/RequestedDocumentsStep';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -15,6 +16,9 @@ export function EditClaimScreen({ route }: RootScreenProps<'EditClaim'>): ReactN
 function ClaimEditor({ claim }: { claim: Claim }): ReactNode {
   if (claim.state === 'draft') {
     return <ClaimDraftSteps claim={claim} />;
+  }
+  if (claim.isPayoutRefused) {
+    return <PayoutAccountStep claim={claim} />;
   }
   return claim.state === 'more_info' ? <RequestedDocumentsStep claim={claim} /> : <StatusRedirect claimId={claim.id} />;
 }

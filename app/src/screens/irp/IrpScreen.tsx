@@ -8,7 +8,11 @@ export function IrpScreen(): ReactNode {
   return (
     <IrpLoader>
       {({ items: [application], maxMonthlyKrw }) =>
-        application ? <IrpStatus application={application} /> : <IrpIntroduction maxMonthlyKrw={maxMonthlyKrw} />
+        application ? (
+          <IrpStatus application={application} maxMonthlyKrw={maxMonthlyKrw} />
+        ) : (
+          <IrpIntroduction maxMonthlyKrw={maxMonthlyKrw} />
+        )
       }
     </IrpLoader>
   );

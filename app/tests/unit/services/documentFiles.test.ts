@@ -48,7 +48,8 @@ it("deletes the picker's copy after the conversion", async () => {
 it.each([
   [3024, 4032, { width: 2100, height: 2800 }],
   [4032, 3024, { width: 2800, height: 2100 }],
-])('scales %i × %i down to a long edge of 2,800 pixels', async (width, height, expected) => {
+  [1080, 16_000, { width: 630, height: 9333 }],
+])('scales %i × %i down to 5.9 megapixels', async (width, height, expected) => {
   const context = mockImage(width, height);
 
   await documentFiles.prepareFile(PHOTO);
@@ -84,6 +85,14 @@ it.each([
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: 'file:///cache/1', name: 'bill', mimeType }] });
 
   expect(await documentFiles.pickFiles('files', 10)).toMatchObject([{ isPhoto: expected }]);
+});
+
+it('does not convert a PNG from the photo library', async () => {
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ assets: [{ uri: 'file:///cache/1', mimeType: 'image/png' }] });
+
+  expect(await documentFiles.pickFiles('library', 10)).toMatchObject([{ isPhoto: false }]);
 });
 
 it('returns no files when the member cancels', async () => {

@@ -28,8 +28,18 @@ export function ApprovalForm({ claim, isPending, onSubmit }: ApprovalFormProps):
   useShortcut('approve', () => amountRef.current?.select());
 
   const benefit = claim.benefits.find(({ name }) => name === draft.benefitName) ?? suggestBenefit(claim);
+  const benefitField = (
+    <Select
+      label={t('claims.benefit')}
+      allowDeselect={false}
+      data={claim.benefits.map(({ name, nameEn }) => ({ value: name, label: selectTranslation(name, nameEn) }))}
+      placeholder={t('claims.chooseBenefit')}
+      value={benefit?.name ?? null}
+      onChange={(benefitName) => updateDraft({ benefitName })}
+    />
+  );
   if (!benefit) {
-    return <Alert color="warning">{t('claims.warnings.noBenefits')}</Alert>;
+    return claim.benefits.length > 0 ? benefitField : <Alert color="warning">{t('claims.warnings.noBenefits')}</Alert>;
   }
 
   const { amountKrw, problem } = parseAmount(draft.amountText, benefit.remainingKrw);
@@ -52,13 +62,7 @@ export function ApprovalForm({ claim, isPending, onSubmit }: ApprovalFormProps):
   return (
     <>
       <DecisionForm isPending={isPending} onSubmit={requestConfirmation}>
-        <Select
-          label={t('claims.benefit')}
-          allowDeselect={false}
-          data={claim.benefits.map(({ name, nameEn }) => ({ value: name, label: selectTranslation(name, nameEn) }))}
-          value={benefit.name}
-          onChange={(benefitName) => updateDraft({ benefitName })}
-        />
+        {benefitField}
         <TextInput
           ref={amountRef}
           label={t('claims.amount.label')}

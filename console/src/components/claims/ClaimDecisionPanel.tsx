@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaimAction } from '../../api/claims';
 import type { Claim, ClaimDecision } from '../../api/types';
+import { useDecisionSender } from '../../hooks/useDecisionSender';
+import { useDecisionType } from '../../hooks/useDecisionType';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useCurrentAccount } from '../../state/AccountContext';
-import { useDecisionDraft } from '../../state/decisionDraftStore';
 import { MessageForm } from '../review/MessageForm';
 import { UnsentDraft } from '../review/UnsentDraft';
 import { ErrorAlert } from '../shared/ErrorAlert';
@@ -15,22 +16,22 @@ import { ApprovalForm } from './ApprovalForm';
 
 interface ClaimDecisionPanelProps {
   claim: Claim;
-  onDecided: (confirmation: string) => void;
+  onDecided: () => void;
 }
 
 export function ClaimDecisionPanel({ claim, onDecided }: ClaimDecisionPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatAccount, formatKrw } = useFormatters();
   const account = useCurrentAccount();
-  const [{ type }, updateDraft] = useDecisionDraft(claim.id);
-  const { mutate: sendAction, isPending, error } = useClaimAction(claim);
+  const { type, isRestored, selectType } = useDecisionType(claim.id);
+  const { mutate: sendAction, mutateAsync, isPending, error } = useClaimAction(claim);
   const { id, state, claimNo, approvedAmountKrw, payoutAccount } = claim;
-
-  function sendDecision(decision: ClaimDecision): void {
-    sendAction(decision, {
-      onSuccess: () => onDecided(t(`review.decided.${decision.type}`, { referenceNo: claimNo })),
-    });
-  }
+  const sendDecision = useDecisionSender<ClaimDecision>({
+    id,
+    referenceNo: claimNo,
+    sendRequest: mutateAsync,
+    onDecided,
+  });
 
   function renderControls(): ReactElement {
     if (state === 'submitted') {
@@ -62,6 +63,8 @@ export function ClaimDecisionPanel({ claim, onDecided }: ClaimDecisionPanelProps
         <MessageForm
           id={id}
           type={type}
+          subject={`${claim.member.name} · ${claimNo}`}
+          isRestored={isRestored}
           isPending={isPending}
           onSubmit={(message) => sendDecision({ type, message })}
         />
@@ -75,7 +78,7 @@ export function ClaimDecisionPanel({ claim, onDecided }: ClaimDecisionPanelProps
             shortcut="requestInformation"
             variant="light"
             disabled={isPending}
-            onClick={() => updateDraft({ type: 'more_info' })}
+            onClick={() => selectType('more_info')}
           >
             {t('review.requestInformation')}
           </ShortcutButton>
@@ -84,7 +87,7 @@ export function ClaimDecisionPanel({ claim, onDecided }: ClaimDecisionPanelProps
             variant="light"
             color="error"
             disabled={isPending}
-            onClick={() => updateDraft({ type: 'rejected' })}
+            onClick={() => selectType('rejected')}
           >
             {t('review.reject')}
           </ShortcutButton>

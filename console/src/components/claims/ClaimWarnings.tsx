@@ -9,6 +9,7 @@ export function ClaimWarnings({ claim }: { claim: Claim }): ReactElement {
   return (
     <>
       {hasDuplicate && <Alert color="warning">{t('claims.warnings.duplicate')}</Alert>}
+      {claim.isPayoutRefused && <Alert color="warning">{t('claims.warnings.refusedPayout')}</Alert>}
       {claim.isPastClaimPeriod && <Alert color="warning">{t('claims.warnings.pastClaimPeriod')}</Alert>}
     </>
   );

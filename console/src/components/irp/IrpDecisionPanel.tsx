@@ -2,9 +2,10 @@ import { Text } from '@mantine/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIrpDecision } from '../../api/irp';
-import type { IrpApplication, IrpDecision } from '../../api/types';
+import type { IrpApplication } from '../../api/types';
+import { useDecisionSender } from '../../hooks/useDecisionSender';
+import { useDecisionType } from '../../hooks/useDecisionType';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useDecisionDraft } from '../../state/decisionDraftStore';
 import { MessageForm } from '../review/MessageForm';
 import { UnsentDraft } from '../review/UnsentDraft';
 import { ConfirmDialog } from '../shared/ConfirmDialog';
@@ -14,22 +15,21 @@ import { ShortcutButton } from '../shared/ShortcutButton';
 
 interface IrpDecisionPanelProps {
   application: IrpApplication;
-  onDecided: (confirmation: string) => void;
+  onDecided: () => void;
 }
 
 export function IrpDecisionPanel({ application, onDecided }: IrpDecisionPanelProps): ReactElement {
   const { t } = useTranslation();
   const { formatKrw } = useFormatters();
   const { id, state, applicationNo } = application;
-  const [{ type }, updateDraft] = useDecisionDraft(id);
+  const { type, isRestored, selectType } = useDecisionType(id);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending, error } = useIrpDecision(application);
+  const { mutateAsync, isPending, error } = useIrpDecision(application);
+  const sendDecision = useDecisionSender({ id, referenceNo: applicationNo, sendRequest: mutateAsync, onDecided });
 
-  function sendDecision(decision: IrpDecision): void {
+  function confirmApproval(): void {
     setIsConfirming(false);
-    mutate(decision, {
-      onSuccess: () => onDecided(t(`review.decided.${decision.type}`, { referenceNo: applicationNo })),
-    });
+    sendDecision({ type: 'approved' });
   }
 
   function renderControls(): ReactElement {
@@ -48,6 +48,8 @@ export function IrpDecisionPanel({ application, onDecided }: IrpDecisionPanelPro
         <MessageForm
           id={id}
           type={type}
+          subject={`${application.member.name} · ${applicationNo}`}
+          isRestored={isRestored}
           isPending={isPending}
           onSubmit={(message) => sendDecision({ type, message })}
         />
@@ -66,7 +68,7 @@ export function IrpDecisionPanel({ application, onDecided }: IrpDecisionPanelPro
           variant="light"
           color="error"
           disabled={isPending}
-          onClick={() => updateDraft({ type: 'rejected' })}
+          onClick={() => selectType('rejected')}
         >
           {t('review.reject')}
         </ShortcutButton>
@@ -82,7 +84,7 @@ export function IrpDecisionPanel({ application, onDecided }: IrpDecisionPanelPro
         <ConfirmDialog
           title={t('irp.approval.title')}
           confirmLabel={t('irp.approval.confirm')}
-          onConfirm={() => sendDecision({ type: 'approved' })}
+          onConfirm={confirmApproval}
           onClose={() => setIsConfirming(false)}
         >
           <FactList

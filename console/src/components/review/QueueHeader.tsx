@@ -16,11 +16,17 @@ export function QueueHeader({ queueName, filters }: { queueName: QueueName; filt
   const { search, updateFilters } = useUrlFilters();
   const selectedView = useQueueView(queueName);
   const refreshQueue = useRefreshQueue(queueName);
-  const { openCount = 0, dueTodayCount = 0, overdueCount = 0 } = useQueueSummary(queueName).data ?? {};
+  const {
+    openCount = 0,
+    assignedCount = 0,
+    dueTodayCount = 0,
+    overdueCount = 0,
+  } = useQueueSummary(queueName).data ?? {};
 
   function getViewLabel(view: QueueView): string {
     const label = t(`queue.views.${view}`);
-    return view === 'open' && openCount > 0 ? `${label} ${openCount}` : label;
+    const itemCount = { open: openCount, mine: assignedCount, all: 0 }[view];
+    return itemCount > 0 ? `${label} ${itemCount}` : label;
   }
 
   return (

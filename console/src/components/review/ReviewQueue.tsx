@@ -6,13 +6,11 @@ import type { PagedList } from '../../api/pagedList';
 import type { QueueName } from '../../api/types';
 import { useQueueNavigation } from '../../hooks/useQueueNavigation';
 import type { QueueItem } from '../../lib/queueItems';
-import { clearDecisionDraft } from '../../state/decisionDraftStore';
 import { EmptyState } from '../shared/EmptyState';
 import { ErrorAlert } from '../shared/ErrorAlert';
 import { ErrorState } from '../shared/ErrorState';
 import { LoadMoreButton } from '../shared/LoadMoreButton';
 import { ShortcutHint } from '../shared/ShortcutHint';
-import { showSuccess } from '../shared/showSuccess';
 import { SkeletonList } from '../shared/SkeletonList';
 import { EmptyQueue } from './EmptyQueue';
 import { QueueHeader } from './QueueHeader';
@@ -21,7 +19,7 @@ import classes from './ReviewQueue.module.css';
 
 export interface ReviewProps {
   id: string;
-  onDecided: (confirmation: string) => void;
+  onDecided: () => void;
 }
 
 interface ReviewQueueProps {
@@ -36,12 +34,6 @@ interface ReviewQueueProps {
 export function ReviewQueue({ queueName, query, items, filters, review: Review }: ReviewQueueProps): ReactElement {
   const { t } = useTranslation();
   const { selectedId, getItemLocation, openNextAvailableItem } = useQueueNavigation(queueName, items, query);
-
-  function finishReview(id: string, confirmation: string): void {
-    showSuccess(confirmation);
-    clearDecisionDraft(id);
-    openNextAvailableItem();
-  }
 
   function renderList(): ReactElement {
     if (query.isPending) {
@@ -82,7 +74,7 @@ export function ReviewQueue({ queueName, query, items, filters, review: Review }
         </div>
       </div>
       {selectedId ? (
-        <Review key={selectedId} id={selectedId} onDecided={(confirmation) => finishReview(selectedId, confirmation)} />
+        <Review key={selectedId} id={selectedId} onDecided={openNextAvailableItem} />
       ) : (
         <EmptyState
           icon={IoDocumentsOutline}

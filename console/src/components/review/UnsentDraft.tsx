@@ -7,14 +7,16 @@ import { DetailSection } from './DetailSection';
 /** Shows what the reviewer typed for an item that cannot be decided in its current state. */
 export function UnsentDraft({ id }: { id: string }): ReactElement | null {
   const { t } = useTranslation();
-  const [{ amountText, message }] = useDecisionDraft(id);
-  if (!amountText && !message) {
+  const [{ amountText, messages }] = useDecisionDraft(id);
+  const texts = [amountText, ...Object.values(messages)].filter(Boolean);
+  if (texts.length === 0) {
     return null;
   }
   return (
     <DetailSection title={t('review.unsentDraft')}>
-      {amountText && <Quote text={amountText} />}
-      {message && <Quote text={message} />}
+      {texts.map((text, index) => (
+        <Quote key={index} text={text} />
+      ))}
     </DetailSection>
   );
 }

@@ -39,7 +39,13 @@ export class ClaimQueueQueryDto extends createZodDto(
 
 export class ClaimQueuePageDto extends createZodDto(
   z.object({
-    items: z.array(claimSummarySchema.extend({ memberName: z.string(), reviewerName: z.string().nullable() })),
+    items: z.array(
+      claimSummarySchema.extend({
+        memberName: z.string(),
+        reviewerId: z.string().nullable(),
+        reviewerName: z.string().nullable(),
+      }),
+    ),
     nextCursor: nextCursorSchema,
   }),
 ) {}

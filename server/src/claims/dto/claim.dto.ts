@@ -33,6 +33,7 @@ export const claimSummarySchema = z.object({
   dueDate: z.iso.date().nullable().describe('The expected date of the decision and payment'),
   approvedAmountKrw: krwSchema.nullable(),
   paidAmountKrw: krwSchema.nullable(),
+  isPayoutRefused: z.boolean().describe('The approved claim waits for the member to choose an account'),
   updatedAt: z.iso.datetime(),
 });
 
@@ -67,6 +68,8 @@ export class CreateClaimDto extends createZodDto(claimFieldsSchema) {}
 export class UpdateClaimDto extends createZodDto(claimFieldsSchema.partial()) {}
 
 export class SubmitClaimDto extends createZodDto(z.object({ consentAccepted: z.literal(true) })) {}
+
+export class RetryPayoutDto extends createZodDto(z.object({ payoutAccountId: z.uuid() })) {}
 
 export class ClaimDto extends createZodDto(claimSchema) {}
 

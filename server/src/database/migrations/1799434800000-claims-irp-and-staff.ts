@@ -112,6 +112,7 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
                 "benefit_name" text,
                 "approved_amount_krw" numeric(18, 0),
                 "paid_amount_krw" numeric(18, 0),
+                "is_payout_refused" boolean NOT NULL DEFAULT false,
                 "created_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
                 "updated_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
                 CONSTRAINT "UQ_d0117c6acab26adef77dabc553d" UNIQUE ("claim_no"),
@@ -122,14 +123,14 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
             CREATE INDEX "IDX_118bf32f9f4e01a36479d7389b" ON "claims" ("contract_id")
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_682c93f7408550266879b8fa17" ON "claims" ("due_date", "id")
+            CREATE INDEX "IDX_d26f43b99295bf8b4d0f6f00d4" ON "claims" ("due_date", "sequence_number")
             WHERE state IN ('submitted', 'in_review')
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_2adfa8c19cbe87ebc7c236b7bf" ON "claims" ("state", "due_date", "id")
+            CREATE INDEX "IDX_e19d7f816f05437998c350481a" ON "claims" ("state", "due_date", "sequence_number")
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_f233393b2185d260e43abc1827" ON "claims" ("user_id", "created_at")
+            CREATE INDEX "IDX_c017562518f97a7466de9891d3" ON "claims" ("user_id", "sequence_number")
         `);
     await queryRunner.query(`
             CREATE TABLE "claim_documents" (
@@ -195,10 +196,10 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
             )
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_0a11e0e17ca7f77deedc3d306d" ON "irp_applications" ("state", "due_date", "id")
+            CREATE INDEX "IDX_a4be3cb17d06559f8d33d06260" ON "irp_applications" ("state", "due_date", "sequence_number")
         `);
     await queryRunner.query(`
-            CREATE INDEX "IDX_7c4222856db46bdbbfe1a3356e" ON "irp_applications" ("user_id", "created_at")
+            CREATE INDEX "IDX_0a475e0e5382dce4856b599662" ON "irp_applications" ("user_id", "sequence_number")
         `);
     await queryRunner.query(`
             CREATE TYPE "public"."notifications_kind_enum" AS ENUM(
@@ -206,6 +207,7 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
                 'claim_approved',
                 'claim_rejected',
                 'claim_paid',
+                'claim_payout_refused',
                 'irp_approved',
                 'irp_rejected',
                 'transaction_done',
@@ -253,8 +255,9 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
             ADD "claim_id" uuid
         `);
     await queryRunner.query(`
-            ALTER TABLE "transactions"
-            ADD CONSTRAINT "UQ_4cb41822e6db30047d9a7cd0ad9" UNIQUE ("claim_id")
+            CREATE UNIQUE INDEX "IDX_05864e4497468f35f40475811d" ON "transactions" ("claim_id")
+            WHERE claim_id IS NOT NULL
+                AND state <> 'failed'
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_0f994165b79eb2a503f0cf957e" ON "transactions" ("at")
@@ -383,7 +386,7 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
             DROP INDEX "public"."IDX_0f994165b79eb2a503f0cf957e"
         `);
     await queryRunner.query(`
-            ALTER TABLE "transactions" DROP CONSTRAINT "UQ_4cb41822e6db30047d9a7cd0ad9"
+            DROP INDEX "public"."IDX_05864e4497468f35f40475811d"
         `);
     await queryRunner.query(`
             ALTER TABLE "transactions" DROP COLUMN "claim_id"
@@ -404,10 +407,10 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
             DROP TYPE "public"."notifications_kind_enum"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_7c4222856db46bdbbfe1a3356e"
+            DROP INDEX "public"."IDX_0a475e0e5382dce4856b599662"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_0a11e0e17ca7f77deedc3d306d"
+            DROP INDEX "public"."IDX_a4be3cb17d06559f8d33d06260"
         `);
     await queryRunner.query(`
             DROP TABLE "irp_applications"
@@ -425,13 +428,13 @@ export class ClaimsIrpAndStaff1799434800000 implements MigrationInterface {
             DROP TABLE "claim_documents"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_f233393b2185d260e43abc1827"
+            DROP INDEX "public"."IDX_c017562518f97a7466de9891d3"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_2adfa8c19cbe87ebc7c236b7bf"
+            DROP INDEX "public"."IDX_e19d7f816f05437998c350481a"
         `);
     await queryRunner.query(`
-            DROP INDEX "public"."IDX_682c93f7408550266879b8fa17"
+            DROP INDEX "public"."IDX_d26f43b99295bf8b4d0f6f00d4"
         `);
     await queryRunner.query(`
             DROP INDEX "public"."IDX_118bf32f9f4e01a36479d7389b"

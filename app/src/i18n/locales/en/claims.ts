@@ -99,6 +99,20 @@ export const claims = {
     description: 'We still have the documents that you sent before.',
     fromReviewer: 'From your reviewer',
     submit: 'Send documents',
+    skip: {
+      action: 'I can’t get this document',
+      title: 'Continue without it?',
+      message: 'We’ll review the documents that we already have. We may not be able to pay in full.',
+      confirm: 'Continue review',
+    },
+  },
+  refusedPayout: {
+    title: 'We couldn’t deposit your payout',
+    message: 'Choose an account and we’ll send it again.',
+    action: 'Choose an account',
+    question: 'Where should we send it?',
+    description: 'Choose an account that can receive deposits.',
+    submit: 'Send to this account',
   },
   status: {
     draft: { title: 'This claim isn’t submitted yet', message: 'Continue where you left off.' },

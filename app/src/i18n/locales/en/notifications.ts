@@ -9,6 +9,7 @@ export const notifications = {
     claim_approved: 'Your claim was approved',
     claim_rejected: 'Your claim was rejected',
     claim_paid: 'Your claim was paid',
+    claim_payout_refused: 'We couldn’t deposit your payout',
     irp_approved: 'Your IRP application was approved',
     irp_rejected: 'Your IRP application was rejected',
     transaction_done: 'Your transaction went through',

@@ -95,6 +95,20 @@ export const claims: Translation['claims'] = {
     description: '이미 제출한 서류는 다시 올리지 않아도 돼요.',
     fromReviewer: '심사 담당자의 요청',
     submit: '서류 제출하기',
+    skip: {
+      action: '서류를 구할 수 없어요',
+      title: '서류 없이 심사를 이어 갈까요?',
+      message: '이미 제출한 서류로 심사해요. 보험금을 모두 받지 못할 수 있어요.',
+      confirm: '심사 요청',
+    },
+  },
+  refusedPayout: {
+    title: '보험금을 입금하지 못했어요',
+    message: '받을 계좌를 골라 주시면 다시 보내 드릴게요.',
+    action: '받을 계좌 고르기',
+    question: '어느 계좌로 받을까요?',
+    description: '입금이 가능한 계좌를 골라 주세요.',
+    submit: '이 계좌로 받기',
   },
   status: {
     draft: { title: '아직 청구하지 않았어요', message: '작성하던 곳부터 이어서 할 수 있어요.' },

@@ -35,7 +35,7 @@ export const irp: Translation['irp'] = {
     question: '매달 얼마씩 넣을까요?',
     description: '연간 한도 안에서 매달 {{amount}}까지 넣을 수 있어요.',
     total: '매달 {{monthly}}씩, 1년에 {{yearly}}',
-    overLimit: '모든 연금을 합한 연간 한도 1,800만 원을 넘어요.',
+    overLimit: '연간 한도를 넘어요. {{amount}} 이하로 입력해 주세요.',
   },
   account: { question: '어떤 계좌를 연결할까요?', description: '납입금은 이 계좌에서 나가요.' },
   photo: {

@@ -11,6 +11,7 @@ export const notifications: Translation['notifications'] = {
     claim_approved: '보험금 청구가 승인됐어요',
     claim_rejected: '보험금 청구가 거절됐어요',
     claim_paid: '보험금이 입금됐어요',
+    claim_payout_refused: '보험금을 입금하지 못했어요',
     irp_approved: 'IRP 신청이 승인됐어요',
     irp_rejected: 'IRP 신청이 반려됐어요',
     transaction_done: '처리 중이던 거래가 완료됐어요',

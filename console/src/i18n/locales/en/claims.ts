@@ -41,10 +41,12 @@ export const claims = {
   earlierClaims: { title: 'Other claims by this member', empty: 'This is the member’s first claim.' },
   warnings: {
     duplicate: 'A file here was already used in an approved claim on this policy.',
+    refusedPayout: 'The payout was refused. We asked the member to choose an account again.',
     pastClaimPeriod: 'The accident was more than 3 years ago. The right to claim may have lapsed.',
     otherReviewer: '{{name}} is reviewing this claim.',
     noBenefits: 'This policy has no benefit to pay from.',
   },
+  chooseBenefit: 'Choose a benefit to approve',
   amount: {
     label: 'Amount to pay',
     placeholder: 'Up to {{remainingAmount}}',

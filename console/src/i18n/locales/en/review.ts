@@ -54,6 +54,8 @@ export const review = {
     more_info: '{{referenceNo}}: request sent',
     rejected: '{{referenceNo}} rejected',
   },
+  failed: 'Your decision on {{referenceNo}} wasn’t confirmed. Open it again to check.',
+  rejection: { title: 'Send this rejection?', confirm: 'Reject and notify' },
   message: {
     submitHint: 'Ctrl + Enter to send',
     length: '{{characterCount, number}} / {{maxLength, number}}',

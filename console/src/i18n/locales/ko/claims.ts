@@ -46,10 +46,12 @@ export const claims: Translation['claims'] = {
   earlierClaims: { title: '이 고객의 다른 청구', empty: '첫 번째 청구예요.' },
   warnings: {
     duplicate: '이 계약의 승인된 청구에 이미 쓰인 파일이 있어요.',
+    refusedPayout: '입금이 거절됐어요. 고객에게 받을 계좌를 다시 고르도록 안내했어요.',
     pastClaimPeriod: '사고일로부터 3년이 지났어요. 소멸시효를 확인해 주세요.',
     otherReviewer: '{{name}} 님이 심사 중인 청구예요.',
     noBenefits: '이 계약에는 지급할 수 있는 보장 항목이 없어요.',
   },
+  chooseBenefit: '승인할 보장 항목을 골라 주세요',
   amount: {
     label: '지급 금액',
     placeholder: '최대 {{remainingAmount}}',

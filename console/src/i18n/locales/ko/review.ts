@@ -56,6 +56,8 @@ export const review: Translation['review'] = {
     more_info: '{{referenceNo}} 보완을 요청했어요',
     rejected: '{{referenceNo}} 거절했어요',
   },
+  failed: '{{referenceNo}} 결정이 처리되지 않았을 수 있어요. 다시 열어 확인해 주세요.',
+  rejection: { title: '이 사유로 거절할까요?', confirm: '거절 확정' },
   message: {
     submitHint: 'Ctrl + Enter로 보내기',
     length: '{{characterCount, number}} / {{maxLength, number}}자',
@@ -70,7 +72,7 @@ export const review: Translation['review'] = {
       label: '거절 사유',
       placeholder: '사유가 고객에게 그대로 보여요. 거절은 되돌릴 수 없어요.',
       required: '거절 사유를 적어 주세요.',
-      submit: '거절 확정',
+      submit: '거절하기',
     },
   },
 };

@@ -6,18 +6,18 @@ import { Banner } from '../shared/Banner';
 import { Icon } from '../shared/Icon';
 import { Touchable } from '../shared/Touchable';
 
-/** One banner for each claim that waits for the member's documents. */
-export function DocumentRequestBanners(): ReactNode {
+/** One banner for each claim that waits for the member's documents or account. */
+export function ClaimRequestBanners(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return useClaims()
-    .data?.filter(({ state }) => state === 'more_info')
-    .map(({ id }) => (
+    .data?.filter(({ state, isPayoutRefused }) => state === 'more_info' || isPayoutRefused)
+    .map(({ id, isPayoutRefused }) => (
       <Touchable key={id} onPress={() => navigation.navigate('Claim', { claimId: id })}>
         <Banner
           tone="warning"
           icon="alert-circle"
-          title={t('claims.documentRequest')}
+          title={t(isPayoutRefused ? 'claims.refusedPayout.title' : 'claims.documentRequest')}
           trailing={<Icon name="chevron-forward" color="warning" />}
         />
       </Touchable>

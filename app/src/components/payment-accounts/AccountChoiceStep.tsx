@@ -6,8 +6,8 @@ import type { AccountSelection } from '../../hooks/useAccountSelection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../state/connectionStore';
 import { OfflineNotice } from '../connection/OfflineNotice';
-import { BankAvatar } from '../payment-accounts/BankAvatar';
-import { NoAccounts } from '../payment-accounts/NoAccounts';
+import { BankAvatar } from './BankAvatar';
+import { NoAccounts } from './NoAccounts';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { QueryView } from '../shared/QueryView';
@@ -16,25 +16,30 @@ import { Skeleton } from '../shared/Skeleton';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';
 import { SubmitButton } from '../shared/SubmitButton';
 
-interface LinkedAccountStepProps {
+interface AccountChoiceStepProps {
   header: StepHeader;
+  question: string;
+  description: string;
+  submitLabel: string;
   selection: AccountSelection;
   onSubmit: (paymentAccountId: string) => Promise<void>;
 }
 
-export function LinkedAccountStep({ header, selection, onSubmit }: LinkedAccountStepProps): ReactNode {
-  const { t } = useTranslation();
+export function AccountChoiceStep({
+  submitLabel,
+  selection,
+  onSubmit,
+  ...stepProps
+}: AccountChoiceStepProps): ReactNode {
   const query = usePaymentAccounts();
   const isOffline = useIsOffline();
   const { selectedAccount } = selection;
   return (
     <StepScreen
-      header={header}
-      question={t('irp.account.question')}
-      description={t('irp.account.description')}
+      {...stepProps}
       footer={
         selectedAccount && (
-          <SubmitButton label={t('common.next')} isDisabled={isOffline} onSubmit={() => onSubmit(selectedAccount.id)} />
+          <SubmitButton label={submitLabel} isDisabled={isOffline} onSubmit={() => onSubmit(selectedAccount.id)} />
         )
       }
     >
