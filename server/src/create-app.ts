@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import helmet from 'helmet';
 import { AppModule } from './app.module.js';
 import { API_PREFIX } from './common/http/api-prefix.js';
 import { serveWebApp } from './common/http/serve-web-app.js';
@@ -30,7 +30,10 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   });
 
   app.setGlobalPrefix(API_PREFIX);
-  await app.register(helmet, { contentSecurityPolicy: { directives: CSP_DIRECTIVES } });
+  const fastify = app.getHttpAdapter().getInstance();
+  // @fastify/helmet would parse these options again for every request.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: { directives: CSP_DIRECTIVES } });
+  fastify.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await app.register(cookie);
   if (config.CORS_ORIGINS.length > 0) {
     app.enableCors({
@@ -40,7 +43,6 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
     });
   }
 
-  const fastify = app.getHttpAdapter().getInstance();
   registerUploadParser(fastify);
   fastify.addHook('onRequest', (request, reply, done) => {
     // Without it, browsers and the phones' HTTP clients write member data to their disk caches.
