@@ -1,6 +1,9 @@
+const { availableParallelism } = require('node:os');
 const { createJestProject } = require('../support/createJestProject');
 
 module.exports = {
+  // The default leaves one of two cores idle.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   rootDir: '../..',
   projects: [createJestProject('ios', ['acceptance']), createJestProject('android', ['acceptance'])],
   globalSetup: '<rootDir>/tests/support/startBackend.js',
