@@ -28,6 +28,13 @@ async function listQueueIds(reviewer, query) {
   return body.items.map(({ id }) => id);
 }
 
+async function listMatchingFilters(reviewer, claimId: string) {
+  const { claimNo } = await getClaimReview(reviewer, claimId);
+  const filters = ['open', 'more_info', 'closed', 'all'];
+  const queues = await Promise.all(filters.map((state) => listQueueIds(reviewer, { state, search: claimNo })));
+  return filters.filter((_filter, index) => queues[index]?.includes(claimId));
+}
+
 describe('claim queue', () => {
   it('lists the earliest due date first', async () => {
     const { claimId: laterClaimId } = await createReviewCase();
@@ -63,6 +70,54 @@ describe('claim queue', () => {
     await startReview(reviewer, claimId);
 
     expect(await listQueueIds(reviewer, { assignee: 'me' })).toEqual([claimId]);
+  });
+
+  it.each([
+    ['more_info', MORE_INFO, ['more_info', 'all']],
+    ['approved', createApproval(), ['closed', 'all']],
+    ['rejected', { type: 'rejected', message: '보장하지 않는 치료예요.' }, ['closed', 'all']],
+  ])('lists a claim in state %s under the matching filters only', async (_state, decision, expectedFilters) => {
+    const { claimId, reviewer } = await createReviewCase();
+
+    await postDecision(reviewer, claimId, decision);
+
+    expect(await listMatchingFilters(reviewer, claimId)).toEqual(expectedFilters);
+  });
+
+  it('lists a paid claim as closed', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await postDecision(reviewer, claimId, createApproval());
+    await runDueJobs();
+
+    const { body } = await reviewer.get('/staff/claims').query({ state: 'closed', search: member.person.name });
+
+    expect(body.items).toMatchObject([{ id: claimId, state: 'paid' }]);
+  });
+
+  it('does not count a claim that waits for the member as open', async () => {
+    const { claimId, reviewer } = await createReviewCase();
+    const { body: initialSummary } = await reviewer.get('/staff/claims/summary');
+
+    await postDecision(reviewer, claimId, MORE_INFO);
+
+    const { body: summary } = await reviewer.get('/staff/claims/summary');
+    expect(summary).toMatchObject({ openCount: initialSummary.openCount - 1, assignedCount: 0 });
+  });
+
+  it("counts each claim's submitted documents only", async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await postDecision(reviewer, claimId, MORE_INFO);
+    await submitDocument(member, claimId);
+    await postDecision(reviewer, claimId, MORE_INFO);
+    await postDocument(member, claimId);
+    const otherClaimId = await submitClaim(member);
+
+    const { body } = await reviewer.get('/staff/claims').query({ state: 'all', search: member.person.name });
+
+    expect(body.items).toMatchObject([
+      { id: otherClaimId, documentCount: 1 },
+      { id: claimId, documentCount: 2 },
+    ]);
   });
 
   it('pages through claims with one due date in the order of filing', async () => {

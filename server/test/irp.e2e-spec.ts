@@ -118,6 +118,20 @@ describe('IRP decisions', () => {
     expect((await postIrpDraft(member)).body.state).toBe('draft');
   });
 
+  it('lists only decided applications as closed', async () => {
+    const reviewer = await createSignedInStaff();
+    const employer = '한결물산';
+    const approvedId = await submitIrpApplication(await createPayer(), { employer });
+    const rejectedId = await submitIrpApplication(await createPayer(), { employer });
+    await submitIrpApplication(await createPayer(), { employer });
+    await postIrpDecision(reviewer, approvedId, { type: 'approved' });
+    await postIrpDecision(reviewer, rejectedId, REJECTION);
+
+    const { body } = await reviewer.get('/staff/irp').query({ state: 'closed', search: employer });
+
+    expect(body.items).toMatchObject([{ id: rejectedId }, { id: approvedId }]);
+  });
+
   it('finds an application in the queue by employer', async () => {
     const id = await submitIrpApplication(await createPayer(), { employer: '푸른바다상사' });
     const reviewer = await createSignedInStaff();

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { In, Not, Repository } from 'typeorm';
+import { In, IsNull, Not, Repository } from 'typeorm';
 import { fetchPage } from '../common/pagination.js';
 import { addTextSearch } from '../database/text-search.js';
 import type { QueueSummaryDto } from '../staff/dto/review.dto.js';
@@ -15,6 +15,7 @@ import { mapToClaimDocumentDto, mapToClaimSummary } from './dto/claim.dto.js';
 import { listRemainingCoverage } from './remaining-coverage.js';
 
 const EARLIER_CLAIM_COUNT = 20;
+const CLOSED_CLAIM_STATES: ClaimState[] = ['approved', 'paid', 'rejected'];
 
 /** Staff never see a draft. */
 export function createStaffClaimFilter(id: string): ClaimFilter {
@@ -31,7 +32,7 @@ export class ClaimQueueService {
   ) {}
 
   /** Open claims come earliest due first; other lists come latest first. */
-  listClaims(
+  async listClaims(
     reviewerId: string,
     { state, search, treatmentType, assignee, cursor }: ClaimQueueQueryDto,
   ): Promise<ClaimQueuePageDto> {
@@ -43,7 +44,7 @@ export class ClaimQueueService {
       .leftJoinAndSelect('claim.reviewer', 'reviewer')
       .where({ state: In(states), ...(treatmentType && { treatmentType }), ...(assignee && { reviewerId }) });
     addTextSearch(query, ['claim.claimNo', 'contract.contractNo', 'member.name'], search);
-    return fetchPage(query, {
+    const { items, nextCursor } = await fetchPage(query, {
       sortProperties: ['dueDate', 'sequenceNumber'],
       direction: states.every((listedState) => OPEN_CLAIM_STATES.includes(listedState)) ? 'ASC' : 'DESC',
       cursor,
@@ -54,6 +55,9 @@ export class ClaimQueueService {
         reviewerName: claim.reviewer?.name ?? null,
       }),
     });
+
+    const documentCounts = await this.countSubmittedDocuments(items.map(({ id }) => id));
+    return { items: items.map((item) => ({ ...item, documentCount: documentCounts.get(item.id) ?? 0 })), nextCursor };
   }
 
   async summarizeClaims(reviewerId: string): Promise<QueueSummaryDto> {
@@ -94,6 +98,18 @@ export class ClaimQueueService {
     };
   }
 
+  /** Keyed by claim id. */
+  private async countSubmittedDocuments(claimIds: string[]): Promise<Map<string, number>> {
+    const rows = await this.claims.manager
+      .createQueryBuilder(ClaimDocument, 'document')
+      .select('document.claimId', 'claimId')
+      .addSelect('count(*)::integer', 'documentCount')
+      .where({ claimId: In(claimIds), submittedInVersion: Not(IsNull()) })
+      .groupBy('document.claimId')
+      .getRawMany<{ claimId: string; documentCount: number }>();
+    return new Map(rows.map(({ claimId, documentCount }) => [claimId, documentCount]));
+  }
+
   private listOtherClaims({ id, userId }: Claim): Promise<Claim[]> {
     return this.claims.find({
       where: { userId, id: Not(id), state: Not('draft') },
@@ -115,6 +131,9 @@ export class ClaimQueueService {
 function expandStateFilter(filter: ClaimQueueQueryDto['state']): ClaimState[] {
   if (filter === 'all') {
     return CLAIM_STATES.filter((state) => state !== 'draft');
+  }
+  if (filter === 'closed') {
+    return CLOSED_CLAIM_STATES;
   }
   return filter === 'open' ? OPEN_CLAIM_STATES : [filter];
 }

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Not, Repository } from 'typeorm';
+import { In, Not, Repository } from 'typeorm';
 import { type Actor, AuditLogService } from '../audit-log/audit-log.service.js';
 import { fetchPage } from '../common/pagination.js';
 import { addTextSearch } from '../database/text-search.js';
@@ -21,6 +21,7 @@ import { PensionOpeningService } from './pension-opening.service.js';
 
 const STATE_FILTERS: Record<IrpQueueQueryDto['state'], ApplicationFilter['state']> = {
   open: 'submitted',
+  closed: In(['approved', 'rejected']),
   approved: 'approved',
   rejected: 'rejected',
   // Staff never see a draft.

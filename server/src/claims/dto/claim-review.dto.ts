@@ -29,8 +29,9 @@ export class StartReviewDto extends createZodDto(versionSchema) {}
 export class ClaimQueueQueryDto extends createZodDto(
   pageQuerySchema.extend({
     state: z
-      .enum(['open', 'all', 'submitted', 'in_review', 'more_info', 'approved', 'rejected', 'paid'])
-      .default('open'),
+      .enum(['open', 'closed', 'all', 'submitted', 'in_review', 'more_info', 'approved', 'rejected', 'paid'])
+      .default('open')
+      .describe('open is submitted or in_review; closed is approved, paid or rejected'),
     search: createTextSchema(100).optional().describe('Part of a claim number, contract number or member name'),
     treatmentType: z.enum(TREATMENT_TYPES).optional(),
     assignee: z.enum(['me']).optional(),
@@ -42,6 +43,7 @@ export class ClaimQueuePageDto extends createZodDto(
     items: z.array(
       claimSummarySchema.extend({
         memberName: z.string(),
+        documentCount: z.int().describe('Submitted documents only'),
         reviewerId: z.string().nullable(),
         reviewerName: z.string().nullable(),
       }),

@@ -20,7 +20,7 @@ export class IrpQueuePageDto extends createZodDto(
 
 export class IrpQueueQueryDto extends createZodDto(
   pageQuerySchema.extend({
-    state: z.enum(['open', 'all', 'approved', 'rejected']).default('open'),
+    state: z.enum(['open', 'closed', 'all', 'approved', 'rejected']).default('open'),
     search: createTextSchema(100).optional().describe('Part of an application number, member name or employer'),
   }),
 ) {}
