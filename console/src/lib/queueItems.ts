@@ -3,9 +3,9 @@ import type { ClaimState } from '../api/types';
 /** A claim or an IRP application as its queue lists it. */
 export interface QueueItem {
   id: string;
-  referenceNo: string | null;
   memberName: string;
-  caption: string;
+  /** One line each, below the name. Empty values are omitted. */
+  captions: (string | null)[];
   state: ClaimState;
   dueDate: string | null;
   /** Waits for a decision and is not assigned to another reviewer. */

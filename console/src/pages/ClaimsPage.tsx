@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaimQueue } from '../api/claims';
-import type { QueuedClaim, TreatmentType } from '../api/types';
+import type { ClaimState, QueuedClaim, TreatmentType } from '../api/types';
 import { ClaimReview } from '../components/claims/ClaimReview';
 import { ReviewQueue } from '../components/review/ReviewQueue';
 import { StateFilter } from '../components/review/StateFilter';
 import { FilterSelect } from '../components/shared/FilterSelect';
-import { useQueueView } from '../hooks/useQueueView';
+import { DEFAULT_STATE_FILTERS, type QueueView, useQueueView } from '../hooks/useQueueView';
 import { useUrlFilters } from '../hooks/useUrlFilters';
 import type { QueueItem } from '../lib/queueItems';
 import { useCurrentAccount } from '../state/AccountContext';
 
-const STATES = ['submitted', 'in_review', 'more_info', 'approved', 'paid', 'rejected'] as const;
+/** A claim in more_info is not due, so Open and Mine list it only when that status is chosen. */
+const STATE_OPTIONS: Record<QueueView, Exclude<ClaimState, 'draft'>[]> = {
+  open: ['submitted', 'in_review', 'more_info'],
+  mine: ['more_info'],
+  closed: ['approved', 'paid', 'rejected'],
+  search: ['submitted', 'in_review', 'more_info', 'approved', 'paid', 'rejected'],
+};
 const TREATMENT_TYPES: TreatmentType[] = [
   'outpatient',
   'inpatient',
@@ -27,7 +33,7 @@ export function ClaimsPage(): ReactElement {
   const view = useQueueView('claims');
   const { search, getOption } = useUrlFilters();
   const query = useClaimQueue({
-    state: view === 'all' ? (getOption('state', STATES) ?? 'all') : 'open',
+    state: getOption('state', STATE_OPTIONS[view]) ?? DEFAULT_STATE_FILTERS[view],
     assignee: view === 'mine' ? 'me' : undefined,
     treatmentType: getOption('treatmentType', TREATMENT_TYPES),
     search,
@@ -40,16 +46,22 @@ export function ClaimsPage(): ReactElement {
     state,
     dueDate,
     treatmentType,
+    documentCount,
     reviewerId,
     reviewerName,
   }: QueuedClaim): QueueItem {
-    const assigneeName = state === 'in_review' ? reviewerName : null;
-    const captionParts = [treatmentType && t(`claims.treatmentTypes.${treatmentType}`), assigneeName];
+    const summaryParts = [
+      treatmentType && t(`claims.treatmentTypes.${treatmentType}`),
+      t('claims.fileCount', { count: documentCount }),
+    ];
     return {
       id,
-      referenceNo: claimNo,
       memberName,
-      caption: captionParts.filter(Boolean).join(' · '),
+      captions: [
+        summaryParts.filter(Boolean).join(' · '),
+        view === 'search' ? claimNo : null,
+        state === 'in_review' && reviewerId !== account.id ? t('claims.assignee', { name: reviewerName }) : null,
+      ],
       state,
       dueDate,
       isAvailable: state === 'submitted' || (state === 'in_review' && reviewerId === account.id),
@@ -64,7 +76,10 @@ export function ClaimsPage(): ReactElement {
       review={ClaimReview}
       filters={
         <>
-          {view === 'all' && <StateFilter states={STATES} />}
+          <StateFilter
+            states={STATE_OPTIONS[view]}
+            anyLabel={t(DEFAULT_STATE_FILTERS[view] === 'open' ? 'queue.toReview' : 'queue.anyState')}
+          />
           <FilterSelect
             name="treatmentType"
             label={t('claims.treatment')}

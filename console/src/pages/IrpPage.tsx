@@ -5,24 +5,24 @@ import type { IrpApplication } from '../api/types';
 import { IrpReview } from '../components/irp/IrpReview';
 import { ReviewQueue } from '../components/review/ReviewQueue';
 import { StateFilter } from '../components/review/StateFilter';
-import { useQueueView } from '../hooks/useQueueView';
+import { DEFAULT_STATE_FILTERS, useQueueView } from '../hooks/useQueueView';
 import { useUrlFilters } from '../hooks/useUrlFilters';
 import type { QueueItem } from '../lib/queueItems';
 
-const STATES = ['approved', 'rejected'] as const;
+const CLOSED_STATES = ['approved', 'rejected'] as const;
 
 export function IrpPage(): ReactElement {
   const { t } = useTranslation();
   const view = useQueueView('irp');
   const { search, getOption } = useUrlFilters();
-  const query = useIrpQueue({ state: view === 'all' ? (getOption('state', STATES) ?? 'all') : 'open', search });
+  const selectedState = view === 'closed' ? getOption('state', CLOSED_STATES) : undefined;
+  const query = useIrpQueue({ state: selectedState ?? DEFAULT_STATE_FILTERS[view], search });
 
   function mapToQueueItem({ id, applicationNo, member, employer, state, dueDate }: IrpApplication): QueueItem {
     return {
       id,
-      referenceNo: applicationNo,
       memberName: member.name,
-      caption: employer ?? t('irp.selfEmployed'),
+      captions: [employer ?? t('irp.selfEmployed'), view === 'search' ? applicationNo : null],
       state,
       dueDate,
       isAvailable: state === 'submitted',
@@ -35,7 +35,7 @@ export function IrpPage(): ReactElement {
       query={query}
       items={query.data?.map(mapToQueueItem) ?? []}
       review={IrpReview}
-      filters={view === 'all' && <StateFilter states={STATES} />}
+      filters={view === 'closed' && <StateFilter states={CLOSED_STATES} anyLabel={t('queue.anyState')} />}
     />
   );
 }

@@ -4,13 +4,14 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Claim, ClaimDecision } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useSelectedBenefit } from '../../hooks/useSelectedBenefit';
 import { useShortcut } from '../../hooks/useShortcut';
 import { SHORTCUTS } from '../../lib/shortcuts';
-import { suggestBenefit } from '../../lib/suggestBenefit';
 import { useDecisionDraft } from '../../state/decisionDraftStore';
 import { DecisionForm } from '../review/DecisionForm';
 import { ShortcutHint } from '../shared/ShortcutHint';
 import { ApprovalDialog } from './ApprovalDialog';
+import classes from './ApprovalForm.module.css';
 
 interface ApprovalFormProps {
   claim: Claim;
@@ -27,10 +28,11 @@ export function ApprovalForm({ claim, isPending, onSubmit }: ApprovalFormProps):
   const amountRef = useRef<HTMLInputElement>(null);
   useShortcut('approve', () => amountRef.current?.select());
 
-  const benefit = claim.benefits.find(({ name }) => name === draft.benefitName) ?? suggestBenefit(claim);
+  const benefit = useSelectedBenefit(claim);
   const benefitField = (
     <Select
       label={t('claims.benefit')}
+      classNames={{ root: classes.inlineField }}
       allowDeselect={false}
       data={claim.benefits.map(({ name, nameEn }) => ({ value: name, label: selectTranslation(name, nameEn) }))}
       placeholder={t('claims.chooseBenefit')}

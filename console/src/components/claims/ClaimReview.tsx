@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { fetchClaimDocument, getThumbnailUrl, useClaim } from '../../api/claims';
 import type { Claim } from '../../api/types';
-import type { ViewerDocument } from '../documents/documentTypes';
+import type { ThumbnailDocument } from '../documents/documentTypes';
 import { DocumentViewer } from '../documents/DocumentViewer';
 import { ReviewFallback } from '../review/ReviewFallback';
 import { ReviewHeader } from '../review/ReviewHeader';
@@ -10,10 +10,10 @@ import type { ReviewProps } from '../review/ReviewQueue';
 import { ClaimDecisionPanel } from './ClaimDecisionPanel';
 import { ClaimDetails } from './ClaimDetails';
 
-function listViewerDocuments(claim: Claim): ViewerDocument[] {
+function listViewerDocuments(claim: Claim): ThumbnailDocument[] {
   return claim.documents.map((document) => ({
     ...document,
-    thumbnailUrl: document.mime === 'application/pdf' ? null : getThumbnailUrl(claim.id, document.id),
+    thumbnailUrl: getThumbnailUrl(claim.id, document.id),
     fetchFile: () => fetchClaimDocument(claim.id, document.id),
   }));
 }

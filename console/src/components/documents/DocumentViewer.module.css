@@ -34,6 +34,18 @@
   }
 }
 
+.typeLabel {
+  position: absolute;
+  top: 3px;
+  right: 3px;
+  padding: 0 4px;
+  border-radius: 6px;
+  background: var(--color-onSurface);
+  color: var(--color-surface);
+  font-size: 0.625rem;
+  font-weight: 600;
+}
+
 .flags {
   position: absolute;
   inset: auto 0 0;

@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 import { useShortcut } from '../../hooks/useShortcut';
 import { ShortcutHint } from '../shared/ShortcutHint';
 import { DocumentThumbnail } from './DocumentThumbnail';
-import type { ViewerDocument } from './documentTypes';
+import type { ThumbnailDocument } from './documentTypes';
 import { DocumentView } from './DocumentView';
 import classes from './DocumentViewer.module.css';
 
-export function DocumentViewer({ documents }: { documents: ViewerDocument[] }): ReactElement {
+export function DocumentViewer({ documents }: { documents: ThumbnailDocument[] }): ReactElement {
   const firstNewIndex = documents.findIndex(({ isNew }) => isNew);
   const [selectedIndex, setSelectedIndex] = useState(Math.max(firstNewIndex, 0));
   const selectedDocument = documents[selectedIndex];

@@ -3,10 +3,14 @@ import type { Size } from '../../lib/imageLayout';
 export interface ViewerDocument {
   id: string;
   fileName: string;
-  thumbnailUrl: string | null;
   isNew: boolean;
   duplicateOfClaimNo: string | null;
   fetchFile: () => Promise<Blob>;
+}
+
+export interface ThumbnailDocument extends ViewerDocument {
+  mime: string;
+  thumbnailUrl: string;
 }
 
 export interface FileViewProps {

@@ -21,7 +21,6 @@ export function IrpReview({ id, onDecided }: ReviewProps): ReactElement {
   const idPhoto: ViewerDocument = {
     id,
     fileName: t('irp.idPhoto'),
-    thumbnailUrl: null,
     isNew: false,
     duplicateOfClaimNo: null,
     fetchFile: () => fetchIdPhoto(id),

@@ -6,23 +6,26 @@ import { useSearchParams } from 'react-router';
 import { useRefreshQueue } from '../../api/reviews';
 import type { QueueName } from '../../api/types';
 import { useQueueView } from '../../hooks/useQueueView';
-import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { EmptyState } from '../shared/EmptyState';
 
 export function EmptyQueue({ queueName }: { queueName: QueueName }): ReactElement {
   const { t } = useTranslation();
   const [searchParams, setSearchParams] = useSearchParams();
-  const { updateFilters } = useUrlFilters();
   const view = useQueueView(queueName);
   const refreshQueue = useRefreshQueue(queueName);
   const isFiltered = [...searchParams.keys()].some((name) => name !== 'view');
 
-  if (!isFiltered) {
+  function clearFilters(): void {
+    const selectedTab = searchParams.get('view');
+    setSearchParams(selectedTab ? { view: selectedTab } : {});
+  }
+
+  if (view !== 'search' && !isFiltered) {
     return (
       <EmptyState
         icon={IoCheckmarkDoneOutline}
         tone="success"
-        title={t('queue.empty.title')}
+        title={t(view === 'closed' ? 'queue.empty.closedTitle' : 'queue.empty.title')}
         message={t(`queue.empty.${view}`)}
       >
         <Button variant="light" onClick={refreshQueue}>
@@ -33,15 +36,9 @@ export function EmptyQueue({ queueName }: { queueName: QueueName }): ReactElemen
   }
   return (
     <EmptyState icon={IoSearchOutline} title={t('common.noMatches.title')} message={t('common.noMatches.message')}>
-      {view === 'all' ? (
-        <Button variant="light" onClick={() => setSearchParams({ view })}>
-          {t('common.clearFilters')}
-        </Button>
-      ) : (
-        <Button variant="light" onClick={() => updateFilters({ view: 'all' })}>
-          {t('queue.searchAll')}
-        </Button>
-      )}
+      <Button variant="light" onClick={clearFilters}>
+        {t('common.clearFilters')}
+      </Button>
     </EmptyState>
   );
 }

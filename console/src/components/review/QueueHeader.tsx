@@ -1,15 +1,16 @@
-import { Group, SegmentedControl, Stack } from '@mantine/core';
+import { Button, Group, SegmentedControl, Stack, Text } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoSyncOutline } from 'react-icons/io5';
 import { useQueueSummary, useRefreshQueue } from '../../api/reviews';
 import type { QueueName } from '../../api/types';
-import { QUEUE_VIEWS, type QueueView, useQueueView } from '../../hooks/useQueueView';
+import { QUEUE_TABS, type QueueTab, useQueueView } from '../../hooks/useQueueView';
 import { useUrlFilters } from '../../hooks/useUrlFilters';
 import { IconButton } from '../shared/IconButton';
 import { PageTitle } from '../shared/PageTitle';
 import { SearchField } from '../shared/SearchField';
 import { StatusBadge } from '../shared/StatusBadge';
+import classes from './ReviewQueue.module.css';
 
 export function QueueHeader({ queueName, filters }: { queueName: QueueName; filters: ReactNode }): ReactElement {
   const { t } = useTranslation();
@@ -23,9 +24,9 @@ export function QueueHeader({ queueName, filters }: { queueName: QueueName; filt
     overdueCount = 0,
   } = useQueueSummary(queueName).data ?? {};
 
-  function getViewLabel(view: QueueView): string {
-    const label = t(`queue.views.${view}`);
-    const itemCount = { open: openCount, mine: assignedCount, all: 0 }[view];
+  function getTabLabel(tab: QueueTab): string {
+    const label = t(`queue.tabs.${tab}`);
+    const itemCount = { open: openCount, mine: assignedCount, closed: 0 }[tab];
     return itemCount > 0 ? `${label} ${itemCount}` : label;
   }
 
@@ -44,15 +45,26 @@ export function QueueHeader({ queueName, filters }: { queueName: QueueName; filt
       <SearchField
         label={t(`${queueName}.search`)}
         search={search}
-        onSearch={(text) => updateFilters({ search: text })}
+        onSearch={(text) => updateFilters({ search: text, state: null })}
       />
-      <SegmentedControl
-        aria-label={t('queue.viewLabel')}
-        data={QUEUE_VIEWS[queueName].map((view) => ({ value: view, label: getViewLabel(view) }))}
-        value={selectedView}
-        onChange={(view) => updateFilters({ view, state: null })}
-      />
-      {filters}
+      {selectedView === 'search' ? (
+        <Group justify="space-between" gap={8} pl={4} wrap="nowrap">
+          <Text size="xs" c="dimmed">
+            {t('queue.searchScope')}
+          </Text>
+          <Button variant="subtle" flex="none" fz="sm" onClick={() => updateFilters({ search: null, state: null })}>
+            {t('queue.clearSearch')}
+          </Button>
+        </Group>
+      ) : (
+        <SegmentedControl
+          aria-label={t('queue.tabsLabel')}
+          data={QUEUE_TABS[queueName].map((tab) => ({ value: tab, label: getTabLabel(tab) }))}
+          value={selectedView}
+          onChange={(view) => updateFilters({ view, state: null })}
+        />
+      )}
+      {filters && <div className={classes.filters}>{filters}</div>}
     </Stack>
   );
 }

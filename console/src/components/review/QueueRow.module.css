@@ -3,9 +3,16 @@
   scroll-margin-block: 40px;
 }
 
+.summary {
+  flex: 1;
+  min-width: 0;
+}
+
 .link {
-  display: block;
-  padding: 10px 12px;
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  padding: 12px;
   border: 1px solid var(--color-border);
   border-radius: 16px;
   background: var(--color-surface);

@@ -35,7 +35,7 @@
   flex: 1;
   grid-template-columns: 100%;
   grid-auto-rows: max-content;
-  gap: 16px;
+  gap: 14px;
   min-height: 160px;
   overflow-y: auto;
   padding: 0 20px 20px;

@@ -14,6 +14,23 @@
   background: var(--color-background);
 }
 
+/* The filters share a line while their selected labels fit on it. */
+.filters {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+
+  > * {
+    flex: auto;
+  }
+
+  input {
+    field-sizing: content;
+    padding-inline: 10px 26px;
+    font-size: var(--mantine-font-size-xs);
+  }
+}
+
 .list {
   display: grid;
   flex: 1;

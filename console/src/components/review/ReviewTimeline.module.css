@@ -1,17 +1,20 @@
 .timeline {
-  margin: 4px 0 0;
+  display: grid;
+  grid-template-columns: 100%;
+  gap: 6px;
+  margin: 0;
   padding: 0;
   list-style: none;
 }
 
 .event {
   position: relative;
-  padding: 0 0 8px 32px;
+  padding-left: 32px;
 
   &:not(:last-child)::before {
     content: '';
     position: absolute;
-    inset: 23px auto 1px 10px;
+    inset: 23px auto -5px 10px;
     width: 2px;
     background: var(--color-primary);
   }

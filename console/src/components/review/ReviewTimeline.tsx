@@ -6,7 +6,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { revealElement } from '../../lib/revealElement';
 import { useCurrentAccount } from '../../state/AccountContext';
 import { Quote } from '../shared/Quote';
-import { DetailSection } from './DetailSection';
 import classes from './ReviewTimeline.module.css';
 
 export interface TimelineEvent {
@@ -23,26 +22,24 @@ export function ReviewTimeline({ events }: { events: TimelineEvent[] }): ReactEl
   const account = useCurrentAccount();
   const [initialEventCount] = useState(events.length);
   return (
-    <DetailSection title={t('review.timeline')}>
-      <ol className={classes.timeline}>
-        {events.map(({ title, at, staffName, message }, index) => (
-          <li
-            key={index}
-            ref={index >= initialEventCount && staffName !== account.name ? revealElement : undefined}
-            className={classes.event}
-          >
-            <IoCheckmarkCircle size={22} className={classes.marker} aria-hidden />
-            <Text size="sm" fw={600}>
-              {title}
-            </Text>
-            <Text size="xs" c="dimmed" mb={4}>
-              {formatDateTime(at)}
-              {staffName && ` · ${staffName}`}
-            </Text>
-            {message && <Quote text={message} />}
-          </li>
-        ))}
-      </ol>
-    </DetailSection>
+    <ol className={classes.timeline} aria-label={t('review.timeline')}>
+      {events.map(({ title, at, staffName, message }, index) => (
+        <li
+          key={index}
+          ref={index >= initialEventCount && staffName !== account.name ? revealElement : undefined}
+          className={classes.event}
+        >
+          <IoCheckmarkCircle size={22} className={classes.marker} aria-hidden />
+          <Text size="sm" fw={600}>
+            {title}
+          </Text>
+          <Text size="xs" c="dimmed" mb={message ? 4 : 0}>
+            {formatDateTime(at)}
+            {staffName && ` · ${staffName}`}
+          </Text>
+          {message && <Quote text={message} />}
+        </li>
+      ))}
+    </ol>
   );
 }

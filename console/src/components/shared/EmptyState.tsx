@@ -31,7 +31,7 @@ export function EmptyState({ icon: Icon, tone = 'primary', title, message, child
         <Text size="lg" fw={600}>
           {title}
         </Text>
-        <Text size="sm" c="dimmed" maw={340} mt={4}>
+        <Text size="sm" c="dimmed" maw={340} mt={4} style={{ textWrap: 'balance' }}>
           {message}
         </Text>
       </div>

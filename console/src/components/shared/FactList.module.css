@@ -8,7 +8,7 @@
   align-items: baseline;
   justify-content: space-between;
   gap: 16px;
-  padding: 8px 0;
+  padding: 6px 0;
 
   & + & {
     border-top: 1px solid var(--color-border);

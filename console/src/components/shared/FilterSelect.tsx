@@ -26,6 +26,8 @@ export function FilterSelect<Option extends string>({
       aria-label={label}
       allowDeselect={false}
       maxDropdownHeight={440}
+      rightSectionWidth={28}
+      comboboxProps={{ width: 'max-content', position: 'bottom-start' }}
       data={[
         { value: ANY_OPTION, label: anyLabel },
         ...options.map((option) => ({ value: option, label: getOptionLabel(option) })),

@@ -1,7 +1,9 @@
 export const queue = {
-  viewLabel: 'List',
-  views: { open: 'Open', mine: 'Mine', all: 'All' },
+  tabsLabel: 'List',
+  tabs: { open: 'Open', mine: 'Mine', closed: 'Closed' },
   anyState: 'Any status',
+  toReview: 'To review',
+  waiting: 'Waiting',
   refresh: 'Refresh the list',
   today: 'Today',
   tomorrow: 'Tomorrow',
@@ -9,13 +11,15 @@ export const queue = {
   daysLate_other: '{{count}} days late',
   overdueCount: '{{overdueCount}} overdue',
   dueTodayCount: '{{dueTodayCount}} due today',
-  searchAll: 'Search in All',
+  searchScope: 'Open and closed results',
+  clearSearch: 'Clear',
   openFirst: 'Open the first one waiting',
   empty: {
     title: 'Nothing to review',
     open: 'New submissions will appear here.',
     mine: 'Claims appear here when you start their review.',
-    all: 'Nothing has been submitted yet.',
+    closedTitle: 'Nothing closed yet',
+    closed: 'Approvals and rejections will appear here.',
     action: 'Check again',
   },
 };
@@ -78,6 +82,7 @@ export const review = {
 export const documents = {
   title: 'Documents',
   new: 'New',
+  pdf: 'PDF',
   duplicate: 'Duplicate',
   duplicateOf: 'This file was already used in claim {{claimNo}}.',
   page: 'Page {{pageNumber}} of {{pageCount}}',

@@ -13,9 +13,12 @@ export const claims: Translation['claims'] = {
   benefit: '보장 항목',
   payoutAccount: '받을 계좌',
   approvedAmount: '승인 금액',
-  answeredRequest: '아래 요청의 보완 서류가 도착했어요',
+  coverageLeft: '남은 보장 금액',
+  fileCount_one: '서류 {{count}}개',
+  fileCount_other: '서류 {{count}}개',
+  assignee: '{{name}} 심사 중',
   resubmitted: '보완 서류 접수',
-  checklist: '기본 서류: {{documents}}',
+  checklist: '기본 서류',
   treatmentTypes: {
     outpatient: '통원',
     inpatient: '입원',
@@ -37,6 +40,7 @@ export const claims: Translation['claims'] = {
     imaging: '영상 자료',
   },
   policy: {
+    label: '보험',
     statuses: { active: '정상', lapsed: '실효', matured: '만기', closed: '종료' },
     period: '보장 기간 {{startDate}} ~ {{endDate}}',
     openPeriod: '{{startDate}}부터 보장',
@@ -70,7 +74,7 @@ export const claims: Translation['claims'] = {
   },
   outcomes: {
     draft: '고객이 아직 제출하지 않았어요.',
-    more_info: '고객이 서류를 보내면 대기 목록에 다시 보여요.',
+    more_info: '고객이 서류를 보내면 ‘심사 대상’에 다시 보여요.',
     approved: '승인했어요. 지급을 진행하고 있어요.',
     rejected: '거절한 청구예요. 사유는 진행 내역에 있어요.',
     paid: '지급을 마친 청구예요.',

@@ -1,9 +1,11 @@
 import type { Translation } from '../en';
 
 export const queue: Translation['queue'] = {
-  viewLabel: '목록 구분',
-  views: { open: '대기', mine: '내 담당', all: '전체' },
+  tabsLabel: '목록 구분',
+  tabs: { open: '진행', mine: '내 담당', closed: '종결' },
   anyState: '모든 상태',
+  toReview: '심사 대상',
+  waiting: '보완 대기',
   refresh: '목록 새로 고침',
   today: '오늘까지',
   tomorrow: '내일까지',
@@ -11,13 +13,15 @@ export const queue: Translation['queue'] = {
   daysLate_other: '{{count}}일 지연',
   overdueCount: '기한 지남 {{overdueCount}}건',
   dueTodayCount: '오늘까지 {{dueTodayCount}}건',
-  searchAll: '전체에서 찾기',
+  searchScope: '진행·종결 전체 검색 결과',
+  clearSearch: '지우기',
   openFirst: '첫 대기 건 열기',
   empty: {
     title: '심사할 건이 없어요',
     open: '새로 접수되면 여기에 보여요.',
     mine: '내가 심사를 시작한 청구가 여기에 보여요.',
-    all: '아직 접수된 건이 없어요.',
+    closedTitle: '종결된 건이 없어요',
+    closed: '승인하거나 거절한 건이 여기에 보여요.',
     action: '다시 확인',
   },
 };
@@ -80,6 +84,7 @@ export const review: Translation['review'] = {
 export const documents: Translation['documents'] = {
   title: '서류',
   new: '새 서류',
+  pdf: 'PDF',
   duplicate: '중복',
   duplicateOf: '{{claimNo}} 청구에 이미 쓰인 파일이에요.',
   page: '{{pageNumber}} / {{pageCount}}쪽',
