@@ -9,7 +9,7 @@ const REQUEST_MESSAGE = '질병 코드가 적힌 진단서를 보내 주세요.'
 const TWO_WEEKS_MS = 14 * 86_400_000;
 
 test('claim review', async ({ page, staff, captureScreen }) => {
-  const { claims, common, review, shortcuts } = staff.text;
+  const { claims, common, queue, review, shortcuts } = staff.text;
   const { id, member } = await enqueueClaim({ fileNames: ['진료비 영수증.jpg', '세부내역서.jpg'] });
   for (let index = 0; index < 4; index++) {
     await enqueueClaim();
@@ -23,12 +23,18 @@ test('claim review', async ({ page, staff, captureScreen }) => {
   await staff.requestInformation(REQUEST_MESSAGE);
   await captureScreen('claim-4-next', staff.getText(matchTemplate(review.decided.more_info)));
 
+  await page.goto(`/console/claims/${id}`);
+  await staff.getField(common.status).click();
+  const waitingOption = page.getByRole('option', { name: review.states.more_info });
+  await captureScreen('claim-4-status-filter', waitingOption);
+  await waitingOption.click();
+  await captureScreen('claim-4-waiting', staff.getClaimRows().getByText(queue.waiting).first());
+
   await resubmitClaim(member, '진단서 (1).pdf');
   await page.goto(`/console/claims/${id}`);
   await staff.startReview();
   await captureScreen('claim-5-in-review', 'HANBIT ORTHOPEDIC CLINIC');
   await staff.submitAmount('90000000');
-  await staff.getText(claims.resubmitted).scrollIntoViewIfNeeded();
   await captureScreen('claim-6-amount-error', staff.getText(matchTemplate(claims.amount.problems.overLimit)));
   await staff.submitAmount('148500');
   await captureScreen('claim-7-confirm', claims.approval.title);
@@ -53,7 +59,7 @@ test('claim conflicts and warnings', async ({ page, context, staff, captureScree
   await staff.pressButton(review.message.more_info.submit);
   await captureScreen('review-2-conflict', errors.VERSION_CONFLICT);
   await runJobs(member);
-  await page.goto(`/console/claims/${id}?view=all`);
+  await page.goto(`/console/claims/${id}?view=closed`);
   await captureScreen('review-3-paid', claims.outcomes.paid);
 
   const duplicate = await enqueueClaim({ fileNames: ['진료비 영수증.jpg', '처방전.jpg'] }, member);
@@ -70,9 +76,11 @@ test('claim conflicts and warnings', async ({ page, context, staff, captureScree
 
 test('queue states', async ({ page, staff, captureScreen }) => {
   const { common, queue, review } = staff.text;
-  const { id } = await enqueueClaim();
+  const { id, member } = await enqueueClaim();
   await staff.signInNewReviewer('claims?view=mine');
   await captureScreen('queue-1-empty', queue.empty.title);
+  await page.goto(`/console/claims/${id}?search=${member.name}`);
+  await captureScreen('queue-1-search', review.startReview);
   await page.goto(`/console/claims/${randomUUID()}?search=C-000000`);
   await captureScreen('queue-2-not-found', review.notFound.title);
   await page.clock.setSystemTime(Date.now() + TWO_WEEKS_MS);
@@ -84,7 +92,7 @@ test('queue states', async ({ page, staff, captureScreen }) => {
   await captureScreen('queue-4-error', common.loadFailed);
   await page.route(/api\/staff\/claims/, () => undefined);
   await page.reload();
-  await captureScreen('queue-5-loading', queue.views.mine);
+  await captureScreen('queue-5-loading', queue.tabs.mine);
 });
 
 test('IRP review', async ({ page, staff, captureScreen }) => {

@@ -4,6 +4,9 @@ import { generateOtpCode } from '../../app/src/lib/otp';
 import type { Translation } from '../../console/src/i18n/locales/en';
 import { createStaffLogin, type StaffLogin, type StaffRole } from '../../dev/testing/staff';
 
+/** A claim's version counts its state changes. */
+const FIRST_SUBMISSION_VERSION = 1;
+
 /** Operates the console as a staff member would. `text` holds the labels of the browser's language. */
 export class ConsoleDriver {
   constructor(
@@ -40,8 +43,8 @@ export class ConsoleDriver {
     await this.page.getByRole('option', { name: option, exact: true }).click();
   }
 
-  async selectView(view: keyof Translation['queue']['views']): Promise<void> {
-    await this.page.getByRole('radiogroup').getByText(this.text.queue.views[view]).click();
+  async selectTab(tab: keyof Translation['queue']['tabs']): Promise<void> {
+    await this.page.getByRole('radiogroup').getByText(this.text.queue.tabs[tab]).click();
   }
 
   /** A code works once, so a second sign-in needs the `codeTimestamp` of a later period. */
@@ -55,17 +58,29 @@ export class ConsoleDriver {
     await Promise.all([this.page.waitForResponse('**/api/staff/session'), this.pressButton(auth.signIn)]);
   }
 
-  /** `path` is relative to the console's root. */
+  /** Signs in through the API. Opens `path`, relative to the console's root. */
   async signInNewStaff(roles: StaffRole[], path = ''): Promise<StaffLogin> {
-    const login = await createStaffLogin(roles);
+    const login = await this.createStaffSession(roles);
     await this.page.goto(`/console/${path}`);
-    await this.submitCredentials(login);
     await expect(this.page.getByRole('banner')).toBeVisible();
     return login;
   }
 
   signInNewReviewer(path = ''): Promise<StaffLogin> {
     return this.signInNewStaff(['reviewer'], path);
+  }
+
+  /** Gives the browser a session cookie without loading a page. */
+  async createStaffSession(roles: StaffRole[]): Promise<StaffLogin> {
+    const login = await createStaffLogin(roles);
+    const { email, password, totpUri } = login;
+    await this.sendPost('/session', { email, password, totpCode: generateOtpCode(totpUri, Date.now()) });
+    return login;
+  }
+
+  /** Starts the review of a newly submitted claim through the API, as the staff member who is signed in. */
+  async assignClaim(id: string): Promise<void> {
+    await this.sendPost(`/claims/${id}/review`, { version: FIRST_SUBMISSION_VERSION });
   }
 
   async openClaim(claimNo: string): Promise<void> {
@@ -144,8 +159,12 @@ export class ConsoleDriver {
     return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   }
 
+  private async sendPost(path: string, data: object): Promise<void> {
+    await this.page.request.post(`/api/staff${path}`, { data, failOnStatusCode: true });
+  }
+
   private async openQueueItem(queueName: 'claims' | 'irp', referenceNo: string): Promise<void> {
-    await this.page.goto(`/console/${queueName}?view=all&search=${referenceNo}`);
+    await this.page.goto(`/console/${queueName}?search=${referenceNo}`);
     await this.page.getByRole('link', { name: referenceNo }).click();
     await expect(this.getHeading(referenceNo)).toBeVisible();
   }

@@ -6,8 +6,10 @@ import { test } from '../support/consoleTest';
 
 async function openClaimInReview(staff) {
   const claim = await enqueueClaim();
-  await staff.signInNewReviewer(`claims/${claim.id}`);
-  await staff.startReview();
+  await staff.createStaffSession(['reviewer']);
+  await staff.assignClaim(claim.id);
+  await staff.page.goto(`/console/claims/${claim.id}`);
+  await expect(staff.getField('Amount to pay')).toBeVisible();
   return claim;
 }
 
@@ -21,6 +23,26 @@ test('pays an approved claim from the chosen benefit', async ({ page, staff }) =
   await staff.openClaim(claimNo);
   await expect(page.getByRole('region', { name: 'Decision' })).toContainText(/has been paid.*₩200,000/);
   await expect(page.getByText('₩100,000 left')).toBeVisible();
+});
+
+test('shows the coverage left of the chosen benefit', async ({ page, staff }) => {
+  await openClaimInReview(staff);
+
+  await staff.selectOption('Benefit', 'Fracture diagnosis');
+
+  await expect(page.getByRole('region', { name: 'Details' })).toContainText('Coverage left₩300,000');
+});
+
+test('shows the facts and the whole timeline of a resubmitted claim without scrolling', async ({ page, staff }) => {
+  const { id, member } = await enqueueClaim();
+  await decideClaim(member, { decision: 'more_info', message: 'Please send the prescription.' });
+  await resubmitClaim(member, '처방전.jpg');
+  await staff.signInNewReviewer(`claims/${id}`);
+
+  await staff.startReview();
+
+  await expect(staff.getText('Member')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('list', { name: 'Timeline' })).toBeInViewport({ ratio: 1 });
 });
 
 test('approves a claim with the keyboard alone', async ({ page, staff }) => {

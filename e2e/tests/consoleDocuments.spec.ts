@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { runJobs } from '../../dev/testing/backend';
 import { decideClaim } from '../../dev/testing/claims';
 import { enqueueClaim, resubmitClaim } from '../../dev/testing/staff';
+import { createBillImage } from '../../dev/testing/sampleDocuments';
 import { test } from '../support/consoleTest';
 
 async function openNewClaim(staff, content) {
@@ -46,6 +47,22 @@ test('shows the text of a PDF after the next-document shortcut', async ({ page, 
   await page.keyboard.press(']');
 
   await expect(page.getByText('HANBIT ORTHOPEDIC CLINIC')).toBeVisible();
+});
+
+test('shows the thumbnail of a PDF with a label', async ({ page, staff }) => {
+  await page.route(/variant=thumbnail/, (route) => route.fulfill({ body: createBillImage().buffer }));
+
+  await openNewClaim(staff, { fileNames: ['bill.jpg', 'bill.pdf'] });
+
+  await expect(staff.getButton('bill.pdf PDF').locator('img')).not.toHaveJSProperty('naturalWidth', 0);
+});
+
+test('shows an icon for a document without a thumbnail', async ({ page, staff }) => {
+  await page.route(/variant=thumbnail/, (route) => route.fulfill({ status: 404 }));
+
+  await openNewClaim(staff, { fileNames: ['bill.jpg', 'bill.pdf'] });
+
+  await expect(staff.getButton('bill.pdf PDF').locator('svg')).toBeVisible();
 });
 
 test('keeps the file name 진단서 (1).pdf on screen and in a download', async ({ page, staff }) => {

@@ -36,6 +36,16 @@ test('shows the reason of a rejected application', async ({ page, staff }) => {
   await expect(page.getByRole('listitem').last()).toHaveText(/^Rejected.*The photo is blurred\.$/);
 });
 
+test('lists a decided application under Closed', async ({ page, staff }) => {
+  const { id, member } = await enqueueIrpApplication();
+  await decideIrpApplication(member, { decision: 'rejected', message: 'The ID has expired.' });
+  await staff.signInNewReviewer('irp');
+
+  await staff.selectTab('closed');
+
+  await expect(page.locator(`a[href*="${id}"]`)).toContainText('Rejected');
+});
+
 test('reports a conflict when another reviewer decided the application first', async ({ page, staff }) => {
   const { member } = await openNewApplication(staff);
   await staff.pressButton('Approve');

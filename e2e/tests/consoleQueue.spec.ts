@@ -6,17 +6,15 @@ import { test } from '../support/consoleTest';
 /** Other tests share the open queue, but "Mine" lists only this reviewer's claims. Returns them in its order. */
 async function openTwoAssignedClaims(staff) {
   const claims = [await enqueueClaim(), await enqueueClaim()];
-  await staff.signInNewReviewer();
-  for (const { claimNo } of claims) {
-    await staff.openClaim(claimNo);
-    await staff.startReview();
+  await staff.createStaffSession(['reviewer']);
+  for (const { id } of claims) {
+    await staff.assignClaim(id);
   }
   await staff.page.goto('/console/claims');
-  await staff.selectView('mine');
+  await staff.selectTab('mine');
   await expect(staff.page.getByRole('radio', { name: 'Mine', includeHidden: true })).toBeChecked();
   await expect(staff.getClaimRows()).toHaveCount(2);
-  const firstRowText = await staff.getClaimRows().first().innerText();
-  return firstRowText.includes(claims[0].claimNo) ? claims : claims.toReversed();
+  return claims;
 }
 
 test('finds a claim by its number', async ({ staff }) => {
@@ -29,15 +27,56 @@ test('finds a claim by its number', async ({ staff }) => {
   await expect(staff.getClaimRows()).toHaveText([new RegExp(claimNo)]);
 });
 
-test('offers to search all claims when no open one matches', async ({ staff }) => {
-  const { claimNo, member } = await enqueueClaim();
-  await decideClaim(member, { decision: 'in_review' });
-  await decideClaim(member, { decision: 'rejected', message: 'Not covered.' });
+for (const [decision, expectedBadge] of [
+  ['more_info', 'Waiting'],
+  ['rejected', 'Rejected'],
+] as const) {
+  test(`finds a claim in state ${decision} from the Mine tab`, async ({ staff }) => {
+    const { claimNo, member } = await enqueueClaim();
+    await decideClaim(member, { decision, message: 'The receipt is unreadable.' });
+    await staff.signInNewReviewer('claims?view=mine');
+
+    await staff.getField('Name or claim number').fill(claimNo);
+
+    await expect(staff.getClaimRows()).toHaveText([new RegExp(`${claimNo}${expectedBadge}$`)]);
+  });
+}
+
+test('returns to the selected tab when the search is cleared', async ({ page, staff }) => {
+  await staff.signInNewReviewer('claims?view=closed&search=김서연');
+
+  await staff.pressButton('Clear');
+
+  await expect(page.getByRole('radio', { name: 'Closed', includeHidden: true })).toBeChecked();
+  await expect(staff.getField('Name or claim number')).toBeEmpty();
+});
+
+test('shows the treatment and the number of files in a row', async ({ staff }) => {
+  const { claimNo } = await enqueueClaim({ fileNames: ['bill.pdf', 'prescription.pdf'] });
+
   await staff.signInNewReviewer(`claims?search=${claimNo}`);
 
-  await staff.pressButton('Search in All');
+  await expect(staff.getClaimRows()).toHaveText([/Outpatient · 2 files/]);
+});
 
-  await expect(staff.getClaimRows()).toHaveText([/Rejected/]);
+test('lists a claim that waits for the member under its status on Open', async ({ page, staff }) => {
+  const { id, member } = await enqueueClaim();
+  await decideClaim(member, { decision: 'more_info', message: 'Please send the prescription.' });
+  await staff.signInNewReviewer();
+
+  await staff.selectOption('Status', 'Waiting for member');
+
+  await expect(page.locator(`a[href*="${id}"]`)).toContainText('Waiting');
+});
+
+test('lists a rejected claim under Closed', async ({ page, staff }) => {
+  const { id, member } = await enqueueClaim();
+  await decideClaim(member, { decision: 'rejected', message: 'Not covered.' });
+  await staff.signInNewReviewer();
+
+  await staff.selectTab('closed');
+
+  await expect(page.locator(`a[href*="${id}"]`)).toContainText('Rejected');
 });
 
 test('filters by treatment type', async ({ staff }) => {
@@ -53,7 +92,7 @@ test('filters by treatment type', async ({ staff }) => {
 test('keeps the filters after a reload', async ({ page, staff }) => {
   await staff.signInNewReviewer();
   await staff.getField('Name or claim number').fill('김서연');
-  await staff.selectView('all');
+  await expect(staff.getButton('Clear')).toBeVisible();
   await staff.selectOption('Status', 'Paid');
   await expect(staff.getField('Status')).toHaveValue('Paid');
 
@@ -68,7 +107,7 @@ test('appends the second page without repeating a claim', async ({ staff }) => {
   for (let index = 0; index < 20; index++) {
     await enqueueClaim({ fileNames: ['bill.pdf'] }, member);
   }
-  await staff.signInNewReviewer('claims?view=all');
+  await staff.signInNewReviewer();
   await expect(staff.getClaimRows()).toHaveCount(20);
 
   await staff.pressButton('Show more');

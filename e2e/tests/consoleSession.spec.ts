@@ -4,10 +4,11 @@ import { test } from '../support/consoleTest';
 
 const TOTP_PERIOD_MS = 30_000;
 
-test('opens the requested claim after sign-in', async ({ staff }) => {
+test('opens the requested claim after sign-in', async ({ page, staff }) => {
   const { id, claimNo } = await enqueueClaim();
+  await page.goto(`/console/claims/${id}`);
 
-  await staff.signInNewReviewer(`claims/${id}`);
+  await staff.submitCredentials(await createStaffLogin(['reviewer']));
 
   await expect(staff.getHeading(claimNo)).toBeVisible();
 });
