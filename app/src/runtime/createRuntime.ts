@@ -72,9 +72,10 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     authStore,
   });
 
-  // Runs at launch, when `isRestored` is set, and at sign-out.
+  services.pdfViewer.deleteCopy();
   authStore.subscribe((state, previousState) => {
-    if (state.userId !== previousState.userId || state.isRestored !== previousState.isRestored) {
+    const hasSignedOut = previousState.userId !== null && state.userId === null;
+    if (hasSignedOut) {
       services.pdfViewer.deleteCopy();
     }
   });

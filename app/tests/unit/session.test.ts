@@ -58,3 +58,21 @@ it('ignores the tokens that the keychain kept after an uninstall', async () => {
 
   expect(runtime.authStore.getState()).toMatchObject({ userId: null, isDeviceRegistered: false });
 });
+
+it('deletes the PDF copy once at a signed-in launch', async () => {
+  const { services } = await startSignedInRuntime();
+  services.pdfViewer.deleteCopy.mockClear();
+
+  await startRuntime(services);
+
+  expect(services.pdfViewer.deleteCopy).toHaveBeenCalledTimes(1);
+});
+
+it('deletes the PDF copy at sign-out', async () => {
+  const { services, sessionManager } = await startSignedInRuntime();
+  services.pdfViewer.deleteCopy.mockClear();
+
+  await sessionManager.signOut();
+
+  expect(services.pdfViewer.deleteCopy).toHaveBeenCalledTimes(1);
+});
