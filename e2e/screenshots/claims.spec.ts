@@ -40,7 +40,7 @@ test('claim steps', async ({ page, app, captureScreen }) => {
   await app.pressButton(documents.zoomIn);
   await captureScreen('claim-preview-zoomed', documents.zoomOut);
   await app.pressButton(common.close);
-  await app.getText(createPdf().name).click();
+  await app.pressButton(documents.preview.replace('{{fileName}}', createPdf().name));
   await captureScreen('claim-preview-pdf', documents.openPdf);
   await app.pressButton(common.close);
   await app.pressButton(claims.documents.next);

@@ -34,6 +34,7 @@ export function getDocumentFile(claimId: string, { id, fileName, mime, sizeBytes
     fileName,
     sizeBytes,
     path: `${path}?variant=original`,
-    thumbnailPath: mime === 'application/pdf' ? null : `${path}?variant=thumbnail`,
+    thumbnailPath: `${path}?variant=thumbnail`,
+    isPdf: mime === 'application/pdf',
   };
 }

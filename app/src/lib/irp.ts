@@ -7,7 +7,7 @@ const MONTHS_PER_YEAR = 12;
 export function getIdPhotoFile({ id, idPhotoId }: IrpApplication, fileName: string): StoredFile | null {
   const path = `/irp/${id}/photo`;
   // The photo is shown at the screen's width, which a thumbnail would not fill.
-  return idPhotoId === null ? null : { id: idPhotoId, fileName, path, thumbnailPath: path };
+  return idPhotoId === null ? null : { id: idPhotoId, fileName, path, thumbnailPath: path, isPdf: false };
 }
 
 /** Whether the application is approved and the core system has yet to open its contract. */

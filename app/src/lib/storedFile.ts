@@ -1,10 +1,13 @@
+export const MAX_FILE_SIZE_BYTES = 10_485_760;
+
 /** A file that the server holds. Its paths are relative to the API's address. */
 export interface StoredFile {
   /** Differs whenever the content does. */
   id: string;
   fileName: string;
   path: string;
-  /** Null for a PDF. */
-  thumbnailPath: string | null;
+  /** Answers 404 for a PDF that has no thumbnail. */
+  thumbnailPath: string;
+  isPdf: boolean;
   sizeBytes?: number;
 }

@@ -5,6 +5,7 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
+import { MAX_FILE_SIZE_BYTES } from '../lib/storedFile';
 import { convertPhoto } from './convertPhoto';
 import { measureLocalFile, releaseLocalFile } from './localFiles';
 
@@ -15,7 +16,8 @@ export type DocumentSource = 'camera' | 'library' | 'files';
 export interface LocalFile {
   uri: string;
   fileName: string;
-  isPhoto: boolean;
+  /** `photo` is an image in any format except PNG. */
+  kind: 'photo' | 'png' | 'other';
 }
 
 export interface DocumentFilesService {
@@ -23,7 +25,7 @@ export interface DocumentFilesService {
   pickFiles: (source: DocumentSource, maxCount: number) => Promise<LocalFile[]>;
   /** Returns, once, the photos of a picker during which Android destroyed the app's activity. */
   takePendingFiles: () => Promise<LocalFile[]>;
-  /** Replaces a photo with a scaled JPEG. Any other file is returned unchanged. */
+  /** Replaces a photo, or a PNG above MAX_FILE_SIZE_BYTES, with a scaled JPEG. Any other file is returned unchanged. */
   prepareFile: (file: LocalFile) => Promise<LocalFile>;
   /** Returns the size in bytes. */
   measureFile: (file: LocalFile) => Promise<number>;
@@ -55,7 +57,7 @@ export const documentFiles: DocumentFilesService = {
         return (assets ?? []).map(({ uri, name, mimeType }) => ({
           uri,
           fileName: name,
-          isPhoto: isPhotoType(mimeType),
+          kind: getFileKind(mimeType),
         }));
       }
     }
@@ -67,14 +69,16 @@ export const documentFiles: DocumentFilesService = {
   },
 
   async prepareFile(file) {
-    // A JPEG is converted too, because iOS labels some HEIC photos as JPEG.
+    if (!(await needsConversion(file))) {
+      return file;
+    }
     // An image that does not decode is sent as it is, so that the server names the cause.
-    const jpegUri = file.isPhoto ? await convertPhoto(file.uri).catch(() => null) : null;
+    const jpegUri = await convertPhoto(file.uri).catch(() => null);
     if (jpegUri === null) {
-      return { ...file, isPhoto: false };
+      return { ...file, kind: 'other' };
     }
     releaseLocalFile(file.uri);
-    return { uri: jpegUri, fileName: `${file.fileName.replace(/\.\w+$/, '')}.jpg`, isPhoto: true };
+    return { uri: jpegUri, fileName: `${file.fileName.replace(/\.\w+$/, '')}.jpg`, kind: 'photo' };
   },
 
   measureFile: ({ uri }) => measureLocalFile(uri),
@@ -82,15 +86,26 @@ export const documentFiles: DocumentFilesService = {
   releaseFile: ({ uri }) => releaseLocalFile(uri),
 };
 
-/** A PNG file stays as it is: JPEG would turn a scan's transparent background black. */
-function isPhotoType(mimeType: string | undefined): boolean {
-  return mimeType !== 'image/png' && Boolean(mimeType?.startsWith('image/'));
+async function needsConversion({ kind, uri }: LocalFile): Promise<boolean> {
+  if (kind === 'png') {
+    // Converted only when it must be: JPEG turns transparency black, and the manipulator cannot fill it on a phone.
+    return (await measureLocalFile(uri)) > MAX_FILE_SIZE_BYTES;
+  }
+  // A JPEG is converted too, because iOS labels some HEIC photos as JPEG.
+  return kind === 'photo';
+}
+
+function getFileKind(mimeType: string | undefined): LocalFile['kind'] {
+  if (mimeType === 'image/png') {
+    return 'png';
+  }
+  return mimeType?.startsWith('image/') ? 'photo' : 'other';
 }
 
 function listPhotos({ assets }: ImagePickerResult): LocalFile[] {
   return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
     uri,
     fileName: fileName ?? DEFAULT_PHOTO_NAME,
-    isPhoto: isPhotoType(mimeType ?? 'image/jpeg'),
+    kind: getFileKind(mimeType ?? 'image/jpeg'),
   }));
 }

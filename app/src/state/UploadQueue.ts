@@ -1,10 +1,9 @@
 import { createStore } from 'zustand';
 import type { UploadOptions } from '../api/http/FileClient';
 import { ApiError } from '../lib/apiError';
+import { MAX_FILE_SIZE_BYTES } from '../lib/storedFile';
 import type { DeviceServices } from '../services/deviceServices';
 import type { LocalFile } from '../services/documentFiles';
-
-const MAX_FILE_SIZE_BYTES = 10_485_760;
 
 export interface Upload {
   /** Stays the same across retries, so the server stores the file once. */

@@ -55,7 +55,7 @@ it('takes only the first 10 of 12 files', async () => {
   );
 
   await screen.findByText('10 of 10 added', {}, { timeout: 60_000 });
-  expect(screen.queryByText('10.pdf')).toBeNull();
+  expect(screen.queryByLabelText('Preview 10.pdf')).toBeNull();
 });
 
 it('removes a document', async () => {

@@ -7,7 +7,7 @@ export function createFileServices(network) {
   function copyFile({ name, mimeType, buffer }) {
     const uri = `file:///cache/${randomUUID()}`;
     contentsByUri.set(uri, buffer);
-    return { uri, fileName: name, isPhoto: mimeType.startsWith('image/') };
+    return { uri, fileName: name, kind: mimeType.startsWith('image/') ? 'photo' : 'other' };
   }
 
   const documentFiles = {

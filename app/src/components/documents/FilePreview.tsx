@@ -31,7 +31,7 @@ export function FilePreview({ file, onClose }: { file: StoredFile; onClose: () =
             {file.fileName}
           </AppText>
         </View>
-        {file.thumbnailPath === null ? <PdfPreview file={file} /> : <ImagePreview file={file} />}
+        {file.isPdf ? <PdfPreview file={file} /> : <ImagePreview file={file} />}
       </View>
     </ModalOverlay>
   );

@@ -5,7 +5,8 @@ import { useImageUri } from '../../api/files';
 import type { StoredFile } from '../../lib/storedFile';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
-import { Icon, type IconName } from '../shared/Icon';
+import { Badge } from '../shared/Badge';
+import { Icon } from '../shared/Icon';
 import { PrivateImage } from '../shared/PrivateImage';
 import { Touchable } from '../shared/Touchable';
 import { FilePreview } from './FilePreview';
@@ -14,43 +15,44 @@ import { FilePreview } from './FilePreview';
 export function FileThumbnail({ file }: { file: StoredFile }): ReactNode {
   const { t } = useTranslation();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
-  const { fileName, thumbnailPath } = file;
   return (
     <>
       <Touchable
-        aria-label={t('documents.preview', { fileName })}
+        aria-label={t('documents.preview', { fileName: file.fileName })}
         onPress={() => setIsPreviewOpen(true)}
         style={styles.thumbnail}
       >
-        {thumbnailPath === null ? (
-          <FileLabel icon="document-text" fileName={fileName} />
-        ) : (
-          <ImageThumbnail file={file} path={thumbnailPath} />
-        )}
+        <ThumbnailContent file={file} />
       </Touchable>
       {isPreviewOpen && <FilePreview file={file} onClose={() => setIsPreviewOpen(false)} />}
     </>
   );
 }
 
-function ImageThumbnail({ file, path }: { file: StoredFile; path: string }): ReactNode {
-  const { data: uri } = useImageUri(file.id, path);
-  return uri ? (
-    <View style={styles.image}>
-      <PrivateImage uri={uri} contentFit="contain" />
-    </View>
-  ) : (
-    <FileLabel icon="image" fileName={file.fileName} />
-  );
-}
-
-function FileLabel({ icon, fileName }: { icon: IconName; fileName: string }): ReactNode {
+/** Shows an icon and the file name while the thumbnail loads, and when it fails to. */
+function ThumbnailContent({ file: { id, fileName, thumbnailPath, isPdf } }: { file: StoredFile }): ReactNode {
+  const { t } = useTranslation();
+  const { data: uri } = useImageUri(id, thumbnailPath);
+  if (!uri) {
+    return (
+      <>
+        <Icon name={isPdf ? 'document-text' : 'image'} size={32} color="primary" />
+        <AppText variant="tab" color="onSurfaceVariant" align="center" numberOfLines={2}>
+          {fileName}
+        </AppText>
+      </>
+    );
+  }
   return (
     <>
-      <Icon name={icon} size={32} color="primary" />
-      <AppText variant="tab" color="onSurfaceVariant" align="center" numberOfLines={2}>
-        {fileName}
-      </AppText>
+      <View style={styles.image}>
+        <PrivateImage uri={uri} contentFit="contain" />
+      </View>
+      {isPdf && (
+        <View style={styles.pdfBadge}>
+          <Badge label={t('documents.pdfBadge')} tone="primary" />
+        </View>
+      )}
     </>
   );
 }
@@ -58,4 +60,5 @@ function FileLabel({ icon, fileName }: { icon: IconName; fileName: string }): Re
 const styles = StyleSheet.create({
   thumbnail: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
   image: { flex: 1, alignSelf: 'stretch' },
+  pdfBadge: { position: 'absolute', bottom: spacing.xs, left: spacing.xs },
 });

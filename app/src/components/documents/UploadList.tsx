@@ -46,7 +46,7 @@ function UploadRow({ upload, onRetry, onRemove }: UploadActions & { upload: Uplo
       {!isCompact && (
         <View style={styles.thumbnail}>
           <IconTile icon="document-text" tone={error ? 'error' : 'primary'} />
-          {isPrepared && file.isPhoto && <PrivateImage uri={file.uri} />}
+          {isPrepared && file.kind !== 'other' && <PrivateImage uri={file.uri} />}
         </View>
       )}
       <View style={styles.body}>

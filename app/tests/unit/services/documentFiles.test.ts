@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { documentFiles } from '../../../src/services/documentFiles';
-import { releaseLocalFile } from '../../../src/services/localFiles';
+import { measureLocalFile, releaseLocalFile } from '../../../src/services/localFiles';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
@@ -12,7 +12,8 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 jest.mock('../../../src/services/localFiles');
 
-const PHOTO = { uri: 'file:///cache/original.heic', fileName: 'IMG_0042.HEIC', isPhoto: true };
+const PHOTO = { uri: 'file:///cache/original.heic', fileName: 'IMG_0042.HEIC', kind: 'photo' };
+const PNG = { uri: 'file:///cache/original.png', fileName: 'scan.png', kind: 'png' };
 
 function mockImage(width: number, height: number) {
   const image = {
@@ -71,28 +72,45 @@ it('leaves an image that does not decode for the server to refuse', async () => 
   expect(await documentFiles.prepareFile(PHOTO)).toMatchObject({ uri: PHOTO.uri, fileName: 'IMG_0042.HEIC' });
 });
 
+it('leaves a PNG of exactly 10 MB unchanged', async () => {
+  mockImage(1080, 16_000);
+  jest.mocked(measureLocalFile).mockResolvedValue(10_485_760);
+
+  expect(await documentFiles.prepareFile(PNG)).toEqual(PNG);
+});
+
+it('converts a PNG one byte over 10 MB to a scaled JPEG', async () => {
+  const context = mockImage(3024, 4032);
+  jest.mocked(measureLocalFile).mockResolvedValue(10_485_761);
+
+  const file = await documentFiles.prepareFile(PNG);
+
+  expect(file).toEqual({ uri: 'file:///cache/new.jpeg', fileName: 'scan.jpg', kind: 'photo' });
+  expect(context.resize).toHaveBeenCalledWith({ width: 2100, height: 2800 });
+});
+
 it('leaves a PDF unchanged', async () => {
-  const pdf = { uri: 'file:///cache/1.pdf', fileName: '진단서 (1).pdf', isPhoto: false };
+  const pdf = { uri: 'file:///cache/1.pdf', fileName: '진단서 (1).pdf', kind: 'other' };
 
   expect(await documentFiles.prepareFile(pdf)).toEqual(pdf);
 });
 
 it.each([
-  ['image/heic', true],
-  ['image/png', false],
-  ['application/pdf', false],
-])('gives a picked file of type %s isPhoto %s', async (mimeType, expected) => {
+  ['image/heic', 'photo'],
+  ['image/png', 'png'],
+  ['application/pdf', 'other'],
+])('gives a picked file of type %s the kind %s', async (mimeType, expected) => {
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: 'file:///cache/1', name: 'bill', mimeType }] });
 
-  expect(await documentFiles.pickFiles('files', 10)).toMatchObject([{ isPhoto: expected }]);
+  expect(await documentFiles.pickFiles('files', 10)).toMatchObject([{ kind: expected }]);
 });
 
-it('does not convert a PNG from the photo library', async () => {
+it('recognizes a PNG from the photo library', async () => {
   jest
     .mocked(launchImageLibraryAsync)
     .mockResolvedValue({ assets: [{ uri: 'file:///cache/1', mimeType: 'image/png' }] });
 
-  expect(await documentFiles.pickFiles('library', 10)).toMatchObject([{ isPhoto: false }]);
+  expect(await documentFiles.pickFiles('library', 10)).toMatchObject([{ kind: 'png' }]);
 });
 
 it('returns no files when the member cancels', async () => {
@@ -106,7 +124,7 @@ it("returns the photo in Android's pending result", async () => {
     .mocked(getPendingResultAsync)
     .mockResolvedValue({ canceled: false, assets: [{ uri: PHOTO.uri, fileName: null }] });
 
-  expect(await documentFiles.takePendingFiles()).toEqual([{ uri: PHOTO.uri, fileName: 'photo.jpg', isPhoto: true }]);
+  expect(await documentFiles.takePendingFiles()).toEqual([{ uri: PHOTO.uri, fileName: 'photo.jpg', kind: 'photo' }]);
 });
 
 it("returns no files when Android's pending result is an error", async () => {

@@ -15,5 +15,6 @@ export const documents = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   pdf: 'PDF document',
+  pdfBadge: 'PDF',
   openPdf: 'Open PDF',
 };
