@@ -1,0 +1,63 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { fillField } from '../support/app';
+import { createProblem } from '../support/stubApi';
+import { launchStubbedMember } from '../support/stubbedApp';
+
+const DRAFT = {
+  id: 'claim-1',
+  claimNo: null,
+  state: 'draft',
+  accidentDate: null,
+  treatmentType: null,
+  description: '',
+  checklist: [],
+  documents: [],
+  remainingDocumentCount: 10,
+  events: [],
+};
+
+const PDF = { id: 'document-1', fileName: 'bill.pdf', mime: 'application/pdf', sizeBytes: 900, isSubmitted: false };
+
+function openDraftWithPdf(getThumbnail) {
+  const claim = { ...DRAFT, accidentDate: '2026-03-02', treatmentType: 'outpatient', description: 'I fell' };
+  return launchStubbedMember('claims/claim-1/edit', {
+    'GET /claims/claim-1': () => ({ ...claim, documents: [PDF] }),
+    'GET /claims/claim-1/documents/document-1': getThumbnail,
+  });
+}
+
+async function returnToForeground() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
+}
+
+it('replaces a saved field with an edit from another channel', async () => {
+  const claim = { ...DRAFT };
+  await launchStubbedMember('claims/claim-1/edit', {
+    'GET /claims/claim-1': () => claim,
+    'PATCH /claims/claim-1': () => Object.assign(claim, { description: 'Typed on the phone' }),
+  });
+  await fillField('What happened', 'Typed on the phone');
+  await waitFor(() => expect(claim.description).toBe('Typed on the phone'));
+
+  claim.description = 'Edited on the PC';
+  await returnToForeground();
+
+  expect(await screen.findByDisplayValue('Edited on the PC')).toBeOnTheScreen();
+});
+
+it("labels a PDF's thumbnail", async () => {
+  await openDraftWithPdf(() => new Response('thumbnail', { headers: { 'content-type': 'image/jpeg' } }));
+
+  expect(await screen.findByText('PDF')).toBeOnTheScreen();
+});
+
+it('shows the name of a PDF that has no thumbnail', async () => {
+  const getThumbnail = jest.fn(() => createProblem(404, 'NOT_FOUND'));
+  await openDraftWithPdf(getThumbnail);
+
+  await waitFor(() => expect(getThumbnail).toHaveBeenCalled());
+
+  expect(screen.getByText('bill.pdf')).toBeOnTheScreen();
+});

@@ -1,0 +1,67 @@
+import { act, screen } from '@testing-library/react-native';
+import { pressButton } from '../support/app';
+import { createDeferred } from '../support/stubApi';
+import { launchStubbedMember } from '../support/stubbedApp';
+
+const ACCOUNT = {
+  id: 'account-1',
+  bankCode: '001',
+  bankName: '한빛은행',
+  bankNameEn: 'Hanbit',
+  lastFourDigits: '4821',
+};
+
+const DRAFT = {
+  id: 'irp-1',
+  applicationNo: null,
+  state: 'draft',
+  employer: '한울상사',
+  isSelfEmployed: false,
+  monthlyKrw: '300000',
+  linkedAccount: ACCOUNT,
+  idPhotoId: null,
+  contractId: null,
+  rejectionReason: null,
+  dueDate: null,
+  submittedAt: null,
+  decidedAt: null,
+};
+
+function openApprovedApplication(maxMonthlyKrw: string) {
+  const application = { ...DRAFT, state: 'approved', contractId: 'pension-1' };
+  return launchStubbedMember('irp', { 'GET /irp': () => ({ items: [application], maxMonthlyKrw }) });
+}
+
+it('continues a photo upload after Back', async () => {
+  const uploadResponse = createDeferred();
+  const uploadPhoto = jest.fn(() => uploadResponse.promise);
+  const device = await launchStubbedMember('irp/apply', {
+    'GET /irp': () => ({ items: [DRAFT], maxMonthlyKrw: '1500000' }),
+    'GET /payment-accounts': () => ({ items: [ACCOUNT] }),
+    'POST /irp': () => DRAFT,
+    'POST /irp/irp-1/photo': uploadPhoto,
+  });
+  device.documentFiles.pickedFiles = [{ name: 'id.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('photo') }];
+  await pressButton('Photos');
+
+  await pressButton('Back');
+  await pressButton('Next');
+
+  expect(await screen.findByText('Uploading 0%')).toBeOnTheScreen();
+  expect(uploadPhoto.mock.lastCall[0].signal.aborted).toBe(false);
+  // Ends the transfer, whose timeout would outlive the test.
+  await act(async () => uploadResponse.resolve({}));
+});
+
+it('offers another IRP below the yearly limit', async () => {
+  await openApprovedApplication('100000');
+
+  expect(await screen.findByRole('button', { name: 'Open another IRP' })).toBeOnTheScreen();
+});
+
+it('hides "Open another IRP" at the yearly limit', async () => {
+  await openApprovedApplication('0');
+
+  await screen.findByText('Your IRP is open');
+  expect(screen.queryByRole('button', { name: 'Open another IRP' })).toBeNull();
+});
