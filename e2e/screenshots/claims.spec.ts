@@ -72,6 +72,7 @@ test('claim draft with the camera denied', async ({ page, app, captureScreen }) 
   await app.signInNewMember('full');
   await page.goto('/?fakes=permissions-denied');
   await startClaim(app);
+  await captureScreen('claim-documents-empty', claims.documents.question);
   await app.pressButton(documents.sources.camera);
   await app.getButton(permissions.openSettings).scrollIntoViewIfNeeded();
   await captureScreen('claim-camera-denied', permissions.camera.denied);

@@ -38,7 +38,7 @@ it('refuses a contribution over the yearly limit', async () => {
 
   await fillField('Amount', '1500001');
 
-  expect(screen.getByText(/or less to stay within your yearly limit/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Over the yearly limit/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 

@@ -23,7 +23,7 @@ export function ClaimRow({ claim }: { claim: ClaimSummary }): ReactNode {
     >
       <View style={styles.body}>
         <SplitRow style={styles.status}>
-          <ClaimStateBadge state={state} />
+          <ClaimStateBadge claim={claim} />
           <AppText variant="caption" color="caption">
             {claimNo}
           </AppText>

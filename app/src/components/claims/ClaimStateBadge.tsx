@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ClaimState } from '../../api/types';
+import type { ClaimState, ClaimSummary } from '../../api/types';
 import type { Tone } from '../../theme/colors';
 import { Badge } from '../shared/Badge';
 
@@ -14,7 +14,10 @@ const STATE_TONES: Record<ClaimState, Tone> = {
   paid: 'success',
 };
 
-export function ClaimStateBadge({ state }: { state: ClaimState }): ReactNode {
+export function ClaimStateBadge({ claim: { state, isPayoutRefused } }: { claim: ClaimSummary }): ReactNode {
   const { t } = useTranslation();
+  if (isPayoutRefused) {
+    return <Badge label={t('claims.refusedPayout.badge')} tone="warning" />;
+  }
   return <Badge label={t(`claims.states.${state}`)} tone={STATE_TONES[state]} />;
 }

@@ -7,14 +7,15 @@ import { DisplayAmount } from '../shared/DisplayAmount';
 import { StatusCard } from '../shared/StatusCard';
 import { ClaimStateBadge } from './ClaimStateBadge';
 
-export function ClaimStatusCard({ claim }: { claim: Claim }): ReactNode {
+export function ClaimStatusCard({ claim, showsClaimNo }: { claim: Claim; showsClaimNo: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { state } = claim;
+  const { state, claimNo } = claim;
   const textKey = claim.isPayoutRefused ? 'claims.refusedPayout' : (`claims.status.${state}` as const);
   const amountKrw = claim.paidAmountKrw ?? claim.approvedAmountKrw;
   return (
     <StatusCard
-      badge={<ClaimStateBadge state={state} />}
+      badge={<ClaimStateBadge claim={claim} />}
+      caption={showsClaimNo ? claimNo : null}
       title={t(`${textKey}.title`)}
       message={getCurrentMessage(claim) ?? t(`${textKey}.message`)}
     >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContracts } from '../../api/contracts';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { filterByGroup } from '../../lib/contracts';
 import { useIsOffline } from '../../state/connectionStore';
 import { OfflineNotice } from '../connection/OfflineNotice';
@@ -30,6 +31,7 @@ export function PolicyStep({ header, initialContractId, onSubmit, children }: Po
   const { formatProductName } = useFormatters();
   const { data, error } = useContracts();
   const isOffline = useIsOffline();
+  const isCompact = useIsCompactLayout();
   const [selectedId, setSelectedId] = useState(initialContractId ?? '');
   const policies = filterByGroup(data?.items ?? [], 'insurance');
   const hasSelection = policies.some(({ id }) => id === selectedId);
@@ -64,7 +66,7 @@ export function PolicyStep({ header, initialContractId, onSubmit, children }: Po
           {policies.map((policy) => (
             <RadioRow
               key={policy.id}
-              leading={<IconTile {...getContractAppearance(policy)} />}
+              leading={!isCompact && <IconTile {...getContractAppearance(policy)} />}
               title={formatProductName(policy)}
               subtitle={policy.contractNo}
               trailing={policy.status !== 'active' && <ContractStatusBadge status={policy.status} />}

@@ -62,17 +62,20 @@ function ImagePreview({ file }: { file: StoredFile }): ReactNode {
 function PdfPreview({ file: { path, fileName, sizeBytes } }: { file: StoredFile }): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const styles = useStyles();
   const openPdf = useOpenPdf(path, fileName);
   return (
-    <StatusView
-      icon="document-text"
-      tone="primary"
-      title={t('documents.pdf')}
-      message={sizeBytes === undefined ? undefined : formatFileSize(sizeBytes)}
-    >
-      <Button label={t('documents.openPdf')} isBusy={openPdf.isPending} onPress={openPdf.mutate} />
-      {openPdf.error && <ErrorText message={getErrorMessage(openPdf.error)} align="center" />}
-    </StatusView>
+    <View style={styles.pdf}>
+      <StatusView
+        icon="document-text"
+        tone="primary"
+        title={t('documents.pdf')}
+        message={sizeBytes === undefined ? undefined : formatFileSize(sizeBytes)}
+      >
+        <Button label={t('documents.openPdf')} isBusy={openPdf.isPending} onPress={openPdf.mutate} />
+        {openPdf.error && <ErrorText message={getErrorMessage(openPdf.error)} align="center" />}
+      </StatusView>
+    </View>
   );
 }
 
@@ -80,5 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
   preview: { flex: 1, alignSelf: 'stretch', backgroundColor: colors.background },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.button, paddingHorizontal: spacing.xs },
   title: { flex: 1, marginRight: sizes.touchTarget },
+  pdf: { flex: 1, paddingHorizontal: spacing.lg },
   spinner: { flex: 1 },
 }));

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useImageUri } from '../../api/files';
 import type { StoredFile } from '../../lib/storedFile';
-import { spacing } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
-import { Badge } from '../shared/Badge';
 import { Icon } from '../shared/Icon';
 import { PrivateImage } from '../shared/PrivateImage';
 import { Touchable } from '../shared/Touchable';
@@ -14,6 +14,7 @@ import { FilePreview } from './FilePreview';
 /** Fills a FileTile, and opens the file's preview. */
 export function FileThumbnail({ file }: { file: StoredFile }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   return (
     <>
@@ -32,6 +33,7 @@ export function FileThumbnail({ file }: { file: StoredFile }): ReactNode {
 /** Shows an icon and the file name while the thumbnail loads, and when it fails to. */
 function ThumbnailContent({ file: { id, fileName, thumbnailPath, isPdf } }: { file: StoredFile }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { data: uri } = useImageUri(id, thumbnailPath);
   if (!uri) {
     return (
@@ -50,15 +52,25 @@ function ThumbnailContent({ file: { id, fileName, thumbnailPath, isPdf } }: { fi
       </View>
       {isPdf && (
         <View style={styles.pdfBadge}>
-          <Badge label={t('documents.pdfBadge')} tone="primary" />
+          <AppText variant="tab" color="surface">
+            {t('documents.pdfBadge')}
+          </AppText>
         </View>
       )}
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   thumbnail: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
   image: { flex: 1, alignSelf: 'stretch' },
-  pdfBadge: { position: 'absolute', bottom: spacing.xs, left: spacing.xs },
-});
+  pdfBadge: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    left: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onSurfaceVariant,
+  },
+}));

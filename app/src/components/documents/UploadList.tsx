@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { isRetryableError } from '../../lib/apiError';
 import type { Upload } from '../../state/UploadQueue';
+import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -37,6 +38,7 @@ export function UploadList({ uploads, ...actions }: UploadActions & { uploads: U
 function UploadRow({ upload, onRetry, onRemove }: UploadActions & { upload: Upload }): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
+  const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const { id, file, isPrepared, sentRatio, error } = upload;
   const { fileName } = file;
@@ -78,14 +80,20 @@ function UploadRow({ upload, onRetry, onRemove }: UploadActions & { upload: Uplo
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'flex-start',
     marginRight: -spacing.md,
     paddingVertical: spacing.md,
   },
-  thumbnail: { overflow: 'hidden', marginRight: spacing.md, borderRadius: radius.control },
+  thumbnail: {
+    overflow: 'hidden',
+    marginRight: spacing.md,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   body: { flex: 1 },
   retryButton: { alignSelf: 'flex-start', marginTop: spacing.sm },
-});
+}));

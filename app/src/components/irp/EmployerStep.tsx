@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/tokens';
 import { Button } from '../shared/Button';
 import { ChoiceField } from '../shared/ChoiceField';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';
@@ -29,23 +31,29 @@ export function EmployerStep({ header, employment, onChange, onNext }: EmployerS
       description={t('irp.employer.description')}
       footer={<Button label={t('common.next')} isDisabled={!isComplete} onPress={onNext} />}
     >
-      <ChoiceField
-        label={t('irp.fields.employment')}
-        options={EMPLOYMENT_TYPES.map((value) => ({ value, label: t(`irp.employmentTypes.${value}`) }))}
-        selectedValue={employment.type}
-        onSelect={(type) => onChange({ ...employment, type })}
-      />
-      {employment.type === 'employee' && (
-        <TextField
-          label={t('irp.fields.employer')}
-          placeholder={t('irp.employer.placeholder')}
-          autoComplete="organization"
-          returnKeyType="next"
-          value={employment.employer}
-          onChangeText={(employer) => onChange({ ...employment, employer })}
-          onSubmitEditing={isComplete ? onNext : undefined}
+      <View style={styles.fields}>
+        <ChoiceField
+          label={t('irp.fields.employment')}
+          options={EMPLOYMENT_TYPES.map((value) => ({ value, label: t(`irp.employmentTypes.${value}`) }))}
+          selectedValue={employment.type}
+          onSelect={(type) => onChange({ ...employment, type })}
         />
-      )}
+        {employment.type === 'employee' && (
+          <TextField
+            label={t('irp.fields.employer')}
+            placeholder={t('irp.employer.placeholder')}
+            autoComplete="organization"
+            returnKeyType="next"
+            value={employment.employer}
+            onChangeText={(employer) => onChange({ ...employment, employer })}
+            onSubmitEditing={isComplete ? onNext : undefined}
+          />
+        )}
+      </View>
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.xl },
+});

@@ -41,7 +41,7 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={query.isSuccess ? emptyContent : null}
       ListFooterComponent={
-        <View style={styles.footer}>
+        <>
           {(query.isPending || query.isFetchingNextPage) && <Skeleton rowCounts={[query.isPending ? 6 : 1]} />}
           {query.isError && (
             <ErrorState
@@ -49,8 +49,9 @@ export function PagedList<Item extends { id: string }>({
               onRetry={() => void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch())}
             />
           )}
-        </View>
+        </>
       }
+      ListFooterComponentStyle={[styles.footer, query.isLoadingError && styles.fullHeightFooter]}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
@@ -62,4 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
   content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   footer: { paddingVertical: spacing.md },
+  fullHeightFooter: { flexGrow: 1 },
 }));

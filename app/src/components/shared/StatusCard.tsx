@@ -6,6 +6,8 @@ import { HeaderCard } from './HeaderCard';
 
 interface StatusCardProps {
   badge: ReactNode;
+  /** Shown above the title. */
+  caption?: string | null;
   title: string;
   message: string;
   /** Shown between the title and the message. */
@@ -13,10 +15,15 @@ interface StatusCardProps {
 }
 
 /** Leads the status screen of a request that a reviewer decides. */
-export function StatusCard({ badge, title, message, children }: StatusCardProps): ReactNode {
+export function StatusCard({ badge, caption, title, message, children }: StatusCardProps): ReactNode {
   return (
     <HeaderCard>
       <View style={styles.badge}>{badge}</View>
+      {caption ? (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {caption}
+        </AppText>
+      ) : null}
       <AppText role="heading" variant="section" color="heading">
         {title}
       </AppText>

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use, useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../theme/ThemeContext';
@@ -43,9 +43,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 function Toast({ message }: { message: string }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // Clears the tab bar, and a footer button that large text has made taller.
+  const bottom = insets.bottom + Math.max(sizes.tabBar, sizes.button * fontScale) + spacing.xxl;
   useAnnouncement(message);
   return (
-    <View role="status" style={[styles.container, { bottom: insets.bottom + sizes.tabBar + spacing.xxl }]}>
+    <View role="status" style={[styles.container, { bottom }]}>
       <EnterTransition durationMs={motion.menuMs} offsetY={spacing.lg} style={styles.toast}>
         <AppText variant="secondary" weight="semibold" color="surface" align="center">
           {message}

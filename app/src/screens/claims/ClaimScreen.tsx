@@ -12,6 +12,7 @@ import { OfflineNotice } from '../../components/connection/OfflineNotice';
 import { Button, type ButtonProps } from '../../components/shared/Button';
 import { Screen } from '../../components/shared/Screen';
 import { SectionTitle } from '../../components/shared/SectionTitle';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useIsOffline } from '../../state/connectionStore';
@@ -24,6 +25,8 @@ function ClaimStatus({ claim }: { claim: Claim }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  // Large text would break the claim number across two lines of the header, so the status card shows it instead.
+  const isCompact = useIsCompactLayout();
   const refreshControl = useRefreshControl(useReloadNotifiedData());
   const { id, claimNo, contractId, state } = claim;
   const submittedDocuments = claim.documents.filter(({ isSubmitted }) => isSubmitted);
@@ -45,12 +48,12 @@ function ClaimStatus({ claim }: { claim: Claim }): ReactNode {
 
   return (
     <Screen
-      title={claimNo ? t('claims.numberedTitle', { claimNo }) : t('claims.title')}
+      title={claimNo && !isCompact ? t('claims.numberedTitle', { claimNo }) : t('claims.title')}
       refreshControl={refreshControl}
       footer={action && <Button {...action} />}
     >
       <OfflineNotice />
-      <ClaimStatusCard claim={claim} />
+      <ClaimStatusCard claim={claim} showsClaimNo={isCompact} />
       <ClaimTimeline claim={claim} />
       <ClaimDetails claim={claim} />
       {submittedDocuments.length > 0 && <SectionTitle title={t('claims.submittedDocuments')} />}

@@ -107,6 +107,7 @@ export const claims = {
     },
   },
   refusedPayout: {
+    badge: 'Account needed',
     title: 'We couldn’t deposit your payout',
     message: 'Choose an account and we’ll send it again.',
     action: 'Choose an account',

@@ -33,7 +33,7 @@ export const irp = {
     question: 'How much each month?',
     description: 'Your yearly limit allows up to {{amount}} a month.',
     total: '{{monthly}} a month is {{yearly}} a year',
-    overLimit: 'Enter {{amount}} or less to stay within your yearly limit.',
+    overLimit: 'Over the yearly limit. Max {{amount}}.',
   },
   account: { question: 'Which account will you link?', description: 'Your contributions come from this account.' },
   photo: {

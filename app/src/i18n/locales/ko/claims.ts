@@ -103,6 +103,7 @@ export const claims: Translation['claims'] = {
     },
   },
   refusedPayout: {
+    badge: '계좌 확인 필요',
     title: '보험금을 입금하지 못했어요',
     message: '받을 계좌를 골라 주시면 다시 보내 드릴게요.',
     action: '받을 계좌 고르기',
