@@ -11,6 +11,7 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['test/**/*.e2e-spec.ts'],
+          execArgv: ['--import', './test/support/register-tsx.mjs'],
           setupFiles: ['test/support/stack.ts'],
           testTimeout: 30_000,
           hookTimeout: 60_000,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PDFDocument } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createSampleDocument } from '../dev/fixtures/sample-documents.js';
@@ -17,6 +18,12 @@ import { createSignedInStaff } from './support/staff.js';
 
 const MAX_SIZE_BYTES = 10_485_760;
 const PDF = await createSampleDocument('bill.pdf');
+
+async function createPdf(editDocument: (document: PDFDocument) => void) {
+  const document = await PDFDocument.load(PDF);
+  editDocument(document);
+  return Buffer.from(await document.save());
+}
 
 async function createClaimant() {
   const member = await createPolicyholder();
@@ -65,6 +72,11 @@ describe('document uploads', () => {
     ['an empty file', 'FILE_EMPTY', () => Buffer.alloc(0)],
     ['a truncated JPEG', 'FILE_DAMAGED', async () => (await createSampleDocument('bill.jpg')).subarray(0, 5000)],
     ['a truncated PDF', 'FILE_DAMAGED', () => PDF.subarray(0, 60)],
+    [
+      'a PDF with a password',
+      'PDF_PASSWORD_PROTECTED',
+      () => createPdf((pdf) => pdf.encrypt({ userPassword: '850301' })),
+    ],
     ['a WebP image', 'IMAGE_FORMAT_UNSUPPORTED', () => createImage().webp().toBuffer()],
   ])('refuses %s with %s and keeps the other documents', async (_name, code, createContent) => {
     const { member, claimId } = await createClaimant();
@@ -154,6 +166,42 @@ describe('stored documents', () => {
     const { body } = await uploadAndDownload(await createImage(1000, 500).png().toBuffer(), 'thumbnail');
 
     expect(await sharp(body).metadata()).toMatchObject({ width: 320, height: 160 });
+  });
+
+  it('renders the first page of a PDF as its thumbnail', async () => {
+    const { body } = await uploadAndDownload(PDF, 'thumbnail');
+
+    const { channels } = await sharp(body).stats();
+    expect(await sharp(body).metadata()).toMatchObject({ format: 'jpeg', height: 320 });
+    expect(channels[0].min).toBeLessThan(200);
+  });
+
+  it("removes a PDF's author", async () => {
+    const { body } = await uploadAndDownload(await createPdf((pdf) => pdf.setAuthor('김서연')));
+
+    expect((await PDFDocument.load(body)).getAuthor()).toBeUndefined();
+  });
+
+  it("removes a PDF's XMP metadata", async () => {
+    const content = await createPdf(({ context }) =>
+      context.register(context.stream('<x:xmpmeta/>', { Type: 'Metadata' })),
+    );
+
+    expect((await uploadAndDownload(content)).body.includes('xmpmeta')).toBe(false);
+  });
+
+  it('accepts a PDF that restricts only editing', async () => {
+    const { body } = await uploadAndDownload(await createPdf((pdf) => pdf.encrypt({ ownerPassword: 'hospital' })));
+
+    expect((await PDFDocument.load(body)).getPageCount()).toBe(1);
+  });
+
+  it('keeps a signed PDF unchanged', async () => {
+    const content = await createPdf(({ context }) =>
+      context.register(context.obj({ Type: 'Sig', ByteRange: [0, 1, 2, 3] })),
+    );
+
+    expect((await uploadAndDownload(content)).body).toEqual(content);
   });
 
   it('encrypts the content', async () => {

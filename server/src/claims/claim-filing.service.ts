@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { formatReferenceNumber } from '../common/reference-number.js';
+import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { FilesService } from '../files/files.service.js';
 import { PaymentAccountsService } from '../payment-accounts/payment-accounts.service.js';
@@ -44,7 +45,11 @@ export class ClaimFilingService {
         createdAt: new Date(),
         updatedAt: new Date(),
       });
-      await this.validateFields(manager, claim);
+      await this.validateFields(
+        manager,
+        claim,
+        await this.contractsService.getContract(userId, claim.contractId, manager),
+      );
       await manager.save(claim);
       return claim.id;
     });
@@ -53,12 +58,17 @@ export class ClaimFilingService {
   async updateDraft(userId: string, id: string, changes: UpdateClaimDto): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
       const claim = manager.merge(Claim, await this.lockDraft(manager, userId, id), changes, { updatedAt: new Date() });
+      const policy = await this.contractsService.getContract(userId, claim.contractId, manager);
       // A saved date that the new policy does not cover is asked again, so that it cannot block the change of policy.
-      if (changes.contractId && !changes.accidentDate && claim.accidentDate) {
-        const policy = await this.contractsService.getContract(userId, changes.contractId, manager);
-        claim.accidentDate = isDateCovered(policy, claim.accidentDate) ? claim.accidentDate : null;
+      if (
+        changes.contractId &&
+        !changes.accidentDate &&
+        claim.accidentDate &&
+        !isDateCovered(policy, claim.accidentDate)
+      ) {
+        claim.accidentDate = null;
       }
-      await this.validateFields(manager, claim);
+      await this.validateFields(manager, claim, policy);
       await manager.save(claim);
     });
   }
@@ -82,7 +92,10 @@ export class ClaimFilingService {
       if (!canTransition(claim.state, 'submitted')) {
         return;
       }
-      await this.validateFields(manager, claim);
+      validateEligibility(
+        await this.contractsService.getContract(userId, claim.contractId, manager),
+        claim.accidentDate,
+      );
       validateCompleteness(claim, await this.claimsService.listDocuments(id, manager));
       // After the first submission the account cannot be edited, and a removed one ends in a refused payout.
       if (claim.state === 'draft' && claim.payoutAccountId) {
@@ -110,9 +123,10 @@ export class ClaimFilingService {
 
   private async validateFields(
     manager: EntityManager,
-    { userId, contractId, accidentDate = null, payoutAccountId }: Claim,
+    { userId, accidentDate = null, payoutAccountId }: Claim,
+    policy: Contract,
   ): Promise<void> {
-    validateEligibility(await this.contractsService.getContract(userId, contractId, manager), accidentDate);
+    validateEligibility(policy, accidentDate);
     if (payoutAccountId) {
       await this.paymentAccountsService.getReferencedAccount(userId, payoutAccountId, manager);
     }

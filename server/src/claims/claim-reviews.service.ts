@@ -93,7 +93,7 @@ export class ClaimReviewsService {
     if (new Big(amountKrw).gt(remainingKrw)) {
       throw new DomainError(
         'AMOUNT_EXCEEDS_COVERAGE',
-        `amountKrw ${amountKrw} exceeds remainingKrw ${remainingKrw} of benefitName`,
+        `amountKrw ${amountKrw} exceeds remainingKrw ${remainingKrw} of benefitName ${benefitName}`,
       );
     }
 

@@ -3,9 +3,8 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, In, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { DomainError } from '../common/errors/domain-error.js';
-import type { DecodedFile } from './decode-file.js';
 import type { FileVariant } from './dto/file.dto.js';
-import { StoredFile } from './stored-file.entity.js';
+import { type DecodedFile, StoredFile } from './stored-file.entity.js';
 
 export type FileContent = Pick<DecodedFile, 'mime' | 'content'>;
 
@@ -25,7 +24,7 @@ export class FilesService {
       contentHash: this.cryptoService.computeHmac(content),
       keyId,
       encryptedContent: payload,
-      encryptedThumbnail: thumbnail && this.cryptoService.encryptBytes(thumbnail).payload,
+      encryptedThumbnail: this.cryptoService.encryptBytes(thumbnail).payload,
     });
   }
 

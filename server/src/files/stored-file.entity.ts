@@ -3,6 +3,12 @@ import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 export const FILE_MIMES = ['image/jpeg', 'image/png', 'application/pdf'] as const;
 export type FileMime = (typeof FILE_MIMES)[number];
 
+export interface DecodedFile {
+  mime: FileMime;
+  content: Buffer;
+  thumbnail: Buffer;
+}
+
 @Entity('files')
 export class StoredFile {
   @PrimaryGeneratedColumn('uuid')
@@ -24,7 +30,7 @@ export class StoredFile {
   @Column('bytea', { select: false })
   encryptedContent: Buffer;
 
-  /** A JPEG; null for a PDF. */
+  /** A JPEG. Null only for a PDF that was stored without one. */
   @Column('bytea', { select: false, nullable: true })
   encryptedThumbnail: Buffer | null;
 }

@@ -1,0 +1,57 @@
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { DomainError } from '../common/errors/domain-error.js';
+import type { DecodedFile } from './stored-file.entity.js';
+
+const MAX_INPUT_PIXEL_COUNT = 65_000_000;
+/** A limit on the long edge would make a scrolling screenshot unreadable. */
+const MAX_STORED_PIXEL_COUNT = 16_000_000;
+const THUMBNAIL_EDGE_PX = 320;
+const JPEG_QUALITY = 88;
+
+// An SVG would be parsed in full just to report its format. The cache would keep member documents in memory.
+sharp.block({ operation: ['VipsForeignLoadSvg'] });
+sharp.cache(false);
+
+/** Null if the content is no image. */
+export function readImageMetadata(bytes: Buffer): Promise<Metadata | null> {
+  return sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(() => null);
+}
+
+/** Turns the image upright, strips its metadata and limits its size. */
+export async function decodeImage(
+  bytes: Buffer,
+  { format, compression, space, autoOrient }: Metadata,
+): Promise<DecodedFile> {
+  const { width, height } = autoOrient;
+  if (format !== 'jpeg' && format !== 'png') {
+    const fileFormat = compression === 'hevc' ? 'HEIC' : format.toUpperCase();
+    throw new DomainError('IMAGE_FORMAT_UNSUPPORTED', `The file is ${fileFormat}; expected JPEG, PNG or PDF`, {
+      fileFormat,
+    });
+  }
+  if (width * height > MAX_INPUT_PIXEL_COUNT) {
+    throw new DomainError('IMAGE_TOO_LARGE', `${width} × ${height} exceeds ${MAX_INPUT_PIXEL_COUNT} pixels`);
+  }
+
+  const scale = Math.min(1, Math.sqrt(MAX_STORED_PIXEL_COUNT / (width * height)));
+  try {
+    const image = sharp(bytes, { failOn: 'error' })
+      .autoOrient()
+      .resize(Math.ceil(width * scale))
+      .toColorspace(space === 'b-w' ? 'b-w' : 'srgb');
+    const content = await (format === 'jpeg' ? image.jpeg({ quality: JPEG_QUALITY }) : image.png()).toBuffer();
+    return { mime: `image/${format}`, content, thumbnail: await createThumbnail(sharp(content)) };
+  } catch {
+    throw new DomainError('FILE_DAMAGED', `The ${format} image cannot be decoded`);
+  }
+}
+
+export function createThumbnail(image: Sharp): Promise<Buffer> {
+  return image
+    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside' })
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+}
