@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './support/findChromium';
 
@@ -12,6 +13,8 @@ export default defineConfig({
   metadata: { webAppDirectory: 'app/dist/web' },
   outputDir: '../test-results',
   fullyParallel: true,
+  // The default leaves half of the cores idle.
+  workers: Math.max(2, availableParallelism() - 1),
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,

@@ -1,23 +1,27 @@
 import supertest from 'supertest';
-import { DataSource } from 'typeorm';
-import { afterAll, beforeEach, vi } from 'vitest';
+import { DataSource, type EntityManager } from 'typeorm';
+import { vi } from 'vitest';
 import type { Fault } from '../../dev/fake-server/faults.js';
-import { startTestStack } from '../../dev/test-stack/start-test-stack.js';
+import type { FakeState } from '../../dev/fake-server/state.js';
+import { startTestStack, type TestStack } from '../../dev/test-stack/start-test-stack.js';
 import { JobRunner } from '../../src/jobs/job-runner.service.js';
 
-const stack = await startTestStack({ GATEWAY_TIMEOUT_MS: '3000' });
+let stack: TestStack;
 
-export const { app } = stack;
-export const api = supertest(`${stack.serverUrl}/api`);
-export const database = stack.app.get(DataSource).manager;
-export const fakeState = stack.fakeServer.state;
+// Test files share loaded modules, and `setup.ts` assigns these again for each file.
+export let app: TestStack['app'];
+export let api: ReturnType<typeof supertest>;
+export let database: EntityManager;
+export let fakeState: FakeState;
 
-beforeEach(() => {
-  vi.setSystemTime('2027-01-08T10:00:00+09:00');
-  stack.fakeServer.faults.length = 0;
-});
-
-afterAll(() => stack.stopStack());
+export async function startStack() {
+  stack = await startTestStack({ GATEWAY_TIMEOUT_MS: '3000' });
+  app = stack.app;
+  api = supertest(`${stack.serverUrl}/api`);
+  database = app.get(DataSource).manager;
+  fakeState = stack.fakeServer.state;
+  return stack;
+}
 
 export function advanceClock(seconds: number) {
   vi.setSystemTime(Date.now() + seconds * 1000);
