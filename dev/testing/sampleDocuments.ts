@@ -44,12 +44,15 @@ export function createIdCardImage(): SampleFile {
   return { name: 'id-card.png', mimeType: 'image/png', buffer };
 }
 
-/** One blank A4 page. */
+/** One A4 page with a heading. */
 export function createPdf(name = '진단서 (1).pdf'): SampleFile {
+  const content = 'BT /F1 40 Tf 70 720 Td (Medical certificate) Tj ET 0.8 g 70 640 450 14 re 70 590 380 14 re f';
   const objects = [
     '<< /Type /Catalog /Pages 2 0 R >>',
     '<< /Type /Pages /Kids [3 0 R] /Count 1 >>',
-    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] >>',
+    '<< /Type /Page /Parent 2 0 R /MediaBox [0 0 595 842] /Contents 4 0 R /Resources << /Font << /F1 5 0 R >> >> >>',
+    `<< /Length ${content.length} >>\nstream\n${content}\nendstream`,
+    '<< /Type /Font /Subtype /Type1 /BaseFont /Helvetica >>',
   ];
   let body = '%PDF-1.4\n';
   let crossReferences = `xref\n0 ${objects.length + 1}\n0000000000 65535 f \n`;

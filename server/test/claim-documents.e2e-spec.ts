@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 import { createSampleDocument } from '../dev/fixtures/sample-documents.js';
@@ -183,8 +183,8 @@ describe('stored documents', () => {
   });
 
   it("removes a PDF's XMP metadata", async () => {
-    const content = await createPdf(({ context }) =>
-      context.register(context.stream('<x:xmpmeta/>', { Type: 'Metadata' })),
+    const content = await createPdf(({ catalog, context }) =>
+      catalog.set(PDFName.of('Metadata'), context.register(context.stream('<x:xmpmeta/>', { Type: 'Metadata' }))),
     );
 
     expect((await uploadAndDownload(content)).body.includes('xmpmeta')).toBe(false);
@@ -196,9 +196,21 @@ describe('stored documents', () => {
     expect((await PDFDocument.load(body)).getPageCount()).toBe(1);
   });
 
+  it('removes the objects that an earlier revision of a PDF left', async () => {
+    const content = await createPdf(({ context }) => context.register(context.stream('earlier author')));
+
+    expect((await uploadAndDownload(content)).body.includes('earlier author')).toBe(false);
+  });
+
+  it('keeps a PDF unchanged if one of its pages is malformed but readable', async () => {
+    const content = Buffer.from(PDF.toString().replace('/Type /Page ', '/Type /Page /Tag /My Report '));
+
+    expect((await uploadAndDownload(content)).body).toEqual(content);
+  });
+
   it('keeps a signed PDF unchanged', async () => {
-    const content = await createPdf(({ context }) =>
-      context.register(context.obj({ Type: 'Sig', ByteRange: [0, 1, 2, 3] })),
+    const content = await createPdf(({ catalog, context }) =>
+      catalog.set(PDFName.of('Perms'), context.obj({ DocMDP: { ByteRange: [0, 1, 2, 3] } })),
     );
 
     expect((await uploadAndDownload(content)).body).toEqual(content);

@@ -5,7 +5,8 @@ import { decodePdf, hasPdfHeader } from './decode-pdf.js';
 import type { DecodedFile } from './stored-file.entity.js';
 
 // sharp shares libuv's 4 threads with the PIN hash, so more parallel decoding would stall sign-ins.
-const limitDecoding = pLimit(2);
+const limitImageDecoding = pLimit(2);
+const limitPdfDecoding = pLimit(2);
 
 /** Decides the type from the content, removes the metadata and creates a thumbnail. */
 export async function decodeFile(bytes: Buffer): Promise<DecodedFile> {
@@ -14,10 +15,10 @@ export async function decodeFile(bytes: Buffer): Promise<DecodedFile> {
   }
   const imageMetadata = await readImageMetadata(bytes);
   if (imageMetadata) {
-    return limitDecoding(decodeImage, bytes, imageMetadata);
+    return limitImageDecoding(decodeImage, bytes, imageMetadata);
   }
   if (hasPdfHeader(bytes)) {
-    return limitDecoding(decodePdf, bytes);
+    return limitPdfDecoding(decodePdf, bytes);
   }
   throw new DomainError('FILE_TYPE_UNSUPPORTED', 'The content is not a JPEG, PNG or PDF');
 }

@@ -24,7 +24,7 @@ export class FilesService {
       contentHash: this.cryptoService.computeHmac(content),
       keyId,
       encryptedContent: payload,
-      encryptedThumbnail: this.cryptoService.encryptBytes(thumbnail).payload,
+      encryptedThumbnail: thumbnail && this.cryptoService.encryptBytes(thumbnail).payload,
     });
   }
 

@@ -6,7 +6,7 @@ export type FileMime = (typeof FILE_MIMES)[number];
 export interface DecodedFile {
   mime: FileMime;
   content: Buffer;
-  thumbnail: Buffer;
+  thumbnail: Buffer | null;
 }
 
 @Entity('files')
@@ -30,7 +30,7 @@ export class StoredFile {
   @Column('bytea', { select: false })
   encryptedContent: Buffer;
 
-  /** A JPEG. Null only for a PDF that was stored without one. */
+  /** A JPEG. Null only for a PDF whose first page was not rendered. */
   @Column('bytea', { select: false, nullable: true })
   encryptedThumbnail: Buffer | null;
 }

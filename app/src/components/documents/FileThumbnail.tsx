@@ -32,7 +32,6 @@ export function FileThumbnail({ file }: { file: StoredFile }): ReactNode {
 
 /** Shows an icon and the file name while the thumbnail loads, and when it fails to. */
 function ThumbnailContent({ file: { id, fileName, thumbnailPath, isPdf } }: { file: StoredFile }): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { data: uri } = useImageUri(id, thumbnailPath);
   if (!uri) {
@@ -51,9 +50,9 @@ function ThumbnailContent({ file: { id, fileName, thumbnailPath, isPdf } }: { fi
         <PrivateImage uri={uri} contentFit="contain" />
       </View>
       {isPdf && (
-        <View style={styles.pdfBadge}>
-          <AppText variant="tab" color="surface">
-            {t('documents.pdfBadge')}
+        <View style={styles.pdfName}>
+          <AppText variant="tab" color="surface" numberOfLines={1} ellipsizeMode="middle">
+            {fileName}
           </AppText>
         </View>
       )}
@@ -64,10 +63,11 @@ function ThumbnailContent({ file: { id, fileName, thumbnailPath, isPdf } }: { fi
 const useStyles = createThemedStyles((colors) => ({
   thumbnail: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.sm },
   image: { flex: 1, alignSelf: 'stretch' },
-  pdfBadge: {
+  pdfName: {
     position: 'absolute',
     bottom: spacing.xs,
     left: spacing.xs,
+    right: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xxs,
     borderRadius: radius.pill,

@@ -15,6 +15,5 @@ export const documents = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   pdf: 'PDF document',
-  pdfBadge: 'PDF',
   openPdf: 'Open PDF',
 };

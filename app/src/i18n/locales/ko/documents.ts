@@ -17,6 +17,5 @@ export const documents: Translation['documents'] = {
   zoomIn: '크게 보기',
   zoomOut: '작게 보기',
   pdf: 'PDF 문서',
-  pdfBadge: 'PDF',
   openPdf: 'PDF 열기',
 };
