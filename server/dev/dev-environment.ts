@@ -1,4 +1,5 @@
 import type { Environment } from '../src/config/config.js';
+import { OWN_INSTITUTION_CODE } from './fixtures/institutions.js';
 
 export const FAKE_API_KEY = 'fake-api-key';
 
@@ -18,6 +19,12 @@ export function createDevEnvironment(databaseUrl: string, fakeServerUrl: string,
     CORE_SYSTEM_API_KEY: FAKE_API_KEY,
     CERTIFICATE_PROVIDER_URL: `${fakeServerUrl}/certificate-provider`,
     CERTIFICATE_PROVIDER_API_KEY: FAKE_API_KEY,
+    MYDATA_URL: `${fakeServerUrl}/mydata`,
+    MYDATA_ORG_CODE: OWN_INSTITUTION_CODE,
+    MYDATA_CLIENT_ID: 'ondam',
+    MYDATA_CLIENT_SECRET: FAKE_API_KEY,
+    EXCHANGE_RATE_URL: `${fakeServerUrl}/exchange-rates`,
+    EXCHANGE_RATE_API_KEY: FAKE_API_KEY,
     CERTIFICATE_TRUST_ANCHORS: trustAnchorsPem,
     CERTIFICATE_CRL_URLS: `${fakeServerUrl}/pki/ca.crl`,
     APP_SIGNATURES: 'kr.ondam.app',

@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { ZodSerializerInterceptor, ZodValidationPipe } from 'nestjs-zod';
+import { AssetsModule } from './assets/assets.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { CertificatesModule } from './certificates/certificates.module.js';
 import { ClaimReviewsModule } from './claims/claim-reviews.module.js';
@@ -10,16 +11,23 @@ import { CryptoModule } from './common/crypto/crypto.module.js';
 import { ProblemFilter } from './common/errors/problem.filter.js';
 import type { Config } from './config/config.js';
 import { ConfigModule } from './config/config.module.js';
+import { ConnectionsModule } from './connections/connections.module.js';
 import { ContractSyncModule } from './contract-sync/contract-sync.module.js';
 import { ContractsModule } from './contracts/contracts.module.js';
 import { CredentialsModule } from './credentials/credentials.module.js';
 import { createDataSourceOptions } from './database/data-source-options.js';
+import { DeletionRequestsModule } from './deletion-requests/deletion-requests.module.js';
+import { ExchangeRatesModule } from './exchange-rates/exchange-rates.module.js';
 import { IrpReviewsModule } from './irp/irp-reviews.module.js';
 import { IrpModule } from './irp/irp.module.js';
 import { LaunchChecksModule } from './launch-checks/launch-checks.module.js';
+import { NetWorthModule } from './net-worth/net-worth.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentAccountsModule } from './payment-accounts/payment-accounts.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
+import { ProfilePhotosModule } from './profile-photos/profile-photos.module.js';
+import { RetirementModule } from './retirement/retirement.module.js';
+import { ScheduleModule } from './schedule/schedule.module.js';
 import { SecurityDevicesModule } from './security-devices/security-devices.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import { StaffModule } from './staff/staff.module.js';
@@ -42,6 +50,14 @@ export const MEMBER_API_MODULES = [
   NotificationsModule,
   ClaimsModule,
   IrpModule,
+  ExchangeRatesModule,
+  AssetsModule,
+  ProfilePhotosModule,
+  ConnectionsModule,
+  NetWorthModule,
+  ScheduleModule,
+  RetirementModule,
+  DeletionRequestsModule,
 ];
 
 export const STAFF_API_MODULES = [StaffModule, ClaimReviewsModule, IrpReviewsModule];

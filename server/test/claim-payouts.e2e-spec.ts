@@ -2,7 +2,6 @@ import { describe, expect, it } from 'vitest';
 import { createAccount } from '../dev/fixtures/banks.js';
 import { createLapsedAccidentPolicy } from '../dev/fixtures/insurance-contracts.js';
 import { RECONCILE_PAYOUTS_JOB } from '../src/claims/claim-payouts.service.js';
-import { enqueueJob } from '../src/jobs/enqueue-job.js';
 import {
   createApproval,
   createPolicyholder,
@@ -12,7 +11,15 @@ import {
   submitClaim,
 } from './support/claims.js';
 import { createPayer, listRequestedTransactions, postPayment } from './support/payments.js';
-import { advanceClock, database, injectFault, retryFailedJobs, runDueJobs, sendInParallel } from './support/stack.js';
+import {
+  advanceClock,
+  database,
+  injectFault,
+  retryFailedJobs,
+  runDueJobs,
+  runJob,
+  sendInParallel,
+} from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 async function createApprovedClaim() {
@@ -65,7 +72,7 @@ describe('claim payouts', () => {
     const { member, claimId } = await createApprovedClaim();
     await database.query('SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs');
 
-    await enqueueJob(database, RECONCILE_PAYOUTS_JOB, { payload: {}, key: 'test' });
+    await runJob(RECONCILE_PAYOUTS_JOB);
     await runDueJobs();
 
     expect((await getClaim(member, claimId)).state).toBe('paid');

@@ -21,6 +21,10 @@ const FAULT_ROUTES = [
   'POST /sms',
   'POST /identity',
   'POST /certificate-provider',
+  'GET /mydata/mgmts',
+  'GET /mydata/v1/bank',
+  'GET /mydata/v1/card',
+  'GET /exchange-rates',
 ];
 
 const STYLE = `

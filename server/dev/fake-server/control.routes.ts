@@ -8,10 +8,15 @@ import { TEST_LOGINS } from '../fixtures/test-logins.js';
 import { renderControlPage } from './control-page.js';
 import { issueSecurityCard } from './core-system/security-cards.routes.js';
 import { type Fault, faultSchema } from './faults.js';
+import { getMyDataAccount, myDataSettingsSchema } from './my-data/accounts.js';
 import { type FakeState, getOrCreateCustomer } from './state.js';
 
 const customerQuerySchema = z.object({ ci: z.string() });
 const approvalDecisionSchema = z.object({ phone: z.string(), state: approvalStateSchema, ci: z.string().optional() });
+const myDataChangeSchema = customerQuerySchema.extend({
+  institutionCode: z.string(),
+  ...myDataSettingsSchema.partial().shape,
+});
 const feeChangeSchema = customerQuerySchema.extend({ prepaymentFeeRatePct: z.string() });
 
 export async function addControlRoutes(server: FastifyInstance, state: FakeState, faults: Fault[]): Promise<void> {
@@ -60,6 +65,11 @@ export async function addControlRoutes(server: FastifyInstance, state: FakeState
       approval.ci = decision.ci ?? approval.ci;
     }
     return { changedCount: approvals.length };
+  });
+
+  server.post('/control/mydata', (request) => {
+    const { ci, institutionCode, ...settings } = myDataChangeSchema.parse(request.body);
+    return Object.assign(getMyDataAccount(state, ci, institutionCode), settings);
   });
 
   server.post('/control/faults', (request) => {

@@ -7,8 +7,11 @@ import { addCoreContractRoutes } from './core-system/contracts.routes.js';
 import { addCorePayoutRoutes } from './core-system/payouts.routes.js';
 import { addCorePensionRoutes } from './core-system/pensions.routes.js';
 import { addCoreSecurityCardRoutes } from './core-system/security-cards.routes.js';
+import { addExchangeRateRoutes } from './exchange-rates.routes.js';
 import { addFaultHooks, type Fault } from './faults.js';
 import { addIdentityRoutes } from './identity.routes.js';
+import { addMyDataHoldingRoutes } from './my-data/holdings.routes.js';
+import { addMyDataOauthRoutes } from './my-data/oauth.routes.js';
 import { addPkiRoutes } from './pki/pki.routes.js';
 import { addSmsRoutes } from './sms.routes.js';
 import type { FakeState } from './state.js';
@@ -41,6 +44,14 @@ export function createFakeServer(state: FakeState): FakeServer {
     addCoreAccountRoutes(systems, state);
     addCoreSecurityCardRoutes(systems, state);
     addCertificateProviderRoutes(systems, state);
+    done();
+  });
+  // These two carry their credentials in a query, a form or a member's token.
+  server.register((systems, _options, done) => {
+    addFaultHooks(systems, faults);
+    addExchangeRateRoutes(systems, state);
+    addMyDataOauthRoutes(systems, state);
+    addMyDataHoldingRoutes(systems, state);
     done();
   });
   return { server, state, faults };

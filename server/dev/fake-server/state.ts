@@ -5,6 +5,7 @@ import type { CoreContractWithHistory } from '../../src/gateways/core-system/cor
 import type { TransactionOutcome } from '../../src/gateways/core-system/core-transaction.schema.js';
 import type { PersonalDetails } from '../../src/gateways/identity/identity.gateway.js';
 import type { SmsMessage } from '../../src/gateways/sms/sms.gateway.js';
+import type { MyDataAccount } from './my-data/accounts.js';
 import { type AuthorityState, createAuthority } from './pki/authority.js';
 
 const MAX_MESSAGE_COUNT = 500;
@@ -24,6 +25,8 @@ export interface Customer extends Portfolio {
   /** Newest first. */
   cardSerials: string[];
   outcomesByTransactionId: Record<string, TransactionOutcome>;
+  /** Keyed by institution code. */
+  myDataAccounts?: Record<string, MyDataAccount>;
 }
 
 interface SentMessage extends SmsMessage {
@@ -46,6 +49,8 @@ export interface FakeState {
   receiptCount: number;
   approvals: FakeApproval[];
   authority: AuthorityState;
+  /** Replaces the answer to every exchange rate request. */
+  exchangeRateResponse?: unknown;
 }
 
 export async function createEmptyState(): Promise<FakeState> {

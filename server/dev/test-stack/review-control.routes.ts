@@ -9,14 +9,13 @@ import { createTotpUri } from '../../src/common/crypto/totp.js';
 import { IrpApplication } from '../../src/irp/irp-application.entity.js';
 import { IrpReviewsService } from '../../src/irp/irp-reviews.service.js';
 import { STAFF_ROLES, type StaffAccount, type StaffRole } from '../../src/staff/staff-account.entity.js';
-import { UsersService } from '../../src/users/users.service.js';
 import type { FakeServer } from '../fake-server/create-fake-server.js';
 import { submitSampleClaim, submitSampleDocuments, submitSampleIrpApplication } from '../fixtures/sample-filings.js';
 import { STAFF_PASSWORD, STAFF_TOTP_SECRET } from '../fixtures/staff-logins.js';
 import { createTestStaff } from '../fixtures/test-accounts.js';
+import { getUserId } from './member-lookup.js';
 
 const staffSchema = z.object({ roles: z.array(z.enum(STAFF_ROLES)) });
-const memberSchema = z.object({ ci: z.string() });
 const claimSchema = z.object({ description: z.string().optional(), fileNames: z.array(z.string()).optional() });
 const documentSchema = z.object({ fileName: z.string() });
 const irpDecisionSchema = z.object({ decision: z.enum(['approved', 'rejected']), message: z.string().default('') });
@@ -31,16 +30,8 @@ export function addReviewControlRoutes({ server }: FakeServer, getApp: () => INe
     return createTestStaff(getApp(), { email: `staff-${randomUUID().slice(0, 8)}@ondam.example`, name, roles });
   }
 
-  async function getUserId(body: unknown): Promise<string> {
-    const user = await getApp().get(UsersService).findUserByCi(memberSchema.parse(body).ci);
-    if (!user) {
-      throw new Error('No member has this ci');
-    }
-    return user.id;
-  }
-
   async function getNewestClaim(body: unknown, states: ClaimState[]): Promise<Claim> {
-    const where = { userId: await getUserId(body), state: In(states) };
+    const where = { userId: await getUserId(getApp(), body), state: In(states) };
     return getApp()
       .get(DataSource)
       .manager.findOneOrFail(Claim, { where, relations: { contract: true }, order: { sequenceNumber: 'DESC' } });
@@ -52,7 +43,7 @@ export function addReviewControlRoutes({ server }: FakeServer, getApp: () => INe
   });
 
   server.post('/test/claims', async ({ body }) => {
-    const id = await submitSampleClaim(getApp(), await getUserId(body), claimSchema.parse(body));
+    const id = await submitSampleClaim(getApp(), await getUserId(getApp(), body), claimSchema.parse(body));
     const { claimNo } = await getApp().get(DataSource).manager.findOneByOrFail(Claim, { id });
     return { id, claimNo };
   });
@@ -89,7 +80,7 @@ export function addReviewControlRoutes({ server }: FakeServer, getApp: () => INe
   });
 
   server.post('/test/irp', async ({ body }) => {
-    const id = await submitSampleIrpApplication(getApp(), await getUserId(body));
+    const id = await submitSampleIrpApplication(getApp(), await getUserId(getApp(), body));
     const { applicationNo } = await getApp().get(DataSource).manager.findOneByOrFail(IrpApplication, { id });
     return { id, applicationNo };
   });
@@ -98,7 +89,7 @@ export function addReviewControlRoutes({ server }: FakeServer, getApp: () => INe
     const { decision: type, message } = irpDecisionSchema.parse(body);
     const { id, version } = await getApp()
       .get(DataSource)
-      .manager.findOneByOrFail(IrpApplication, { userId: await getUserId(body), state: 'submitted' });
+      .manager.findOneByOrFail(IrpApplication, { userId: await getUserId(getApp(), body), state: 'submitted' });
     await getApp()
       .get(IrpReviewsService)
       .decideApplication(await createStaff('한지민', ['reviewer']), id, { version, decision: { type, message } });

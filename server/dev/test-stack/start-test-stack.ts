@@ -5,6 +5,7 @@ import { createTemporaryDatabase, dropDatabase } from '../database.js';
 import { createDevEnvironment } from '../dev-environment.js';
 import { createFakeServer, type FakeServer } from '../fake-server/create-fake-server.js';
 import { createEmptyState } from '../fake-server/state.js';
+import { addAssetControlRoutes } from './asset-control.routes.js';
 import { addReviewControlRoutes } from './review-control.routes.js';
 import { addTestControlRoutes } from './test-control.routes.js';
 
@@ -21,6 +22,7 @@ export async function startTestStack(settings: Environment = {}): Promise<TestSt
   const databaseUrl = await createTemporaryDatabase();
   const fakeServer = createFakeServer(await createEmptyState());
   addTestControlRoutes(fakeServer, () => app);
+  addAssetControlRoutes(fakeServer, () => app);
   addReviewControlRoutes(fakeServer, () => app);
   const fakeServerUrl = await fakeServer.server.listen({ host: '127.0.0.1', port: 0 });
 

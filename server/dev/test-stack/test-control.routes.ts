@@ -5,21 +5,15 @@ import { addToDate } from '../../src/common/dates.js';
 import { JobRunner } from '../../src/jobs/job-runner.service.js';
 import { LoginRecord } from '../../src/sessions/login-record.entity.js';
 import { Transaction } from '../../src/transactions/transaction.entity.js';
-import { UsersService } from '../../src/users/users.service.js';
 import type { FakeServer } from '../fake-server/create-fake-server.js';
 import { addCustomer, deriveCi } from '../fake-server/state.js';
 import { createPortfolio, PORTFOLIO_NAMES } from '../fixtures/portfolios.js';
+import { findUserId } from './member-lookup.js';
 
-const memberSchema = z.object({ ci: z.string() });
 const newCustomerSchema = z.object({ portfolio: z.enum(PORTFOLIO_NAMES) });
 
 /** Gives tests in other processes what in-process tests have: the stored rows and the job queue. */
 export function addTestControlRoutes({ server, state }: FakeServer, getApp: () => INestApplicationContext): void {
-  async function findUserId(input: unknown): Promise<string | undefined> {
-    const user = await getApp().get(UsersService).findUserByCi(memberSchema.parse(input).ci);
-    return user?.id;
-  }
-
   server.post('/test/customers', (request) => {
     const customerCount = Object.keys(state.customersByCi).length;
     const person = {
@@ -32,7 +26,7 @@ export function addTestControlRoutes({ server, state }: FakeServer, getApp: () =
   });
 
   server.get('/test/member-records', async (request) => {
-    const userId = await findUserId(request.query);
+    const userId = await findUserId(getApp(), request.query);
     if (!userId) {
       return null;
     }
@@ -48,7 +42,7 @@ export function addTestControlRoutes({ server, state }: FakeServer, getApp: () =
 
   // Makes only this member's jobs due, because other tests share the queue.
   server.post('/test/job-runs', async (request) => {
-    const userId = await findUserId(request.body);
+    const userId = await findUserId(getApp(), request.body);
     await getApp()
       .get(DataSource)
       .query(

@@ -1,5 +1,6 @@
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { INSTANT_COLUMN, KRW_COLUMN } from '../database/columns.js';
+import type { StaffRole } from '../staff/staff-account.entity.js';
 
 export const AUDIT_ACTIONS = [
   'claim_in_review',
@@ -39,6 +40,10 @@ export class AuditEntry {
   /** A claim number, an application number or an email address. */
   @Column('text')
   targetLabel: string;
+
+  /** The roles of a staff account after the change; empty if it is inactive. */
+  @Column('text', { array: true, nullable: true })
+  roles: StaffRole[] | null;
 
   @Column({ ...KRW_COLUMN, nullable: true })
   amountKrw: string | null;

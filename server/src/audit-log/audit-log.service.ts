@@ -11,7 +11,8 @@ export interface Actor {
   name: string;
 }
 
-type AuditedAction = Pick<AuditEntry, 'action' | 'targetId' | 'targetLabel'> & Partial<Pick<AuditEntry, 'amountKrw'>>;
+type AuditedAction = Pick<AuditEntry, 'action' | 'targetId' | 'targetLabel'> &
+  Partial<Pick<AuditEntry, 'amountKrw' | 'roles'>>;
 
 @Injectable()
 export class AuditLogService {

@@ -86,8 +86,20 @@ export class JointCertificatesService {
     return method?.userId;
   }
 
-  async verifySignInProof(proof: CertificateProof): Promise<void> {
-    await this.challengesService.consumeChallenge(proof.challenge, SIGN_IN_SCOPE);
+  verifySignInProof(proof: CertificateProof): Promise<void> {
+    return this.verifyProof(proof, SIGN_IN_SCOPE);
+  }
+
+  /** Verifies that a certificate which the member has registered signed a challenge of `scope`. */
+  async verifyMemberProof(userId: string, proof: CertificateProof, scope: string): Promise<void> {
+    if ((await this.findOwnerId(proof.certificate)) !== userId) {
+      throw new DomainError('CERTIFICATE_NOT_REGISTERED', `userId ${userId} has not registered certificate`);
+    }
+    await this.verifyProof(proof, scope);
+  }
+
+  private async verifyProof(proof: CertificateProof, scope: string): Promise<void> {
+    await this.challengesService.consumeChallenge(proof.challenge, scope);
     await this.verifier.verifySignature({ ...proof, message: proof.challenge });
   }
 }

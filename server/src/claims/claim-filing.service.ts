@@ -75,14 +75,17 @@ export class ClaimFilingService {
 
   async deleteDraft(userId: string, id: string): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
-      await this.lockDraft(manager, userId, id);
-      const documents = await this.claimsService.listDocuments(id, manager);
-      await this.filesService.deleteFiles(
-        manager,
-        documents.map(({ fileId }) => fileId),
-      );
-      await manager.delete(Claim, { id });
+      await this.removeDraft(manager, await this.lockDraft(manager, userId, id));
     });
+  }
+
+  async deleteDrafts(manager: EntityManager, userId: string): Promise<void> {
+    for (const draft of await manager.find(Claim, {
+      where: { userId, state: 'draft' },
+      lock: { mode: 'for_no_key_update' },
+    })) {
+      await this.removeDraft(manager, draft);
+    }
   }
 
   async submitClaim(userId: string, id: string): Promise<void> {
@@ -111,6 +114,15 @@ export class ClaimFilingService {
         { submittedInVersion: claim.version },
       );
     });
+  }
+
+  private async removeDraft(manager: EntityManager, { id }: Claim): Promise<void> {
+    const documents = await this.claimsService.listDocuments(id, manager);
+    await this.filesService.deleteFiles(
+      manager,
+      documents.map(({ fileId }) => fileId),
+    );
+    await manager.delete(Claim, { id });
   }
 
   private async lockDraft(manager: EntityManager, userId: string, id: string): Promise<Claim> {

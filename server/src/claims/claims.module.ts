@@ -31,6 +31,6 @@ import { ClaimsService } from './claims.service.js';
   ],
   controllers: [ClaimDocumentsController, ClaimPayoutsController, ClaimsController],
   providers: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService],
-  exports: [ClaimDocumentsService, ClaimPayoutsService, ClaimsService],
+  exports: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService],
 })
 export class ClaimsModule {}

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, type FindOptionsWhere, Repository } from 'typeorm';
+import { type EntityManager, type FindOptionsWhere, In, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { fetchPage } from '../common/pagination.js';
 import { ClaimDocument } from './claim-document.entity.js';
@@ -87,6 +87,11 @@ export class ClaimsService {
     claim.updatedAt = new Date();
     await manager.save(claim);
     await manager.insert(ClaimEvent, { ...change, claimId: claim.id, version: claim.version, at: claim.updatedAt });
+  }
+
+  /** Submitted, and neither rejected nor paid. */
+  hasUnfinishedClaim(manager: EntityManager, userId: string): Promise<boolean> {
+    return manager.existsBy(Claim, { userId, state: In(['submitted', 'in_review', 'more_info', 'approved']) });
   }
 }
 

@@ -13,6 +13,11 @@ export async function addBusinessDays(date: string, dayCount: number): Promise<s
   return result;
 }
 
+/** `date` itself if it is a business day. */
+export async function findLatestBusinessDay(date: string): Promise<string> {
+  return (await isBusinessDay(date)) ? date : findLatestBusinessDay(addToDate(date, { days: -1 }));
+}
+
 async function isBusinessDay(date: string): Promise<boolean> {
   // The package rejects a year that is not published yet. Ignoring its holidays can only make a deadline earlier.
   return !isWeekend(date) && !(await isHoliday(date).catch(() => false));

@@ -14,6 +14,10 @@ export function getToday(): string {
   return formatCalendarDate(DateTime.now().setZone(BUSINESS_TIME_ZONE));
 }
 
+export function getCurrentHour(): number {
+  return DateTime.now().setZone(BUSINESS_TIME_ZONE).hour;
+}
+
 export function isCalendarDate(text: string): boolean {
   return parseCalendarDate(text).isValid;
 }
@@ -29,6 +33,12 @@ export function addToDate(date: string, duration: { years?: number; months?: num
 
 export function countDaysBetween(startDate: string, endDate: string): number {
   return parseCalendarDate(endDate).diff(parseCalendarDate(startDate), 'days').days;
+}
+
+/** Counts calendar months and ignores the days: January 31 to February 1 is 1. */
+export function countMonthsBetween(startDate: string, endDate: string): number {
+  return parseCalendarDate(endDate).startOf('month').diff(parseCalendarDate(startDate).startOf('month'), 'months')
+    .months;
 }
 
 /** Completed years. A person born on February 29 ages on March 1 in a common year. */

@@ -7,6 +7,14 @@ export const positiveKrwSchema = z
   .string()
   .regex(/^[1-9]\d{0,11}$/, 'expected a positive whole won amount as a string of up to 12 digits');
 
+/** A computed amount, which has no upper limit. */
+export const signedKrwSchema = z.string().regex(/^-?\d+$/);
+
+/** Rounds half away from zero. */
+export function roundToWon(amount: Big | string): string {
+  return new Big(amount).round().toFixed();
+}
+
 export function sumKrw(amountsKrw: string[]): Big {
   return amountsKrw.reduce((total, amountKrw) => total.plus(amountKrw), new Big(0));
 }

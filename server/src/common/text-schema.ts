@@ -12,3 +12,10 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => [...text].length <= maxLength, `must have at most ${maxLength} characters`)
     .refine((text) => !text.includes('\0'), 'must not contain NUL');
 }
+
+/** A name or title: one line that is not blank. */
+export function createLineSchema(maxLength: number): z.ZodString {
+  return createTextSchema(maxLength)
+    .overwrite((text) => text.replace(/\s+/g, ' '))
+    .min(1);
+}

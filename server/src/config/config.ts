@@ -36,6 +36,16 @@ const configSchema = databaseSettingsSchema.extend({
   CORE_SYSTEM_API_KEY: z.string().min(1),
   CERTIFICATE_PROVIDER_URL: httpUrlSchema,
   CERTIFICATE_PROVIDER_API_KEY: z.string().min(1),
+  MYDATA_URL: httpUrlSchema,
+  MYDATA_API_VERSION: z
+    .string()
+    .regex(/^v\d+$/)
+    .default('v1'),
+  MYDATA_ORG_CODE: z.string().regex(/^[A-Z\d]{10}$/),
+  MYDATA_CLIENT_ID: z.string().min(1),
+  MYDATA_CLIENT_SECRET: z.string().min(1),
+  EXCHANGE_RATE_URL: httpUrlSchema,
+  EXCHANGE_RATE_API_KEY: z.string().min(1),
   GATEWAY_TIMEOUT_MS: limitSchema.default(5000),
 
   CERTIFICATE_TRUST_ANCHORS: z.string().refine(isTrustAnchorList, 'expected CA certificates in PEM format'),

@@ -21,7 +21,8 @@ export const CONTRACT_LIST_QUERY: PreparedQuery = {
                balance_krw::text AS "balanceKrw",
                coverage_krw::text AS "coverageKrw",
                next_due_date AS "nextDueDate",
-               next_due_amount::text AS "nextDueAmount"
+               next_due_amount::text AS "nextDueAmount",
+               is_retained AS "isRetained"
         FROM contracts
         WHERE user_id = $1
       ) contract

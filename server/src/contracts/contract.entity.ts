@@ -63,4 +63,8 @@ export class Contract {
 
   @Column('jsonb')
   benefits: Benefit[];
+
+  /** The member has requested a data deletion, and the law requires this record to be kept. */
+  @Column('boolean', { default: false })
+  isRetained: boolean;
 }

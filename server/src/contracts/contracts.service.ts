@@ -10,7 +10,7 @@ import { ContractSyncState } from './contract-sync-state.entity.js';
 import { Contract } from './contract.entity.js';
 import type { ContractDetailDto, ContractListDto } from './dto/contract.dto.js';
 
-const IDENTITY_COLUMNS = ['id', 'user_id', 'contract_no'];
+const UNSYNCED_COLUMNS = ['id', 'user_id', 'contract_no', 'is_retained'];
 
 @Injectable()
 export class ContractsService {
@@ -20,14 +20,27 @@ export class ContractsService {
   ) {}
 
   async listContracts(userId: string): Promise<ContractListDto> {
-    const [list] = await runPreparedQuery<ContractListRow>(this.dataSource, CONTRACT_LIST_QUERY, [userId]);
+    const list = await this.findContractList(userId);
     if (!list) {
       throw new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
+    }
+    return list;
+  }
+
+  /** Null before the member's first sync. */
+  async findContractList(userId: string): Promise<ContractListDto | null> {
+    const [list] = await runPreparedQuery<ContractListRow>(this.dataSource, CONTRACT_LIST_QUERY, [userId]);
+    if (!list) {
+      return null;
     }
     return {
       items: list.contracts.map((contract) => ({ ...contract, availableKinds: listAvailableKinds(contract) })),
       syncedAt: list.syncedAt.toISOString(),
     };
+  }
+
+  listActiveContracts(userId: string): Promise<Contract[]> {
+    return this.contracts.findBy({ userId, status: 'active' });
   }
 
   listContractsOfType(userId: string, type: ContractType): Promise<Contract[]> {
@@ -56,7 +69,7 @@ export class ContractsService {
     const { version, ...fields } = coreContract;
     const updatedColumns = this.contracts.metadata.columns
       .map((column) => column.databaseName)
-      .filter((name) => !IDENTITY_COLUMNS.includes(name));
+      .filter((name) => !UNSYNCED_COLUMNS.includes(name));
     await manager
       .createQueryBuilder()
       .insert()
@@ -69,6 +82,12 @@ export class ContractsService {
 
     const { id } = await manager.findOneByOrFail(Contract, { userId, contractNo: coreContract.contractNo });
     return id;
+  }
+
+  async markRetained(manager: EntityManager, userId: string): Promise<void> {
+    // A sync takes this lock first too, so the two cannot deadlock on the contracts.
+    await manager.findOne(ContractSyncState, { where: { userId }, lock: { mode: 'pessimistic_write' } });
+    await manager.update(Contract, { userId }, { isRetained: true });
   }
 
   async markSynced(manager: EntityManager, userId: string): Promise<void> {

@@ -38,4 +38,8 @@ export class AuthMethodsService {
     const { affected } = await manager.update(AuthMethod, filter, { active: false });
     return affected ?? 0;
   }
+
+  async deleteMethods(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(AuthMethod, { userId });
+  }
 }

@@ -8,12 +8,13 @@ import { AuthMethod } from './auth-method.entity.js';
 import { AuthMethodsController } from './auth-methods.controller.js';
 import { AuthMethodsService } from './auth-methods.service.js';
 import { BiometricsService } from './biometrics.service.js';
+import { FirstFactorService } from './first-factor.service.js';
 import { PinService } from './pin.service.js';
 
 @Module({
   imports: [TypeOrmModule.forFeature([AuthMethod]), NotificationsModule, ChallengesModule, SessionsModule, UsersModule],
   controllers: [AuthMethodsController],
-  providers: [AuthMethodsService, BiometricsService, PinService],
-  exports: [AuthMethodsService, BiometricsService, PinService],
+  providers: [AuthMethodsService, BiometricsService, FirstFactorService, PinService],
+  exports: [AuthMethodsService, BiometricsService, FirstFactorService, PinService],
 })
 export class CredentialsModule {}

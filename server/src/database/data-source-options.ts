@@ -1,4 +1,5 @@
 import type { DataSourceOptions } from 'typeorm';
+import { Asset } from '../assets/asset.entity.js';
 import { AuditEntry } from '../audit-log/audit-entry.entity.js';
 import { PhoneVerification } from '../auth/phone-verification.entity.js';
 import { ApprovalRequest } from '../certificates/approval-request.entity.js';
@@ -7,15 +8,21 @@ import { Challenge } from '../challenges/challenge.entity.js';
 import { ClaimDocument } from '../claims/claim-document.entity.js';
 import { ClaimEvent } from '../claims/claim-event.entity.js';
 import { Claim } from '../claims/claim.entity.js';
+import { Connection } from '../connections/connection.entity.js';
 import { ContractSyncState } from '../contracts/contract-sync-state.entity.js';
 import { Contract } from '../contracts/contract.entity.js';
 import { AuthMethod } from '../credentials/auth-method.entity.js';
+import { DeletionRequest } from '../deletion-requests/deletion-request.entity.js';
+import { ExchangeRate } from '../exchange-rates/exchange-rate.entity.js';
 import { StoredFile } from '../files/stored-file.entity.js';
 import { IrpApplication } from '../irp/irp-application.entity.js';
 import { Notification } from '../notifications/notification.entity.js';
 import { AccountVerification } from '../payment-accounts/account-verification.entity.js';
 import { PaymentAccount } from '../payment-accounts/payment-account.entity.js';
+import { ProfilePhoto } from '../profile-photos/profile-photo.entity.js';
 import { RateLimitCounter } from '../rate-limits/rate-limit-counter.entity.js';
+import { RetirementPlan } from '../retirement/retirement-plan.entity.js';
+import { ScheduleItem } from '../schedule/schedule-item.entity.js';
 import { SecurityDeviceRegistration } from '../security-devices/security-device-registration.entity.js';
 import { SecurityDevice } from '../security-devices/security-device.entity.js';
 import { Device } from '../sessions/device.entity.js';
@@ -45,6 +52,7 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
     entities: [
       AccountVerification,
       ApprovalRequest,
+      Asset,
       AuditEntry,
       AuthMethod,
       CertificateTransfer,
@@ -52,16 +60,22 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       Claim,
       ClaimDocument,
       ClaimEvent,
+      Connection,
       Contract,
       ContractSyncState,
+      DeletionRequest,
       Device,
+      ExchangeRate,
       IrpApplication,
       LoginRecord,
       Notification,
       PaymentAccount,
       PhoneVerification,
+      ProfilePhoto,
       RateLimitCounter,
       RefreshToken,
+      RetirementPlan,
+      ScheduleItem,
       SecurityDevice,
       SecurityDeviceRegistration,
       Session,

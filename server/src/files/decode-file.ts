@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { DomainError } from '../common/errors/domain-error.js';
-import { decodeImage, readImageMetadata } from './decode-image.js';
+import { type DecodedImage, decodeImage, readImageMetadata } from './decode-image.js';
 import { decodePdf, hasPdfHeader } from './decode-pdf.js';
 import type { DecodedFile } from './stored-file.entity.js';
 
@@ -10,15 +10,20 @@ const limitPdfDecoding = pLimit(2);
 
 /** Decides the type from the content, removes the metadata and creates a thumbnail. */
 export async function decodeFile(bytes: Buffer): Promise<DecodedFile> {
+  const isPdf = hasPdfHeader(bytes) && !(await readImageMetadata(bytes));
+  return isPdf ? limitPdfDecoding(decodePdf, bytes) : decodePhoto(bytes);
+}
+
+/** Like `decodeFile`, where only an image will do. */
+export async function decodePhoto(bytes: Buffer): Promise<DecodedImage> {
   if (bytes.length === 0) {
     throw new DomainError('FILE_EMPTY', 'The file has 0 bytes');
   }
-  const imageMetadata = await readImageMetadata(bytes);
-  if (imageMetadata) {
-    return limitImageDecoding(decodeImage, bytes, imageMetadata);
+  const metadata = await readImageMetadata(bytes);
+  if (metadata) {
+    return limitImageDecoding(decodeImage, bytes, metadata);
   }
-  if (hasPdfHeader(bytes)) {
-    return limitPdfDecoding(decodePdf, bytes);
-  }
-  throw new DomainError('FILE_TYPE_UNSUPPORTED', 'The content is not a JPEG, PNG or PDF');
+  throw hasPdfHeader(bytes)
+    ? new DomainError('PHOTO_REQUIRED', 'The content is a PDF; expected a JPEG or PNG')
+    : new DomainError('FILE_TYPE_UNSUPPORTED', 'The content is not a JPEG, PNG or PDF');
 }

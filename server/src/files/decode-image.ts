@@ -12,6 +12,8 @@ const JPEG_QUALITY = 88;
 sharp.block({ operation: ['VipsForeignLoadSvg'] });
 sharp.cache(false);
 
+export type DecodedImage = DecodedFile & { thumbnail: Buffer };
+
 /** Null if the content is no image. */
 export function readImageMetadata(bytes: Buffer): Promise<Metadata | null> {
   return sharp(bytes, { limitInputPixels: false })
@@ -23,7 +25,7 @@ export function readImageMetadata(bytes: Buffer): Promise<Metadata | null> {
 export async function decodeImage(
   bytes: Buffer,
   { format, compression, space, autoOrient }: Metadata,
-): Promise<DecodedFile> {
+): Promise<DecodedImage> {
   const { width, height } = autoOrient;
   if (format !== 'jpeg' && format !== 'png') {
     const fileFormat = compression === 'hevc' ? 'HEIC' : format.toUpperCase();

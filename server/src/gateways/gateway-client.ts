@@ -7,17 +7,24 @@ export class GatewayError extends DomainError {}
 
 interface GatewayOptions {
   baseUrl: string;
-  apiKey: string;
+  /** Sent as a bearer token. */
+  apiKey?: string;
   timeoutMs: number;
   errorCode: ErrorCode;
 }
 
-interface GatewayRequest<ResponseBody> {
+export interface GatewayRequest<ResponseBody> {
   method: 'GET' | 'POST' | 'PUT';
   path: string;
   /** The customer whom the request concerns. A header keeps it out of access logs. */
   ci?: string;
+  headers?: Record<string, string>;
+  /** Separate from `path`, which error messages quote. */
+  query?: Record<string, string>;
+  /** URLSearchParams are sent as a form, anything else as JSON. */
   body?: object;
+  /** Parses the body of an HTTP error too, for a system that puts its result code there. */
+  readsErrorBody?: boolean;
   responseSchema: z.ZodType<ResponseBody>;
 }
 
@@ -33,20 +40,32 @@ export class GatewayClient {
     }
   }
 
-  private async fetchJson({ method, path, ci, body }: GatewayRequest<unknown>): Promise<unknown> {
+  private async fetchJson({
+    method,
+    path,
+    ci,
+    headers,
+    query,
+    body,
+    readsErrorBody,
+  }: GatewayRequest<unknown>): Promise<unknown> {
     const { baseUrl, apiKey, timeoutMs } = this.options;
-    const response = await fetch(baseUrl.replace(/\/$/, '') + path, {
+    const url = new URL(baseUrl.replace(/\/$/, '') + path);
+    Object.entries(query ?? {}).forEach(([name, value]) => url.searchParams.set(name, value));
+    const isForm = body instanceof URLSearchParams;
+    const response = await fetch(url, {
       method,
       headers: {
-        authorization: `Bearer ${apiKey}`,
-        ...(body && { 'content-type': 'application/json' }),
+        ...(apiKey && { authorization: `Bearer ${apiKey}` }),
+        ...(body && !isForm && { 'content-type': 'application/json' }),
         ...(ci && { 'x-customer-ci': ci }),
+        ...headers,
       },
-      body: body && JSON.stringify(body),
+      body: isForm ? body : body && JSON.stringify(body),
       redirect: 'error',
       signal: AbortSignal.timeout(timeoutMs),
     });
-    if (!response.ok) {
+    if (!response.ok && !readsErrorBody) {
       await response.body?.cancel();
       throw new Error(`HTTP status ${response.status}`);
     }

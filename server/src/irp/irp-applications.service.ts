@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, type FindOptionsWhere, Repository } from 'typeorm';
+import { type EntityManager, type FindOptionsWhere, IsNull, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { FileVariant } from '../files/dto/file.dto.js';
 import { type FileContent, FilesService } from '../files/files.service.js';
@@ -45,6 +45,14 @@ export class IrpApplicationsService {
       throw new DomainError('NOT_FOUND', `IRP application ${id} has no photo`);
     }
     return this.filesService.readFile(idPhotoId, variant);
+  }
+
+  /** Waits for a decision, or for its contract to be opened. */
+  hasUnfinishedApplication(manager: EntityManager, userId: string): Promise<boolean> {
+    return manager.existsBy(IrpApplication, [
+      { userId, state: 'submitted' },
+      { userId, state: 'approved', contractId: IsNull() },
+    ]);
   }
 }
 

@@ -5,7 +5,7 @@ import { DomainError } from '../common/errors/domain-error.js';
 import { formatReferenceNumber } from '../common/reference-number.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { calculateMaxMonthlyKrw } from '../contracts/contribution-limit.js';
-import { decodeFile } from '../files/decode-file.js';
+import { decodePhoto } from '../files/decode-file.js';
 import { FilesService } from '../files/files.service.js';
 import { PaymentAccountsService } from '../payment-accounts/payment-accounts.service.js';
 import { calculateDueDate } from '../staff/review-queue.js';
@@ -56,10 +56,7 @@ export class IrpFilingService {
 
   async savePhoto(userId: string, id: string, bytes: Buffer): Promise<void> {
     await this.applicationsService.getApplication({ id, userId });
-    const photo = await decodeFile(bytes);
-    if (photo.mime === 'application/pdf') {
-      throw new DomainError('PHOTO_REQUIRED', 'The ID photo must be a JPEG or PNG image');
-    }
+    const photo = await decodePhoto(bytes);
 
     await this.dataSource.transaction(async (manager) => {
       await this.removeDraftPhoto(manager, userId, id);
@@ -73,6 +70,14 @@ export class IrpFilingService {
       await this.removeDraftPhoto(manager, userId, id);
       await manager.delete(IrpApplication, { id });
     });
+  }
+
+  async deleteDrafts(manager: EntityManager, userId: string): Promise<void> {
+    const application = await lockOpenApplication(manager, userId);
+    if (application?.state === 'draft') {
+      await this.removeDraftPhoto(manager, userId, application.id);
+      await manager.remove(application);
+    }
   }
 
   async submitApplication(userId: string, id: string): Promise<void> {

@@ -19,6 +19,6 @@ import { IrpController } from './irp.controller.js';
   ],
   controllers: [IrpController],
   providers: [IrpApplicationsService, IrpFilingService],
-  exports: [IrpApplicationsService],
+  exports: [IrpApplicationsService, IrpFilingService],
 })
 export class IrpModule {}

@@ -5,6 +5,8 @@ export interface JobDefinition<Payload> {
   payloadSchema: z.ZodType<Payload>;
   /** Also runs the job on this schedule, in UTC. */
   cronExpression?: string;
+  /** Also runs the job when a worker starts. */
+  runsAtStartup?: boolean;
 }
 
 /**

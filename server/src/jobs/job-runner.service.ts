@@ -11,6 +11,7 @@ export class JobRunner implements OnModuleDestroy {
   private readonly logger = new Logger(JobRunner.name);
   private readonly taskList: TaskList = {};
   private readonly crontabLines: string[] = [];
+  private readonly startupJobNames: string[] = [];
   private runner: Runner | null = null;
 
   constructor(@Inject(CONFIG) private readonly config: Config) {}
@@ -23,7 +24,11 @@ export class JobRunner implements OnModuleDestroy {
         throw new Error(describeError(error));
       });
     if (job.cronExpression) {
-      this.crontabLines.push(`${job.cronExpression} ${job.name}`);
+      // The key replaces a run that is still failing, so retries do not pile up.
+      this.crontabLines.push(`${job.cronExpression} ${job.name} ?jobKey=${job.name}`);
+    }
+    if (job.runsAtStartup) {
+      this.startupJobNames.push(job.name);
     }
   }
 
@@ -33,6 +38,9 @@ export class JobRunner implements OnModuleDestroy {
       concurrency: WORKER_CONCURRENCY,
       crontab: this.crontabLines.join('\n'),
     });
+    for (const name of this.startupJobNames) {
+      await this.runner.addJob(name, {}, { jobKey: name });
+    }
   }
 
   /** Runs jobs until none is due, without starting the worker. */

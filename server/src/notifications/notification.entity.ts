@@ -22,6 +22,8 @@ export const NOTIFICATION_KINDS = [
   'certificate_removed',
   'security_device_registered',
   'security_device_suspended',
+  'data_deleted',
+  'account_closed',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

@@ -66,4 +66,8 @@ export class NotificationsService implements OnModuleInit {
   async markAllRead(userId: string): Promise<void> {
     await this.notifications.update({ userId, isRead: false }, { isRead: true });
   }
+
+  async deleteNotifications(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(Notification, { userId });
+  }
 }

@@ -28,4 +28,6 @@ export const SMS_TEXTS: Record<NotificationKind, string | null> = {
   certificate_removed: createSecurityText('공동인증서가 삭제됐어요.'),
   security_device_registered: createSecurityText('새 보안매체가 등록됐어요.'),
   security_device_suspended: createSecurityText('여러 번 잘못 입력해 보안매체가 정지됐어요.'),
+  data_deleted: null,
+  account_closed: '[온담] 회원 탈퇴가 끝났어요. 가입하신 계약은 그대로 유지돼요.',
 };

@@ -4,10 +4,8 @@ import { ChallengesService } from '../challenges/challenges.service.js';
 import type { ChallengeDto } from '../challenges/dto/challenge.dto.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { Principal } from '../common/http/principal.decorator.js';
-import { BiometricsService } from '../credentials/biometrics.service.js';
-import { PinService } from '../credentials/pin.service.js';
+import { FirstFactorService } from '../credentials/first-factor.service.js';
 import { SecurityDevicesService } from '../security-devices/security-devices.service.js';
-import { DevicesService } from '../sessions/devices.service.js';
 import type { SecurityStep } from '../transactions/transaction.entity.js';
 import type { CreateTransactionDto, QuoteRequestDto } from './dto/payment.dto.js';
 
@@ -20,10 +18,8 @@ export function requiresSecurityDevice(amountKrw: string): boolean {
 @Injectable()
 export class AuthorizationService {
   constructor(
-    private readonly devicesService: DevicesService,
     private readonly challengesService: ChallengesService,
-    private readonly pinService: PinService,
-    private readonly biometricsService: BiometricsService,
+    private readonly firstFactorService: FirstFactorService,
     private readonly securityDevicesService: SecurityDevicesService,
   ) {}
 
@@ -53,15 +49,8 @@ export class AuthorizationService {
     return securityDevice.kind === 'digital_otp' ? 'otp' : 'card';
   }
 
-  private async verifyFirstFactor({ userId, sessionId }: Principal, request: CreateTransactionDto): Promise<void> {
-    if (request.biometricProof) {
-      const device = await this.devicesService.getSessionDevice(sessionId);
-      await this.biometricsService.verifyProof(device, request.biometricProof, getPaymentScope(userId, request));
-    } else if (request.pin) {
-      await this.pinService.verifyPin(userId, request.pin);
-    } else {
-      throw new DomainError('PIN_REQUIRED', 'Either pin or biometricProof is required');
-    }
+  private async verifyFirstFactor(principal: Principal, request: CreateTransactionDto): Promise<void> {
+    await this.firstFactorService.verifyFirstFactor(principal, request, getPaymentScope(principal.userId, request));
   }
 }
 

@@ -38,4 +38,8 @@ export class SecurityDevicesService {
     await manager.update(SecurityDevice, { userId, kind }, { registeredAt: null });
     await manager.update(SecurityDevice, { id }, { registeredAt: new Date() });
   }
+
+  async deleteSecurityDevices(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(SecurityDevice, { userId });
+  }
 }

@@ -81,4 +81,8 @@ export class DevicesService {
       await this.notificationsService.notifyMember(manager, userId, 'device_removed');
     });
   }
+
+  async deleteDevices(manager: EntityManager, userId: string): Promise<void> {
+    await manager.delete(Device, { userId });
+  }
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { ArrayContains, type EntityManager, IsNull, Not, Repository } from 'typeorm';
+import type { AuditEntry } from '../audit-log/audit-entry.entity.js';
 import { type Actor, AuditLogService } from '../audit-log/audit-log.service.js';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { generateToken, hashToken } from '../common/crypto/opaque-token.js';
@@ -37,7 +38,7 @@ export class StaffAccountsService {
         await this.auditLogService.recordAction(manager, admin ?? account, {
           action: 'staff_created',
           targetId: account.id,
-          targetLabel: describeAccess(account),
+          ...describeAccess(account),
         });
       });
     } catch (error) {
@@ -81,7 +82,7 @@ export class StaffAccountsService {
       await this.auditLogService.recordAction(manager, admin, {
         action,
         targetId: id,
-        targetLabel: describeAccess(account),
+        ...describeAccess(account),
       });
       return account;
     });
@@ -98,8 +99,8 @@ export class StaffAccountsService {
   }
 }
 
-function describeAccess({ email, roles, isActive }: StaffAccount): string {
-  return `${email} (${isActive ? roles.join(', ') : 'inactive'})`;
+function describeAccess({ email, roles, isActive }: StaffAccount): Pick<AuditEntry, 'targetLabel' | 'roles'> {
+  return { targetLabel: email, roles: isActive ? roles : [] };
 }
 
 function createInvitation(): SetupInvitationDto {

@@ -56,6 +56,10 @@ export class TransactionsService {
     return this.transactions.findBy({ userId, state: 'pending', kind: Not('payout') });
   }
 
+  hasPendingTransaction(manager: EntityManager, userId: string): Promise<boolean> {
+    return manager.existsBy(Transaction, { userId, state: 'pending', kind: Not('payout') });
+  }
+
   listPendingCreatedBefore(instant: Date): Promise<Transaction[]> {
     return this.transactions.findBy({ state: 'pending', kind: Not('payout'), at: LessThan(instant) });
   }

@@ -27,6 +27,7 @@ export class User {
   @Column('text', { unique: true })
   ciHash: string;
 
+  /** `guest` after the member has closed the account. */
   @Column('enum', { enum: ['guest', 'member'], default: 'member' })
   memberType: 'guest' | 'member';
 

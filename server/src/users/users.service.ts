@@ -22,11 +22,16 @@ export class UsersService {
   }
 
   findUserByCi(ci: string): Promise<User | null> {
-    return this.users.findOneBy({ ciHash: this.cryptoService.computeHmac(ci) });
+    return this.users.findOneBy({ ciHash: this.cryptoService.computeHmac(ci), memberType: 'member' });
   }
 
   findUserByDetails({ name, birthDate, phone }: PersonalDetails): Promise<User | null> {
-    return this.users.findOneBy({ name, birthDate, phoneHash: this.cryptoService.computeHmac(phone) });
+    return this.users.findOneBy({
+      name,
+      birthDate,
+      phoneHash: this.cryptoService.computeHmac(phone),
+      memberType: 'member',
+    });
   }
 
   async getCi(userId: string): Promise<string> {
@@ -39,9 +44,20 @@ export class UsersService {
     return { name, birthDate, phone: this.cryptoService.decryptText(encryptedPhone) };
   }
 
-  /** Returns the new user's id. */
+  /** Returns the member's id. A person who closed their account gets its row back, with the retained records. */
   async createUser(manager: EntityManager, identity: VerifiedIdentity, simplePinHash: string): Promise<string> {
-    const user = manager.create(User, { ...this.encodeIdentity(identity), simplePinHash, createdAt: new Date() });
+    const fields = { ...this.encodeIdentity(identity), simplePinHash, createdAt: new Date() };
+    const formerMember = await manager.findOne(User, {
+      where: { ciHash: fields.ciHash, memberType: 'guest' },
+      lock: { mode: 'for_no_key_update' },
+    });
+    const user = manager.create(User, {
+      ...fields,
+      id: formerMember?.id,
+      memberType: 'member',
+      pinFailCount: 0,
+      pinLocked: false,
+    });
     try {
       await manager.save(user);
       return user.id;
@@ -62,6 +78,11 @@ export class UsersService {
 
   async updatePinState(manager: EntityManager, id: string, pinState: Partial<PinState>): Promise<void> {
     await manager.update(User, { id }, pinState);
+  }
+
+  /** The lock makes a PIN check that is still in flight fail without reading the hash. */
+  async endMembership(manager: EntityManager, id: string): Promise<void> {
+    await manager.update(User, { id }, { memberType: 'guest', simplePinHash: '', pinLocked: true });
   }
 
   private encodeIdentity({ name, birthDate, phone, ci }: VerifiedIdentity): IdentityColumns {

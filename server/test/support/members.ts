@@ -54,6 +54,7 @@ export function createClient(accessToken: string) {
     get: (path: string) => api.get(path).auth(accessToken, { type: 'bearer' }),
     delete: (path: string) => api.delete(path).auth(accessToken, { type: 'bearer' }),
     post: (path: string, body = {}) => api.post(path).auth(accessToken, { type: 'bearer' }).send(body),
+    put: (path: string, body = {}) => api.put(path).auth(accessToken, { type: 'bearer' }).send(body),
     patch: (path: string, body = {}) => api.patch(path).auth(accessToken, { type: 'bearer' }).send(body),
     upload: (path: string, content: Buffer) =>
       api.post(path).auth(accessToken, { type: 'bearer' }).type('application/octet-stream').send(content),

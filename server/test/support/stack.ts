@@ -4,6 +4,8 @@ import { vi } from 'vitest';
 import type { Fault } from '../../dev/fake-server/faults.js';
 import type { FakeState } from '../../dev/fake-server/state.js';
 import { startTestStack, type TestStack } from '../../dev/test-stack/start-test-stack.js';
+import { enqueueJob } from '../../src/jobs/enqueue-job.js';
+import type { JobDefinition } from '../../src/jobs/job-definition.js';
 import { JobRunner } from '../../src/jobs/job-runner.service.js';
 
 let stack: TestStack;
@@ -29,6 +31,12 @@ export function advanceClock(seconds: number) {
 
 export function runDueJobs() {
   return stack.app.get(JobRunner).runDueJobs();
+}
+
+/** Runs a job that is normally started by its schedule, and the jobs that it enqueues. */
+export async function runJob(job: JobDefinition<unknown>) {
+  await enqueueJob(database, job, { payload: {}, key: 'test' });
+  await runDueJobs();
 }
 
 /** The retry delay of a failed job follows the database's clock, which tests cannot advance. */

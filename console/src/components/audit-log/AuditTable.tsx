@@ -1,12 +1,19 @@
 import { Table } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AuditEntry } from '../../api/types';
+import type { AuditEntry, StaffRole } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 
 export function AuditTable({ entries }: { entries: AuditEntry[] }): ReactElement {
   const { t } = useTranslation();
   const { formatDateTime, formatKrw } = useFormatters();
+
+  function describeRoles(roles: StaffRole[]): string {
+    return roles.length === 0
+      ? t('accounts.statuses.inactive')
+      : roles.map((role) => t(`accounts.roleNames.${role}`)).join(', ');
+  }
+
   return (
     <Table>
       <Table.Thead>
@@ -19,12 +26,12 @@ export function AuditTable({ entries }: { entries: AuditEntry[] }): ReactElement
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
-        {entries.map(({ id, at, staffName, action, targetLabel, amountKrw }) => (
+        {entries.map(({ id, at, staffName, action, targetLabel, roles, amountKrw }) => (
           <Table.Tr key={id}>
             <Table.Td c="dimmed">{formatDateTime(at)}</Table.Td>
             <Table.Td fw={600}>{staffName}</Table.Td>
             <Table.Td>{t(`auditLog.actions.${action}`)}</Table.Td>
-            <Table.Td>{targetLabel}</Table.Td>
+            <Table.Td>{roles ? `${targetLabel} (${describeRoles(roles)})` : targetLabel}</Table.Td>
             <Table.Td ta="right" fw={600}>
               {amountKrw && formatKrw(amountKrw)}
             </Table.Td>

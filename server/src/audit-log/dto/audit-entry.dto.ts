@@ -10,6 +10,10 @@ const auditEntrySchema = z.object({
   staffName: z.string(),
   action: z.enum(AUDIT_ACTIONS),
   targetLabel: z.string(),
+  roles: z
+    .array(z.enum(['reviewer', 'editor', 'admin']))
+    .nullable()
+    .describe('Of a staff account after the change; empty if it is inactive'),
   amountKrw: krwSchema.nullable(),
   at: z.iso.datetime(),
 });

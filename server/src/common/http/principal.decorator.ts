@@ -13,6 +13,7 @@ declare module 'fastify' {
   }
 }
 
+export const CurrentPrincipal = createParamDecorator((_data, context) => getPrincipal(context));
 export const CurrentUserId = createParamDecorator((_data, context) => getPrincipal(context).userId);
 export const CurrentSessionId = createParamDecorator((_data, context) => getPrincipal(context).sessionId);
 

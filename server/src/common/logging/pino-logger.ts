@@ -16,7 +16,7 @@ export class PinoLogger implements LoggerService {
   }
 
   warn(message: unknown, context?: string): void {
-    this.logger.warn({ context }, String(message));
+    this.logger.warn({ context }, typeof message === 'string' ? message : describeError(message));
   }
 
   error(message: unknown, _stack?: string, context?: string): void {

@@ -21,6 +21,7 @@ const contractSummarySchema = z.object({
   coverageKrw: krwSchema.nullable(),
   nextDueDate: z.iso.date().nullable(),
   nextDueAmount: krwSchema.nullable(),
+  isRetained: z.boolean().describe('Kept under law after a data deletion'),
   availableKinds: z.array(paymentKindSchema),
 });
 

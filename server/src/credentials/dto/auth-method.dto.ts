@@ -35,3 +35,12 @@ export class EnableBiometricsDto extends createZodDto(
 export const biometricProofSchema = z.object({ challenge: challengeSchema, signature: z.hex().length(128) });
 
 export type BiometricProof = z.output<typeof biometricProofSchema>;
+
+export const firstFactorSchema = z.object({
+  pin: pinSchema.optional(),
+  biometricProof: biometricProofSchema
+    .optional()
+    .describe('Instead of the PIN: a signature of a challenge issued for this request'),
+});
+
+export type FirstFactor = z.output<typeof firstFactorSchema>;

@@ -1,8 +1,7 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { krwSchema, positiveKrwSchema } from '../../common/money.js';
-import { biometricProofSchema } from '../../credentials/dto/auth-method.dto.js';
-import { pinSchema } from '../../credentials/pin-policy.js';
+import { firstFactorSchema } from '../../credentials/dto/auth-method.dto.js';
 import { paymentKindSchema } from '../../gateways/core-system/core-transaction.schema.js';
 import { securityCodeSchema } from '../../security-devices/dto/security-device.dto.js';
 import { transactionSchema } from '../../transactions/dto/transaction.dto.js';
@@ -42,10 +41,7 @@ export class QuoteDto extends createZodDto(
 export class CreateTransactionDto extends createZodDto(
   quoteRequestSchema.extend({
     feeKrw: krwSchema.describe('The quoted fee that the member confirmed'),
-    pin: pinSchema.optional(),
-    biometricProof: biometricProofSchema
-      .optional()
-      .describe('Instead of the PIN: a signature of a challenge issued for this payment'),
+    ...firstFactorSchema.shape,
     securityCode: securityCodeSchema.optional(),
   }),
 ) {}

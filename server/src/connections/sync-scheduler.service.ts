@@ -1,0 +1,50 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
+import { IsNull, LessThanOrEqual, Not, Repository } from 'typeorm';
+import { getInstantAfter, SECONDS_PER_DAY } from '../common/dates.js';
+import { JobRunner } from '../jobs/job-runner.service.js';
+import { Connection } from './connection.entity.js';
+import { enqueueSync, RECONCILE_CONNECTIONS_JOB } from './connection.jobs.js';
+import { ConnectionsService } from './connections.service.js';
+
+const SYNC_INTERVAL_SECONDS = 7 * SECONDS_PER_DAY;
+const STALLED_AFTER_SECONDS = 60;
+/** Per minute, which allows 2 million weekly syncs. */
+const BATCH_SIZE = 200;
+
+/** Starts the weekly syncs, and restarts those whose worker crashed. */
+@Injectable()
+export class SyncSchedulerService implements OnModuleInit {
+  constructor(
+    @InjectRepository(Connection) private readonly connections: Repository<Connection>,
+    private readonly jobRunner: JobRunner,
+    private readonly connectionsService: ConnectionsService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobRunner.registerHandler(RECONCILE_CONNECTIONS_JOB, async () => {
+      await this.restartStalledSyncs();
+      await this.startWeeklySyncs();
+    });
+  }
+
+  private async restartStalledSyncs(): Promise<void> {
+    const syncRequestedAt = LessThanOrEqual(getInstantAfter(-STALLED_AFTER_SECONDS));
+    for (const connection of await this.connections.findBy({ syncId: Not(IsNull()), syncRequestedAt })) {
+      await enqueueSync(this.connections.manager, connection);
+    }
+  }
+
+  /** The job of a connection whose consent has ended stores the expiry and makes no call. */
+  private async startWeeklySyncs(): Promise<void> {
+    const syncRequestedAt = LessThanOrEqual(getInstantAfter(-SYNC_INTERVAL_SECONDS));
+    const dueConnections = await this.connections.find({
+      where: { syncId: IsNull(), state: Not('expired'), syncRequestedAt },
+      order: { syncRequestedAt: 'ASC' },
+      take: BATCH_SIZE,
+    });
+    for (const connection of dueConnections) {
+      await this.connectionsService.requestSync(connection, 'scheduled');
+    }
+  }
+}

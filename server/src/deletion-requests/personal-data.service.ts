@@ -1,0 +1,36 @@
+import { Injectable } from '@nestjs/common';
+import type { EntityManager } from 'typeorm';
+import { AssetsService } from '../assets/assets.service.js';
+import { ClaimFilingService } from '../claims/claim-filing.service.js';
+import { ConnectionsService } from '../connections/connections.service.js';
+import { ContractsService } from '../contracts/contracts.service.js';
+import { IrpFilingService } from '../irp/irp-filing.service.js';
+import { ProfilePhotosService } from '../profile-photos/profile-photos.service.js';
+import { RetirementService } from '../retirement/retirement.service.js';
+import { ScheduleService } from '../schedule/schedule.service.js';
+
+/** The one list of what a data deletion removes. */
+@Injectable()
+export class PersonalDataService {
+  constructor(
+    private readonly contractsService: ContractsService,
+    private readonly connectionsService: ConnectionsService,
+    private readonly assetsService: AssetsService,
+    private readonly scheduleService: ScheduleService,
+    private readonly retirementService: RetirementService,
+    private readonly photosService: ProfilePhotosService,
+    private readonly claimFilingService: ClaimFilingService,
+    private readonly irpFilingService: IrpFilingService,
+  ) {}
+
+  async deletePersonalData(manager: EntityManager, userId: string): Promise<void> {
+    await this.connectionsService.deleteConnections(manager, { userId });
+    await this.assetsService.deleteAssets(manager, userId);
+    await this.scheduleService.deleteItems(manager, userId);
+    await this.retirementService.deletePlan(manager, userId);
+    await this.photosService.deletePhoto(userId, manager);
+    await this.claimFilingService.deleteDrafts(manager, userId);
+    await this.irpFilingService.deleteDrafts(manager, userId);
+    await this.contractsService.markRetained(manager, userId);
+  }
+}

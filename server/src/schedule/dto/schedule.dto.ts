@@ -1,0 +1,56 @@
+import { createZodDto } from 'nestjs-zod';
+import { z } from 'zod';
+import { clientIdSchema } from '../../common/id-params.dto.js';
+import { krwSchema, signedKrwSchema } from '../../common/money.js';
+import { createLineSchema } from '../../common/text-schema.js';
+import { contractTypeSchema } from '../../gateways/core-system/core-contract.schema.js';
+import { REPEATS } from '../recurrence.js';
+
+const MAX_TITLE_LENGTH = 50;
+const YEAR_PATTERN = /^(19|20|21)\d\d-/;
+const YEAR_MESSAGE = 'expected a year from 1900 to 2199';
+
+const occurrenceSchema = z.object({
+  id: z.string().describe('The same for every occurrence of an item'),
+  source: z.enum(['user', 'contract']),
+  contractId: z.string().nullable(),
+  contractType: contractTypeSchema.nullable(),
+  contractEvent: z.enum(['installment', 'maturity']).nullable(),
+  title: z.string(),
+  titleEn: z.string().nullable(),
+  date: z.iso.date().describe('Of this occurrence'),
+  originalDate: z.iso.date().describe('From which the repeats are computed; the date that an edit shows'),
+  amountKrw: krwSchema.nullable(),
+  repeat: z.enum(REPEATS),
+  isOverdue: z.boolean().describe('An installment that is past its date and unpaid'),
+});
+
+const itemFieldsSchema = z.object({
+  title: createLineSchema(MAX_TITLE_LENGTH),
+  date: z.iso.date().regex(YEAR_PATTERN, YEAR_MESSAGE),
+  repeat: z.enum(REPEATS),
+  amountKrw: krwSchema.nullish(),
+});
+
+export class OccurrenceDto extends createZodDto(occurrenceSchema) {}
+
+export class UpdateScheduleItemDto extends createZodDto(itemFieldsSchema) {}
+
+export class CreateScheduleItemDto extends createZodDto(itemFieldsSchema.extend({ id: clientIdSchema })) {}
+
+export class ScheduleQueryDto extends createZodDto(
+  z.object({
+    month: z
+      .string()
+      .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'expected YYYY-MM')
+      .regex(YEAR_PATTERN, YEAR_MESSAGE)
+      .optional()
+      .describe('YYYY-MM; the current month by default'),
+  }),
+) {}
+
+export class ScheduleMonthDto extends createZodDto(
+  z.object({ items: z.array(occurrenceSchema), totalKrw: signedKrwSchema }),
+) {}
+
+export class UpcomingScheduleDto extends createZodDto(z.object({ items: z.array(occurrenceSchema) })) {}
