@@ -68,3 +68,23 @@ export type IrpDetails = Schemas['SaveIrpDraftDto'];
 
 export type MemberNotification = Schemas['NotificationPageDto_Output']['items'][number];
 export type NotificationKind = MemberNotification['kind'];
+
+export type AssetOverview = Schemas['AssetOverviewDto_Output'];
+export type Asset = Schemas['AssetDto_Output'];
+export type AssetCategory = Asset['category'];
+export type AssetFields = Schemas['CreateAssetDto'];
+export type ExchangeRate = Schemas['ExchangeRateListDto_Output']['items'][number];
+
+export type Connection = Schemas['ConnectionListDto_Output']['items'][number];
+export type InstitutionList = Schemas['InstitutionListDto_Output'];
+export type Institution = InstitutionList['items'][number];
+export type ConsentRequest = Schemas['LinkInstitutionsDto'];
+export type DeletionRequest = Schemas['DeletionRequestDto_Output'];
+export type DeletionRequestList = Schemas['DeletionRequestListDto_Output'];
+
+export type ScheduleMonth = Schemas['ScheduleMonthDto_Output'];
+export type Occurrence = Schemas['OccurrenceDto_Output'];
+export type ScheduleItemFields = Schemas['CreateScheduleItemDto'];
+export type RetirementOverview = Schemas['RetirementOverviewDto_Output'];
+export type RetirementPlan = Schemas['RetirementPlanDto_Output'];
+export type RetirementGoal = Schemas['RetirementGoalDto'];

@@ -13,9 +13,12 @@ import { ClaimScreen } from '../screens/claims/ClaimScreen';
 import { ClaimsScreen } from '../screens/claims/ClaimsScreen';
 import { EditClaimScreen } from '../screens/claims/EditClaimScreen';
 import { NewClaimScreen } from '../screens/claims/NewClaimScreen';
+import { ConnectionScreen } from '../screens/connections/ConnectionScreen';
+import { LinkInstitutionsScreen } from '../screens/connections/LinkInstitutionsScreen';
 import { ContractDetailScreen } from '../screens/contracts/ContractDetailScreen';
 import { ChangePinScreen } from '../screens/credentials/ChangePinScreen';
 import { EnableBiometricsScreen } from '../screens/credentials/EnableBiometricsScreen';
+import { DataDeletionScreen } from '../screens/deletion-requests/DataDeletionScreen';
 import { NotFoundScreen } from '../screens/home/NotFoundScreen';
 import { IrpApplicationScreen } from '../screens/irp/IrpApplicationScreen';
 import { IrpScreen } from '../screens/irp/IrpScreen';
@@ -24,6 +27,8 @@ import { AddAccountScreen } from '../screens/payment-accounts/AddAccountScreen';
 import { PaymentAccountsScreen } from '../screens/payment-accounts/PaymentAccountsScreen';
 import { PaymentAmountScreen } from '../screens/payments/PaymentAmountScreen';
 import { PaymentConfirmScreen } from '../screens/payments/PaymentConfirmScreen';
+import { RetirementScreen } from '../screens/retirement/RetirementScreen';
+import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { RegisterSecurityDeviceScreen } from '../screens/security-devices/RegisterSecurityDeviceScreen';
 import { SecurityDeviceScreen } from '../screens/security-devices/SecurityDeviceScreen';
 import { DevicesScreen } from '../screens/settings/DevicesScreen';
@@ -71,6 +76,11 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Irp" component={IrpScreen} />
         <Stack.Screen name="IrpApplication" component={IrpApplicationScreen} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
+        <Stack.Screen name="LinkInstitutions" component={LinkInstitutionsScreen} />
+        <Stack.Screen name="Connection" component={ConnectionScreen} />
+        <Stack.Screen name="Schedule" component={ScheduleScreen} />
+        <Stack.Screen name="Retirement" component={RetirementScreen} />
+        <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
         <Stack.Screen name="Security" component={SecurityScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="LoginHistory" component={LoginHistoryScreen} />

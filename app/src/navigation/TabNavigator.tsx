@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomBar } from '../components/navigation/BottomBar';
 import { QuickActions } from '../components/navigation/QuickActions';
 import { TabPill } from '../components/navigation/TabPill';
+import { AssetsScreen } from '../screens/assets/AssetsScreen';
 import { ContractsScreen } from '../screens/contracts/ContractsScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useIsMember } from '../state/authStore';
@@ -16,6 +17,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 const TABS = [
   { name: 'Home', icon: 'home-outline', selectedIcon: 'home' },
   { name: 'Contracts', icon: 'document-text-outline', selectedIcon: 'document-text' },
+  { name: 'Assets', icon: 'pie-chart-outline', selectedIcon: 'pie-chart' },
 ] as const;
 
 export function TabNavigator(): ReactNode {
@@ -27,6 +29,7 @@ export function TabNavigator(): ReactNode {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Contracts" component={ContractsScreen} />
+      <Tab.Screen name="Assets" component={AssetsScreen} />
     </Tab.Navigator>
   );
 }

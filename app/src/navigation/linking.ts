@@ -5,7 +5,7 @@ import type { RootStackParamList } from './routes';
 
 /** `Required` makes a route without a URL a type error. */
 const screens: Required<PathConfigMap<RootStackParamList>> = {
-  Tabs: { screens: { Home: '', Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?` } },
+  Tabs: { screens: { Home: '', Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?`, Assets: 'asset-hub' } },
   Settings: 'settings',
   Terms: `terms/:document(${TERMS_DOCUMENTS.join('|')})`,
   Permissions: 'permissions',
@@ -29,6 +29,12 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   Irp: 'irp',
   IrpApplication: 'irp/apply',
   Notifications: 'notifications',
+
+  LinkInstitutions: 'connections/new',
+  Connection: 'connections/:connectionId',
+  Schedule: 'schedule',
+  Retirement: 'retirement',
+  DataDeletion: 'security/deletion',
 
   Security: 'security',
   Devices: 'security/devices',

@@ -9,6 +9,7 @@ import type { PaymentDraft } from '../lib/paymentDraft';
 export type TabParamList = {
   Home: undefined;
   Contracts: { group?: ContractGroup } | undefined;
+  Assets: { action: 'add' } | undefined;
 };
 
 export type RootStackParamList = {
@@ -36,6 +37,13 @@ export type RootStackParamList = {
   Irp: undefined;
   IrpApplication: undefined;
   Notifications: undefined;
+
+  /** With `institutionCode`, renews that institution's consent. */
+  LinkInstitutions: { institutionCode: string } | undefined;
+  Connection: { connectionId: string };
+  Schedule: { action: 'add' } | undefined;
+  Retirement: undefined;
+  DataDeletion: undefined;
 
   Security: undefined;
   Devices: undefined;

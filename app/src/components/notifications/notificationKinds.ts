@@ -2,7 +2,8 @@ import type { NotificationKind } from '../../api/types';
 import type { IconAppearance } from '../shared/IconTile';
 
 interface KindPresentation extends IconAppearance {
-  routeName: 'Claim' | 'Transaction' | 'Irp' | 'Devices' | 'Certificates' | 'LoginHistory' | 'Security';
+  routeName:
+    'Claim' | 'Transaction' | 'Irp' | 'Devices' | 'Certificates' | 'LoginHistory' | 'Security' | 'DataDeletion';
 }
 
 export const NOTIFICATION_KINDS: Record<NotificationKind, KindPresentation> = {
@@ -25,4 +26,6 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindPresentation> = {
   certificate_removed: { icon: 'ribbon', tone: 'primary', routeName: 'Certificates' },
   security_device_registered: { icon: 'shield-checkmark', tone: 'primary', routeName: 'Security' },
   security_device_suspended: { icon: 'shield', tone: 'error', routeName: 'Security' },
+  data_deleted: { icon: 'trash', tone: 'neutral', routeName: 'DataDeletion' },
+  account_closed: { icon: 'person-remove', tone: 'neutral', routeName: 'DataDeletion' },
 };

@@ -107,6 +107,11 @@ export const errors: Record<ErrorCode, string> = {
   DRAFT_LIMIT_REACHED: 'You have too many drafts. Finish or delete one first.',
   DOCUMENT_REQUIRED: 'Add at least one document to submit.',
   DOCUMENT_LIMIT_REACHED: 'You can send up to 10 documents at a time.',
-  PHOTO_REQUIRED: 'Add a JPEG or PNG photo of your ID.',
+  PHOTO_REQUIRED: 'Add a JPEG or PNG photo.',
   IRP_ALREADY_OPEN: 'You already have an IRP application in progress.',
+  ITEM_LIMIT_REACHED: 'You can keep up to 1,000 of these. Delete one first.',
+  CURRENCY_NOT_SUPPORTED: 'There is no exchange rate for this currency yet. Choose another.',
+  MYDATA_UNAVAILABLE: 'Institutions can’t be reached right now. Try again in a moment.',
+  CONSENT_EXPIRED: 'Your consent has ended. Renew it to update this institution.',
+  TARGET_AGE_INVALID: 'Choose an age from 50 to 80 that is above your current age.',
 };

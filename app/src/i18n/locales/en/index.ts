@@ -1,9 +1,12 @@
+import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
 import { certificates } from './certificates';
 import { claims } from './claims';
 import { common } from './common';
+import { connections } from './connections';
 import { contracts } from './contracts';
+import { deletion } from './deletion';
 import { documents } from './documents';
 import { errors } from './errors';
 import { home } from './home';
@@ -13,6 +16,8 @@ import { notifications } from './notifications';
 import { paymentAccounts } from './paymentAccounts';
 import { payments } from './payments';
 import { permissions } from './permissions';
+import { retirement } from './retirement';
+import { schedule } from './schedule';
 import { security } from './security';
 import { securityDevices } from './securityDevices';
 import { settings } from './settings';
@@ -20,12 +25,15 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const en = {
+  assets,
   auth,
   biometrics,
   certificates,
   claims,
   common,
+  connections,
   contracts,
+  deletion,
   documents,
   errors,
   home,
@@ -35,6 +43,8 @@ export const en = {
   paymentAccounts,
   payments,
   permissions,
+  retirement,
+  schedule,
   security,
   securityDevices,
   settings,

@@ -24,5 +24,7 @@ export const notifications = {
     certificate_removed: 'A joint certificate was removed',
     security_device_registered: 'An OTP or security card was registered',
     security_device_suspended: 'An OTP or security card was suspended',
+    data_deleted: 'Your data was deleted',
+    account_closed: 'Your account was closed',
   },
 };

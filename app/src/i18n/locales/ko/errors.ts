@@ -106,6 +106,11 @@ export const errors: Translation['errors'] = {
   DRAFT_LIMIT_REACHED: '작성 중인 청구가 너무 많아요. 먼저 마치거나 삭제해 주세요.',
   DOCUMENT_REQUIRED: '서류를 1개 이상 올려 주세요.',
   DOCUMENT_LIMIT_REACHED: '서류는 한 번에 10개까지 낼 수 있어요.',
-  PHOTO_REQUIRED: '신분증 사진을 JPEG나 PNG로 올려 주세요.',
+  PHOTO_REQUIRED: 'JPEG 또는 PNG 사진을 올려 주세요.',
   IRP_ALREADY_OPEN: '이미 진행 중인 IRP 신청이 있어요.',
+  ITEM_LIMIT_REACHED: '1,000개까지 등록할 수 있어요. 하나를 먼저 삭제해 주세요.',
+  CURRENCY_NOT_SUPPORTED: '아직 환율 정보가 없는 통화예요. 다른 통화를 골라 주세요.',
+  MYDATA_UNAVAILABLE: '지금은 기관에 연결할 수 없어요. 잠시 후 다시 시도해 주세요.',
+  CONSENT_EXPIRED: '동의 기간이 끝났어요. 다시 동의하면 업데이트할 수 있어요.',
+  TARGET_AGE_INVALID: '50세부터 80세 사이에서 지금보다 많은 나이를 골라 주세요.',
 };

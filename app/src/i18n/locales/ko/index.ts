@@ -1,10 +1,13 @@
 import type { Translation } from '../en';
+import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
 import { certificates } from './certificates';
 import { claims } from './claims';
 import { common } from './common';
+import { connections } from './connections';
 import { contracts } from './contracts';
+import { deletion } from './deletion';
 import { documents } from './documents';
 import { errors } from './errors';
 import { home } from './home';
@@ -14,6 +17,8 @@ import { notifications } from './notifications';
 import { paymentAccounts } from './paymentAccounts';
 import { payments } from './payments';
 import { permissions } from './permissions';
+import { retirement } from './retirement';
+import { schedule } from './schedule';
 import { security } from './security';
 import { securityDevices } from './securityDevices';
 import { settings } from './settings';
@@ -21,12 +26,15 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const ko: Translation = {
+  assets,
   auth,
   biometrics,
   certificates,
   claims,
   common,
+  connections,
   contracts,
+  deletion,
   documents,
   errors,
   home,
@@ -36,6 +44,8 @@ export const ko: Translation = {
   paymentAccounts,
   payments,
   permissions,
+  retirement,
+  schedule,
   security,
   securityDevices,
   settings,

@@ -1,0 +1,4 @@
+export const connections = {
+  title: 'Linked institution',
+  link: 'Link institution',
+};

@@ -1,0 +1,3 @@
+export const deletion = {
+  title: 'Request data deletion',
+};

@@ -1,0 +1,3 @@
+export const retirement = {
+  title: 'Retirement readiness',
+};

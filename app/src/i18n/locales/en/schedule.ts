@@ -1,0 +1,4 @@
+export const schedule = {
+  title: 'Schedule',
+  add: 'Add schedule',
+};

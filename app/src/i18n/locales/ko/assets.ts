@@ -1,0 +1,5 @@
+import type { Translation } from '../en';
+
+export const assets: Translation['assets'] = {
+  title: '자산',
+};

@@ -1,0 +1,53 @@
+import { type Customer, fakeServer, PIN, runJobs } from './backend';
+
+/** A failing institution is tried three times before its connection shows the error. */
+const SYNC_ATTEMPT_COUNT = 3;
+
+interface PersonalData {
+  assetCount: number;
+  connectionCount: number;
+  scheduleItemCount: number;
+  deletionStates: ('received' | 'done')[];
+}
+
+export async function finishSyncs(customer: Customer): Promise<void> {
+  for (let attempt = 0; attempt < SYNC_ATTEMPT_COUNT; attempt++) {
+    await runJobs(customer);
+  }
+}
+
+export async function linkInstitutions(customer: Customer, institutionCodes: string[]): Promise<void> {
+  await fakeServer.sendRequest('/test/connections', { ci: customer.ci, pin: PIN, institutionCodes });
+  await runJobs(customer);
+}
+
+/** `rspCode` null lets the institution answer again. */
+export async function setInstitutionFailure(
+  { ci }: Customer,
+  institutionCode: string,
+  rspCode: string | null,
+): Promise<void> {
+  await fakeServer.sendRequest('/control/mydata', { ci, institutionCode, failure: rspCode && { rspCode } });
+}
+
+/** A negative `remainingDayCount` makes the consent expired. */
+export async function setConsentEnd(
+  { ci }: Customer,
+  institutionCode: string,
+  remainingDayCount: number,
+): Promise<void> {
+  await fakeServer.sendRequest('/test/consent-ends', { ci, institutionCode, remainingDayCount });
+}
+
+/** Adds three manual assets and a yearly schedule item. */
+export async function addSampleAssets({ ci }: Customer): Promise<void> {
+  await fakeServer.sendRequest('/test/sample-assets', { ci });
+}
+
+export async function setBirthDate({ ci }: Customer, birthDate: string): Promise<void> {
+  await fakeServer.sendRequest('/test/birth-dates', { ci, birthDate });
+}
+
+export function getPersonalData({ ci }: Customer): Promise<PersonalData> {
+  return fakeServer.sendRequest(`/test/personal-data?ci=${encodeURIComponent(ci)}`);
+}
