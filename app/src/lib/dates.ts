@@ -76,6 +76,11 @@ export function splitDuration(seconds: number): { hours: number; minutes: number
   return { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
 }
 
+/** Rounds down to whole minutes. */
+export function countMinutesBetween(start: Instant, end: Instant): number {
+  return Math.floor((new Date(end).getTime() - new Date(start).getTime()) / 60_000);
+}
+
 export function hasPassed(instant: Instant): boolean {
   return new Date(instant).getTime() < Date.now();
 }

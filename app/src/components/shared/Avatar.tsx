@@ -7,13 +7,19 @@ import { AppText } from './AppText';
 
 const TONES: Tone[] = ['pension', 'investment', 'warning', 'success', 'primary'];
 
+interface AvatarProps {
+  name: string;
+  code: string;
+  isMuted?: boolean;
+}
+
 /** An institution's initial. `code` selects the color, so the color is the same in every language. */
-export function Avatar({ name, code }: { name: string; code: string }): ReactNode {
+export function Avatar({ name, code, isMuted = false }: AvatarProps): ReactNode {
   const { colors } = useTheme();
   const checksum = [...code].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   const tone = TONES[checksum % TONES.length] ?? 'primary';
   return (
-    <View aria-hidden style={[styles.avatar, { backgroundColor: colors[tone] }]}>
+    <View aria-hidden style={[styles.avatar, { backgroundColor: colors[isMuted ? 'caption' : tone] }]}>
       <AppText weight="semibold" color="onPrimary" allowFontScaling={false}>
         {name.charAt(0)}
       </AppText>

@@ -9,6 +9,7 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
+  titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
   leading?: ReactNode;
@@ -21,6 +22,7 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'>
 
 export function ListRow({
   title,
+  titleColor,
   subtitle,
   subtitleColor = 'caption',
   leading,
@@ -36,7 +38,9 @@ export function ListRow({
       {leading}
       <View style={isCompact ? styles.stackedBody : styles.body}>
         <View style={styles.labels}>
-          <AppText weight="semibold">{title}</AppText>
+          <AppText weight="semibold" color={titleColor}>
+            {title}
+          </AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" color={subtitleColor}>
               {subtitle}

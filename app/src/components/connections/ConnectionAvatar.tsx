@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import type { Connection } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Avatar } from '../shared/Avatar';
+
+export function ConnectionAvatar({ connection }: { connection: Connection }): ReactNode {
+  const { selectTranslation } = useFormatters();
+  return (
+    <Avatar
+      name={selectTranslation(connection.institutionName, connection.institutionNameEn)}
+      code={connection.institutionCode}
+      isMuted={connection.state === 'expired'}
+    />
+  );
+}
