@@ -3,6 +3,7 @@ import { groupDigits, sumKrw } from './money';
 
 const MAX_AMOUNT_DIGIT_COUNT = 12;
 const AMOUNT_PATTERN = /^(?:₩|KRW)? ?(\d+|\d{1,3}(?:[, ]\d{3})+)(?:\.(\d*))? ?(?:원|KRW)?$/i;
+const FIELD_AMOUNT_PATTERN = /^₩?(\d*)(?:\.(\d*))?원?$/;
 
 type AmountProblem = 'empty' | 'notANumber' | 'fraction' | 'tooLarge' | 'overLimit';
 
@@ -56,4 +57,55 @@ export function removeLastCharacter(text: string): string {
 
 export function increaseAmount(text: string, incrementKrw: string): string {
   return sumKrw([parseAmount(text).amountKrw ?? '0', incrementKrw]);
+}
+
+export interface AmountRules {
+  /** The currency's decimal places; 0 by default, as for won. */
+  fractionDigitCount?: number;
+  /** Accepts an empty field and zero. */
+  isOptional?: boolean;
+}
+
+type FieldProblem = 'empty' | 'zero' | 'negative' | 'notANumber' | 'fraction' | 'longFraction' | 'tooLarge';
+
+/** Regroups the digits after each edit of an amount field. Any other text stays as typed. */
+export function regroupAmountText(text: string): string {
+  const match = FIELD_AMOUNT_PATTERN.exec(removeSeparators(text));
+  if (!match) {
+    return text;
+  }
+  const [, integerPart = '', fractionPart] = match;
+  return fractionPart === undefined ? groupDigits(integerPart) : `${groupDigits(integerPart || '0')}.${fractionPart}`;
+}
+
+export function findAmountProblem(
+  text: string,
+  { fractionDigitCount = 0, isOptional = false }: AmountRules = {},
+): FieldProblem | null {
+  const compactText = removeSeparators(text);
+  if (compactText === '') {
+    return isOptional ? null : 'empty';
+  }
+  const match = FIELD_AMOUNT_PATTERN.exec(compactText);
+  if (!match) {
+    return /^[-−]/.test(compactText) ? 'negative' : 'notANumber';
+  }
+  const [, integerPart = '', fractionPart = ''] = match;
+  if (fractionPart.length > fractionDigitCount) {
+    return fractionDigitCount === 0 ? 'fraction' : 'longFraction';
+  }
+  if (integerPart.replace(/^0+/, '').length > MAX_AMOUNT_DIGIT_COUNT) {
+    return 'tooLarge';
+  }
+  return isOptional || /[1-9]/.test(compactText) ? null : 'zero';
+}
+
+/** The decimal string in an amount field, or null if the field is empty or holds no number. */
+export function readAmountText(text: string): string | null {
+  const [, integerPart = '', fractionPart = ''] = FIELD_AMOUNT_PATTERN.exec(removeSeparators(text)) ?? [];
+  return integerPart + fractionPart === '' ? null : new Big(`0${integerPart}.${fractionPart}0`).toFixed();
+}
+
+function removeSeparators(text: string): string {
+  return text.normalize('NFKC').replace(/[,\s]/g, '');
 }

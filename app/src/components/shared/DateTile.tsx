@@ -12,10 +12,10 @@ export function DateTile({ date, tone }: { date: string; tone: Tone }): ReactNod
   const { formatDate } = useFormatters();
   return (
     <View style={[styles.tile, { backgroundColor: colors[`${tone}Container`] }]}>
-      <AppText variant="tab" color={tone} style={styles.month}>
+      <AppText variant="tab" numberOfLines={1} color={tone} style={styles.month}>
         {formatDate(date, 'month')}
       </AppText>
-      <AppText variant="cardTitle" color={tone}>
+      <AppText variant="cardTitle" numberOfLines={1} color={tone}>
         {getDayOfMonth(date)}
       </AppText>
     </View>
@@ -23,6 +23,12 @@ export function DateTile({ date, tone }: { date: string; tone: Tone }): ReactNod
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: sizes.touchTarget, alignItems: 'center', padding: spacing.xs, borderRadius: radius.control },
+  tile: {
+    flexShrink: 0,
+    minWidth: sizes.touchTarget,
+    alignItems: 'center',
+    padding: spacing.xs,
+    borderRadius: radius.control,
+  },
   month: { textTransform: 'uppercase', marginTop: spacing.xxs, marginBottom: -spacing.xxs },
 });

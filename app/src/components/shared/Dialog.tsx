@@ -16,28 +16,35 @@ interface DialogProps {
 }
 
 /** Open for as long as it is rendered. */
-export function Dialog({ title, message, errorMessage, confirmAction, dismissAction }: DialogProps): ReactNode {
+export function Dialog(props: DialogProps): ReactNode {
+  return (
+    <ModalOverlay label={props.title} position="center" onClose={props.dismissAction.onPress}>
+      <DialogPanel {...props} />
+    </ModalOverlay>
+  );
+}
+
+/** The dialog without its modal, for use inside one that is already open. */
+export function DialogPanel({ title, message, errorMessage, confirmAction, dismissAction }: DialogProps): ReactNode {
   const styles = useStyles();
   return (
-    <ModalOverlay label={title} position="center" onClose={dismissAction.onPress}>
-      <View style={styles.dialog}>
-        <ScrollView
-          tabIndex={Platform.select({ web: 0 })}
-          alwaysBounceVertical={false}
-          contentContainerStyle={styles.content}
-        >
-          <AppText role="heading" variant="section" color="heading" align="center">
-            {title}
-          </AppText>
-          <AppText variant="secondary" color="onSurfaceVariant" align="center">
-            {message}
-          </AppText>
-          {errorMessage !== undefined && <ErrorText message={errorMessage} align="center" />}
-        </ScrollView>
-        <Button {...confirmAction} />
-        <Button {...dismissAction} variant="tonal" />
-      </View>
-    </ModalOverlay>
+    <View style={styles.dialog}>
+      <ScrollView
+        tabIndex={Platform.select({ web: 0 })}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <AppText role="heading" variant="section" color="heading" align="center">
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="onSurfaceVariant" align="center">
+          {message}
+        </AppText>
+        {errorMessage !== undefined && <ErrorText message={errorMessage} align="center" />}
+      </ScrollView>
+      <Button {...confirmAction} />
+      <Button {...dismissAction} variant="tonal" />
+    </View>
   );
 }
 

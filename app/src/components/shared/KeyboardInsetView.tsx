@@ -16,5 +16,5 @@ export function KeyboardInsetView({ children }: { children: ReactNode }): ReactN
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, pointerEvents: 'box-none' },
 });

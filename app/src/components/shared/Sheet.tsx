@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { contentColumn, motion, radius, spacing } from '../../theme/tokens';
@@ -11,6 +11,8 @@ import { ModalOverlay } from './ModalOverlay';
 
 interface SheetProps {
   title: string;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 }
@@ -25,10 +27,10 @@ export function Sheet(props: SheetProps): ReactNode {
 }
 
 /** The sheet without its modal, for use inside one that is already open. */
-export function SheetPanel({ title, onClose, children }: SheetProps): ReactNode {
+export function SheetPanel({ title, footer, onClose, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const bottomInset = { paddingBottom: useSafeAreaInsets().bottom + spacing.xl };
   return (
     <EnterTransition durationMs={motion.sheetMs} offsetY={160} style={styles.sheet}>
       <View style={styles.header}>
@@ -37,9 +39,14 @@ export function SheetPanel({ title, onClose, children }: SheetProps): ReactNode 
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+      <ScrollView
+        tabIndex={Platform.select({ web: 0 })}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, !footer && bottomInset]}
+      >
         {children}
       </ScrollView>
+      {footer ? <View style={[styles.footer, bottomInset]}>{footer}</View> : null}
     </EnterTransition>
   );
 }
@@ -61,4 +68,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.xl,
   },
   content: { paddingHorizontal: spacing.xl },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 }));

@@ -18,6 +18,16 @@ export const common = {
   actionMenu: 'Quick actions',
   openActionMenu: 'Open quick actions',
   closeActionMenu: 'Close quick actions',
+  amountProblems: {
+    empty: 'Enter an amount.',
+    zero: 'Enter an amount above 0.',
+    negative: 'Enter the amount without a minus sign.',
+    notANumber: 'Enter the amount in digits, like 200,000.',
+    fraction: 'Enter a whole amount, without decimals.',
+    longFraction: 'Enter at most {{fractionDigitCount}} decimal places.',
+    tooLarge: 'That amount is too large.',
+  },
+  delete: 'Delete',
   discard: {
     title: 'Leave without finishing?',
     message: 'What you entered won’t be saved.',

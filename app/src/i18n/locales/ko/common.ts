@@ -20,6 +20,16 @@ export const common: Translation['common'] = {
   actionMenu: '빠른 메뉴',
   openActionMenu: '빠른 메뉴 열기',
   closeActionMenu: '빠른 메뉴 닫기',
+  amountProblems: {
+    empty: '금액을 입력해 주세요.',
+    zero: '0보다 큰 금액을 입력해 주세요.',
+    negative: '빼기 기호 없이 입력해 주세요.',
+    notANumber: '200,000처럼 숫자로 입력해 주세요.',
+    fraction: '소수점 없이 입력해 주세요.',
+    longFraction: '소수점 아래 {{fractionDigitCount}}자리까지 입력할 수 있어요.',
+    tooLarge: '금액이 너무 커요.',
+  },
+  delete: '삭제',
   discard: {
     title: '그만하고 나갈까요?',
     message: '입력한 내용은 저장되지 않아요.',

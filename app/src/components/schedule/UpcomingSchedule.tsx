@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useUpcomingSchedule } from '../../api/schedule';
+import type { Occurrence } from '../../api/types';
+import { countDaysUntil } from '../../lib/dates';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../shared/AppText';
+import { Button } from '../shared/Button';
+import { Card } from '../shared/Card';
+import { IconTile } from '../shared/IconTile';
+import { ListRow } from '../shared/ListRow';
+import { Skeleton } from '../shared/Skeleton';
+import { SplitRow } from '../shared/SplitRow';
+import { OccurrenceRow } from './OccurrenceRow';
+
+const DUE_SOON_DAY_COUNT = 7;
+
+/** Home's section with the next three items. */
+export function UpcomingSchedule(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <SplitRow style={styles.header}>
+        <AppText role="heading" variant="section" color="heading">
+          {t('schedule.upcoming.title')}
+        </AppText>
+        <Button
+          label={t('schedule.upcoming.link')}
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Schedule')}
+        />
+      </SplitRow>
+      <UpcomingList />
+    </>
+  );
+}
+
+function UpcomingList(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { data, isPending, refetch } = useUpcomingSchedule();
+  if (isPending) {
+    return <Skeleton rowCounts={[3]} />;
+  }
+  return (
+    <Card>
+      {data?.items.map((occurrence) => (
+        <UpcomingRow key={occurrence.id} occurrence={occurrence} />
+      ))}
+      {data?.items.length === 0 && (
+        <ListRow
+          leading={<IconTile icon="calendar" tone="primary" />}
+          title={t('schedule.upcoming.empty')}
+          subtitle={t('schedule.emptyMessage')}
+          trailingIcon="add"
+          trailingIconColor="primary"
+          onPress={() => navigation.navigate('Schedule', { action: 'add' })}
+        />
+      )}
+      {!data && (
+        <ListRow
+          leading={<IconTile icon="cloud-offline-outline" tone="neutral" />}
+          title={t('schedule.loadFailed')}
+          subtitle={t('schedule.upcoming.reload')}
+          trailingIcon="refresh"
+          trailingIconColor="primary"
+          onPress={() => void refetch()}
+        />
+      )}
+    </Card>
+  );
+}
+
+function UpcomingRow({ occurrence }: { occurrence: Occurrence }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dayCount = countDaysUntil(occurrence.date);
+  return (
+    <OccurrenceRow
+      occurrence={occurrence}
+      tone={dayCount <= DUE_SOON_DAY_COUNT ? 'primary' : 'neutral'}
+      note={t(`schedule.upcoming.due.${getDueKey(dayCount)}`, { dayCount })}
+      onEdit={() => navigation.navigate('Schedule')}
+    />
+  );
+}
+
+function getDueKey(dayCount: number): 'past' | 'today' | 'tomorrow' | 'inDays' {
+  if (dayCount < 0) {
+    return 'past';
+  }
+  if (dayCount === 0) {
+    return 'today';
+  }
+  return dayCount === 1 ? 'tomorrow' : 'inDays';
+}
+
+const styles = StyleSheet.create({
+  header: { marginHorizontal: spacing.xs, marginBottom: -spacing.sm },
+});
