@@ -1,6 +1,7 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { ASSETS_KEY } from './assets';
 import { readData } from './http/apiClient';
 import { PAYMENT_ACCOUNTS_KEY } from './paymentAccounts';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
@@ -8,6 +9,12 @@ import type { ContractDetail, ContractList } from './types';
 
 /** The prefix of every query that a sync or a transaction changes. */
 export const CONTRACTS_KEY = ['contracts'];
+
+/** Reloads the contracts and everything that the server derives from them. */
+export async function reloadContracts(queryClient: QueryClient): Promise<void> {
+  const queryKeys = [CONTRACTS_KEY, ASSETS_KEY, ['schedule'], ['retirement']];
+  await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}
 
 export function useContracts(): UseQueryResult<ContractList> {
   const { memberApi } = useRuntime();
@@ -34,7 +41,7 @@ export function useSyncContracts(): UseMutationResult<unknown, Error, void> {
     mutationFn: () => readData(memberApi.POST('/contracts/sync')),
     onSuccess: () =>
       Promise.all([
-        queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY }),
+        reloadContracts(queryClient),
         queryClient.invalidateQueries({ queryKey: PAYMENT_ACCOUNTS_KEY }),
       ]),
   });
@@ -46,7 +53,7 @@ export function useReloadContractsFor(records: { id: string }[] = []): void {
   const recordIds = records.map(({ id }) => id).join();
   useEffect(() => {
     if (recordIds !== '') {
-      void queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY });
+      void reloadContracts(queryClient);
     }
   }, [queryClient, recordIds]);
 }

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useBiometricsApi } from './biometrics';
-import { CONTRACTS_KEY } from './contracts';
+import { reloadContracts } from './contracts';
 import { readData } from './http/apiClient';
 import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { getTransactionKey, PENDING_TRANSACTIONS_KEY } from './transactions';
@@ -46,7 +46,7 @@ export function usePaymentApi(): PaymentApi {
       return transaction;
     } finally {
       // Also after a timeout, when the payment may have gone through.
-      void queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY });
+      void reloadContracts(queryClient);
       void queryClient.invalidateQueries({ queryKey: PENDING_TRANSACTIONS_KEY });
     }
   }

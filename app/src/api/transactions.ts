@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { CONTRACTS_KEY } from './contracts';
+import { CONTRACTS_KEY, reloadContracts } from './contracts';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
 import type { Transaction } from './types';
@@ -41,7 +41,7 @@ export function usePendingTransactions(): Transaction[] {
     const previousItems = queryClient.getQueryData<Transaction[]>(PENDING_TRANSACTIONS_KEY) ?? [];
     const pendingIds = items.map(({ id }) => id);
     if (previousItems.some(({ id }) => !pendingIds.includes(id))) {
-      void queryClient.invalidateQueries({ queryKey: CONTRACTS_KEY });
+      void reloadContracts(queryClient);
     }
     return items;
   }
