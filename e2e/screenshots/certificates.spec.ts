@@ -4,7 +4,7 @@ import { test } from '../support/screenshotTest';
 import { chooseCertificateFile } from '../support/securityJourneys';
 
 test('provider certificate', async ({ page, app, captureScreen }) => {
-  const { auth, certificates, home, signIn } = app.text;
+  const { auth, certificates, assets, signIn } = app.text;
   const { approval } = certificates;
   const customer = await app.signInNewMember('loan');
   await app.signOut();
@@ -21,7 +21,7 @@ test('provider certificate', async ({ page, app, captureScreen }) => {
     await app.getText(approval.pending.message).waitFor();
   }
   await decideApproval(customer, 'approved');
-  await app.getText(home.comingUp).waitFor();
+  await app.getText(assets.netWorth).waitFor();
   await page.goto('/security/certificates');
   await captureScreen('certificates-empty', certificates.empty.title);
   await app.pressButton(certificates.transfer.send);

@@ -2,18 +2,14 @@ import { createCustomer, injectFault } from '../../dev/testing/backend';
 import { test } from '../support/screenshotTest';
 
 test('home', async ({ page, app, captureScreen }) => {
-  const { common, home, payments } = app.text;
+  const { common, home, payments, schedule } = app.text;
   await app.signInNewMember('full');
   await page.goto('/');
-  await captureScreen('home-member', home.comingUp);
+  await captureScreen('home-member', schedule.upcoming.title);
   await app.pressButton(common.openActionMenu);
-  await captureScreen('home-action-menu', payments.trade.title);
+  await captureScreen('home-action-menu', home.addAsset);
   await app.pressButton(payments.title.premium);
   await captureScreen('home-contract-picker', payments.chooseContract);
-  await app.pressButton(common.close);
-  await app.pressButton(common.openActionMenu);
-  await app.pressButton(payments.trade.title);
-  await captureScreen('home-trade-picker', payments.trade.redeem);
 });
 
 test('each contract type', async ({ page, app, captureScreen }) => {
@@ -54,7 +50,7 @@ test('loading, failed and empty', async ({ page, app, captureScreen }) => {
   await captureScreen('contracts-error', common.loadFailed);
   await app.pressButton(common.retry);
   await captureScreen('contracts-empty', contracts.empty.title);
-  await page.route('**/api/contracts', () => undefined);
+  await page.route(/api\/(contracts|assets|schedule\/upcoming)$/, () => undefined);
   await page.goto('/');
   await captureScreen('home-loading', common.tabs.Home);
 });

@@ -1,10 +1,17 @@
-import { type QueryClient, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  type QueryClient,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { ASSETS_KEY } from './assets';
 import { readData } from './http/apiClient';
 import { PAYMENT_ACCOUNTS_KEY } from './paymentAccounts';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { SCHEDULE_KEY } from './schedule';
 import type { ContractDetail, ContractList } from './types';
 
 /** The prefix of every query that a sync or a transaction changes. */
@@ -12,7 +19,7 @@ export const CONTRACTS_KEY = ['contracts'];
 
 /** Reloads the contracts and everything that the server derives from them. */
 export async function reloadContracts(queryClient: QueryClient): Promise<void> {
-  const queryKeys = [CONTRACTS_KEY, ASSETS_KEY, ['schedule'], ['retirement']];
+  const queryKeys = [CONTRACTS_KEY, ASSETS_KEY, SCHEDULE_KEY, ['retirement']];
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
@@ -40,10 +47,7 @@ export function useSyncContracts(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => readData(memberApi.POST('/contracts/sync')),
     onSuccess: () =>
-      Promise.all([
-        reloadContracts(queryClient),
-        queryClient.invalidateQueries({ queryKey: PAYMENT_ACCOUNTS_KEY }),
-      ]),
+      Promise.all([reloadContracts(queryClient), queryClient.invalidateQueries({ queryKey: PAYMENT_ACCOUNTS_KEY })]),
   });
 }
 

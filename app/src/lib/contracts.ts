@@ -1,6 +1,5 @@
 import { Big } from 'big.js';
 import type { Contract, ContractType, PaymentKind } from '../api/types';
-import { sumKrw } from './money';
 
 export const CONTRACT_GROUPS = ['insurance', 'pension', 'loan', 'investment'] as const;
 export type ContractGroup = (typeof CONTRACT_GROUPS)[number];
@@ -12,17 +11,12 @@ export interface Installment {
   amountKrw: string;
 }
 
-export interface ContractTotal {
-  name: 'savings' | 'premiums' | 'loans';
-  amountKrw: string;
-}
-
 export function getContractGroup(type: ContractType): ContractGroup {
   return type === 'fund' || type === 'trust' ? 'investment' : type;
 }
 
-export function filterByGroup(contracts: Contract[], ...groups: ContractGroup[]): Contract[] {
-  return contracts.filter(({ type }) => groups.includes(getContractGroup(type)));
+export function filterByGroup(contracts: Contract[], group: ContractGroup): Contract[] {
+  return contracts.filter(({ type }) => getContractGroup(type) === group);
 }
 
 /** The first group in which the member has a contract. */
@@ -41,28 +35,6 @@ export function getNextInstallment(contract: Contract): Installment | null {
     return null;
   }
   return { contract, kind, dueDate: contract.nextDueDate, amountKrw: contract.nextDueAmount };
-}
-
-/** Earliest first. */
-export function listInstallments(contracts: Contract[]): Installment[] {
-  return contracts
-    .flatMap((contract) => getNextInstallment(contract) ?? [])
-    .sort((left, right) => left.dueDate.localeCompare(right.dueDate));
-}
-
-/** Leaves out a total of zero. */
-export function listContractTotals(contracts: Contract[]): ContractTotal[] {
-  const premiums = listInstallments(filterByGroup(contracts, 'insurance'));
-  const totals: ContractTotal[] = [
-    { name: 'savings', amountKrw: sumBalances(filterByGroup(contracts, 'pension', 'investment')) },
-    { name: 'premiums', amountKrw: sumKrw(premiums.map(({ amountKrw }) => amountKrw)) },
-    { name: 'loans', amountKrw: sumBalances(filterByGroup(contracts, 'loan')) },
-  ];
-  return totals.filter(({ amountKrw }) => amountKrw !== '0');
-}
-
-function sumBalances(contracts: Contract[]): string {
-  return sumKrw(contracts.map(({ balanceKrw }) => balanceKrw));
 }
 
 /** Rounds down, so a loan reads 100% only when nothing is left. */

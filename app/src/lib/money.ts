@@ -2,6 +2,10 @@ import { Big } from 'big.js';
 import type { Language } from './language';
 
 const KOREAN_UNITS = ['', '만', '억', '조'];
+const COMPACT_UNITS = {
+  ko: { base: 10_000, names: KOREAN_UNITS },
+  en: { base: 1000, names: ['', 'K', 'M', 'B', 'T'] },
+};
 
 /** Works on the decimal string, because Hermes converts the input of Intl.NumberFormat to a double. */
 export function groupDigits(digits: string): string {
@@ -21,6 +25,28 @@ export function formatKoreanUnits(amountKrw: string): string {
     (group, index) => group && `${groupDigits(group)}${KOREAN_UNITS[groups.length - 1 - index]}`,
   );
   return `${terms.filter(Boolean).join(' ') || '0'}원`;
+}
+
+/** Shortens an amount that is not negative: 319313400 is `3.2억` or `₩319M`. */
+export function formatCompactKrw(amountKrw: string, language: Language): string {
+  const { base, names } = COMPACT_UNITS[language];
+  let value = new Big(amountKrw);
+  let unitIndex = 0;
+  while (value.round().gte(base) && unitIndex < names.length - 1) {
+    value = value.div(base);
+    unitIndex += 1;
+  }
+  const digits = groupDecimal(value.round(value.lt(100) ? 1 : 0).toFixed());
+  return language === 'ko' ? `${digits}${names[unitIndex] || '원'}` : `₩${digits}${names[unitIndex]}`;
+}
+
+/** A rate or a foreign amount. A fraction has at least two digits: 1380.1 is `1,380.10`. */
+export function formatDecimal(decimal: string): string {
+  return groupDecimal(decimal.replace(/\.\d$/, '$&0')).replace('-', '−');
+}
+
+function groupDecimal(decimal: string): string {
+  return decimal.replace(/\d+/, groupDigits);
 }
 
 export function sumKrw(amountsKrw: string[]): string {

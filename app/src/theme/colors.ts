@@ -26,6 +26,7 @@ const lightColors = {
   neutral: '#3E5266',
   neutralContainer: '#EDF1F4',
   unread: '#C8602B',
+  debt: '#C98F2B',
   headerCardBorder: '#D9E5F2',
   onBrand: '#FFFFFF',
   scrim: 'rgba(15, 23, 34, 0.4)',
@@ -67,6 +68,7 @@ const darkColors: Colors = {
   neutral: '#A9BACB',
   neutralContainer: '#1D2936',
   unread: '#F0935F',
+  debt: '#D9A441',
   headerCardBorder: '#2A3B50',
   onBrand: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.6)',
@@ -74,6 +76,9 @@ const darkColors: Colors = {
 };
 
 export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
+
+/** For the slices of a chart, from the largest. The same in both schemes. */
+export const CHART_COLORS = ['#2C67B4', '#3D9A9C', '#8B7BD8', '#D9A441', '#8A9BAD'];
 
 export type Gradients = Record<'homeHeader' | 'headerCard' | 'brand', [string, string, ...string[]]>;
 

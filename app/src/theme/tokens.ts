@@ -13,7 +13,14 @@ export const sizes = {
   dialogMaxWidth: 380,
 } as const;
 
-export const motion = { pressMs: 150, pressScale: 0.97, tabIndicatorMs: 180, menuMs: 220, sheetMs: 280 } as const;
+export const motion = {
+  pressMs: 150,
+  pressScale: 0.97,
+  tabIndicatorMs: 180,
+  menuMs: 220,
+  sheetMs: 280,
+  chartMs: 380,
+} as const;
 
 /** Full width on phones, a centered column on wider screens. */
 export const contentColumn: ViewStyle = { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' };

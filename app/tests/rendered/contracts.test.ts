@@ -69,6 +69,8 @@ it('syncs by itself when Home shows old data', async () => {
     createSyncingApi(() => ({ items: [LOAN], syncedAt: '2020-01-01T00:00:00.000Z' })),
   );
 
+  await pressButton('Loan, 1');
+
   expect(await screen.findByText('₩9,000,000')).toBeOnTheScreen();
 });
 

@@ -19,10 +19,26 @@ export const LOAN = {
   nextDueDate: '2099-01-20',
   nextDueAmount: '356000',
   availableKinds: ['repayment'],
+  isRetained: false,
 };
 
 export function createContractList(...items) {
   return { items, syncedAt: new Date().toISOString() };
+}
+
+export function createAssetOverview(overrides = {}) {
+  return {
+    netWorthKrw: '0',
+    assetsKrw: '0',
+    debtsKrw: '0',
+    categories: [],
+    items: [],
+    connections: [],
+    areContractsIncluded: true,
+    photoId: null,
+    calculatedAt: new Date().toISOString(),
+    ...overrides,
+  };
 }
 
 export function createProblem(status: number, code: string, extensions = {}) {
@@ -40,6 +56,8 @@ export function createStubApi(handlers = {}) {
   const allHandlers = {
     'GET /me': () => ({ id: TOKENS.userId, name: '김서연', birthDate: '1985-03-01' }),
     'GET /contracts': () => createContractList(LOAN),
+    'GET /assets': () => createAssetOverview(),
+    'GET /schedule/upcoming': () => ({ items: [] }),
     ...handlers,
   };
   return async (url, init) => {

@@ -85,7 +85,7 @@ function FooterFigure({ contract }: { contract: Contract }): ReactNode {
   const { formatKrw, formatDate } = useFormatters();
   const installment = getNextInstallment(contract);
   const isOverdue = installment !== null && countDaysUntil(installment.dueDate) < 0;
-  const dueLabel = isOverdue ? t('home.due.overdue') : t(`contracts.nextDue.${getContractGroup(contract.type)}`);
+  const dueLabel = isOverdue ? t('schedule.overdue') : t(`contracts.nextDue.${getContractGroup(contract.type)}`);
   return (
     <View accessible style={styles.figure}>
       <AppText variant="caption" color={isOverdue ? 'error' : 'caption'}>

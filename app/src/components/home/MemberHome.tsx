@@ -14,13 +14,13 @@ import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { UpcomingSchedule } from '../schedule/UpcomingSchedule';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
 import { PendingTransactionBanners } from '../transactions/PendingTransactionBanners';
-import { ContractGroupsCard } from './ContractGroupsCard';
-import { ContractTotalsCard } from './ContractTotalsCard';
-import { UpcomingPayments } from './UpcomingPayments';
+import { ContractSummary } from './ContractSummary';
+import { NetWorthSummary } from './NetWorthSummary';
 
 export function MemberHome(): ReactNode {
   const { t } = useTranslation();
@@ -32,30 +32,24 @@ export function MemberHome(): ReactNode {
   usePickerRecovery();
 
   return (
-    <TabScreen
-      hasGradient
-      refreshControl={refreshControl}
-      emptyContent={
-        !contracts && <ContractsPlaceholder error={error} skeleton={<Skeleton hasHeaderCard rowCounts={[1, 3]} />} />
-      }
-    >
+    <TabScreen hasGradient refreshControl={refreshControl}>
       <TabHeader
         overline={formatDate(getToday(), 'weekday')}
         title={profile ? t('home.greeting', { name: getGreetingName(profile.name) }) : t('home.greetingWithoutName')}
         action={<NotificationBell />}
       />
       <WifiWarning isDismissible />
-      {contracts && (
-        <>
-          <OfflineBanner updatedAt={contracts.syncedAt} />
-          <PendingTransactionBanners />
-          <ClaimRequestBanners />
-          <ContractTotalsCard contracts={contracts.items} />
-          <ContractGroupsCard contracts={contracts.items} />
-          {contracts.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
-          {contracts.items.length > 0 && <UpcomingPayments contracts={contracts.items} />}
-        </>
+      {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
+      <PendingTransactionBanners />
+      <ClaimRequestBanners />
+      <NetWorthSummary />
+      {contracts ? (
+        <ContractSummary contracts={contracts.items} />
+      ) : (
+        <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[1]} />} />
       )}
+      <UpcomingSchedule />
+      {contracts?.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
     </TabScreen>
   );
 }

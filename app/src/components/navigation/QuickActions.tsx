@@ -9,7 +9,6 @@ import { useIsOffline } from '../../state/connectionStore';
 import { CLAIM_APPEARANCE } from '../claims/claimAppearance';
 import { GROUP_APPEARANCES } from '../contracts/contractAppearance';
 import { ContractPicker } from '../payments/ContractPicker';
-import { TradePicker } from '../payments/TradePicker';
 import { ModalOverlay } from '../shared/ModalOverlay';
 import { useToast } from '../shared/Toast';
 import { ActionButton } from './ActionButton';
@@ -24,7 +23,7 @@ export function QuickActions(): ReactNode {
     <>
       <ActionButton icon="add" label={t('common.openActionMenu')} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        // The menu and its pickers share one modal, because iOS cannot present one while it dismisses another.
+        // The menu and its picker share one modal, because iOS cannot present one while it dismisses another.
         <ModalOverlay label={t('common.actionMenu')} position="flex-end" onClose={closeMenu}>
           <QuickActionSteps onClose={closeMenu} />
         </ModalOverlay>
@@ -41,7 +40,6 @@ function QuickActionSteps({ onClose }: { onClose: () => void }): ReactNode {
   const startPayment = useStartPayment();
   const isOffline = useIsOffline();
   const { data, error } = useContracts();
-  const [isChoosingTrade, setIsChoosingTrade] = useState(false);
   const [choice, setChoice] = useState<{ kind: PaymentKind; contracts: Contract[] } | null>(null);
 
   function openPayment(contract: Contract, kind: PaymentKind): void {
@@ -49,7 +47,7 @@ function QuickActionSteps({ onClose }: { onClose: () => void }): ReactNode {
     startPayment(contract, kind);
   }
 
-  function selectKind(kind: PaymentKind): void {
+  function selectKind(kind: 'premium' | 'repayment'): void {
     const contracts = data?.items.filter(({ availableKinds }) => availableKinds.includes(kind)) ?? [];
     if (contracts.length > 1) {
       setChoice({ kind, contracts });
@@ -66,6 +64,16 @@ function QuickActionSteps({ onClose }: { onClose: () => void }): ReactNode {
     navigation.navigate(name);
   }
 
+  function openAssetForm(): void {
+    onClose();
+    navigation.navigate('Tabs', { screen: 'Assets', params: { action: 'add' } });
+  }
+
+  function openScheduleForm(): void {
+    onClose();
+    navigation.navigate('Schedule', { action: 'add' });
+  }
+
   function getUnavailableReason(): string | undefined {
     if (isOffline) {
       return t('common.offline.unreachable');
@@ -79,21 +87,13 @@ function QuickActionSteps({ onClose }: { onClose: () => void }): ReactNode {
   if (choice) {
     return <ContractPicker {...choice} onSelect={(contract) => openPayment(contract, choice.kind)} onClose={onClose} />;
   }
-  if (isChoosingTrade) {
-    return <TradePicker onSelect={selectKind} onClose={onClose} />;
-  }
   const actions: MenuAction[] = [
     { icon: 'card', tone: 'primary', label: t('payments.title.premium'), onPress: () => selectKind('premium') },
     { ...CLAIM_APPEARANCE, label: t('claims.file'), onPress: () => openScreen('NewClaim') },
     { ...GROUP_APPEARANCES.loan, label: t('payments.title.repayment'), onPress: () => selectKind('repayment') },
     { ...GROUP_APPEARANCES.pension, label: t('irp.open'), onPress: () => openScreen('Irp') },
-    {
-      icon: 'wallet',
-      tone: 'success',
-      label: t('payments.title.contribution'),
-      onPress: () => selectKind('contribution'),
-    },
-    { ...GROUP_APPEARANCES.investment, label: t('payments.trade.title'), onPress: () => setIsChoosingTrade(true) },
+    { icon: 'add-circle', tone: 'investment', label: t('home.addAsset'), onPress: openAssetForm },
+    { icon: 'calendar', tone: 'success', label: t('schedule.add'), onPress: openScheduleForm },
   ];
   return <ActionMenu actions={actions} unavailableReason={getUnavailableReason()} onClose={onClose} />;
 }

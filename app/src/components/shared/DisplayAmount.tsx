@@ -13,14 +13,16 @@ const UNIT_SCALE = 0.66;
 
 interface DisplayAmountProps {
   groupedDigits: string;
+  isNegative?: boolean;
   color?: ColorName;
 }
 
 /** A screen's main amount. It shrinks to fit and is never truncated. */
-export function DisplayAmount({ groupedDigits, color = 'amount' }: DisplayAmountProps): ReactNode {
+export function DisplayAmount({ groupedDigits, isNegative = false, color = 'amount' }: DisplayAmountProps): ReactNode {
   const isKorean = useLanguage() === 'ko';
   const { width } = useWindowDimensions();
-  const fittingFontSize = (width - HORIZONTAL_INSET) / ((groupedDigits.length + 1) * DIGIT_WIDTH_EM);
+  const sign = isNegative ? '−' : '';
+  const fittingFontSize = (width - HORIZONTAL_INSET) / ((sign.length + groupedDigits.length + 1) * DIGIT_WIDTH_EM);
   const fontSize = Math.min(TEXT_VARIANTS.display.style.fontSize, fittingFontSize);
 
   const unit = (
@@ -30,6 +32,7 @@ export function DisplayAmount({ groupedDigits, color = 'amount' }: DisplayAmount
   );
   return (
     <AppText variant="display" color={color} style={[styles.digits, { fontSize }]}>
+      {sign}
       {!isKorean && unit}
       {groupedDigits}
       {isKorean && unit}

@@ -10,6 +10,8 @@ interface TabScreenProps<Item> extends Pick<ScrollViewProps, 'refreshControl'> {
   /** Virtualized below `children`. */
   items?: Item[];
   renderItem?: (item: Item) => ReactElement;
+  /** 0 for items that join into a card. */
+  itemGap?: number;
   /** Fills the remaining height while there are no items. */
   emptyContent?: ReactNode;
   children: ReactNode;
@@ -21,6 +23,7 @@ export function TabScreen<Item extends { id: string }>({
   refreshControl,
   items = [],
   renderItem,
+  itemGap = spacing.md,
   emptyContent,
   children,
 }: TabScreenProps<Item>): ReactNode {
@@ -35,7 +38,10 @@ export function TabScreen<Item extends { id: string }>({
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         ListEmptyComponent={<View style={styles.emptyContent}>{emptyContent}</View>}
         refreshControl={refreshControl}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + sizes.tabBar + spacing.xxl }]}
+        contentContainerStyle={[
+          styles.content,
+          { gap: itemGap, paddingBottom: insets.bottom + sizes.tabBar + spacing.xxl },
+        ]}
       />
     </View>
   );
@@ -44,7 +50,7 @@ export function TabScreen<Item extends { id: string }>({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
-  content: { ...contentColumn, flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg },
   header: { gap: spacing.md },
   emptyContent: { flexGrow: 1 },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type RefAttributes, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
@@ -9,7 +9,7 @@ import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 const MAX_INPUT_LENGTH = 100;
 
-export type TextFieldProps = FieldFrameProps & TextInputProps;
+export type TextFieldProps = FieldFrameProps & TextInputProps & RefAttributes<TextInput>;
 
 export function TextField({ label, hint, errorMessage, ...inputProps }: TextFieldProps): ReactNode {
   const { colors, scheme } = useTheme();

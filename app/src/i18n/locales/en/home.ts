@@ -1,11 +1,10 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   greetingWithoutName: 'Hello',
-  totals: { savings: 'Pension and investments', premiums: 'Next premiums', loans: 'Loans left to repay' },
+  netWorthFailed: 'We couldn’t load your net worth.',
+  openAssets: 'Net worth {{amount}}. See your assets',
+  addAsset: 'Add asset',
   groupCount: '{{group}}, {{contractCount}}',
-  comingUp: 'Coming up',
-  nothingDue: 'No payments are due.',
-  due: { overdue: 'Overdue', today: 'Today', tomorrow: 'Tomorrow', inDays: 'In {{dayCount}} days' },
   emptyMessage: 'When you take out an Ondam policy, pension, loan or fund, it appears here by itself.',
   guest: {
     title: 'Insurance, pension and loans in one place',

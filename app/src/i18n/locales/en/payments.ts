@@ -8,14 +8,10 @@ export const payments = {
   },
   action: { premium: 'Pay', repayment: 'Repay', contribution: 'Contribute', buy: 'Buy', redeem: 'Redeem' },
   actionOnContract: '{{action}}, {{productName}}',
-  trade: { title: 'Buy or redeem', buy: 'Add to a fund or trust', redeem: 'Take money out of a fund or trust' },
   chooseContract: 'Which contract?',
   noEligibleContract: {
     premium: 'You have no premium to pay.',
     repayment: 'You have no loan to repay.',
-    contribution: 'You have no pension to contribute to.',
-    buy: 'You have no fund or trust to add to.',
-    redeem: 'You have no fund or trust to redeem.',
   },
   amount: {
     label: 'Amount',

@@ -3,11 +3,10 @@ import type { Translation } from '../en';
 export const home: Translation['home'] = {
   greeting: '{{name}}님, 안녕하세요',
   greetingWithoutName: '안녕하세요',
-  totals: { savings: '연금·투자 평가액', premiums: '다음 보험료 합계', loans: '남은 대출금' },
+  netWorthFailed: '순자산을 불러오지 못했어요.',
+  openAssets: '순자산 {{amount}}. 자산 보기',
+  addAsset: '자산 추가',
   groupCount: '{{group}} {{contractCount}}건',
-  comingUp: '다가오는 일정',
-  nothingDue: '예정된 납입이 없어요.',
-  due: { overdue: '납입일 지남', today: '오늘', tomorrow: '내일', inDays: '{{dayCount}}일 뒤' },
   emptyMessage: '온담의 보험, 퇴직연금, 대출, 펀드에 가입하면 여기에 자동으로 나타나요.',
   guest: {
     title: '보험부터 연금, 대출까지\n한곳에 담았어요',

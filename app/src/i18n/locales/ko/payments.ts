@@ -10,14 +10,10 @@ export const payments: Translation['payments'] = {
   },
   action: { premium: '납입', repayment: '상환', contribution: '입금', buy: '매수', redeem: '환매' },
   actionOnContract: '{{productName}} {{action}}',
-  trade: { title: '매수·환매', buy: '펀드나 신탁에 더 투자해요', redeem: '펀드나 신탁에서 돈을 찾아요' },
   chooseContract: '어떤 계약인가요?',
   noEligibleContract: {
     premium: '납입할 보험료가 없어요.',
     repayment: '상환할 대출이 없어요.',
-    contribution: '입금할 퇴직연금이 없어요.',
-    buy: '매수할 펀드나 신탁이 없어요.',
-    redeem: '환매할 펀드나 신탁이 없어요.',
   },
   amount: {
     label: '금액',

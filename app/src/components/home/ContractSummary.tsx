@@ -6,11 +6,12 @@ import type { Contract } from '../../api/types';
 import { CONTRACT_GROUPS, filterByGroup } from '../../lib/contracts';
 import { spacing } from '../../theme/tokens';
 import { GROUP_APPEARANCES } from '../contracts/contractAppearance';
+import { NoContracts } from '../contracts/NoContracts';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
 import { ShortcutTile } from '../shared/ShortcutTile';
 
-export function ContractGroupsCard({ contracts }: { contracts: Contract[] }): ReactNode {
+export function ContractSummary({ contracts }: { contracts: Contract[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -23,7 +24,6 @@ export function ContractGroupsCard({ contracts }: { contracts: Contract[] }): Re
             <ShortcutTile
               key={group}
               {...GROUP_APPEARANCES[group]}
-
               label={t('home.groupCount', { group: groupName, contractCount })}
               onPress={() => navigation.navigate('Tabs', { screen: 'Contracts', params: { group } })}
             >
@@ -37,6 +37,7 @@ export function ContractGroupsCard({ contracts }: { contracts: Contract[] }): Re
           );
         })}
       </View>
+      {contracts.length === 0 && <NoContracts icon="documents" tone="primary" message={t('home.emptyMessage')} />}
     </Card>
   );
 }

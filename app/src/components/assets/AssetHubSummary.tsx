@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AssetOverview } from '../../api/types';
+import type { ChartSlice } from '../../lib/assets';
+import { OfflineBanner } from '../connection/OfflineBanner';
+import { ConnectionsCard } from '../connections/ConnectionsCard';
+import { Card } from '../shared/Card';
+import { StatusView } from '../shared/StatusView';
+import { AssetActions } from './AssetActions';
+import { CategoryChartCard } from './CategoryChartCard';
+import { MissingContractsBanner } from './MissingContractsBanner';
+import { NetWorthCard } from './NetWorthCard';
+import { PlanningCard } from './PlanningCard';
+import { ProfilePhotoButton } from './ProfilePhotoButton';
+
+interface AssetHubSummaryProps {
+  overview: AssetOverview;
+  slices: ChartSlice[];
+  selectedSlice: ChartSlice | undefined;
+  onSelectSlice: (sliceId: ChartSlice['id'] | null) => void;
+  onAddAsset: () => void;
+}
+
+/** Everything above the list of assets. With a selected slice it ends at the chart, so the filtered list is in view. */
+export function AssetHubSummary({
+  overview,
+  slices,
+  selectedSlice,
+  onSelectSlice,
+  onAddAsset,
+}: AssetHubSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const { items, connections, areContractsIncluded } = overview;
+  return (
+    <>
+      <OfflineBanner updatedAt={overview.calculatedAt} />
+      {!areContractsIncluded && <MissingContractsBanner />}
+      <NetWorthCard overview={overview} trailing={<ProfilePhotoButton photoId={overview.photoId} />} />
+      {slices.length > 0 && (
+        <CategoryChartCard
+          assetsKrw={overview.assetsKrw}
+          slices={slices}
+          selectedSlice={selectedSlice}
+          onSelect={onSelectSlice}
+        />
+      )}
+      {items.length === 0 && connections.length === 0 && (
+        <Card>
+          <StatusView
+            icon="pie-chart"
+            tone="primary"
+            title={t('assets.empty.title')}
+            message={t('assets.empty.message')}
+          />
+        </Card>
+      )}
+      {!selectedSlice && (
+        <>
+          <AssetActions onAddAsset={onAddAsset} />
+          {connections.length > 0 && <ConnectionsCard connections={connections} />}
+          <PlanningCard />
+        </>
+      )}
+    </>
+  );
+}

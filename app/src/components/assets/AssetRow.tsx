@@ -1,0 +1,126 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Asset, Connection } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import { formatDecimal } from '../../lib/money';
+import { useIsOffline } from '../../state/connectionStore';
+import { createThemedStyles } from '../../theme/ThemeContext';
+import { radius, spacing } from '../../theme/tokens';
+import { AppText } from '../shared/AppText';
+import { Badge } from '../shared/Badge';
+import { IconTile } from '../shared/IconTile';
+import { SplitRow } from '../shared/SplitRow';
+import { Touchable } from '../shared/Touchable';
+import { CATEGORY_APPEARANCES } from './assetAppearance';
+import { RateCaption } from './RateCaption';
+
+interface AssetSource {
+  asset: Asset;
+  connection: Connection | undefined;
+}
+
+interface AssetRowProps extends AssetSource {
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: (asset: Asset) => void;
+}
+
+/** Draws its own part of the category's card, so that the list can virtualize single rows. */
+export const AssetRow = memo(function AssetRow({ asset, connection, isFirst, isLast, onPress }: AssetRowProps) {
+  const { formatKrw, selectTranslation } = useFormatters();
+  const styles = useStyles();
+  const isCompact = useIsCompactLayout();
+  const isOffline = useIsOffline();
+  const isExpired = connection?.state === 'expired';
+  const { icon, tone } = CATEGORY_APPEARANCES[asset.category];
+  const textColor = isExpired ? 'caption' : 'onSurface';
+  return (
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      <Touchable
+        disabled={asset.manual && isOffline}
+        onPress={() => onPress(asset)}
+        style={[styles.row, !isFirst && styles.divider]}
+      >
+        {!isCompact && <IconTile icon={icon} tone={isExpired ? 'neutral' : tone} />}
+        <View style={styles.body}>
+          <SplitRow style={styles.headline}>
+            <AppText weight="semibold" color={textColor} style={isCompact ? styles.fullWidthName : styles.name}>
+              {selectTranslation(asset.name, asset.nameEn ?? asset.name)}
+            </AppText>
+            {asset.amountKrw !== null && !asset.policy && (
+              <AppText weight="semibold" color={textColor}>
+                {formatKrw(asset.amountKrw)}
+              </AppText>
+            )}
+          </SplitRow>
+          <AssetDetails asset={asset} connection={connection} />
+          <AssetBadges asset={asset} connection={connection} />
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+function AssetDetails({ asset, connection }: AssetSource): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw, formatDate, selectTranslation } = useFormatters();
+  const { currency, rate, policy, dueDate } = asset;
+
+  function getSourceLabel(): string {
+    if (connection) {
+      return selectTranslation(connection.institutionName, connection.institutionNameEn);
+    }
+    if (asset.manual) {
+      return t('assets.row.manual');
+    }
+    return asset.category === 'insurance' ? t('assets.row.surrenderValue') : t('assets.row.contract');
+  }
+
+  const details = [
+    getSourceLabel(),
+    currency !== 'KRW' && `${currency}\u00a0${formatDecimal(asset.amount)}`,
+    policy?.coverageKrw && t('assets.row.coverage', { amount: formatKrw(policy.coverageKrw) }),
+    dueDate && t('assets.row.dueDate', { date: formatDate(dueDate, 'monthDay') }),
+  ];
+  return (
+    <>
+      <AppText variant="caption" color="caption">
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+      {rate && <RateCaption {...rate} />}
+    </>
+  );
+}
+
+function AssetBadges({ asset, connection }: AssetSource): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const badges = [
+    connection?.state === 'expired' && <Badge key="expired" label={t('assets.row.expired')} tone="neutral" />,
+    asset.policy && <Badge key="policy" label={t('assets.row.coverageNotCounted')} tone="neutral" />,
+    asset.amountKrw === null && <Badge key="noRate" label={t('assets.row.noRate')} tone="warning" />,
+    asset.rate?.isStale && <Badge key="staleRate" label={t('assets.row.staleRate')} tone="warning" />,
+  ].filter(Boolean);
+  return badges.length > 0 && <View style={styles.badges}>{badges}</View>;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  firstCell: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lastCell: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+  body: { flex: 1 },
+  headline: { alignItems: 'flex-start', rowGap: 0 },
+  name: { flex: 1 },
+  fullWidthName: { width: '100%' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+}));

@@ -1,0 +1,82 @@
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
+import type { ChartSlice } from '../../lib/assets';
+import { CHART_COLORS } from '../../theme/colors';
+import { motion } from '../../theme/tokens';
+
+const SIZE = 144;
+const STROKE_WIDTH = 22;
+const RING_RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const GAP_PCT = 0.6;
+const UNSELECTED_OPACITY = 0.25;
+
+interface DonutChartProps {
+  slices: ChartSlice[];
+  selectedSlice: ChartSlice | undefined;
+  onSelect: (slice: ChartSlice) => void;
+  /** Shown in the center. */
+  children: ReactNode;
+}
+
+/** The ring is hidden from screen readers, because the legend has the same figures and actions. */
+export function DonutChart({ slices, selectedSlice, onSelect, children }: DonutChartProps): ReactNode {
+  const progress = useSharedValue(0);
+  const enterStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ rotate: `${interpolate(progress.get(), [0, 1], [-60, 0])}deg` }],
+  }));
+  useEffect(() => {
+    progress.set(withTiming(1, { duration: motion.chartMs }));
+  }, [progress]);
+
+  return (
+    <View style={styles.chart}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, enterStyle]}>
+        <Svg width={SIZE} height={SIZE}>
+          {slices.map((slice, index) => (
+            <Path
+              key={slice.id}
+              d={createArcPath(sumShares(slices.slice(0, index)), slice.sharePct)}
+              fill="none"
+              stroke={CHART_COLORS[index]}
+              strokeWidth={STROKE_WIDTH}
+              opacity={selectedSlice && selectedSlice.id !== slice.id ? UNSELECTED_OPACITY : 1}
+              onPress={() => onSelect(slice)}
+            />
+          ))}
+        </Svg>
+      </Animated.View>
+      <View accessible style={styles.center}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+function sumShares(slices: ChartSlice[]): number {
+  return slices.reduce((sum, { sharePct }) => sum + sharePct, 0);
+}
+
+/** Draws two halves, because a single SVG arc cannot be a full circle. */
+function createArcPath(startPct: number, sharePct: number): string {
+  const insetPct = sharePct > 0 && sharePct < 100 ? GAP_PCT / 2 : 0;
+  const arcCommand = `A ${RING_RADIUS} ${RING_RADIUS} 0 0 1`;
+  return [
+    `M ${formatPoint(startPct + insetPct)}`,
+    `${arcCommand} ${formatPoint(startPct + sharePct / 2)}`,
+    `${arcCommand} ${formatPoint(startPct + sharePct - insetPct)}`,
+  ].join(' ');
+}
+
+/** `positionPct` runs clockwise from the top. */
+function formatPoint(positionPct: number): string {
+  const angle = (positionPct / 100) * 2 * Math.PI;
+  return `${SIZE / 2 + RING_RADIUS * Math.sin(angle)} ${SIZE / 2 - RING_RADIUS * Math.cos(angle)}`;
+}
+
+const styles = StyleSheet.create({
+  chart: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  center: { alignItems: 'center' },
+});

@@ -1,0 +1,62 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createIdCardImage } from '../../../dev/testing/sampleDocuments';
+import { fillField, launchApp, pressButton, pressControl } from '../support/app';
+import { launchAsMember } from '../support/journeys';
+import { readOfflineCache } from '../support/offlineCache';
+
+async function addForeignCash(name: string, amount: string, currencyName: string) {
+  await pressButton('Add manual asset');
+  await pressControl('radio', 'Foreign cash');
+  await pressButton(/^Currency, /);
+  await pressControl('radio', currencyName);
+  await fillField('Name', name);
+  await fillField('Amount', amount);
+  await pressButton('Save');
+  await waitFor(() => expect(screen.queryByText('Add an asset')).toBeNull());
+}
+
+it('raises the net worth by 1,000 USD at the fetched rate', async () => {
+  await launchAsMember('loan', 'asset-hub');
+  await screen.findByText('−₩12,400,000');
+
+  await addForeignCash('Travel cash', '1,000', 'US dollar (USD)');
+
+  expect(screen.getByRole('button', { name: 'Travel cash' })).toHaveTextContent(/₩1,380,100.*1 USD = ₩1,380\.10/);
+  expect(screen.getByText('−₩11,019,900')).toBeOnTheScreen();
+});
+
+it('values 45 USD and 10,000 JPY the same on the hub and on Home', async () => {
+  await launchAsMember('empty', 'asset-hub');
+
+  await addForeignCash('Dollars', '45', 'US dollar (USD)');
+  await addForeignCash('Yen', '10000', 'Japanese yen (JPY)');
+
+  expect(screen.getByRole('button', { name: 'Dollars' })).toHaveTextContent(/₩62,105/);
+  expect(screen.getByRole('button', { name: 'Yen' })).toHaveTextContent(/₩90,550/);
+  await pressControl('tab', 'Home');
+  expect(await screen.findByRole('button', { name: /^Net worth ₩152,655/ })).toBeOnTheScreen();
+});
+
+it('stores a profile photo from the library', async () => {
+  const { device } = await launchAsMember('empty', 'asset-hub');
+  device.documentFiles.pickedFiles = [createIdCardImage()];
+  await pressButton('Add a profile photo');
+
+  await pressButton('Choose from photos');
+
+  expect(await screen.findByRole('button', { name: 'Change your profile photo' })).toBeOnTheScreen();
+});
+
+it('shows cached assets with their time and disables changes after a cold start offline', async () => {
+  const { device } = await launchAsMember('loan', 'asset-hub');
+  await waitFor(async () => expect(await readOfflineCache(device)).toContain('netWorthKrw'));
+  screen.unmount();
+  device.network.disconnect();
+
+  await launchApp(device, 'asset-hub');
+
+  expect(await screen.findByText('−₩12,400,000')).toBeOnTheScreen();
+  expect(screen.getByText(/^Last updated .+ at \d+:\d\d/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Link institution' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Add manual asset' })).toBeDisabled();
+});

@@ -1,0 +1,159 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+import { pressButton, pressControl, pullToRefresh } from '../support/app';
+import { createAssetOverview, createDeferred, createProblem } from '../support/stubApi';
+import { CAR, createOverviewOf, USD_RATE } from '../support/stubAssets';
+import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
+
+const HOUSE = { ...CAR, id: 'house-1', category: 'real_estate', name: 'My apartment' };
+
+const EXPIRED_CONNECTION = {
+  id: 'connection-1',
+  institutionCode: 'BANK000901',
+  institutionName: '한빛은행',
+  institutionNameEn: 'Hanbit Bank',
+  state: 'expired',
+  consentUntil: '2020-01-03',
+  isRenewable: true,
+  isSyncing: false,
+  lastSyncAt: null,
+  netKrw: '18000000',
+};
+
+function launchHub(overview, handlers = {}) {
+  return launchStubbedMember('asset-hub', { 'GET /assets': () => overview, ...handlers });
+}
+
+function createEmptyResponse() {
+  return new Response(null, { status: 204 });
+}
+
+it('prompts a guest to sign in', async () => {
+  await launchStubbedGuest('asset-hub');
+
+  expect(screen.getByText('Sign in to continue')).toBeOnTheScreen();
+});
+
+it('shows a skeleton until the overview arrives', async () => {
+  const response = createDeferred();
+  await launchHub(response.promise);
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+
+  response.resolve(createAssetOverview());
+
+  expect(await screen.findByText('See all you own in one place')).toBeOnTheScreen();
+});
+
+it.each(['asset-hub', ''])('retries a failed overview at /%s', async (path) => {
+  const getOverview = jest
+    .fn(() => createAssetOverview({ netWorthKrw: '6500000' }))
+    .mockReturnValueOnce(createProblem(500, 'INTERNAL_ERROR'));
+  await launchStubbedMember(path, { 'GET /assets': getOverview });
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('₩6,500,000')).toBeOnTheScreen();
+});
+
+it('shows a negative net worth without a chart for only a loan', async () => {
+  await launchHub(createOverviewOf([{ ...CAR, category: 'loan' }], { netWorthKrw: '-18000000', debtsKrw: '18000000' }));
+
+  expect(await screen.findByText('−₩18,000,000')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+it('says that the contracts are not counted before their first sync', async () => {
+  await launchHub(createAssetOverview({ areContractsIncluded: false }));
+
+  expect(await screen.findByText('Your Ondam contracts aren’t counted yet')).toBeOnTheScreen();
+});
+
+it('filters the list by a segment of the chart', async () => {
+  await launchHub(createOverviewOf([HOUSE, CAR]));
+  await screen.findByText('Family car');
+
+  fireEvent.press(screen.UNSAFE_getAllByType(Path)[0]);
+
+  expect(screen.getByText('My apartment')).toBeOnTheScreen();
+  expect(screen.queryByText('Family car')).toBeNull();
+});
+
+it('clears a filter that was set in the legend', async () => {
+  await launchHub(createOverviewOf([HOUSE, CAR]));
+  await pressControl('radio', 'Property');
+
+  await pressButton('Show all assets');
+
+  expect(screen.getByText('Family car')).toBeOnTheScreen();
+});
+
+it.each([
+  ['Rate out of date', { currency: 'USD', rate: { ...USD_RATE, isStale: true } }],
+  ['No rate, not counted', { currency: 'VND', amountKrw: null }],
+  ['Coverage isn’t counted', { amountKrw: '0', policy: { coverageKrw: '30000000' } }],
+  ['Surrender value', { manual: false, category: 'insurance', contractId: 'policy-1' }],
+  ['Consent ended', { manual: false, connectionId: 'connection-1' }],
+])('labels a row with "%s"', async (expectedLabel, fields) => {
+  await launchHub(createOverviewOf([{ ...CAR, ...fields }], { connections: [EXPIRED_CONNECTION] }));
+
+  expect(await screen.findByRole('button', { name: 'Family car' })).toHaveTextContent(expectedLabel, { exact: false });
+});
+
+it('opens the contract of a contract row', async () => {
+  const getContract = jest.fn(() => createProblem(404, 'NOT_FOUND'));
+  await launchHub(createOverviewOf([{ ...CAR, manual: false, contractId: 'loan-1' }]), {
+    'GET /contracts/loan-1': getContract,
+  });
+
+  await pressButton('Family car');
+
+  await waitFor(() => expect(getContract).toHaveBeenCalled());
+});
+
+it('disables a manual asset while offline', async () => {
+  const device = await launchHub(createOverviewOf([CAR]));
+  await screen.findByText('Family car');
+
+  await act(async () => device.network.disconnect());
+
+  expect(screen.getByRole('button', { name: 'Family car' })).toBeDisabled();
+});
+
+it('syncs contracts and connections on pull to refresh', async () => {
+  const sync = jest.fn(createEmptyResponse);
+  await launchHub(createAssetOverview(), { 'POST /contracts/sync': sync, 'POST /connections/sync': sync });
+
+  await pullToRefresh();
+
+  await waitFor(() => expect(sync).toHaveBeenCalledTimes(2));
+});
+
+it("reloads Home's net worth after a contract sync", async () => {
+  let netWorthKrw = '1000';
+  await launchStubbedMember('', {
+    'GET /assets': () => createAssetOverview({ netWorthKrw }),
+    'POST /contracts/sync': createEmptyResponse,
+  });
+  await screen.findByText('₩1,000');
+  netWorthKrw = '2000';
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('₩2,000')).toBeOnTheScreen();
+});
+
+it('removes the profile photo', async () => {
+  let photoId = 'photo-1';
+  await launchStubbedMember('asset-hub', {
+    'GET /assets': () => createAssetOverview({ photoId }),
+    'DELETE /me/photo': () => {
+      photoId = null;
+      return createEmptyResponse();
+    },
+  });
+  await pressButton('Change your profile photo');
+
+  await pressButton('Remove photo');
+
+  expect(await screen.findByRole('button', { name: 'Add a profile photo' })).toBeOnTheScreen();
+});
