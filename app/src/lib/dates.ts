@@ -1,6 +1,7 @@
 import type { Language } from './language';
 
 const MS_PER_DAY = 86_400_000;
+const DAYS_PER_WEEK = 7;
 /** Korea has no daylight saving time. */
 const SEOUL_UTC_OFFSET_MS = 9 * 3_600_000;
 
@@ -8,6 +9,8 @@ const LOCALES: Record<Language, string> = { ko: 'ko-KR', en: 'en-US' };
 
 const DATE_STYLES = {
   month: { month: 'short' },
+  yearMonth: { year: 'numeric', month: 'long' },
+  weekdayInitial: { weekday: 'narrow' },
   monthDay: { month: 'short', day: 'numeric' },
   weekday: { month: 'short', day: 'numeric', weekday: 'long' },
   full: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -45,6 +48,28 @@ export function getCurrentYear(): number {
 
 export function getDayOfMonth(date: string): number {
   return new Date(date).getUTCDate();
+}
+
+/** The `YYYY-MM` month of `date`. */
+export function getMonth(date: string): string {
+  return date.slice(0, 7);
+}
+
+export function addMonths(month: string, monthCount: number): string {
+  const firstDay = new Date(`${month}-01`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getMonth(firstDay.toISOString());
+}
+
+/** The dates of the whole weeks, Sunday to Saturday, that cover `month`. */
+export function listCalendarWeeks(month: string): string[][] {
+  const firstDay = new Date(`${month}-01`);
+  const startTime = firstDay.getTime() - firstDay.getUTCDay() * MS_PER_DAY;
+  const dayCount = (Date.parse(`${addMonths(month, 1)}-01`) - startTime) / MS_PER_DAY;
+  const getDate = (dayIndex: number): string => new Date(startTime + dayIndex * MS_PER_DAY).toISOString().slice(0, 10);
+  return Array.from({ length: Math.ceil(dayCount / DAYS_PER_WEEK) }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, weekdayIndex) => getDate(weekIndex * DAYS_PER_WEEK + weekdayIndex)),
+  );
 }
 
 /** Negative for a past date. */

@@ -13,6 +13,7 @@ import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
 import { Skeleton } from '../shared/Skeleton';
 import { SplitRow } from '../shared/SplitRow';
+import { AddScheduleRow } from './AddScheduleRow';
 import { OccurrenceRow } from './OccurrenceRow';
 
 const DUE_SOON_DAY_COUNT = 7;
@@ -52,12 +53,8 @@ function UpcomingList(): ReactNode {
         <UpcomingRow key={occurrence.id} occurrence={occurrence} />
       ))}
       {data?.items.length === 0 && (
-        <ListRow
-          leading={<IconTile icon="calendar" tone="primary" />}
+        <AddScheduleRow
           title={t('schedule.upcoming.empty')}
-          subtitle={t('schedule.emptyMessage')}
-          trailingIcon="add"
-          trailingIconColor="primary"
           onPress={() => navigation.navigate('Schedule', { action: 'add' })}
         />
       )}

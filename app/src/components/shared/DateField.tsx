@@ -17,12 +17,13 @@ import { Touchable } from './Touchable';
 /** Dates are `YYYY-MM-DD`. */
 export interface DateFieldProps extends FieldFrameProps {
   date: string | null;
+  minDate?: string;
   maxDate: string;
   onChange: (date: string) => void;
 }
 
 /** Opens the system's date dialog on Android, and its calendar in a sheet on iOS. */
-export function DateField({ date, maxDate, onChange, ...frameProps }: DateFieldProps): ReactNode {
+export function DateField({ date, minDate, maxDate, onChange, ...frameProps }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { colors, scheme } = useTheme();
@@ -30,12 +31,14 @@ export function DateField({ date, maxDate, onChange, ...frameProps }: DateFieldP
   const styles = useStyles();
   const [sheetDate, setSheetDate] = useState<string | null>(null);
   const dateText = date ? formatDate(date, 'full') : t('common.chooseDate');
+  const minimumDate = minDate === undefined ? undefined : createLocalDate(minDate);
 
   function openPicker(): void {
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         value: createLocalDate(date ?? maxDate),
+        minimumDate,
         maximumDate: createLocalDate(maxDate),
         onValueChange: (_event, pickedDate) => onChange(getLocalDate(pickedDate)),
       });
@@ -67,6 +70,7 @@ export function DateField({ date, maxDate, onChange, ...frameProps }: DateFieldP
             themeVariant={scheme}
             accentColor={colors.primary}
             value={createLocalDate(sheetDate)}
+            minimumDate={minimumDate}
             maximumDate={createLocalDate(maxDate)}
             onValueChange={(_event, pickedDate) => setSheetDate(getLocalDate(pickedDate))}
             style={styles.calendar}

@@ -7,7 +7,7 @@ import { TEXT_VARIANTS } from '../../theme/typography';
 import type { DateFieldProps } from './DateField';
 import { FieldFrame } from './FieldFrame';
 
-export function DateField({ date, maxDate, onChange, ...frameProps }: DateFieldProps): ReactNode {
+export function DateField({ date, minDate, maxDate, onChange, ...frameProps }: DateFieldProps): ReactNode {
   const { colors, scheme } = useTheme();
   const fontFamily = getFontFamily(useLanguage(), 'regular');
   // The input's value is empty while a date is partly typed; restoring `date` then would undo the typing.
@@ -27,6 +27,7 @@ export function DateField({ date, maxDate, onChange, ...frameProps }: DateFieldP
         aria-label={frameProps.label}
         aria-invalid={frameProps.errorMessage !== undefined}
         value={isIncomplete ? '' : (date ?? '')}
+        min={minDate}
         max={maxDate}
         onChange={({ target }) => changeValue(target.value)}
         onBlur={() => setIsIncomplete(false)}

@@ -4,7 +4,7 @@ import { radius, sizes } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface IconButtonProps {
+export interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;

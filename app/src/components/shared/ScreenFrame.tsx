@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/ThemeContext';
 import { contentColumn, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { IconButton } from './IconButton';
+import { IconButton, type IconButtonProps } from './IconButton';
 
 export interface ScreenFrameProps {
   title?: string;
@@ -15,6 +15,8 @@ export interface ScreenFrameProps {
   background?: 'background' | 'surface';
   /** A text button at the end of the header. */
   headerAction?: ButtonProps;
+  /** An icon button at the end of the header. */
+  headerIconAction?: IconButtonProps;
   children: ReactNode;
 }
 
@@ -24,6 +26,7 @@ export function ScreenFrame({
   exitIcon = 'back',
   background = 'background',
   headerAction,
+  headerIconAction,
   children,
 }: ScreenFrameProps): ReactNode {
   const { t } = useTranslation();
@@ -43,12 +46,13 @@ export function ScreenFrame({
             role="heading"
             variant="cardTitle"
             align="center"
-            style={[styles.title, !headerAction && styles.centeredTitle]}
+            style={[styles.title, !headerAction && !headerIconAction && styles.centeredTitle]}
           >
             {title}
           </AppText>
         )}
         {headerAction && <Button {...headerAction} variant="text" size="small" style={styles.action} />}
+        {headerIconAction && <IconButton {...headerIconAction} />}
       </View>
       {children}
     </View>

@@ -1,5 +1,104 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useScheduleMonth } from '../../api/schedule';
+import type { Occurrence } from '../../api/types';
+import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { AddScheduleRow } from '../../components/schedule/AddScheduleRow';
+import { MonthCalendar } from '../../components/schedule/MonthCalendar';
+import { OccurrenceList } from '../../components/schedule/OccurrenceList';
+import { ScheduleHeading } from '../../components/schedule/ScheduleHeading';
+import { ScheduleItemSheet } from '../../components/schedule/ScheduleItemSheet';
+import { Card } from '../../components/shared/Card';
+import { QueryView } from '../../components/shared/QueryView';
+import { ScreenFrame } from '../../components/shared/ScreenFrame';
+import { Skeleton } from '../../components/shared/Skeleton';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { getMonth, getToday } from '../../lib/dates';
+import { getMonthAfterSave } from '../../lib/schedule';
+import type { RootScreenProps } from '../../navigation/routes';
 
-export function ScheduleScreen(): ReactNode {
-  return null;
+/** iOS cannot present the sheet while the action menu is still being dismissed. */
+const SHEET_DELAY_MS = Platform.OS === 'ios' ? 500 : 0;
+
+export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'>): ReactNode {
+  const { t } = useTranslation();
+  const [month, setMonth] = useState(() => getMonth(getToday()));
+  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<{ item?: Occurrence } | null>(null);
+  const query = useScheduleMonth(month);
+  const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
+  const occurrences = query.data?.items ?? [];
+  const defaultDate = month === getMonth(getToday()) ? getToday() : `${month}-01`;
+  const openEmptySheet = (): void => setSheet({});
+
+  const action = route.params?.action;
+  useEffect(() => {
+    if (action !== 'add') {
+      return;
+    }
+    const timer = setTimeout(() => {
+      setSheet({});
+      navigation.setParams({ action: undefined });
+    }, SHEET_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [action, navigation]);
+
+  function showMonth(nextMonth: string): void {
+    setMonth(nextMonth);
+    setSelectedDate(null);
+  }
+
+  const header = (
+    <>
+      {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
+      <MonthCalendar
+        month={month}
+        occurrences={occurrences}
+        selectedDate={selectedDate}
+        onChangeMonth={showMonth}
+        onSelectDate={setSelectedDate}
+      />
+      <ScheduleHeading
+        month={month}
+        totalKrw={occurrences.length > 0 ? query.data?.totalKrw : undefined}
+        selectedDate={selectedDate}
+        onClearDate={() => setSelectedDate(null)}
+      />
+    </>
+  );
+
+  return (
+    <ScreenFrame
+      title={t('schedule.title')}
+      headerIconAction={{ icon: 'add', label: t('schedule.add'), onPress: openEmptySheet }}
+    >
+      <OccurrenceList
+        occurrences={selectedDate ? occurrences.filter(({ date }) => date === selectedDate) : occurrences}
+        header={header}
+        placeholder={
+          <QueryView query={query} skeleton={<Skeleton rowCounts={[3]} />}>
+            {() => (
+              <Card>
+                <AddScheduleRow
+                  title={t(`schedule.empty.${selectedDate ? 'day' : 'month'}`)}
+                  onPress={openEmptySheet}
+                />
+              </Card>
+            )}
+          </QueryView>
+        }
+        refreshControl={refreshControl}
+        onEdit={(item) => setSheet({ item })}
+      />
+      {sheet && (
+        <ScheduleItemSheet
+          item={sheet.item}
+          defaultDate={selectedDate ?? defaultDate}
+          onSaved={(values) => showMonth(getMonthAfterSave(values, month))}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </ScreenFrame>
+  );
 }

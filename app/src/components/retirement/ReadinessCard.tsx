@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { RetirementPlan } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useTheme } from '../../theme/ThemeContext';
+import { spacing } from '../../theme/tokens';
+import { AppText } from '../shared/AppText';
+import { HeaderCard } from '../shared/HeaderCard';
+import { ReadinessRing } from './ReadinessRing';
+
+const MIN_ROW_LAYOUT_WIDTH = 340;
+const MAX_LARGE_AMOUNT_LENGTH = 11;
+
+export function ReadinessCard({ plan, isUpdating }: { plan: RetirementPlan; isUpdating: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw } = useFormatters();
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const { readinessPct, gapKrw, projectedMonthlyKrw, targetAge, endAge } = plan;
+  const isStacked = width / fontScale < MIN_ROW_LAYOUT_WIDTH;
+  const align = isStacked ? 'center' : undefined;
+  const gapText = gapKrw === '0' ? t('retirement.noGap') : formatKrw(gapKrw);
+  return (
+    <HeaderCard>
+      <View style={[styles.result, !isStacked && styles.row]}>
+        <ReadinessRing readinessPct={readinessPct} />
+        <View accessible aria-live="polite" style={styles.figures}>
+          <AppText variant="secondary" color="onSurfaceVariant" align={align}>
+            {t('retirement.gap')}
+          </AppText>
+          <AppText
+            variant={gapText.length > MAX_LARGE_AMOUNT_LENGTH ? 'cardTitle' : 'question'}
+            color="amount"
+            align={align}
+          >
+            {gapText}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant" align={align}>
+            {t('retirement.projection', { amount: formatKrw(projectedMonthlyKrw), targetAge, endAge })}
+          </AppText>
+        </View>
+      </View>
+      {isUpdating && (
+        <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} style={styles.spinner} />
+      )}
+    </HeaderCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  result: { alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  figures: { flexShrink: 1, gap: spacing.xxs },
+  spinner: { position: 'absolute', top: spacing.md, right: spacing.md },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTheme } from '../../theme/ThemeContext';
+import { sizes } from '../../theme/tokens';
+import type { SliderProps } from './Slider';
+
+/** The browser's own control, because the package's web slider cannot be operated with a keyboard. */
+export function Slider({ label, value, valueText, range, onChange }: SliderProps): ReactNode {
+  const { colors, scheme } = useTheme();
+  return (
+    <input
+      type="range"
+      aria-label={label}
+      aria-valuetext={valueText}
+      {...range}
+      value={value}
+      onChange={({ target }) => onChange(target.valueAsNumber)}
+      style={{ width: '100%', height: sizes.touchTarget, margin: 0, accentColor: colors.primary, colorScheme: scheme }}
+    />
+  );
+}

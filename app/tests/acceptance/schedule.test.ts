@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '../support/app';
+import { launchAsMember } from '../support/journeys';
+
+/** Adds "Rent" on the next January 31, and leaves the calendar on the February after it. */
+async function addMonthlyItemFromJanuary31() {
+  await launchAsMember('empty', 'schedule');
+  await screen.findByText('Nothing this month');
+  while (!screen.queryByText(/^January \d{4}$/)) {
+    await pressButton('Next month');
+  }
+  await pressButton(/, Jan 31/);
+  await pressButton('Add schedule');
+  await fillField('Title', 'Rent');
+  await pressControl('radio', 'Every month');
+  await fillField('Amount (optional)', '700000');
+  await pressButton('Save');
+  await screen.findByText('Schedule saved');
+  await pressButton('Next month');
+}
+
+it('repeats an item from January 31 on the last day of shorter months', async () => {
+  await addMonthlyItemFromJanuary31();
+
+  expect(await screen.findByLabelText(/Feb 2[89], .*Added by you$/)).toBeOnTheScreen();
+  await pressButton('Next month');
+  expect(await screen.findByLabelText(/Mar 31, .*Added by you$/)).toBeOnTheScreen();
+  await pressButton('Next month');
+  expect(await screen.findByLabelText(/Apr 30, .*Added by you$/)).toBeOnTheScreen();
+});
+
+it('changes every repeat and keeps the 31st when a later repeat is edited', async () => {
+  await addMonthlyItemFromJanuary31();
+
+  await pressButton(/Rent/);
+  await fillField('Amount (optional)', '750000');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Total ₩750,000')).toBeOnTheScreen();
+  await pressButton('Next month');
+  expect(await screen.findByLabelText(/Mar 31, .*Added by you$/)).toBeOnTheScreen();
+  expect(screen.getByText('Total ₩750,000')).toBeOnTheScreen();
+});

@@ -1,0 +1,126 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../support/app';
+import { createDeferred, createProblem } from '../support/stubApi';
+import { launchStubbedMember } from '../support/stubbedApp';
+
+const PLAN = {
+  currentAge: 40,
+  targetAge: 60,
+  endAge: 90,
+  targetMonthlyKrw: '2000000',
+  publicPensionMonthlyKrw: '0',
+  pensionKrw: '120000000',
+  investmentKrw: '0',
+  countedKrw: '120000000',
+  payoutMonthCount: 360,
+  drawdownMonthlyKrw: '333333',
+  projectedMonthlyKrw: '333333',
+  readinessPct: 17,
+  gapKrw: '1666667',
+  monthlySavingKrw: '2500000',
+  nationalPensionAge: 65,
+  yearsBeforeNationalPension: 5,
+};
+
+const OVERVIEW = {
+  currentAge: 40,
+  minTargetAge: 50,
+  maxTargetAge: 80,
+  plan: PLAN,
+  isSaved: true,
+  countedKrw: '120000000',
+  countedItems: [{ id: 'asset-1', category: 'pension', name: 'Company pension', nameEn: null, amountKrw: '120000000' }],
+  areContractsIncluded: true,
+};
+
+function openRetirement({ overview = {}, previewPlan = jest.fn(() => PLAN) } = {}) {
+  return launchStubbedMember('retirement', {
+    'GET /retirement': () => ({ ...OVERVIEW, ...overview }),
+    'POST /retirement/preview': previewPlan,
+  });
+}
+
+it('previews only the value at which a slider stops', async () => {
+  const previewPlan = jest.fn(() => ({ ...PLAN, readinessPct: 20 }));
+  await openRetirement({ previewPlan });
+  const slider = await screen.findByLabelText('Retire at, slider');
+
+  await act(async () => [62, 64, 65].forEach((age) => fireEvent(slider, 'valueChange', age)));
+
+  await screen.findByText('20%');
+  expect(previewPlan.mock.calls.map(([{ body }]) => JSON.parse(body).targetAge)).toEqual([65]);
+});
+
+it('keeps the newer result when an earlier response arrives late', async () => {
+  const lateResponse = createDeferred();
+  const previewPlan = jest.fn(() => ({ ...PLAN, readinessPct: 25 })).mockReturnValueOnce(lateResponse.promise);
+  await openRetirement({ previewPlan });
+  await fillField('Retire at', '65');
+  await waitFor(() => expect(previewPlan).toHaveBeenCalled());
+  await fillField('Retire at', '70');
+  await screen.findByText('25%');
+
+  await act(async () => lateResponse.resolve({ ...PLAN, readinessPct: 20 }));
+
+  expect(screen.getByText('25%')).toBeOnTheScreen();
+});
+
+it('keeps the last result after a failed preview until a retry succeeds', async () => {
+  const previewPlan = jest
+    .fn(() => ({ ...PLAN, readinessPct: 20 }))
+    .mockReturnValueOnce(createProblem(500, 'INTERNAL_ERROR'));
+  await openRetirement({ previewPlan });
+  await fillField('Retire at', '65');
+  await screen.findByText('This result is from before your last change');
+  expect(screen.getByText('17%')).toBeOnTheScreen();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('20%')).toBeOnTheScreen();
+});
+
+it('refuses a target age outside the range at its field', async () => {
+  await openRetirement({ overview: { isSaved: false } });
+
+  await fillField('Retire at', '49');
+
+  expect(await screen.findByText('Enter an age from 50 to 80.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save plan' })).toBeDisabled();
+});
+
+it('asks before unsaved changes are discarded', async () => {
+  await openRetirement();
+  await fillField('Monthly income goal', '3000000');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Leave without finishing?')).toBeOnTheScreen();
+});
+
+it('lists what was counted', async () => {
+  await openRetirement();
+
+  await pressButton(/What we counted/);
+
+  expect(screen.getByText('Company pension')).toBeOnTheScreen();
+});
+
+it('leads to linking or an IRP when nothing is counted', async () => {
+  await openRetirement({ overview: { countedItems: [] } });
+
+  expect(await screen.findByRole('button', { name: 'Link institution' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open an IRP' })).toBeOnTheScreen();
+});
+
+it('offers no choice of target age at 79', async () => {
+  await openRetirement({ overview: { currentAge: 79, minTargetAge: 80, plan: { ...PLAN, targetAge: 80 } } });
+
+  expect(await screen.findByText(/^Your plan starts at 80/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Retire at')).toBeNull();
+});
+
+it('explains the age limit from 80', async () => {
+  await openRetirement({ overview: { currentAge: 80, minTargetAge: 81, plan: null } });
+
+  expect(await screen.findByText('This planner is for members under 80')).toBeOnTheScreen();
+});

@@ -1,0 +1,144 @@
+import { act, screen } from '@testing-library/react-native';
+import { getMonth, getToday } from '../../src/lib/dates';
+import { fillField, pressButton } from '../support/app';
+import { createProblem, LOAN } from '../support/stubApi';
+import { launchStubbedMember } from '../support/stubbedApp';
+
+const MONTH = getMonth(getToday());
+
+const RENT = {
+  id: 'item-1',
+  source: 'user',
+  contractId: null,
+  contractType: null,
+  contractEvent: null,
+  title: 'Rent',
+  titleEn: null,
+  date: `${MONTH}-28`,
+  originalDate: '2025-01-31',
+  amountKrw: '700000',
+  repeat: 'monthly',
+  isOverdue: false,
+};
+
+const REPAYMENT = {
+  ...RENT,
+  id: 'loan-1:installment',
+  source: 'contract',
+  contractId: LOAN.id,
+  contractType: 'loan',
+  contractEvent: 'installment',
+  title: LOAN.productName,
+  titleEn: LOAN.productNameEn,
+  date: `${MONTH}-12`,
+  amountKrw: '356000',
+  isOverdue: true,
+};
+
+function openSchedule(handlers = {}, path = 'schedule') {
+  return launchStubbedMember(path, {
+    'GET /schedule': () => ({ items: [REPAYMENT, RENT], totalKrw: '1056000' }),
+    ...handlers,
+  });
+}
+
+it('narrows the list to the pressed day', async () => {
+  await openSchedule();
+
+  await pressButton(/ 28, .*Added by you$/);
+
+  expect(screen.getByText('Rent')).toBeOnTheScreen();
+  expect(screen.queryByText('Policy Loan')).toBeNull();
+});
+
+it('returns to the current month', async () => {
+  await openSchedule();
+  await pressButton('Previous month');
+
+  await pressButton('Today');
+
+  expect(screen.getByText('This month')).toBeOnTheScreen();
+});
+
+it('opens the contract of an overdue installment', async () => {
+  const getContract = jest.fn(() => createProblem(404, 'NOT_FOUND'));
+  await openSchedule({ 'GET /contracts/loan-1': getContract });
+
+  await pressButton(/Repayment · Overdue/);
+
+  expect(getContract).toHaveBeenCalled();
+  expect(screen.queryByText('Edit schedule')).toBeNull();
+});
+
+it('shows the original date and the repeat rules in an edit', async () => {
+  await openSchedule();
+
+  await pressButton(/Rent/);
+
+  expect(screen.getByText('Jan 31, 2025')).toBeOnTheScreen();
+  expect(screen.getByText('Your changes apply to every repeat.')).toBeOnTheScreen();
+  expect(screen.getByText('In a month without day 31, it falls on the last day.')).toBeOnTheScreen();
+});
+
+it('shows each error at its field', async () => {
+  await openSchedule({}, 'schedule?action=add');
+  await fillField('Amount (optional)', '-500');
+
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter a title.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter the amount without a minus sign.')).toBeOnTheScreen();
+});
+
+it('sends the same id when a failed save is retried', async () => {
+  const createItem = jest.fn(() => RENT).mockReturnValueOnce(createProblem(500, 'INTERNAL_ERROR'));
+  await openSchedule({ 'POST /schedule': createItem });
+  await pressButton('Add schedule');
+  await fillField('Title', 'Rent');
+  await pressButton('Save');
+  await screen.findByText(/^Something went wrong/);
+
+  await pressButton('Save');
+
+  await screen.findByText('Schedule saved');
+  const [firstId, secondId] = createItem.mock.calls.map(([{ body }]) => JSON.parse(body).id);
+  expect(firstId).toHaveLength(36);
+  expect(secondId).toBe(firstId);
+});
+
+it('keeps typed input when the member declines to discard it', async () => {
+  await openSchedule();
+  await pressButton('Add schedule');
+  await fillField('Title', 'Tuition');
+
+  await pressButton('Close');
+  await pressButton('Keep going');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Tuition');
+});
+
+it('deletes an item after confirmation', async () => {
+  let items = [RENT];
+  await openSchedule({
+    'GET /schedule': () => ({ items, totalKrw: '0' }),
+    'DELETE /schedule/item-1': () => {
+      items = [];
+      return new Response(null, { status: 204 });
+    },
+  });
+  await pressButton(/Rent/);
+
+  await pressButton('Delete schedule');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Nothing this month')).toBeOnTheScreen();
+});
+
+it('disables saving while offline', async () => {
+  const device = await openSchedule();
+  await pressButton(/Rent/);
+
+  await act(async () => device.network.disconnect());
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
