@@ -1,6 +1,55 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { OpenedCertificate } from '../lib/certificates/certificateTypes';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { ASSETS_KEY } from './assets';
+import { useBiometricsApi } from './biometrics';
 import { readData } from './http/apiClient';
+import { UNCACHED_QUERY_OPTIONS } from './queryClient';
+import type { AssetOverview, Connection, ConsentRequest, InstitutionList } from './types';
+
+interface ConsentApi {
+  consentWithPin: (pin: string) => Promise<void>;
+  consentWithBiometrics: (promptMessage: string) => Promise<void>;
+  consentWithCertificate: (certificate: OpenedCertificate) => Promise<void>;
+}
+
+/** Uncached, because `consentUntil` depends on today's date. */
+export function useInstitutions(): UseQueryResult<InstitutionList> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    ...UNCACHED_QUERY_OPTIONS,
+    queryKey: ['institutions'],
+    queryFn: () => readData(memberApi.GET('/connections/institutions')),
+  });
+}
+
+export function useConsentApi(institutionCodes: string[]): ConsentApi {
+  const { memberApi, queryClient } = useRuntime();
+  const { sendWithProof } = useBiometricsApi();
+  const reloadAssets = useReloadAssets();
+
+  async function requestChallenge(): Promise<string> {
+    const { challenge } = await readData(memberApi.POST('/connections/challenges', { body: { institutionCodes } }));
+    return challenge;
+  }
+
+  async function sendConsent(confirmation: Omit<ConsentRequest, 'institutionCodes'>): Promise<void> {
+    const { items } = await readData(memberApi.POST('/connections', { body: { institutionCodes, ...confirmation } }));
+    // Starts the overview's polling even if the reload fails.
+    queryClient.setQueryData<AssetOverview>(ASSETS_KEY, (overview) => overview && replaceConnections(overview, items));
+    void reloadAssets();
+  }
+
+  return {
+    consentWithPin: (pin) => sendConsent({ pin }),
+    consentWithBiometrics: async (promptMessage) =>
+      sendWithProof(await requestChallenge(), promptMessage, (biometricProof) => sendConsent({ biometricProof })),
+    async consentWithCertificate({ certificate, signText }) {
+      const challenge = await requestChallenge();
+      await sendConsent({ certificateProof: { certificate, challenge, signature: signText(challenge) } });
+    },
+  };
+}
 
 /** Starts a sync of every institution whose consent is valid. */
 export function useSyncConnections(): UseMutationResult<unknown, Error, void> {
@@ -18,10 +67,27 @@ export function useSyncConnection(id: string): UseMutationResult<unknown, Error,
   });
 }
 
+export function useUnlinkConnection(id: string): () => Promise<void> {
+  const { memberApi } = useRuntime();
+  const reloadAssets = useReloadAssets();
+  return async () => {
+    await readData(memberApi.DELETE('/connections/{id}', { params: { path: { id } } }));
+    void reloadAssets();
+  };
+}
+
 function useReloadAssets(): () => Promise<void> {
   const { queryClient } = useRuntime();
   return async () => {
     void queryClient.invalidateQueries({ queryKey: ['retirement'] });
-    await queryClient.invalidateQueries({ queryKey: ['assets'] });
+    await queryClient.invalidateQueries({ queryKey: ASSETS_KEY });
+  };
+}
+
+function replaceConnections(overview: AssetOverview, connections: Connection[]): AssetOverview {
+  const getNetKrw = (id: string): string => overview.connections.find((known) => known.id === id)?.netKrw ?? '0';
+  return {
+    ...overview,
+    connections: connections.map((connection) => ({ ...connection, netKrw: getNetKrw(connection.id) })),
   };
 }

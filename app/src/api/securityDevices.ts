@@ -1,5 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getOtpStorageKey } from '../runtime/CredentialStorage';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { useAuthState } from '../state/authStore';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
 import type { CodeSubmission, OtpSecret, SecurityDevice, SecurityDeviceList, Verification } from './types';
@@ -39,7 +41,8 @@ export function useInstalledOtp(securityDeviceId: string): UseQueryResult<string
 }
 
 export function useRegistrationApi(): RegistrationApi {
-  const { memberApi, services, queryClient } = useRuntime();
+  const { memberApi, services, queryClient, credentials } = useRuntime();
+  const { userId } = useAuthState();
 
   async function completeRegistration(securityDeviceId: string, code?: string): Promise<void> {
     await readData(memberApi.POST('/security-devices/registration/complete', { body: { securityDeviceId, code } }));
@@ -57,14 +60,13 @@ export function useRegistrationApi(): RegistrationApi {
       await services.secureStorage?.setItem(getOtpStorageKey(securityDeviceId), uri);
       const previousDevices = queryClient.getQueryData<SecurityDeviceList>(SECURITY_DEVICES_KEY);
       await completeRegistration(securityDeviceId);
+      if (userId !== null) {
+        await credentials.saveOtpId(userId, securityDeviceId);
+      }
       const replacedOtp = previousDevices?.items.find(({ kind }) => kind === 'digital_otp');
       if (replacedOtp) {
         await services.secureStorage?.removeItem(getOtpStorageKey(replacedOtp.id));
       }
     },
   };
-}
-
-function getOtpStorageKey(securityDeviceId: string): string {
-  return `ondam.otp.${securityDeviceId}`;
 }

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeletionPolling } from '../api/deletionRequests';
 import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useAuthState } from '../state/authStore';
@@ -11,16 +12,23 @@ import { StackNavigator } from './StackNavigator';
 export function AppNavigation(): ReactNode {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
-  const { hasSessionExpired } = useAuthState();
+  const { hasSessionExpired, isAccountClosed } = useAuthState();
   const { crashReporter } = useRuntime().services;
   const navigationRef = useNavigationContainerRef();
   useConnectionRecovery();
+  useDeletionPolling();
 
   useEffect(() => {
     if (hasSessionExpired) {
       navigationRef.navigate('SignIn');
     }
   }, [hasSessionExpired, navigationRef]);
+
+  useEffect(() => {
+    if (isAccountClosed) {
+      navigationRef.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'AccountClosed' }] });
+    }
+  }, [isAccountClosed, navigationRef]);
 
   function recordScreen(): void {
     const route = navigationRef.getCurrentRoute();

@@ -18,6 +18,7 @@ import { LinkInstitutionsScreen } from '../screens/connections/LinkInstitutionsS
 import { ContractDetailScreen } from '../screens/contracts/ContractDetailScreen';
 import { ChangePinScreen } from '../screens/credentials/ChangePinScreen';
 import { EnableBiometricsScreen } from '../screens/credentials/EnableBiometricsScreen';
+import { AccountClosedScreen } from '../screens/deletion-requests/AccountClosedScreen';
 import { DataDeletionScreen } from '../screens/deletion-requests/DataDeletionScreen';
 import { NotFoundScreen } from '../screens/home/NotFoundScreen';
 import { IrpApplicationScreen } from '../screens/irp/IrpApplicationScreen';
@@ -46,7 +47,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function StackNavigator(): ReactNode {
   const { t } = useTranslation();
-  const { userId, signInCount } = useAuthState();
+  const { userId, signInCount, isAccountClosed } = useAuthState();
   return (
     <Stack.Navigator screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -54,6 +55,7 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
+      {isAccountClosed && <Stack.Screen name="AccountClosed" component={AccountClosedScreen} />}
 
       {/* A new key removes these screens, which returns the member to where the sign-in began. */}
       <Stack.Group navigationKey={`sign-in-${signInCount}`}>

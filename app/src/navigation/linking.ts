@@ -35,6 +35,7 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   Schedule: 'schedule',
   Retirement: 'retirement',
   DataDeletion: 'security/deletion',
+  AccountClosed: 'account-closed',
 
   Security: 'security',
   Devices: 'security/devices',

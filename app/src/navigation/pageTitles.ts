@@ -27,6 +27,7 @@ export const PAGE_TITLE_KEYS = {
   Schedule: 'schedule.title',
   Retirement: 'retirement.title',
   DataDeletion: 'deletion.title',
+  AccountClosed: 'deletion.farewell.title',
   Security: 'security.title',
   Devices: 'security.devices.title',
   LoginHistory: 'security.history.title',

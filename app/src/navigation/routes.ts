@@ -44,6 +44,7 @@ export type RootStackParamList = {
   Schedule: { action: 'add' } | undefined;
   Retirement: undefined;
   DataDeletion: undefined;
+  AccountClosed: undefined;
 
   Security: undefined;
   Devices: undefined;

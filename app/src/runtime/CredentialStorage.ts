@@ -5,11 +5,16 @@ const USER_ID_KEY = 'ondam.userId';
 const IS_DEVICE_REGISTERED_KEY = 'ondam.isDeviceRegistered';
 const IS_COOKIE_MARKED_KEY = 'ondam.isCookieMarkedForRevocation';
 const DEVICE_ID_KEY = 'ondam.deviceId';
+const OTP_ID_KEY_PREFIX = 'ondam.otpId.';
 
 const TOKEN_NAMES = ['accessToken', 'refreshToken', 'deviceToken'] as const;
 type TokenName = (typeof TOKEN_NAMES)[number];
 
 export type StoredSession = Pick<Tokens, 'userId'> & Partial<Tokens>;
+
+export function getOtpStorageKey(securityDeviceId: string): string {
+  return `ondam.otp.${securityDeviceId}`;
+}
 
 /**
  * Tokens go to the secure store, where there is one. Plain storage records only that they exist: browsers cannot
@@ -77,6 +82,23 @@ export class CredentialStorage {
 
   eraseDeviceRegistration(): Promise<void> {
     return this.services.plainStorage.removeItem(IS_DEVICE_REGISTERED_KEY);
+  }
+
+  async eraseDeviceToken(): Promise<void> {
+    await this.services.secureStorage?.removeItem('ondam.deviceToken');
+  }
+
+  /** The secure store cannot list its keys, so `eraseOtp` needs this record. */
+  saveOtpId(userId: string, securityDeviceId: string): Promise<void> {
+    return this.services.plainStorage.setItem(OTP_ID_KEY_PREFIX + userId, securityDeviceId);
+  }
+
+  async eraseOtp(userId: string): Promise<void> {
+    const securityDeviceId = await this.readMarker(OTP_ID_KEY_PREFIX + userId);
+    if (securityDeviceId !== null) {
+      await this.services.secureStorage?.removeItem(getOtpStorageKey(securityDeviceId));
+      await this.services.plainStorage.removeItem(OTP_ID_KEY_PREFIX + userId);
+    }
   }
 
   /** What every sign-in on this device sends beside its credential. */

@@ -49,6 +49,11 @@ export class OfflineCache {
     ]);
   }
 
+  /** The cache stays open, so later responses fill it again. */
+  async eraseEntries(): Promise<void> {
+    await this.services.plainStorage.removeItem(CACHE_STORAGE_KEY).catch(() => undefined);
+  }
+
   private closeCache(): void {
     this.unsubscribe?.();
     this.openUserId = null;

@@ -6,6 +6,7 @@ import type { Tokens } from '../api/types';
 import { ApiError } from '../lib/apiError';
 import type { AuthStore } from '../state/authStore';
 import type { CredentialStorage, StoredSession } from './CredentialStorage';
+import type { DeletionTracker } from './DeletionTracker';
 import type { OfflineCache } from './OfflineCache';
 
 interface SessionDependencies {
@@ -14,6 +15,7 @@ interface SessionDependencies {
   memberApi: ApiClient;
   credentials: CredentialStorage;
   offlineCache: OfflineCache;
+  deletionTracker: DeletionTracker;
   queryClient: QueryClient;
   authStore: AuthStore;
 }
@@ -50,6 +52,7 @@ export class SessionManager {
       userId: tokens.userId,
       isDeviceRegistered: isDeviceRegistered || tokens.hasNewDeviceToken,
       hasSessionExpired: false,
+      isAccountClosed: false,
       signInCount: signInCount + 1,
     }));
   }
@@ -99,16 +102,24 @@ export class SessionManager {
   }
 
   private async openSession(tokens: StoredSession): Promise<void> {
-    const { transport, publicApi, credentials, offlineCache, authStore } = this.dependencies;
+    const { transport, publicApi, credentials, offlineCache } = this.dependencies;
     this.session = new MemberSession(tokens, {
       transport,
       requestTokens: (refreshToken) => readData(publicApi.POST('/auth/refresh', { body: { refreshToken } })),
       onRefreshed: (newTokens) => credentials.saveTokens(newTokens),
-      onExpired: () => {
-        authStore.setState({ hasSessionExpired: true });
-        return this.endSession();
-      },
+      onExpired: () => this.endRefusedSession(tokens.userId),
     });
     await offlineCache.openCache(tokens.userId);
+  }
+
+  private async endRefusedSession(userId: string): Promise<void> {
+    const { deletionTracker, authStore } = this.dependencies;
+    if (deletionTracker.isClosureExpected()) {
+      authStore.setState({ isAccountClosed: true, isDeviceRegistered: false });
+      await Promise.all([this.endSession(), deletionTracker.eraseCredentials(userId)]);
+    } else {
+      authStore.setState({ hasSessionExpired: true });
+      await this.endSession();
+    }
   }
 }

@@ -8,10 +8,12 @@ import { createI18n } from '../i18n/createI18n';
 import type { DeviceServices } from '../services/deviceServices';
 import { type AuthStore, createAuthStore } from '../state/authStore';
 import { type ConnectionStore, createConnectionStore } from '../state/connectionStore';
+import { createDeletionStore, type DeletionStore } from '../state/deletionStore';
 import { createLaunchStore, type LaunchStore } from '../state/launchStore';
 import { createPreferencesStore, type PreferencesStore } from '../state/preferencesStore';
 import { CertificateStorage } from './CertificateStorage';
 import { CredentialStorage } from './CredentialStorage';
+import { DeletionTracker } from './DeletionTracker';
 import { IdempotencyKeys } from './IdempotencyKeys';
 import { OfflineCache } from './OfflineCache';
 import { PickerRecovery } from './PickerRecovery';
@@ -38,6 +40,8 @@ export interface Runtime {
   idempotencyKeys: IdempotencyKeys;
   certificateStorage: CertificateStorage;
   pickerRecovery: PickerRecovery;
+  deletionTracker: DeletionTracker;
+  deletionStore: DeletionStore;
   launchStore: LaunchStore;
   authStore: AuthStore;
   connectionStore: ConnectionStore;
@@ -55,6 +59,7 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   const authStore = createAuthStore();
   const connectionStore = createConnectionStore();
   const preferencesStore = createPreferencesStore(services.plainStorage);
+  const deletionStore = createDeletionStore(services.plainStorage);
   const queryClient = createQueryClient();
 
   const transport = createTransport(services.network, (isApiReachable) => connectionStore.setState({ isApiReachable }));
@@ -62,12 +67,23 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   const memberApi = createApiClient(apiUrl, (request) => sessionManager.getSession().sendRequest(request));
   const credentials = new CredentialStorage(services);
   const offlineCache = new OfflineCache(services, queryClient);
+  const certificateStorage = new CertificateStorage(services.secureStorage);
+  const deletionTracker = new DeletionTracker({
+    services,
+    queryClient,
+    credentials,
+    offlineCache,
+    certificateStorage,
+    preferencesStore,
+    deletionStore,
+  });
   const sessionManager = new SessionManager({
     transport,
     memberApi,
     publicApi,
     credentials,
     offlineCache,
+    deletionTracker,
     queryClient,
     authStore,
   });
@@ -77,12 +93,14 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     const hasSignedOut = previousState.userId !== null && state.userId === null;
     if (hasSignedOut) {
       services.pdfViewer.deleteCopy();
+      deletionTracker.stopTracking();
     }
   });
 
   async function restoreState(): Promise<void> {
     await Promise.all([
       preferencesStore.persist.rehydrate(),
+      deletionStore.persist.rehydrate(),
       sessionManager.restoreSession(),
       runLaunchCheck({ services, publicApi, credentials, launchStore }),
     ]);
@@ -98,8 +116,10 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     credentials,
     sessionManager,
     idempotencyKeys: new IdempotencyKeys(services),
-    certificateStorage: new CertificateStorage(services.secureStorage),
+    certificateStorage,
     pickerRecovery: new PickerRecovery(services, authStore),
+    deletionTracker,
+    deletionStore,
     launchStore,
     authStore,
     connectionStore,

@@ -9,6 +9,8 @@ interface AuthState {
   isDeviceRegistered: boolean;
   /** Whether the server, not the member, ended the last sign-in. */
   hasSessionExpired: boolean;
+  /** Whether the last sign-in ended because the account was closed. */
+  isAccountClosed: boolean;
   /** Increases with every sign-in, which closes the screens that led to it. */
   signInCount: number;
 }
@@ -21,6 +23,7 @@ export function createAuthStore(): AuthStore {
     userId: null,
     isDeviceRegistered: false,
     hasSessionExpired: false,
+    isAccountClosed: false,
     signInCount: 0,
   }));
 }

@@ -38,7 +38,7 @@ export function ContractCard({ contract }: { contract: Contract }): ReactNode {
         <ListRow
           leading={<IconTile {...getContractAppearance(contract)} />}
           title={productName}
-          subtitle={contract.contractNo}
+          subtitle={contract.isRetained ? `${contract.contractNo}\n${t('deletion.keptUnderLaw')}` : contract.contractNo}
           trailing={<ContractStatusBadge status={contract.status} />}
         />
         <SplitRow>

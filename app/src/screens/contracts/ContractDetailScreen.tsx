@@ -44,6 +44,9 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
       <PendingTransactionBanners contractId={contract.id} />
       <ContractHeaderCard contract={contract} terms={detailQuery.data?.terms} />
       {contract.status !== 'active' && <Banner message={t(`contracts.statusNotice.${contract.status}`)} />}
+      {contract.isRetained && (
+        <Banner icon="archive" title={t('deletion.keptUnderLaw')} message={t('deletion.retainedContract')} />
+      )}
       <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
         {(detail) => (
           <>

@@ -42,6 +42,12 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>): Rea
           title={t('permissions.title')}
           onPress={() => navigation.navigate('Permissions')}
         />
+        <SettingsRow
+          icon="trash"
+          tone="error"
+          title={t('deletion.title')}
+          onPress={() => navigation.navigate('DataDeletion')}
+        />
       </Card>
     </Screen>
   );

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Institution } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Avatar } from '../shared/Avatar';
+import { Badge } from '../shared/Badge';
+import { ListRow } from '../shared/ListRow';
+
+interface InstitutionRowProps {
+  institution: Institution;
+  isLinked: boolean;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function InstitutionRow({ institution, isLinked, isSelected, onToggle }: InstitutionRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { selectTranslation } = useFormatters();
+  const name = selectTranslation(institution.name, institution.nameEn);
+  const avatar = <Avatar name={name} code={institution.code} />;
+  if (isLinked) {
+    return (
+      <ListRow leading={avatar} title={name} trailing={<Badge label={t('connections.linked')} tone="success" />} />
+    );
+  }
+  return (
+    <ListRow
+      role="checkbox"
+      aria-checked={isSelected}
+      leading={avatar}
+      title={name}
+      trailingIcon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      trailingIconColor={isSelected ? 'primary' : 'outline'}
+      onPress={onToggle}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
+import { getFontFamily } from '../../theme/fontFamilies';
+import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { TEXT_VARIANTS } from '../../theme/typography';
+import { Icon } from '../shared/Icon';
+import { IconButton } from '../shared/IconButton';
+
+const MAX_SEARCH_LENGTH = 50;
+
+interface SearchFieldProps {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const fontFamily = getFontFamily(useLanguage(), 'regular');
+  return (
+    <View style={styles.field}>
+      <Icon name="search" color="onSurfaceVariant" />
+      <TextInput
+        aria-label={t('connections.select.search')}
+        placeholder={t('connections.select.search')}
+        value={value}
+        onChangeText={onChangeText}
+        maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        placeholderTextColor={colors.onSurfaceVariant}
+        keyboardAppearance={scheme}
+        style={[styles.input, { fontFamily }]}
+      />
+      {value !== '' && (
+        <IconButton icon="close-circle" label={t('connections.select.clearSearch')} onPress={() => onChangeText('')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    padding: spacing.sm,
+    borderRadius: radius.control,
+    fontSize: TEXT_VARIANTS.body.style.fontSize,
+    color: colors.onSurface,
+    outlineColor: colors.primary,
+  },
+}));
