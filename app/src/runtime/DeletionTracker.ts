@@ -34,7 +34,10 @@ export class DeletionTracker {
   }
 
   stopTracking(): void {
-    void this.dependencies.deletionStore.setState({ trackedRequest: null });
+    const { deletionStore } = this.dependencies;
+    if (deletionStore.getState().trackedRequest) {
+      void deletionStore.setState({ trackedRequest: null });
+    }
   }
 
   /** The server refuses the tokens of a closed account with the same code as expired ones. */

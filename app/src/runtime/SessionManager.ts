@@ -81,9 +81,10 @@ export class SessionManager {
 
   /** Removes the member's tokens and data from this device. */
   async endSession(): Promise<void> {
-    const { credentials, offlineCache, queryClient, authStore } = this.dependencies;
+    const { credentials, offlineCache, deletionTracker, queryClient, authStore } = this.dependencies;
     this.session?.close();
     this.session = null;
+    deletionTracker.stopTracking();
     authStore.setState({ userId: null });
     queryClient.clear();
     await Promise.all([offlineCache.eraseCache(), credentials.eraseSession()]);

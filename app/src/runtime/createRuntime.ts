@@ -93,7 +93,6 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
     const hasSignedOut = previousState.userId !== null && state.userId === null;
     if (hasSignedOut) {
       services.pdfViewer.deleteCopy();
-      deletionTracker.stopTracking();
     }
   });
 

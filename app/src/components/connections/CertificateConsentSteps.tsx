@@ -32,7 +32,7 @@ export function CertificateConsentSteps({ onOpened, onStepBack }: CertificateCon
   }
   if (!bundle) {
     return (
-      <PermissionGuard requestedNames={['storage']}>
+      <PermissionGuard requestedNames={['storage']} onStepBack={onStepBack}>
         <CertificateFileStep
           title={t('signIn.methods.joint_cert')}
           description={t('connections.consent.chooseCertificate')}

@@ -1,0 +1,73 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
+import { finishSyncs, getPersonalData, setInstitutionFailure } from '../../../dev/testing/assets';
+import { createCustomer, enrollCustomer, PIN, runJobs } from '../../../dev/testing/backend';
+import { CERTIFICATE_PASSWORD, downloadCertificate } from '../../../dev/testing/credentials';
+import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '../support/app';
+import { launchAsMember } from '../support/journeys';
+import { createTestDevice } from '../support/testDevice';
+
+async function openConsentAfterRestart(device) {
+  screen.unmount();
+  await launchApp(device, 'connections/new');
+  await pressControl('checkbox', 'Hanbit Bank');
+  await pressButton('Link 1 institution');
+}
+
+it('links eight institutions with one consent, and retries the one that failed', async () => {
+  const { customer } = await launchAsMember('empty', 'connections/new');
+  await setInstitutionFailure(customer, 'BANK000903', '50001');
+  await pressButton('Select all');
+  await pressControl('tab', 'Cards');
+  await pressControl('checkbox', 'Hanbit Card');
+  await pressControl('checkbox', 'Ara Card');
+  await pressButton('Link 8 institutions');
+  await pressButton('Agree and link');
+  await pressDigits(PIN);
+  await screen.findByText(/of 8 linked/);
+  await finishSyncs(customer);
+  await screen.findByText('Not everything came through');
+  expect(screen.getByText('7 of 8 linked')).toBeOnTheScreen();
+  await setInstitutionFailure(customer, 'BANK000903', null);
+
+  await pressButton('Retry Garam Bank');
+  await screen.findByText(/Gathering your assets|Everything is linked/);
+  await runJobs(customer);
+
+  expect(await screen.findByText('8 of 8 linked')).toBeOnTheScreen();
+  expect(screen.getByText('−₩34,547,600')).toBeOnTheScreen();
+});
+
+it('confirms the consent by biometrics', async () => {
+  const customer = await createCustomer('empty');
+  const device = createTestDevice();
+  device.biometrics = createFakeBiometrics(device.secureStorage);
+  await storeSignIn(device, await enrollCustomer(customer));
+  await launchApp(device, 'security/biometrics');
+  await pressDigits(PIN);
+  await pressButton('Done');
+  await openConsentAfterRestart(device);
+
+  await pressButton('Agree and link');
+
+  expect(await screen.findByText(/of 1 linked/)).toBeOnTheScreen();
+  expect(await getPersonalData(customer)).toMatchObject({ connectionCount: 1 });
+});
+
+it('signs the consent with a registered joint certificate', async () => {
+  const { customer, device } = await launchAsMember('empty', 'security/certificates/add');
+  device.certificateFiles.pickedFile = await downloadCertificate(customer);
+  await pressButton('Choose files');
+  await fillField('Certificate password', CERTIFICATE_PASSWORD);
+  await pressButton('Next');
+  await pressDigits(PIN);
+  await pressButton('Done');
+  await openConsentAfterRestart(device);
+  await pressButton('Agree with a joint certificate');
+  await fillField('Certificate password', CERTIFICATE_PASSWORD);
+
+  await pressButton('Sign and link');
+
+  expect(await screen.findByText(/of 1 linked/)).toBeOnTheScreen();
+  expect(await getPersonalData(customer)).toMatchObject({ connectionCount: 1 });
+});

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { addSampleAssets, getPersonalData } from '../../../dev/testing/assets';
+import { PIN, runJobs } from '../../../dev/testing/backend';
+import { pressButton, pressDigits } from '../support/app';
+import { acceptTerms, createPin, launchAsMember, verifyIdentity } from '../support/journeys';
+
+it('check 12: a deletion request removes the asset and the schedule item', async () => {
+  const { customer } = await launchAsMember('empty', 'security');
+  await addSampleAssets(customer);
+  expect(await getPersonalData(customer)).toMatchObject({ assetCount: 3, scheduleItemCount: 1 });
+  await pressButton('Request data deletion');
+  await pressButton('Delete my data');
+
+  await pressDigits(PIN);
+  await screen.findByText('Request received');
+  await runJobs(customer);
+
+  expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
+  expect(await getPersonalData(customer)).toMatchObject({
+    assetCount: 0,
+    scheduleItemCount: 0,
+    deletionStates: ['done'],
+  });
+});
+
+it('lets a person join again on the device where they closed their account', async () => {
+  const { customer } = await launchAsMember('loan', 'security/deletion');
+  await pressButton('Close my account');
+  await pressButton('Delete and close');
+  await pressDigits(PIN);
+  await screen.findByText(/Request received|Your account is closed/);
+  await runJobs(customer);
+  await screen.findByText('Your account is closed');
+  await pressButton('Done');
+
+  await pressButton('Join');
+  await verifyIdentity(customer);
+  await acceptTerms();
+  await createPin(PIN);
+
+  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+});

@@ -1,0 +1,181 @@
+import { act, screen } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
+import { createProblem } from '../support/stubApi';
+import { launchStubbedMember } from '../support/stubbedApp';
+
+const INSTITUTION_LIST = {
+  items: [
+    { code: 'BANK1', name: '한빛은행', nameEn: 'Hanbit Bank', industry: 'bank' },
+    { code: 'BANK2', name: '누리은행', nameEn: 'Nuri Bank', industry: 'bank' },
+    { code: 'CARD1', name: '한빛카드', nameEn: 'Hanbit Card', industry: 'card' },
+  ],
+  consentUntil: '2099-01-10',
+  scope: 'all',
+};
+
+const CONNECTION = {
+  id: 'connection-1',
+  institutionCode: 'BANK1',
+  institutionName: '한빛은행',
+  institutionNameEn: 'Hanbit Bank',
+  industry: 'bank',
+  state: 'active',
+  consentUntil: '2099-01-03',
+  isRenewable: false,
+  isSyncing: false,
+  lastSyncAt: '2027-01-08T01:00:00Z',
+  netKrw: '0',
+};
+
+function createOverview(connections) {
+  return {
+    netWorthKrw: '0',
+    assetsKrw: '0',
+    debtsKrw: '0',
+    categories: [],
+    items: [],
+    connections,
+    areContractsIncluded: true,
+    photoId: null,
+    calculatedAt: '2027-01-08T01:00:00Z',
+  };
+}
+
+function launchWithConnections(path: string, connections = [], handlers = {}) {
+  return launchStubbedMember(path, {
+    'GET /connections/institutions': () => INSTITUTION_LIST,
+    'GET /assets': () => createOverview(connections),
+    ...handlers,
+  });
+}
+
+async function openConsent() {
+  await pressControl('checkbox', 'Hanbit Bank');
+  await pressButton('Link 1 institution');
+}
+
+async function giveConsent() {
+  await openConsent();
+  await pressButton('Agree and link');
+  await pressDigits('135790');
+}
+
+describe('linking', () => {
+  it('searches across industries', async () => {
+    await launchWithConnections('connections/new');
+
+    await fillField('Search by name', '한빛');
+
+    expect(screen.getByRole('checkbox', { name: 'Hanbit Card' })).toBeOnTheScreen();
+    expect(screen.queryByText('Nuri Bank')).toBeNull();
+  });
+
+  it('leaves a linked institution out of Select all', async () => {
+    await launchWithConnections('connections/new', [CONNECTION]);
+
+    await pressButton('Select all');
+
+    expect(screen.getByRole('button', { name: 'Link 1 institution' })).toBeEnabled();
+  });
+
+  it('is disabled offline', async () => {
+    const { network } = await launchWithConnections('connections/new');
+    await pressButton('Select all');
+
+    await act(async () => network.disconnect());
+
+    expect(screen.getByRole('button', { name: 'Link 2 institutions' })).toBeDisabled();
+  });
+
+  it('asks a minor to share deposits only', async () => {
+    await launchWithConnections('connections/new', [], {
+      'GET /connections/institutions': () => ({ ...INSTITUTION_LIST, scope: 'deposits' }),
+    });
+
+    await openConsent();
+
+    expect(screen.getByText('Deposit accounts and their balances')).toBeOnTheScreen();
+  });
+
+  it('opens re-verification when the PIN is locked', async () => {
+    await launchWithConnections('connections/new', [], { 'POST /connections': () => createProblem(423, 'PIN_LOCKED') });
+
+    await giveConsent();
+
+    expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+  });
+
+  it('shows the progress even when the reload after the consent fails', async () => {
+    const getOverview = jest.fn(() => createProblem(500, 'INTERNAL_ERROR')).mockReturnValueOnce(createOverview([]));
+    await launchWithConnections('connections/new', [], {
+      'GET /assets': getOverview,
+      'POST /connections': () => ({ items: [{ ...CONNECTION, state: 'linking', isSyncing: true }] }),
+    });
+
+    await giveConsent();
+
+    expect(await screen.findByText('Gathering your assets')).toBeOnTheScreen();
+  });
+
+  it('says that an institution holds nothing', async () => {
+    const connections = [];
+    await launchWithConnections('connections/new', connections, {
+      'POST /connections': () => {
+        connections.push(CONNECTION);
+        return { items: connections };
+      },
+    });
+
+    await giveConsent();
+
+    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+  });
+});
+
+describe('a connection', () => {
+  it('is renewed from the consent step', async () => {
+    await launchWithConnections('connections/connection-1', [{ ...CONNECTION, isRenewable: true }]);
+
+    await pressButton('Renew consent');
+
+    expect(await screen.findByText(/^Until Jan 10, 2099/)).toBeOnTheScreen();
+  });
+
+  it('offers no update after its consent has ended', async () => {
+    await launchWithConnections('connections/connection-1', [{ ...CONNECTION, state: 'expired', isRenewable: true }]);
+
+    await screen.findByText('Consent ended');
+
+    expect(screen.queryByText('Update now')).toBeNull();
+  });
+
+  it('shows a refused update', async () => {
+    await launchWithConnections('connections/connection-1', [CONNECTION], {
+      'POST /connections/connection-1/sync': () => createProblem(409, 'CONSENT_EXPIRED'),
+    });
+
+    await pressButton('Update now');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Your consent has ended/);
+  });
+
+  it('is unlinked after a confirmation', async () => {
+    await launchWithConnections('connections/connection-1', [CONNECTION], {
+      'DELETE /connections/connection-1': () => new Response(null, { status: 204 }),
+    });
+    await pressButton('Unlink');
+
+    await pressButton('Unlink');
+
+    expect(await screen.findByText('Hanbit Bank is unlinked')).toBeOnTheScreen();
+  });
+});
+
+it('keeps a failed connection visible in the collapsed card of the hub', async () => {
+  const activeConnections = Array.from({ length: 7 }, (_, index) => ({ ...CONNECTION, id: `active-${index}` }));
+
+  await launchWithConnections('asset-hub', [...activeConnections, { ...CONNECTION, state: 'error' }]);
+
+  expect(await screen.findByRole('button', { name: 'Retry Hanbit Bank' })).toBeOnTheScreen();
+  expect(screen.getAllByText('Hanbit Bank')).toHaveLength(3);
+});
