@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
-import { createProblem } from '../support/stubApi';
+import { createAssetOverview, createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 const INSTITUTION_LIST = {
@@ -27,24 +27,10 @@ const CONNECTION = {
   netKrw: '0',
 };
 
-function createOverview(connections) {
-  return {
-    netWorthKrw: '0',
-    assetsKrw: '0',
-    debtsKrw: '0',
-    categories: [],
-    items: [],
-    connections,
-    areContractsIncluded: true,
-    photoId: null,
-    calculatedAt: '2027-01-08T01:00:00Z',
-  };
-}
-
 function launchWithConnections(path: string, connections = [], handlers = {}) {
   return launchStubbedMember(path, {
     'GET /connections/institutions': () => INSTITUTION_LIST,
-    'GET /assets': () => createOverview(connections),
+    'GET /assets': () => createAssetOverview({ connections }),
     ...handlers,
   });
 }
@@ -106,7 +92,7 @@ describe('linking', () => {
   });
 
   it('shows the progress even when the reload after the consent fails', async () => {
-    const getOverview = jest.fn(() => createProblem(500, 'INTERNAL_ERROR')).mockReturnValueOnce(createOverview([]));
+    const getOverview = jest.fn(() => createProblem(500, 'INTERNAL_ERROR')).mockReturnValueOnce(createAssetOverview());
     await launchWithConnections('connections/new', [], {
       'GET /assets': getOverview,
       'POST /connections': () => ({ items: [{ ...CONNECTION, state: 'linking', isSyncing: true }] }),

@@ -35,7 +35,7 @@ it('leads to an open claim before the closure is requested', async () => {
 
   await pressButton('An open claim');
 
-  expect(await screen.findByRole('heading', { name: /claims/i })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Claim status' })).toBeOnTheScreen();
 });
 
 it('cancels a waiting closure', async () => {

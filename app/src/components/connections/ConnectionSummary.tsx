@@ -47,7 +47,11 @@ export function ConnectionSummary({ connection, assetCount }: ConnectionSummaryP
           </AppText>
         ) : (
           <>
-            <DisplayAmount groupedDigits={groupDigits(netKrw)} color={status === 'expired' ? 'caption' : 'amount'} />
+            <DisplayAmount
+              groupedDigits={groupDigits(netKrw.replace('-', ''))}
+              isNegative={netKrw.startsWith('-')}
+              color={status === 'expired' ? 'caption' : 'amount'}
+            />
             <AppText variant="caption" color="caption">
               {assetCount === 0 ? t('connections.nothingFound') : t('connections.progress.found', { assetCount })}
             </AppText>
