@@ -25,11 +25,11 @@ test('data deletion', async ({ page, app, captureScreen }) => {
 
 test('a closure that waits', async ({ page, app, captureScreen }) => {
   const { deletion } = app.text;
-  const customer = await createCustomer('insurance');
+  const customer = await createCustomer('full');
   await createSubmittedClaim(await enrollCustomer(customer));
   await app.signInCustomer(customer);
   await page.goto('/security/deletion');
-  await app.pressButton(deletion.closeAccount);
+  await page.getByRole('tab', { name: deletion.closeAccount }).click();
   await captureScreen('closure-request', deletion.blockers.open_claim);
   await app.pressButton(deletion.closure.submit);
   await app.pressDigits(PIN);
@@ -40,7 +40,7 @@ test('a closure', async ({ page, app, captureScreen }) => {
   const { deletion } = app.text;
   const customer = await app.signInNewMember('empty');
   await page.goto('/security/deletion');
-  await app.pressButton(deletion.closeAccount);
+  await page.getByRole('tab', { name: deletion.closeAccount }).click();
   await app.pressButton(deletion.closure.submit);
   await app.pressDigits(PIN);
   await app.getText(deletion.keptUnderLaw).waitFor();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { addSampleAssets, getPersonalData } from '../../../dev/testing/assets';
 import { PIN, runJobs } from '../../../dev/testing/backend';
-import { pressButton, pressDigits } from '../support/app';
+import { pressButton, pressControl, pressDigits } from '../support/app';
 import { acceptTerms, createPin, launchAsMember, verifyIdentity } from '../support/journeys';
 
 it('check 12: a deletion request removes the asset and the schedule item', async () => {
@@ -25,7 +25,7 @@ it('check 12: a deletion request removes the asset and the schedule item', async
 
 it('lets a person join again on the device where they closed their account', async () => {
   const { customer } = await launchAsMember('loan', 'security/deletion');
-  await pressButton('Close my account');
+  await pressControl('tab', 'Close my account');
   await pressButton('Delete and close');
   await pressDigits(PIN);
   await screen.findByText(/Request received|Your account is closed/);

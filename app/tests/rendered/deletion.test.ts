@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressButton, pressDigits } from '../support/app';
+import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
 import { createContractList, createProblem, createStubApi, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -31,7 +31,7 @@ it('leads to an open claim before the closure is requested', async () => {
   await launchStubbedMember('security/deletion', {
     'GET /deletion-requests': () => ({ items: [], closureBlockers: ['open_claim'] }),
   });
-  await pressButton('Close my account');
+  await pressControl('tab', 'Close my account');
 
   await pressButton('An open claim');
 

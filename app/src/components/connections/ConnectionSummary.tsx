@@ -52,9 +52,11 @@ export function ConnectionSummary({ connection, assetCount }: ConnectionSummaryP
               isNegative={netKrw.startsWith('-')}
               color={status === 'expired' ? 'caption' : 'amount'}
             />
-            <AppText variant="caption" color="caption">
-              {assetCount === 0 ? t('connections.nothingFound') : t('connections.progress.found', { assetCount })}
-            </AppText>
+            {assetCount === 0 && (
+              <AppText variant="caption" color="caption">
+                {t('connections.nothingFound')}
+              </AppText>
+            )}
           </>
         )}
       </HeaderCard>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -21,14 +21,17 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const fontFamily = getFontFamily(useLanguage(), 'regular');
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, isFocused && styles.focusedField]}>
       <Icon name="search" color="onSurfaceVariant" />
       <TextInput
         aria-label={t('connections.select.search')}
         placeholder={t('connections.select.search')}
         value={value}
         onChangeText={onChangeText}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
         autoCorrect={false}
@@ -54,14 +57,15 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
+  focusedField: { outlineStyle: 'solid', outlineWidth: 2, outlineColor: colors.primary },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: spacing.sm,
-    borderRadius: radius.control,
     fontSize: TEXT_VARIANTS.body.style.fontSize,
     color: colors.onSurface,
-    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

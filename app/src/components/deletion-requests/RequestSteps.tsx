@@ -6,9 +6,9 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../state/connectionStore';
 import { MemberPinStep } from '../auth/MemberPinStep';
 import { OfflineNotice } from '../connection/OfflineNotice';
-import { BackGuard } from '../shared/BackGuard';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
+import { SegmentedControl } from '../shared/SegmentedControl';
 import { StepScreen } from '../shared/StepScreen';
 import { ClosureBlockers } from './ClosureBlockers';
 import { RemovedData, RetainedRecords } from './DeletionScope';
@@ -40,15 +40,21 @@ export function RequestSteps({ requestList, onCreated }: RequestStepsProps): Rea
   }
   return (
     <StepScreen
-      // A new key scrolls back to the top.
-      key={kind}
-      header={{ title: t(closesAccount ? 'deletion.closeAccount' : 'deletion.title') }}
+      header={{ title: t('deletion.title') }}
       question={t(`deletion.${kind}.question`)}
       description={t(`deletion.${kind}.description`)}
       footer={
         <Button label={t(`deletion.${kind}.submit`)} isDisabled={isOffline} onPress={() => setIsEnteringPin(true)} />
       }
     >
+      <SegmentedControl
+        options={[
+          { value: 'data', label: t('deletion.dataOnly') },
+          { value: 'closure', label: t('deletion.closeAccount') },
+        ]}
+        selectedValue={kind}
+        onSelect={setKind}
+      />
       <OfflineNotice />
       {!closesAccount && lastDeletedAt ? (
         <Banner
@@ -60,10 +66,6 @@ export function RequestSteps({ requestList, onCreated }: RequestStepsProps): Rea
       {closesAccount && <ClosureBlockers blockers={requestList.closureBlockers} />}
       <RemovedData closesAccount={closesAccount} />
       <RetainedRecords />
-      {!closesAccount && (
-        <Button label={t('deletion.closeAccount')} variant="text" onPress={() => setKind('closure')} />
-      )}
-      <BackGuard onStepBack={closesAccount ? () => setKind('data') : undefined} />
     </StepScreen>
   );
 }

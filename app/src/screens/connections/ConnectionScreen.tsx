@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetOverview } from '../../api/assets';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { ConnectionAssets } from '../../components/connections/ConnectionAssets';
 import { ConnectionButtons } from '../../components/connections/ConnectionButtons';
 import { ConnectionSummary } from '../../components/connections/ConnectionSummary';
 import { UnlinkButton } from '../../components/connections/UnlinkButton';
@@ -48,6 +49,7 @@ export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connect
     <Screen title={name} footer={<ConnectionButtons connection={connection} />}>
       <OfflineBanner updatedAt={overview.calculatedAt} />
       <ConnectionSummary connection={connection} assetCount={assets.length} />
+      <ConnectionAssets assets={assets} />
       <UnlinkButton connectionId={connection.id} name={name} />
     </Screen>
   );

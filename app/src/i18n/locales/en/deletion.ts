@@ -1,5 +1,6 @@
 export const deletion = {
   title: 'Request data deletion',
+  dataOnly: 'Data only',
   closeAccount: 'Close my account',
   data: {
     question: 'Delete your data?',

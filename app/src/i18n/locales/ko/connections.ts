@@ -93,7 +93,7 @@ export const connections: Translation['connections'] = {
     updateNow: '지금 업데이트',
     notices: {
       expired: '마지막으로 받은 금액이에요. 동의를 연장하면 다시 업데이트해요.',
-      failed: '기관이 응답하지 않았어요. 전에 불러온 금액은 그대로 남아 있어요.',
+      failed: '기관이 응답하지 않았어요. 전에 불러온 금액이 있다면 그대로 남아요.',
       ending: '동의 기간이 곧 끝나요. 연장하면 계속 업데이트해요.',
     },
     missing: { title: '연결되지 않은 기관이에요', message: '자산 화면에서 다시 연결할 수 있어요.' },

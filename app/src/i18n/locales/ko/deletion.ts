@@ -2,6 +2,7 @@ import type { Translation } from '../en';
 
 export const deletion: Translation['deletion'] = {
   title: '데이터 삭제 요청',
+  dataOnly: '데이터만 삭제',
   closeAccount: '회원 탈퇴',
   data: {
     question: '데이터를 삭제할까요?',
@@ -11,7 +12,7 @@ export const deletion: Translation['deletion'] = {
   },
   closure: {
     question: '온담을 탈퇴할까요?',
-    description: '계약과 납입은 그대로 이어져요. 언제든 다시 가입할 수 있어요.',
+    description: '계약과 납입은 그대로예요. 다시 가입할 수도 있어요.',
     submit: '삭제하고 탈퇴하기',
     pinPurpose: '회원 탈퇴를 진행할게요',
   },
