@@ -50,7 +50,7 @@ export const deletion = {
     },
     waiting: {
       badge: 'Waiting',
-      title: 'Your account will close soon',
+      title: 'Your account is waiting to close',
       message:
         'It closes by itself when the items below are finished. You can keep it until then, but deleted data won’t return.',
     },
