@@ -6,8 +6,9 @@ test('plan', async ({ page, app, captureScreen }) => {
   const { common, retirement } = app.text;
   await app.signInNewMember('full');
   await page.goto('/retirement');
+  const previewResponse = page.waitForResponse('**/api/retirement/preview');
   await page.getByRole('slider').last().fill('1050000');
-  await page.waitForResponse('**/api/retirement/preview');
+  await previewResponse;
   await app.getText(retirement.gap).scrollIntoViewIfNeeded();
   await captureScreen('retirement-plan', retirement.gap);
   await app.getText(retirement.calculation.summary).scrollIntoViewIfNeeded();
@@ -30,6 +31,8 @@ test('invalid goal, failed preview and offline', async ({ page, context, app, ca
   await page.goto('/retirement');
   await app.fillField(retirement.fields.targetAge, '45');
   await captureScreen('retirement-invalid', matchTemplate(retirement.ageOutOfRange));
+  await page.getByRole('slider').nth(1).scrollIntoViewIfNeeded();
+  await captureScreen('retirement-fields', matchTemplate(retirement.ageOutOfRange));
   await context.setOffline(true);
   await app.getText(common.offline.disconnected).scrollIntoViewIfNeeded();
   await captureScreen('retirement-offline', common.offline.disconnected);

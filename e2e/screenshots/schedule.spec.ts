@@ -26,15 +26,16 @@ test('own item', async ({ page, app, captureScreen }) => {
   await app.fillField(form.amount, '70만');
   await app.pressButton(form.save);
   await captureScreen('schedule-add-errors', form.titleMissing);
-  await app.fillField(form.title, form.titlePlaceholder);
+  await app.fillField(form.title, '월세');
   await app.fillField(form.amount, '700000');
   await page.getByLabel(form.date, { exact: true }).fill('2026-01-31');
   await page.getByRole('radio', { name: schedule.ownKinds.monthly }).click();
-  await app.pressButton(common.close);
+  // A press on the backdrop.
+  await page.mouse.click(10, 10);
   await captureScreen('schedule-discard', common.discard.title);
   await app.pressButton(common.discard.cancel);
   await app.pressButton(form.save);
-  await app.pressButton(new RegExp(form.titlePlaceholder));
+  await app.pressButton(/월세/);
   await captureScreen('schedule-edit', form.changesEveryRepeat);
   await app.pressButton(form.delete);
   await captureScreen('schedule-delete', form.deleteTitle);

@@ -14,7 +14,7 @@ export const TEXT_VARIANTS = {
   section: { style: { fontSize: 20, lineHeight: 26 }, weight: 'semibold', maxScale: 1.6 },
   cardTitle: { style: { fontSize: 17, lineHeight: 23 }, weight: 'semibold', maxScale: 1.8 },
   body: { style: { fontSize: 16, lineHeight: 23 }, weight: 'regular', maxScale: 2 },
-  calendar: { style: { fontSize: 16, lineHeight: 22 }, weight: 'regular', maxScale: 1.3 },
+  numeral: { style: { fontSize: 16, lineHeight: 22 }, weight: 'regular', maxScale: 1.3 },
   secondary: { style: { fontSize: 14, lineHeight: 20 }, weight: 'regular', maxScale: 2 },
   caption: { style: { fontSize: 13, lineHeight: 18 }, weight: 'regular', maxScale: 2 },
   badge: { style: { fontSize: 12, lineHeight: 16 }, weight: 'semibold', maxScale: 2 },

@@ -20,14 +20,15 @@ export function ReadinessCard({ plan, isUpdating }: { plan: RetirementPlan; isUp
   const { readinessPct, gapKrw, projectedMonthlyKrw, targetAge, endAge } = plan;
   const isStacked = width / fontScale < MIN_ROW_LAYOUT_WIDTH;
   const align = isStacked ? 'center' : undefined;
-  const gapText = gapKrw === '0' ? t('retirement.noGap') : formatKrw(gapKrw);
+  const hasGap = gapKrw !== '0';
+  const gapText = hasGap ? formatKrw(gapKrw) : t('retirement.noGap');
   return (
     <HeaderCard>
       <View style={[styles.result, !isStacked && styles.row]}>
         <ReadinessRing readinessPct={readinessPct} />
         <View accessible aria-live="polite" style={styles.figures}>
           <AppText variant="secondary" color="onSurfaceVariant" align={align}>
-            {t('retirement.gap')}
+            {hasGap ? t('retirement.gap') : t('retirement.fields.targetMonthlyKrw')}
           </AppText>
           <AppText
             variant={gapText.length > MAX_LARGE_AMOUNT_LENGTH ? 'cardTitle' : 'question'}
@@ -37,7 +38,9 @@ export function ReadinessCard({ plan, isUpdating }: { plan: RetirementPlan; isUp
             {gapText}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" align={align}>
-            {t('retirement.projection', { amount: formatKrw(projectedMonthlyKrw), targetAge, endAge })}
+            {projectedMonthlyKrw === '0'
+              ? t('retirement.noProjection')
+              : t('retirement.projection', { amount: formatKrw(projectedMonthlyKrw), targetAge, endAge })}
           </AppText>
         </View>
       </View>

@@ -28,7 +28,10 @@ export function ReadinessRing({ readinessPct }: { readinessPct: number }): React
         </Svg>
       </View>
       <AppText variant="screenTitle" color="amount">
-        {`${readinessPct}%`}
+        {readinessPct}
+        <AppText variant="numeral" weight="semibold" color="onSurfaceVariant">
+          %
+        </AppText>
       </AppText>
     </View>
   );

@@ -10,7 +10,7 @@ import { AppText } from '../shared/AppText';
 import { Touchable } from '../shared/Touchable';
 import { MARKER_SIZE, SourceMarker } from './SourceMarker';
 
-const CIRCLE_SIZE = 36;
+const CIRCLE_SIZE = 32;
 
 interface CalendarDayProps {
   date: string;
@@ -36,7 +36,7 @@ export function CalendarDay({ date, sources, isSelected, onPress }: CalendarDayP
     <Touchable aria-label={labelParts.join(', ')} {...selectionProps} onPress={onPress} style={styles.day}>
       <View style={[styles.circle, isToday && styles.today, isSelected && styles.selected]}>
         <AppText
-          variant="calendar"
+          variant="numeral"
           weight={isToday || isSelected ? 'semibold' : 'regular'}
           color={isSelected ? 'onPrimary' : idleColor}
         >
@@ -53,7 +53,7 @@ export function CalendarDay({ date, sources, isSelected, onPress }: CalendarDayP
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  day: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: spacing.xxs },
+  day: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 1 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

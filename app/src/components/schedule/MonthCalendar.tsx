@@ -76,18 +76,18 @@ export function MonthCalendar({
             )}
           </View>
         ))}
-        <SplitRow style={styles.footer}>
-          <Legend />
-          {month !== currentMonth && (
-            <Button
-              label={t('schedule.calendar.today')}
-              variant="text"
-              size="small"
-              onPress={() => onChangeMonth(currentMonth)}
-            />
-          )}
-        </SplitRow>
       </View>
+      <SplitRow style={styles.footer}>
+        <Legend />
+        {month !== currentMonth && (
+          <Button
+            label={t('schedule.calendar.today')}
+            variant="text"
+            size="small"
+            onPress={() => onChangeMonth(currentMonth)}
+          />
+        )}
+      </SplitRow>
     </Card>
   );
 }
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   cell: { flex: 1 },
   weekdays: { marginBottom: spacing.xs },
-  footer: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
+  footer: { minHeight: sizes.touchTarget },
+  legend: { flexShrink: 1, paddingVertical: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   legendEntry: { maxWidth: '100%', gap: spacing.sm },
 });

@@ -134,5 +134,5 @@ const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   hidden: { display: 'none' },
   sheetArea: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  fields: { gap: spacing.lg, paddingVertical: spacing.xs },
+  fields: { gap: spacing.md, paddingVertical: spacing.xs },
 });

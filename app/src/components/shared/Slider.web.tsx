@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTheme } from '../../theme/ThemeContext';
-import { sizes } from '../../theme/tokens';
+import { radius, sizes } from '../../theme/tokens';
 import type { SliderProps } from './Slider';
 
 /** The browser's own control, because the package's web slider cannot be operated with a keyboard. */
@@ -14,7 +14,15 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
       {...range}
       value={value}
       onChange={({ target }) => onChange(target.valueAsNumber)}
-      style={{ width: '100%', height: sizes.touchTarget, margin: 0, accentColor: colors.primary, colorScheme: scheme }}
+      style={{
+        width: '100%',
+        height: sizes.touchTarget,
+        margin: 0,
+        borderRadius: radius.control,
+        outlineColor: colors.primary,
+        accentColor: colors.primary,
+        colorScheme: scheme,
+      }}
     />
   );
 }

@@ -4,6 +4,7 @@ export const retirement = {
   gap: 'Monthly gap',
   noGap: 'Goal met',
   projection: 'On course for {{amount}} a month from age {{targetAge}} to {{endAge}}',
+  noProjection: 'No retirement income is counted yet',
   fields: {
     targetAge: 'Retire at',
     targetMonthlyKrw: 'Monthly income goal',

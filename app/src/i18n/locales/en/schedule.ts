@@ -26,7 +26,7 @@ export const schedule = {
   form: {
     editTitle: 'Edit schedule',
     title: 'Title',
-    titlePlaceholder: 'Rent',
+    titlePlaceholder: 'For example, rent',
     titleMissing: 'Enter a title.',
     date: 'Date',
     firstDate: 'First date',

@@ -6,6 +6,7 @@ export const retirement: Translation['retirement'] = {
   gap: '매월 부족한 금액',
   noGap: '목표 달성',
   projection: '{{targetAge}}세부터 {{endAge}}세까지 매월 {{amount}}을 쓸 수 있어요',
+  noProjection: '아직 준비된 은퇴 소득이 없어요',
   fields: {
     targetAge: '은퇴 나이',
     targetMonthlyKrw: '목표 월 생활비',

@@ -28,7 +28,7 @@ export const schedule: Translation['schedule'] = {
   form: {
     editTitle: '일정 수정',
     title: '일정 이름',
-    titlePlaceholder: '월세',
+    titlePlaceholder: '예: 월세',
     titleMissing: '일정 이름을 입력해 주세요.',
     date: '날짜',
     firstDate: '시작 날짜',
