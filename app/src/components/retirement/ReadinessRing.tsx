@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme/ThemeContext';
+import { TEXT_VARIANTS } from '../../theme/typography';
 import { AppText } from '../shared/AppText';
 
 const RING_SIZE = 116;
@@ -29,7 +30,7 @@ export function ReadinessRing({ readinessPct }: { readinessPct: number }): React
       </View>
       <AppText variant="screenTitle" color="amount">
         {readinessPct}
-        <AppText variant="numeral" weight="semibold" color="onSurfaceVariant">
+        <AppText variant="numeral" weight="semibold" color="onSurfaceVariant" style={styles.unit}>
           %
         </AppText>
       </AppText>
@@ -39,5 +40,7 @@ export function ReadinessRing({ readinessPct }: { readinessPct: number }): React
 
 const styles = StyleSheet.create({
   ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  // A nested text's own line height would apply to the whole line on phones.
+  unit: { lineHeight: TEXT_VARIANTS.screenTitle.style.lineHeight },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useScheduleItemApi } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
@@ -53,17 +53,11 @@ export function ScheduleItemSheet({ item, defaultDate, onSaved, onClose }: Sched
       repeat: item?.repeat ?? 'none',
     },
   });
-  const title = useController({
-    control,
-    name: 'title',
-    rules: { validate: (text) => text.trim() !== '' || t('schedule.form.titleMissing') },
-  });
   const date = useController({
     control,
     name: 'date',
     rules: { validate: (value) => isScheduleDate(value) || t('schedule.form.dateOutOfRange') },
   });
-  const amount = useController({ control, name: 'amountText', rules: { validate: validateAmount } });
   const repeat = useController({ control, name: 'repeat' });
   const isRepeatingItem = item !== undefined && item.repeat !== 'none';
   const clampingRule = findClampingRule(date.field.value, repeat.field.value);
@@ -97,15 +91,22 @@ export function ScheduleItemSheet({ item, defaultDate, onSaved, onClose }: Sched
     >
       <OfflineNotice />
       {isRepeatingItem && <Banner icon="repeat" tone="primary" message={t('schedule.form.changesEveryRepeat')} />}
-      <TextField
-        ref={title.field.ref}
-        label={t('schedule.form.title')}
-        placeholder={t('schedule.form.titlePlaceholder')}
-        maxLength={MAX_SCHEDULE_TITLE_LENGTH}
-        returnKeyType="done"
-        value={title.field.value}
-        errorMessage={title.fieldState.error?.message}
-        onChangeText={title.field.onChange}
+      <Controller
+        control={control}
+        name="title"
+        rules={{ validate: (text) => text.trim() !== '' || t('schedule.form.titleMissing') }}
+        render={({ field, fieldState }) => (
+          <TextField
+            ref={field.ref}
+            label={t('schedule.form.title')}
+            placeholder={t('schedule.form.titlePlaceholder')}
+            maxLength={MAX_SCHEDULE_TITLE_LENGTH}
+            returnKeyType="done"
+            value={field.value}
+            errorMessage={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
       />
       <DateField
         label={repeat.field.value === 'none' ? t('schedule.form.date') : t('schedule.form.firstDate')}
@@ -124,12 +125,19 @@ export function ScheduleItemSheet({ item, defaultDate, onSaved, onClose }: Sched
       {clampingRule && (
         <Banner message={t(`schedule.form.${clampingRule}`, { day: getDayOfMonth(date.field.value) })} />
       )}
-      <AmountTextField
-        ref={amount.field.ref}
-        label={t('schedule.form.amount')}
-        value={amount.field.value}
-        errorMessage={amount.fieldState.error?.message}
-        onChangeText={amount.field.onChange}
+      <Controller
+        control={control}
+        name="amountText"
+        rules={{ validate: validateAmount }}
+        render={({ field, fieldState }) => (
+          <AmountTextField
+            ref={field.ref}
+            label={t('schedule.form.amount')}
+            value={field.value}
+            errorMessage={fieldState.error?.message}
+            onChangeText={field.onChange}
+          />
+        )}
       />
     </FormSheet>
   );
