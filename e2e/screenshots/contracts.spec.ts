@@ -2,10 +2,10 @@ import { createCustomer, injectFault } from '../../dev/testing/backend';
 import { test } from '../support/screenshotTest';
 
 test('home', async ({ page, app, captureScreen }) => {
-  const { common, home, payments, schedule } = app.text;
+  const { assets, common, home, payments } = app.text;
   await app.signInNewMember('full');
   await page.goto('/');
-  await captureScreen('home-member', schedule.upcoming.title);
+  await captureScreen('home-member', assets.netWorth);
   await app.pressButton(common.openActionMenu);
   await captureScreen('home-action-menu', home.addAsset);
   await app.pressButton(payments.title.premium);

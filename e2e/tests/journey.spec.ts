@@ -96,7 +96,8 @@ test('offline, contracts stay visible and cannot be paid', async ({ page, contex
 });
 
 for (const [path, expectedText] of [
-  ['/', 'Coming up'],
+  ['/', 'Net worth'],
+  ['/asset-hub', 'Link institution'],
   ['/contracts', 'Ondam Whole Life'],
   ['/settings', 'Language'],
 ]) {

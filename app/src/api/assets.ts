@@ -3,6 +3,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import type { UploadOptions } from './http/FileClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { RETIREMENT_KEY } from './retirement';
 import type { AssetFields, AssetOverview, ExchangeRate } from './types';
 
 const SYNC_POLL_INTERVAL_MS = 1500;
@@ -39,7 +40,7 @@ export function useAssetApi(): AssetApi {
   const { memberApi, memberFiles, queryClient } = useRuntime();
 
   function reloadAssets(): Promise<void> {
-    void queryClient.invalidateQueries({ queryKey: ['retirement'] });
+    void queryClient.invalidateQueries({ queryKey: RETIREMENT_KEY });
     return queryClient.invalidateQueries({ queryKey: ASSETS_KEY });
   }
 

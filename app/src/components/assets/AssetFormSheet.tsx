@@ -15,6 +15,7 @@ import { FormSheet } from '../shared/FormSheet';
 import { TextField } from '../shared/TextField';
 import { useToast } from '../shared/Toast';
 import { CurrencyField } from './CurrencyField';
+import { CurrencyOptions } from './CurrencyOptions';
 
 const MAX_NAME_LENGTH = 50;
 
@@ -42,6 +43,7 @@ export function AssetFormSheet({ asset, onClose }: { asset: Asset | null; onClos
   const { createAsset, updateAsset, deleteAsset } = useAssetApi();
   const hasDollarRate = useExchangeRates().data?.items.some(({ currency }) => currency === 'USD');
   const [newAssetId] = useState(() => crypto.generateUuid());
+  const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const { control, formState, getValues, handleSubmit, setValue, trigger } = useForm({
     defaultValues: getDefaultValues(asset),
   });
@@ -52,10 +54,10 @@ export function AssetFormSheet({ asset, onClose }: { asset: Asset | null; onClos
   const { isDirty, isSubmitted } = formState;
   useEffect(() => {
     // The allowed decimals depend on the currency.
-    if (isSubmitted) {
+    if (isSubmitted && !isChoosingCurrency) {
       void trigger('amount');
     }
-  }, [currency, isSubmitted, trigger]);
+  }, [currency, isChoosingCurrency, isSubmitted, trigger]);
 
   function selectCategory(selectedCategory: AssetCategory): void {
     setValue('category', selectedCategory, { shouldDirty: true });
@@ -65,12 +67,32 @@ export function AssetFormSheet({ asset, onClose }: { asset: Asset | null; onClos
     }
   }
 
+  function selectCurrency(selectedCurrency: string): void {
+    setValue('currency', selectedCurrency, { shouldDirty: true });
+    setIsChoosingCurrency(false);
+  }
+
   async function saveAsset(values: FormValues): Promise<void> {
     const fields = { ...values, amount: readAmountText(values.amount) ?? '0' };
     await (asset ? updateAsset(asset.id, fields) : createAsset({ ...fields, id: newAssetId }));
     haptics.signalSuccess();
     onClose();
     showToast(t('assets.form.saved'));
+  }
+
+  if (isChoosingCurrency) {
+    // Takes over the open sheet instead of stacking a second modal on it.
+    return (
+      <FormSheet
+        title={t('assets.form.currency')}
+        submitLabel={t('common.done')}
+        hasUnsavedInput={false}
+        onSubmit={() => Promise.resolve(setIsChoosingCurrency(false))}
+        onClose={() => setIsChoosingCurrency(false)}
+      >
+        <CurrencyOptions selectedCurrency={currency} onSelect={selectCurrency} />
+      </FormSheet>
+    );
   }
 
   const deletion = asset && {
@@ -105,7 +127,7 @@ export function AssetFormSheet({ asset, onClose }: { asset: Asset | null; onClos
           <TextField
             ref={field.ref}
             label={t('assets.form.name')}
-            placeholder={t(`assets.form.nameExamples.${category}`)}
+            placeholder={t('assets.form.example', { name: t(`assets.form.nameExamples.${category}`) })}
             maxLength={MAX_NAME_LENGTH}
             value={field.value}
             errorMessage={fieldState.error?.message}
@@ -129,11 +151,7 @@ export function AssetFormSheet({ asset, onClose }: { asset: Asset | null; onClos
           />
         )}
       />
-      <Controller
-        control={control}
-        name="currency"
-        render={({ field }) => <CurrencyField value={field.value} onChange={field.onChange} />}
-      />
+      <CurrencyField currency={currency} onPress={() => setIsChoosingCurrency(true)} />
     </FormSheet>
   );
 }

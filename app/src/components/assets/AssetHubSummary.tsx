@@ -44,7 +44,7 @@ export function AssetHubSummary({
           onSelect={onSelectSlice}
         />
       )}
-      {items.length === 0 && connections.length === 0 && (
+      {areContractsIncluded && items.length === 0 && connections.length === 0 && (
         <Card>
           <StatusView
             icon="pie-chart"

@@ -14,8 +14,9 @@ import { Card } from '../shared/Card';
 import { Touchable } from '../shared/Touchable';
 import { DonutChart } from './DonutChart';
 
-/** The text in the center of the ring cannot grow beyond it. */
-const CENTER_MAX_FONT_SCALE = 1.3;
+const CHART_SIZE = 144;
+/** Leaves room for large text in the center. */
+const STACKED_CHART_SIZE = 232;
 
 interface CategoryChartCardProps {
   assetsKrw: string;
@@ -33,13 +34,16 @@ export function CategoryChartCard({ assetsKrw, slices, selectedSlice, onSelect }
   return (
     <Card>
       <View style={[styles.content, isCompact && styles.stackedContent]}>
-        <DonutChart slices={slices} selectedSlice={selectedSlice} onSelect={toggleSlice}>
-          <AppText variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={CENTER_MAX_FONT_SCALE}>
+        <DonutChart
+          size={isCompact ? STACKED_CHART_SIZE : CHART_SIZE}
+          slices={slices}
+          selectedSlice={selectedSlice}
+          onSelect={toggleSlice}
+        >
+          <AppText variant="caption" color="onSurfaceVariant">
             {t('assets.totalAssets')}
           </AppText>
-          <AppText variant="cardTitle" maxFontSizeMultiplier={CENTER_MAX_FONT_SCALE}>
-            {formatCompactKrw(assetsKrw, language)}
-          </AppText>
+          <AppText variant="cardTitle">{formatCompactKrw(assetsKrw, language)}</AppText>
         </DonutChart>
         <View
           role="radiogroup"

@@ -6,13 +6,15 @@ import type { ChartSlice } from '../../lib/assets';
 import { CHART_COLORS } from '../../theme/colors';
 import { motion } from '../../theme/tokens';
 
-const SIZE = 144;
+/** The unit of the drawing; `size` scales it. */
+const VIEW_BOX_SIZE = 144;
 const STROKE_WIDTH = 22;
-const RING_RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const RING_RADIUS = (VIEW_BOX_SIZE - STROKE_WIDTH) / 2;
 const GAP_PCT = 0.6;
 const UNSELECTED_OPACITY = 0.25;
 
 interface DonutChartProps {
+  size: number;
   slices: ChartSlice[];
   selectedSlice: ChartSlice | undefined;
   onSelect: (slice: ChartSlice) => void;
@@ -21,7 +23,7 @@ interface DonutChartProps {
 }
 
 /** The ring is hidden from screen readers, because the legend has the same figures and actions. */
-export function DonutChart({ slices, selectedSlice, onSelect, children }: DonutChartProps): ReactNode {
+export function DonutChart({ size, slices, selectedSlice, onSelect, children }: DonutChartProps): ReactNode {
   const progress = useSharedValue(0);
   const enterStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -32,9 +34,9 @@ export function DonutChart({ slices, selectedSlice, onSelect, children }: DonutC
   }, [progress]);
 
   return (
-    <View style={styles.chart}>
+    <View style={[styles.chart, { width: size, height: size }]}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, enterStyle]}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
           {slices.map((slice, index) => (
             <Path
               key={slice.id}
@@ -73,10 +75,10 @@ function createArcPath(startPct: number, sharePct: number): string {
 /** `positionPct` runs clockwise from the top. */
 function formatPoint(positionPct: number): string {
   const angle = (positionPct / 100) * 2 * Math.PI;
-  return `${SIZE / 2 + RING_RADIUS * Math.sin(angle)} ${SIZE / 2 - RING_RADIUS * Math.cos(angle)}`;
+  return `${VIEW_BOX_SIZE / 2 + RING_RADIUS * Math.sin(angle)} ${VIEW_BOX_SIZE / 2 - RING_RADIUS * Math.cos(angle)}`;
 }
 
 const styles = StyleSheet.create({
-  chart: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  chart: { alignItems: 'center', justifyContent: 'center' },
   center: { alignItems: 'center' },
 });

@@ -74,17 +74,6 @@ export function ProfilePhotoSheet({
             onPress={() => onOpenSource(source)}
           />
         ))}
-        {statuses?.camera === 'denied' && (
-          <>
-            <Banner
-              icon="camera"
-              tone="warning"
-              title={t('permissions.camera.denied')}
-              message={t('assets.photo.cameraAlternative')}
-            />
-            <Button label={t('permissions.openSettings')} variant="text" size="small" onPress={openSettings} />
-          </>
-        )}
         {removal.error && <ErrorText message={getErrorMessage(removal.error)} align="center" />}
         {photoId !== null && (
           <Button
@@ -95,6 +84,17 @@ export function ProfilePhotoSheet({
             isBusy={removal.isPending}
             onPress={removal.mutate}
           />
+        )}
+        {statuses?.camera === 'denied' && (
+          <>
+            <Banner
+              icon="camera"
+              tone="warning"
+              title={t('permissions.camera.denied')}
+              message={t('assets.photo.cameraAlternative')}
+            />
+            <Button label={t('permissions.openSettings')} variant="text" size="small" onPress={openSettings} />
+          </>
         )}
       </View>
     </Sheet>

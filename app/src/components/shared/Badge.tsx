@@ -17,5 +17,5 @@ export function Badge({ label, tone }: { label: string; tone: Tone }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radius.card },
+  badge: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radius.card },
 });

@@ -58,6 +58,7 @@ export const assets = {
     category: 'Category',
     name: 'Name',
     nameRequired: 'Enter a name.',
+    example: 'e.g. {{name}}',
     nameExamples: {
       deposit: 'Savings club',
       investment: 'Unlisted shares',
