@@ -3,7 +3,6 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import type { UploadOptions } from './http/FileClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
-import { RETIREMENT_KEY } from './retirement';
 import type { AssetFields, AssetOverview, ExchangeRate } from './types';
 
 const SYNC_POLL_INTERVAL_MS = 1500;
@@ -40,7 +39,7 @@ export function useAssetApi(): AssetApi {
   const { memberApi, memberFiles, queryClient } = useRuntime();
 
   function reloadAssets(): Promise<void> {
-    void queryClient.invalidateQueries({ queryKey: RETIREMENT_KEY });
+    void queryClient.invalidateQueries({ queryKey: ['retirement'] });
     return queryClient.invalidateQueries({ queryKey: ASSETS_KEY });
   }
 

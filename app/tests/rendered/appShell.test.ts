@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
-import { createContractList, createProblem, LOAN } from '../support/stubApi';
+import { createAssetOverview, createProblem } from '../support/stubApi';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
 
 const REVOKED_SESSION_API = {
@@ -62,7 +62,7 @@ it('shows the not-found screen for an unknown link', async () => {
 it('shows the error boundary when a screen throws', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
 
-  await launchStubbedMember('', { 'GET /contracts': () => createContractList({ ...LOAN, balanceKrw: 'invalid' }) });
+  await launchStubbedMember('', { 'GET /assets': () => createAssetOverview({ netWorthKrw: null }) });
 
   expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
   consoleError.mockRestore();
