@@ -1,12 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it, vi } from 'vitest';
 import memberApi from '../openapi.json' with { type: 'json' };
 import staffApi from '../staff-openapi.json' with { type: 'json' };
+import { postAsset, postConsent } from './support/assets.js';
 import { createDraft, createPolicyholder, PHOTO, postDocument, postDraft } from './support/claims.js';
 import { postIrpDraft } from './support/irp.js';
 import { addDevice, createMember } from './support/members.js';
-import { api } from './support/stack.js';
+import { api, TEST_START_TIME } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
+
+/** Passes the validation of every route that takes an id. */
+const VALID_BODY = {
+  consentAccepted: true,
+  payoutAccountId: randomUUID(),
+  category: 'other',
+  name: '금',
+  amount: '1',
+  currency: 'KRW',
+  title: '월세',
+  date: '2027-01-31',
+  repeat: 'none',
+};
 
 /** Reads the OpenAPI files, so a new route is covered without a change here. Only public routes set `security`. */
 function listProtectedRoutes({ paths }) {
@@ -32,7 +46,13 @@ async function createOwnedIds() {
   const { body: application } = await postIrpDraft(owner);
   await owner.upload(`/irp/${application.id}/photo`, PHOTO);
   const { body: notifications } = await owner.get('/notifications');
+  const { body: asset } = await postAsset(owner);
+  const { body: scheduleItem } = await owner.post('/schedule', VALID_BODY);
+  const { body: connections } = await postConsent(owner);
   return {
+    assets: { id: asset.id },
+    schedule: { id: scheduleItem.id },
+    connections: { id: connections.items[0].id },
     claims: { id: claimId, documentId: document.id },
     irp: { id: application.id },
     notifications: { id: notifications.items[0].id },
@@ -43,20 +63,25 @@ const MEMBER_ROUTES = listProtectedRoutes(memberApi);
 const STAFF_ROUTES = listProtectedRoutes(staffApi);
 
 describe("another member's id", () => {
-  it.each(MEMBER_ROUTES.filter(({ path }) => /^\/(claims|irp|notifications)\/\{id\}/.test(path)))(
-    '$method $path answers 404',
-    async ({ method, path, isUpload }) => {
-      const idsByResource = await createOwnedIds();
-      const url = fillPath(path, idsByResource[path.split('/')[1]]);
-      const member = await createMember();
+  let idsByResource;
 
-      const { status } = await (isUpload
-        ? member.upload(url, PHOTO).query({ uploadId: randomUUID(), fileName: 'bill.jpg' })
-        : member[method](url, { consentAccepted: true, payoutAccountId: randomUUID() }));
+  beforeAll(async () => {
+    vi.setSystemTime(TEST_START_TIME);
+    idsByResource = await createOwnedIds();
+  });
 
-      expect(status).toBe(404);
-    },
-  );
+  it.each(
+    MEMBER_ROUTES.filter(({ path }) => /^\/(assets|claims|connections|irp|notifications|schedule)\/\{id\}/.test(path)),
+  )('$method $path answers 404', async ({ method, path, isUpload }) => {
+    const url = fillPath(path, idsByResource[path.split('/')[1]]);
+    const member = await createMember();
+
+    const { status } = await (isUpload
+      ? member.upload(url, PHOTO).query({ uploadId: randomUUID(), fileName: 'bill.jpg' })
+      : member[method](url, VALID_BODY));
+
+    expect(status).toBe(404);
+  });
 
   it.each(['contractId', 'paymentAccountId'])('as the %s of a claim answers 404', async (field) => {
     const owner = await createPolicyholder();

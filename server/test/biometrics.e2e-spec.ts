@@ -1,5 +1,6 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { BANK, postConsent } from './support/assets.js';
 import {
   addDevice,
   listFailedSignInMethods,
@@ -149,5 +150,21 @@ describe("a transaction's biometric signature", () => {
     const { body } = await postPayment(await createEnrolledMember(), { pin: undefined });
 
     expect(body.code).toBe('PIN_REQUIRED');
+  });
+});
+
+describe('consenting to MyData', () => {
+  async function postSignedConsent(signedCodes: string[]) {
+    const member = await createEnrolledMember();
+    const { body } = await member.post('/connections/challenges', { institutionCodes: signedCodes });
+    return postConsent(member, [BANK], { pin: undefined, biometricProof: member.signChallenge(body.challenge) });
+  }
+
+  it('accepts a proof for the same institutions', async () => {
+    expect((await postSignedConsent([BANK])).status).toBe(201);
+  });
+
+  it('refuses a proof for other institutions', async () => {
+    expect((await postSignedConsent(['CARD000001'])).body.code).toBe('CHALLENGE_INVALID');
   });
 });

@@ -73,7 +73,6 @@ describe('claim payouts', () => {
     await database.query('SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs');
 
     await runJob(RECONCILE_PAYOUTS_JOB);
-    await runDueJobs();
 
     expect((await getClaim(member, claimId)).state).toBe('paid');
   });

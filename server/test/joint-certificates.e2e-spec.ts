@@ -1,6 +1,7 @@
 import { sign } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { issueCertificate } from '../dev/fake-server/pki/authority.js';
+import { BANK, postConsent } from './support/assets.js';
 import {
   createDevice,
   createMember,
@@ -115,5 +116,26 @@ describe('sign-in', () => {
     const { body } = await signIn(holder);
 
     expect(body.code).toBe('CERTIFICATE_NOT_REGISTERED');
+  });
+});
+
+describe('consenting to MyData', () => {
+  async function postSignedConsent(member, holder) {
+    const { body } = await member.post('/connections/challenges', { institutionCodes: [BANK] });
+    return postConsent(member, [BANK], { pin: undefined, certificateProof: createProof(holder, body.challenge) });
+  }
+
+  it("accepts the member's registered certificate", async () => {
+    const holder = await createHolder();
+    await registerCertificate(holder);
+
+    expect((await postSignedConsent(holder, holder)).status).toBe(201);
+  });
+
+  it("refuses another member's certificate", async () => {
+    const holder = await createHolder();
+    await registerCertificate(holder);
+
+    expect((await postSignedConsent(await createMember(), holder)).body.code).toBe('CERTIFICATE_NOT_REGISTERED');
   });
 });

@@ -1,11 +1,11 @@
 // Gives each test file its own API, database and fake server.
 import { afterAll, beforeEach, vi } from 'vitest';
-import { startStack } from './stack.js';
+import { startStack, TEST_START_TIME } from './stack.js';
 
 const stack = await startStack();
 
 beforeEach(() => {
-  vi.setSystemTime('2027-01-08T10:00:00+09:00');
+  vi.setSystemTime(TEST_START_TIME);
   stack.fakeServer.faults.length = 0;
 });
 

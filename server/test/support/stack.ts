@@ -8,6 +8,8 @@ import { enqueueJob } from '../../src/jobs/enqueue-job.js';
 import type { JobDefinition } from '../../src/jobs/job-definition.js';
 import { JobRunner } from '../../src/jobs/job-runner.service.js';
 
+export const TEST_START_TIME = '2027-01-08T10:00:00+09:00';
+
 let stack: TestStack;
 
 // Test files share loaded modules, and `setup.ts` assigns these again for each file.
