@@ -16,6 +16,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn() },
 }));
 
+// React captures a stack for every element that it creates, and Jest's default depth is 100.
+Error.stackTraceLimit = 15;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 // The whole app runs on real timers and responses, which update it between a test's steps and so outside act().
