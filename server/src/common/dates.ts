@@ -2,7 +2,9 @@ import { DateTime } from 'luxon';
 
 const BUSINESS_TIME_ZONE = 'Asia/Seoul';
 const SATURDAY = 6;
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 
+export const MONTHS_PER_YEAR = 12;
 export const SECONDS_PER_DAY = 86_400;
 
 /** Returns the instant `seconds` from now; a negative value gives a past instant. */
@@ -19,7 +21,7 @@ export function getCurrentHour(): number {
 }
 
 export function isCalendarDate(text: string): boolean {
-  return parseCalendarDate(text).isValid;
+  return CALENDAR_DATE_PATTERN.test(text) && parseCalendarDate(text).isValid;
 }
 
 export function isWeekend(date: string): boolean {
@@ -37,8 +39,9 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** Counts calendar months and ignores the days: January 31 to February 1 is 1. */
 export function countMonthsBetween(startDate: string, endDate: string): number {
-  return parseCalendarDate(endDate).startOf('month').diff(parseCalendarDate(startDate).startOf('month'), 'months')
-    .months;
+  const start = parseCalendarDate(startDate);
+  const end = parseCalendarDate(endDate);
+  return (end.year - start.year) * MONTHS_PER_YEAR + end.month - start.month;
 }
 
 /** Completed years. A person born on February 29 ages on March 1 in a common year. */
@@ -49,7 +52,7 @@ export function calculateAge(birthDate: string, onDate: string): number {
 }
 
 function parseCalendarDate(date: string): DateTime {
-  return DateTime.fromFormat(date, 'yyyy-MM-dd', { zone: 'utc' });
+  return DateTime.fromISO(date, { zone: 'utc' });
 }
 
 function formatCalendarDate(dateTime: DateTime): string {

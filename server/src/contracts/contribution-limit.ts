@@ -1,9 +1,7 @@
 import Big from 'big.js';
-import { getToday } from '../common/dates.js';
+import { getToday, MONTHS_PER_YEAR } from '../common/dates.js';
 import { sumKrw } from '../common/money.js';
 import type { Contract } from './contract.entity.js';
-
-const MONTHS_PER_YEAR = 12;
 
 /** Statutory, per person and calendar year, across all pension contracts. */
 const YEARLY_CONTRIBUTION_LIMIT_KRW = new Big(18_000_000);

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { calculateAge, getToday } from '../common/dates.js';
+import { calculateAge, getToday, MONTHS_PER_YEAR } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { roundToWon } from '../common/money.js';
 import type { RetirementGoalDto, RetirementPlanDto } from './dto/retirement.dto.js';
@@ -7,7 +7,6 @@ import type { RetirementGoalDto, RetirementPlanDto } from './dto/retirement.dto.
 const MIN_TARGET_AGE = 50;
 export const MAX_TARGET_AGE = 80;
 const END_AGE = 90;
-const MONTHS_PER_YEAR = 12;
 
 const NATIONAL_PENSION_AGES = [
   { lastBirthYear: 1952, age: 60 },

@@ -1,9 +1,9 @@
-import { addToDate, countMonthsBetween } from '../common/dates.js';
+import { addToDate, countMonthsBetween, MONTHS_PER_YEAR } from '../common/dates.js';
 
 export const REPEATS = ['none', 'monthly', 'yearly'] as const;
 export type Repeat = (typeof REPEATS)[number];
 
-const MONTH_INTERVALS = { monthly: 1, yearly: 12 };
+const MONTH_INTERVALS = { monthly: 1, yearly: MONTHS_PER_YEAR };
 
 export interface Recurrence {
   /** Each occurrence is computed from this date, so the 31st returns after a short month. */
