@@ -74,11 +74,13 @@ describe('holdings', () => {
     });
   });
 
-  it("reads only a minor's deposits", async () => {
+  it('reads only deposits under a consent that a minor gave', async () => {
     const member = await createMember();
     await database.update(User, { id: member.userId }, { birthDate: '2010-05-05' });
-
     await linkInstitutions(member, ['BANK000903']);
+    await database.update(User, { id: member.userId }, { birthDate: '2000-05-05' });
+
+    await refreshConnections(member);
 
     expect(await listAmounts(member)).toEqual([['deposit', '612400']]);
   });
@@ -124,6 +126,15 @@ describe('result codes', () => {
     expect((await getOverview(member)).connections).toMatchObject([{ state: 'expired', netKrw: '100' }]);
   });
 
+  it('keeps the accounts of a member who is no IRP customer', async () => {
+    const { member, account } = await linkHoldings([createDeposit('1', '100')]);
+    account.failure = { rspCode: '40403', pageNumber: 1, resource: 'irps' };
+
+    await refreshConnections(member);
+
+    expect((await getOverview(member)).connections).toMatchObject([{ state: 'active', netKrw: '100' }]);
+  });
+
   it('treats a member who is no customer as linked with nothing', async () => {
     const { member } = await linkHoldings(null);
 
@@ -132,19 +143,22 @@ describe('result codes', () => {
 });
 
 describe('failures', () => {
-  it.each(['50001', '42901'])('keeps the old figures of the one of 8 that answers page 2 with %s', async (rspCode) => {
-    const member = await createMember();
-    await linkInstitutions(member, EIGHT_INSTITUTIONS);
-    const account = getInstitutionAccount(member);
-    account.holdings = ['7', '8', '9'].map((number) => createDeposit(number, '1'));
-    account.failure = { rspCode, pageNumber: 2 };
+  it.each(['50001', '42901', '40403'])(
+    'keeps the old figures of the one of 8 that answers page 2 with %s',
+    async (rspCode) => {
+      const member = await createMember();
+      await linkInstitutions(member, EIGHT_INSTITUTIONS);
+      const account = getInstitutionAccount(member);
+      account.holdings = ['7', '8', '9'].map((number) => createDeposit(number, '1'));
+      account.failure = { rspCode, pageNumber: 2 };
 
-    await refreshConnections(member);
+      await refreshConnections(member);
 
-    const { connections } = await getOverview(member);
-    expect(connections.filter(({ state }) => state === 'active')).toHaveLength(7);
-    expect(connections[0]).toMatchObject({ institutionCode: BANK, state: 'error', netKrw: '32480350' });
-  });
+      const { connections } = await getOverview(member);
+      expect(connections.filter(({ state }) => state === 'active')).toHaveLength(7);
+      expect(connections[0]).toMatchObject({ institutionCode: BANK, state: 'error', netKrw: '32480350' });
+    },
+  );
 
   it('retries a lost response by itself', async () => {
     const member = await createMember();

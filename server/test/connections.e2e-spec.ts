@@ -6,6 +6,7 @@ import {
   BANK,
   createDeposit,
   EIGHT_INSTITUTIONS,
+  finishSyncs,
   getInstitutionAccount,
   getOverview,
   linkInstitutions,
@@ -78,6 +79,7 @@ describe('linking', () => {
     [{ pin: WRONG_PIN }, 'PIN_INCORRECT'],
     [{ pin: undefined }, 'PIN_REQUIRED'],
     [{ institutionCodes: ['UNKNOWN'] }, 'NOT_FOUND'],
+    [{ institutionCodes: ['a\0'] }, 'INVALID_REQUEST'],
   ])('refuses %j with %s', async (overrides, code) => {
     const member = await createMember();
 
@@ -107,6 +109,29 @@ describe('linking', () => {
     await runJob(RECONCILE_CONNECTIONS_JOB);
 
     expect((await getOverview(member)).connections).toMatchObject([{ state: 'active' }]);
+  });
+
+  it('finishes a connection whose worker crashed during the sync', async () => {
+    const member = await createMember();
+    await postConsent(member);
+    await database.update(Connection, { userId: member.userId }, { syncStartedAt: new Date() });
+    advanceClock(120);
+
+    await runJob(RECONCILE_CONNECTIONS_JOB);
+    await finishSyncs();
+
+    expect((await getOverview(member)).connections).toMatchObject([{ state: 'active' }]);
+  });
+
+  it('starts no second job beside one that is running', async () => {
+    const member = await createMember();
+    await postConsent(member);
+    await database.update(Connection, { userId: member.userId }, { syncStartedAt: new Date() });
+    advanceClock(60);
+
+    await runJob(RECONCILE_CONNECTIONS_JOB);
+
+    expect(getInstitutionAccount(member).requestCount).toBe(0);
   });
 
   it('stores the tokens encrypted', async () => {

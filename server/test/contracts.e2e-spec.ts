@@ -48,6 +48,7 @@ describe('GET /contracts', () => {
           coverageKrw: null,
           nextDueDate: '2027-01-20',
           nextDueAmount: '148400',
+          isRetained: false,
           availableKinds: ['repayment'],
         },
       ],

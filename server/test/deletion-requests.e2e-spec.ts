@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { PinService } from '../src/credentials/pin.service.js';
 import { RECONCILE_DELETIONS_JOB } from '../src/deletion-requests/deletion-requests.service.js';
 import { StoredFile } from '../src/files/stored-file.entity.js';
 import {
@@ -20,6 +21,7 @@ import {
 } from './support/claims.js';
 import { postIrpDraft } from './support/irp.js';
 import {
+  addDevice,
   createClient,
   createMember,
   PIN,
@@ -29,7 +31,7 @@ import {
   WRONG_PIN,
 } from './support/members.js';
 import { createBorrower, postPayment } from './support/payments.js';
-import { database, injectFault, runDueJobs, runJob, sendInParallel } from './support/stack.js';
+import { api, app, database, injectFault, runDueJobs, runJob, sendInParallel } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 function postDeletion(member, overrides = {}) {
@@ -152,6 +154,26 @@ describe('closing the account', () => {
 
     expect((await member.get('/me')).status).toBe(401);
     expect((await postPin(member, PIN)).body.code).toBe('DEVICE_TOKEN_INVALID');
+  });
+
+  it("tells the member's other device that the account is closed", async () => {
+    const member = await createMember();
+    const { refreshToken } = await addDevice(member);
+
+    await deleteData(member, CLOSURE);
+
+    expect((await api.post('/auth/refresh').send({ refreshToken })).body.code).toBe('ACCOUNT_CLOSED');
+  });
+
+  it.each([
+    ['consent', (member) => postConsent(member)],
+    ['payment', (member) => postPayment(member)],
+  ])('refuses a %s that was in flight', async (_name, sendRequest) => {
+    const member = await createBorrower();
+    await postDeletion(member, CLOSURE);
+    vi.spyOn(app.get(PinService), 'verifyPin').mockImplementationOnce(() => runDueJobs());
+
+    expect((await sendRequest(member)).body.code).toBe('ACCOUNT_CLOSED');
   });
 
   it('makes the person a non-member', async () => {

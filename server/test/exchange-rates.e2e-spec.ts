@@ -88,6 +88,17 @@ describe('the refresh', () => {
     expect(await getRate('USD')).toMatchObject({ rateKrw: '1380.1', rateDate: '2027-01-08' });
   });
 
+  it('stores the other rates when one row is malformed', async () => {
+    fakeState.exchangeRateResponse = [
+      { result: 1, cur_unit: 'XDR(SDR)', deal_bas_r: '-' },
+      { result: 1, cur_unit: 'USD', deal_bas_r: '1,400' },
+    ];
+
+    await refreshRates();
+
+    expect(await getRate('USD')).toMatchObject({ rateKrw: '1400' });
+  });
+
   it.each([[null], [[{ result: 1, cur_unit: 'USD', deal_bas_r: '0' }]]])('stores no rate from %j', async (response) => {
     fakeState.exchangeRateResponse = response;
 

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createWholeLifePolicy } from '../dev/fixtures/insurance-contracts.js';
 import { createMember } from './support/members.js';
 import { createBorrower, createPayer, overrideContract, postPayment } from './support/payments.js';
-import { sendInParallel } from './support/stack.js';
+import { injectFault, sendInParallel } from './support/stack.js';
 
 const RENT = { title: '월세', date: '2027-01-31', repeat: 'monthly', amountKrw: '650000' };
 
@@ -78,6 +78,12 @@ describe("the member's items", () => {
 });
 
 describe('contract items', () => {
+  it('are reported as missing while the core system has never answered', async () => {
+    injectFault('GET /core/contracts', 'error');
+
+    expect((await getMonth(await createMember(), '2027-01')).areContractsIncluded).toBe(false);
+  });
+
   it('cannot be deleted', async () => {
     const member = await createBorrower();
 

@@ -46,6 +46,9 @@ export class Asset {
   @Column('text')
   name: string;
 
+  @Column('text', { nullable: true })
+  nameEn: string | null;
+
   /** For a loan or a card, the amount owed. */
   @Column('numeric')
   amount: string;

@@ -33,13 +33,14 @@ export class AssetsService {
       ...fields,
       userId,
       connectionId: null,
+      nameEn: null,
       dueDate: null,
       policy: null,
       updatedAt: new Date(),
     });
     const valuedAsset = await this.valueManualAsset(asset);
     return this.assets.manager.transaction(async (manager) => {
-      await this.usersService.lockUser(manager, userId);
+      await this.usersService.lockMember(manager, userId);
       const owner = { userId, connectionId: IsNull() };
       const id = await saveOwnedRow(manager.getRepository(Asset), asset, {
         owner,
@@ -68,14 +69,17 @@ export class AssetsService {
   ): Promise<void> {
     // A holding that two pages both list is stored once.
     const holdingsByKey = new Map(holdings.map((holding) => [holding.key, holding]));
-    const rows = [...holdingsByKey.values()].map(({ key, dueDate = null, policy = null, ...fields }) => ({
-      ...owner,
-      ...fields,
-      dueDate,
-      policy,
-      holdingHash: this.cryptoService.computeHmac(key),
-      updatedAt: new Date(),
-    }));
+    const rows = [...holdingsByKey.values()].map(
+      ({ key, nameEn = null, dueDate = null, policy = null, ...fields }) => ({
+        ...owner,
+        ...fields,
+        nameEn,
+        dueDate,
+        policy,
+        holdingHash: this.cryptoService.computeHmac(key),
+        updatedAt: new Date(),
+      }),
+    );
     await manager.delete(Asset, { ...owner, holdingHash: Not(In(rows.map(({ holdingHash }) => holdingHash))) });
     await manager.upsert(Asset, rows, ['connectionId', 'holdingHash']);
   }

@@ -6,7 +6,7 @@ import type { Asset } from './asset.entity.js';
 import type { AssetDto } from './dto/asset.dto.js';
 
 export function valueAsset(asset: Asset, rates: KnownRate[]): AssetDto {
-  const { id, connectionId, category, name, currency, dueDate, policy } = asset;
+  const { id, connectionId, category, name, nameEn, currency, dueDate, policy } = asset;
   const amount = new Big(asset.amount).toFixed();
   const rate = rates.find((candidate) => candidate.currency === currency) ?? null;
   return {
@@ -16,7 +16,7 @@ export function valueAsset(asset: Asset, rates: KnownRate[]): AssetDto {
     manual: connectionId === null,
     category,
     name,
-    nameEn: null,
+    nameEn,
     amount,
     currency,
     amountKrw: currency === 'KRW' ? roundToWon(amount) : rate && convertToKrw(amount, rate),

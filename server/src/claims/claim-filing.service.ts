@@ -34,7 +34,7 @@ export class ClaimFilingService {
   /** Returns the draft's id. */
   createDraft(userId: string, fields: CreateClaimDto): Promise<string> {
     return this.dataSource.transaction(async (manager) => {
-      await this.usersService.lockUser(manager, userId);
+      await this.usersService.lockMember(manager, userId);
       if ((await manager.countBy(Claim, { userId, state: 'draft' })) >= MAX_DRAFT_COUNT) {
         throw new DomainError('DRAFT_LIMIT_REACHED', `userId ${userId} has ${MAX_DRAFT_COUNT} draft claims`);
       }
@@ -90,6 +90,7 @@ export class ClaimFilingService {
 
   async submitClaim(userId: string, id: string): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
+      await this.usersService.lockMember(manager, userId);
       const claim = await this.claimsService.lockClaim(manager, { id, userId });
       // A retry after a lost response.
       if (!canTransition(claim.state, 'submitted')) {

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Repository } from 'typeorm';
+import { IsNull, Repository } from 'typeorm';
 import { AssetsService } from '../assets/assets.service.js';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { addToDate, getToday } from '../common/dates.js';
@@ -11,7 +12,6 @@ import { canSync } from './connection-state.js';
 import { ConnectionTokensService, SyncSupersededError } from './connection-tokens.service.js';
 import { Connection } from './connection.entity.js';
 import { enqueueSync, type PendingSync, SYNC_CONNECTION_JOB } from './connection.jobs.js';
-import { getConsentScope } from './consent-scope.js';
 
 /** The member watches the progress, so the retries are few and soon. */
 const RETRY_DELAYS_SECONDS = [1, 3];
@@ -34,14 +34,37 @@ export class ConnectionSyncService implements OnModuleInit {
     this.jobRunner.registerHandler(SYNC_CONNECTION_JOB, (sync) => this.runSync(sync));
   }
 
+  /** Starts the next attempt under a new `syncId`, or marks the connection as failed after the last. */
+  async failAttempt(connection: Connection): Promise<void> {
+    const { id, syncId, syncFailCount } = connection;
+    if (syncId === null) {
+      return;
+    }
+    const delaySeconds = RETRY_DELAYS_SECONDS[syncFailCount];
+    if (delaySeconds === undefined) {
+      await this.connections.update({ id, syncId }, { state: 'error', syncId: null });
+      return;
+    }
+    const nextAttempt = { syncId: randomUUID(), syncFailCount: syncFailCount + 1, syncStartedAt: null };
+    await this.connections.manager.transaction(async (manager) => {
+      const { affected } = await manager.update(Connection, { id, syncId }, nextAttempt);
+      if (affected) {
+        await enqueueSync(manager, { ...connection, ...nextAttempt }, delaySeconds);
+      }
+    });
+  }
+
   private async runSync(sync: PendingSync): Promise<void> {
+    const { affected } = await this.connections.update(
+      { ...sync, syncStartedAt: IsNull() },
+      { syncStartedAt: new Date() },
+    );
     const connection = await this.connections
       .createQueryBuilder('connection')
       .addSelect(['connection.encryptedTokens', 'connection.encryptedResponses'])
-      .innerJoinAndSelect('connection.user', 'user')
       .where(sync)
       .getOne();
-    if (!connection) {
+    if (!affected || !connection) {
       return;
     }
     if (!canSync(connection)) {
@@ -56,7 +79,7 @@ export class ConnectionSyncService implements OnModuleInit {
         await this.saveExpiry(sync, addToDate(getToday(), { days: -1 }));
       } else if (!(error instanceof SyncSupersededError)) {
         this.logger.warn(error);
-        await this.saveFailure(sync, connection);
+        await this.failAttempt(connection);
       }
     }
   }
@@ -75,7 +98,7 @@ export class ConnectionSyncService implements OnModuleInit {
     const request = { institution: { code, name, nameEn, industry }, type: connection.syncType, previousResponses };
     try {
       return await this.tokensService.runWithAccessToken(connection, (accessToken) =>
-        this.myDataGateway.listHoldings({ ...request, accessToken }, getConsentScope(connection.user.birthDate)),
+        this.myDataGateway.listHoldings({ ...request, accessToken }, connection.consentScope),
       );
     } catch (error) {
       if (error instanceof MyDataRefusal && error.reason === 'not_a_customer') {
@@ -112,20 +135,6 @@ export class ConnectionSyncService implements OnModuleInit {
       syncId: null,
       encryptedTokens: null,
       encryptedResponses: null,
-    });
-  }
-
-  private async saveFailure(sync: PendingSync, connection: Connection): Promise<void> {
-    const delaySeconds = RETRY_DELAYS_SECONDS[connection.syncFailCount];
-    if (delaySeconds === undefined) {
-      await this.connections.update(sync, { state: 'error', syncId: null });
-      return;
-    }
-    await this.connections.manager.transaction(async (manager) => {
-      const { affected } = await manager.update(Connection, sync, { syncFailCount: connection.syncFailCount + 1 });
-      if (affected) {
-        await enqueueSync(manager, connection, delaySeconds);
-      }
     });
   }
 }

@@ -1,6 +1,13 @@
 import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, Unique } from 'typeorm';
 import { INSTANT_COLUMN } from '../database/columns.js';
-import { INDUSTRIES, type Industry, TRANSFER_TYPES, type TransferType } from '../gateways/my-data/my-data.types.js';
+import {
+  CONSENT_SCOPES,
+  type ConsentScope,
+  INDUSTRIES,
+  type Industry,
+  TRANSFER_TYPES,
+  type TransferType,
+} from '../gateways/my-data/my-data.types.js';
 import { User } from '../users/user.entity.js';
 import { CONNECTION_STATES, type ConnectionState } from './connection-state.js';
 
@@ -44,6 +51,10 @@ export class Connection {
   @Column('enum', { enum: CONSENT_METHODS })
   consentMethod: ConsentMethod;
 
+  /** It stays as consented when a minor comes of age. */
+  @Column('enum', { enum: CONSENT_SCOPES })
+  consentScope: ConsentScope;
+
   /** False while `encryptedTokens` is absent or belongs to an earlier consent. */
   @Column('boolean')
   isConsentDelivered: boolean;
@@ -66,6 +77,10 @@ export class Connection {
 
   @Column(INSTANT_COLUMN)
   syncRequestedAt: Date;
+
+  /** Set by the one job that runs the pending attempt. */
+  @Column({ ...INSTANT_COLUMN, nullable: true })
+  syncStartedAt: Date | null;
 
   /** The last sync that succeeded. */
   @Column({ ...INSTANT_COLUMN, nullable: true })

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
+import type { TransferType } from '../gateways/my-data/my-data.types.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import { defineReconciliationJob, type JobDefinition } from '../jobs/job-definition.js';
 import type { Connection } from './connection.entity.js';
@@ -20,6 +22,12 @@ export const REVOKE_TOKENS_JOB: JobDefinition<{ institutionCode: string; encrypt
 };
 
 export const RECONCILE_CONNECTIONS_JOB = defineReconciliationJob('reconcile_connections');
+
+type SyncColumns = Pick<Connection, 'syncId' | 'syncType' | 'syncFailCount' | 'syncRequestedAt' | 'syncStartedAt'>;
+
+export function createSync(syncType: TransferType): SyncColumns {
+  return { syncId: randomUUID(), syncType, syncFailCount: 0, syncRequestedAt: new Date(), syncStartedAt: null };
+}
 
 export async function enqueueSync(
   manager: EntityManager,

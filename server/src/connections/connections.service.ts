@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, IsNull, Repository } from 'typeorm';
@@ -6,7 +5,7 @@ import { DomainError } from '../common/errors/domain-error.js';
 import type { TransferType } from '../gateways/my-data/my-data.types.js';
 import { canSync } from './connection-state.js';
 import { Connection } from './connection.entity.js';
-import { enqueueRevocation, enqueueSync } from './connection.jobs.js';
+import { createSync, enqueueRevocation, enqueueSync } from './connection.jobs.js';
 import { type ConnectionListDto, mapToConnectionDto } from './dto/connection.dto.js';
 
 @Injectable()
@@ -37,7 +36,7 @@ export class ConnectionsService {
 
   /** Does nothing while a sync is pending. */
   async requestSync({ id, userId }: Connection, syncType: TransferType): Promise<void> {
-    const sync = { syncId: randomUUID(), syncType, syncFailCount: 0, syncRequestedAt: new Date() };
+    const sync = createSync(syncType);
     await this.connections.manager.transaction(async (manager) => {
       const { affected } = await manager.update(Connection, { id, syncId: IsNull() }, sync);
       if (affected) {

@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { JointCertificatesService } from '../certificates/joint-certificates.service.js';
 import { ChallengesService } from '../challenges/challenges.service.js';
 import type { ChallengeDto } from '../challenges/dto/challenge.dto.js';
-import { addToDate, getToday } from '../common/dates.js';
+import { addToDate, calculateAge, getToday } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { Principal } from '../common/http/principal.decorator.js';
 import { FirstFactorService } from '../credentials/first-factor.service.js';
@@ -12,11 +11,12 @@ import { MyDataGateway } from '../gateways/my-data/my-data.gateway.js';
 import type { Institution } from '../gateways/my-data/my-data.types.js';
 import { UsersService } from '../users/users.service.js';
 import { Connection, type ConsentMethod } from './connection.entity.js';
-import { enqueueSync } from './connection.jobs.js';
-import { getConsentScope } from './consent-scope.js';
+import { createSync, enqueueSync } from './connection.jobs.js';
 import type { InstitutionListDto, LinkInstitutionsDto } from './dto/connection.dto.js';
 
 const CONSENT_DURATION = { years: 1 };
+/** The law limits a minor's MyData to deposits. */
+const ADULT_AGE = 19;
 
 /** Takes a member's consent for the institutions that they selected. */
 @Injectable()
@@ -32,7 +32,7 @@ export class ConsentsService {
 
   async listInstitutions(userId: string): Promise<InstitutionListDto> {
     const { birthDate } = await this.usersService.getUser(userId);
-    const scope = getConsentScope(birthDate);
+    const scope = calculateAge(birthDate, getToday()) >= ADULT_AGE ? 'all' : 'deposits';
     const institutions = await this.myDataGateway.listInstitutions();
     return {
       items: institutions.filter(({ industry }) => scope === 'all' || industry === 'bank'),
@@ -48,7 +48,7 @@ export class ConsentsService {
   /** An institution that is linked already is renewed. */
   async linkInstitutions(principal: Principal, request: LinkInstitutionsDto): Promise<void> {
     const { userId } = principal;
-    const { items, consentUntil } = await this.listInstitutions(userId);
+    const { items, consentUntil, scope } = await this.listInstitutions(userId);
     const unknownCode = request.institutionCodes.find((code) => !items.some((item) => item.code === code));
     if (unknownCode !== undefined) {
       throw new DomainError('NOT_FOUND', `institutionCode ${unknownCode} not found`);
@@ -57,9 +57,9 @@ export class ConsentsService {
 
     await this.dataSource.transaction(async (manager) => {
       // Serializes parallel consents with each other and with a data deletion.
-      await this.usersService.lockUser(manager, userId);
+      await this.usersService.lockMember(manager, userId);
       for (const institution of items.filter(({ code }) => request.institutionCodes.includes(code))) {
-        await saveConsent(manager, institution, { userId, consentUntil, consentMethod });
+        await saveConsent(manager, institution, { userId, consentUntil, consentMethod, consentScope: scope });
       }
     });
   }
@@ -77,7 +77,7 @@ export class ConsentsService {
 async function saveConsent(
   manager: EntityManager,
   { code, name, nameEn, industry }: Institution,
-  consent: Pick<Connection, 'userId' | 'consentUntil' | 'consentMethod'>,
+  consent: Pick<Connection, 'userId' | 'consentUntil' | 'consentMethod' | 'consentScope'>,
 ): Promise<void> {
   const connection = manager.create(Connection, {
     ...consent,
@@ -87,10 +87,7 @@ async function saveConsent(
     industry,
     state: 'linking',
     isConsentDelivered: false,
-    syncId: randomUUID(),
-    syncType: 'user-consent',
-    syncFailCount: 0,
-    syncRequestedAt: new Date(),
+    ...createSync('user-consent'),
   });
   await manager.upsert(Connection, connection, ['userId', 'institutionCode']);
   await enqueueSync(manager, connection);

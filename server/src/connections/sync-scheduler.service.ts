@@ -3,12 +3,14 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { IsNull, LessThanOrEqual, Not, Repository } from 'typeorm';
 import { getInstantAfter, SECONDS_PER_DAY } from '../common/dates.js';
 import { JobRunner } from '../jobs/job-runner.service.js';
+import { ConnectionSyncService } from './connection-sync.service.js';
 import { Connection } from './connection.entity.js';
 import { enqueueSync, RECONCILE_CONNECTIONS_JOB } from './connection.jobs.js';
 import { ConnectionsService } from './connections.service.js';
 
 const SYNC_INTERVAL_SECONDS = 7 * SECONDS_PER_DAY;
-const STALLED_AFTER_SECONDS = 60;
+const MAX_WAIT_SECONDS = 60;
+const MAX_RUN_SECONDS = 120;
 /** Per minute, which allows 2 million weekly syncs. */
 const BATCH_SIZE = 200;
 
@@ -19,6 +21,7 @@ export class SyncSchedulerService implements OnModuleInit {
     @InjectRepository(Connection) private readonly connections: Repository<Connection>,
     private readonly jobRunner: JobRunner,
     private readonly connectionsService: ConnectionsService,
+    private readonly syncService: ConnectionSyncService,
   ) {}
 
   onModuleInit(): void {
@@ -29,9 +32,14 @@ export class SyncSchedulerService implements OnModuleInit {
   }
 
   private async restartStalledSyncs(): Promise<void> {
-    const syncRequestedAt = LessThanOrEqual(getInstantAfter(-STALLED_AFTER_SECONDS));
-    for (const connection of await this.connections.findBy({ syncId: Not(IsNull()), syncRequestedAt })) {
+    const syncId = Not(IsNull());
+    const syncRequestedAt = LessThanOrEqual(getInstantAfter(-MAX_WAIT_SECONDS));
+    for (const connection of await this.connections.findBy({ syncId, syncRequestedAt, syncStartedAt: IsNull() })) {
       await enqueueSync(this.connections.manager, connection);
+    }
+    const syncStartedAt = LessThanOrEqual(getInstantAfter(-MAX_RUN_SECONDS));
+    for (const connection of await this.connections.findBy({ syncId, syncStartedAt })) {
+      await this.syncService.failAttempt(connection);
     }
   }
 

@@ -84,6 +84,10 @@ export class ContractsService {
     return id;
   }
 
+  hasSynced(userId: string): Promise<boolean> {
+    return this.dataSource.manager.existsBy(ContractSyncState, { userId });
+  }
+
   async markRetained(manager: EntityManager, userId: string): Promise<void> {
     // A sync takes this lock first too, so the two cannot deadlock on the contracts.
     await manager.findOne(ContractSyncState, { where: { userId }, lock: { mode: 'pessimistic_write' } });

@@ -35,7 +35,7 @@ export class BiometricsService {
 
     // The lock orders this against a concurrent PIN lock, which deactivates biometrics.
     await this.dataSource.transaction(async (manager) => {
-      const user = await this.usersService.lockUser(manager, userId);
+      const user = await this.usersService.lockMember(manager, userId);
       if (user.pinLocked) {
         throw new DomainError('PIN_LOCKED', 'Biometrics require an active PIN');
       }

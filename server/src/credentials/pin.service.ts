@@ -92,7 +92,7 @@ export class PinService {
 
   /** Returns the failure count after the attempt. The row lock serializes parallel attempts. */
   private async recordAttempt(manager: EntityManager, userId: string, pin: string): Promise<number> {
-    const user = await this.usersService.lockUser(manager, userId);
+    const user = await this.usersService.lockMember(manager, userId);
     if (user.pinLocked) {
       return MAX_PIN_FAIL_COUNT;
     }

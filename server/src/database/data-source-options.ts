@@ -25,6 +25,7 @@ import { RetirementPlan } from '../retirement/retirement-plan.entity.js';
 import { ScheduleItem } from '../schedule/schedule-item.entity.js';
 import { SecurityDeviceRegistration } from '../security-devices/security-device-registration.entity.js';
 import { SecurityDevice } from '../security-devices/security-device.entity.js';
+import { ClosedAccountToken } from '../sessions/closed-account-token.entity.js';
 import { Device } from '../sessions/device.entity.js';
 import { LoginRecord } from '../sessions/login-record.entity.js';
 import { RefreshToken } from '../sessions/refresh-token.entity.js';
@@ -60,6 +61,7 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       Claim,
       ClaimDocument,
       ClaimEvent,
+      ClosedAccountToken,
       Connection,
       Contract,
       ContractSyncState,

@@ -6,6 +6,7 @@ import { IrpApplicationsService } from '../irp/irp-applications.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { SecurityDevicesService } from '../security-devices/security-devices.service.js';
 import { DevicesService } from '../sessions/devices.service.js';
+import { SessionsService } from '../sessions/sessions.service.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import { UsersService } from '../users/users.service.js';
 import type { ClosureBlocker } from './dto/deletion-request.dto.js';
@@ -15,6 +16,7 @@ export class AccountClosureService {
   constructor(
     private readonly usersService: UsersService,
     private readonly notificationsService: NotificationsService,
+    private readonly sessionsService: SessionsService,
     private readonly devicesService: DevicesService,
     private readonly authMethodsService: AuthMethodsService,
     private readonly securityDevicesService: SecurityDevicesService,
@@ -39,6 +41,7 @@ export class AccountClosureService {
 
   /** The user's row stays, because retained contracts, transactions, claims and login records refer to it. */
   async closeAccount(manager: EntityManager, userId: string): Promise<void> {
+    await this.sessionsService.revokeSessionsOfClosedAccount(manager, userId);
     await this.devicesService.deleteDevices(manager, userId);
     await this.securityDevicesService.deleteSecurityDevices(manager, userId);
     await this.authMethodsService.deleteMethods(manager, userId);

@@ -72,7 +72,8 @@ export class DeletionRequestsService implements OnModuleInit {
   ): Promise<DeletionRequest> {
     await this.pinService.verifyPin(userId, pin);
     return this.requests.manager.transaction(async (manager) => {
-      const openRequest = await this.lockOpenRequest(manager, userId);
+      await this.usersService.lockMember(manager, userId);
+      const openRequest = await manager.findOneBy(DeletionRequest, { userId, state: 'received' });
       await this.connectionsService.deleteConnections(manager, { userId });
       await scheduleProcessing(manager, userId);
       return manager.save(DeletionRequest, {

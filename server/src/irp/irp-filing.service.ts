@@ -42,7 +42,7 @@ export class IrpFilingService {
 
     return this.dataSource.transaction(async (manager) => {
       // The lock keeps parallel requests from each creating an application.
-      await this.usersService.lockUser(manager, userId);
+      await this.usersService.lockMember(manager, userId);
       const application =
         (await lockOpenApplication(manager, userId)) ??
         manager.create(IrpApplication, { userId, state: 'draft', createdAt: new Date() });
@@ -88,6 +88,7 @@ export class IrpFilingService {
     }
 
     await this.dataSource.transaction(async (manager) => {
+      await this.usersService.lockMember(manager, userId);
       const application = await this.applicationsService.lockApplication(manager, { id, userId });
       // A retry after a lost response.
       if (application.state !== 'draft') {

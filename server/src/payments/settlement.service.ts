@@ -10,6 +10,7 @@ import { JobRunner } from '../jobs/job-runner.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import type { Transaction } from '../transactions/transaction.entity.js';
 import { type NewTransaction, TransactionsService } from '../transactions/transactions.service.js';
+import { UsersService } from '../users/users.service.js';
 import { CoreSubmissionService } from './core-submission.service.js';
 import { RECHECK_TRANSACTION_JOB, RECONCILE_TRANSACTIONS_JOB } from './settlement.jobs.js';
 
@@ -23,6 +24,7 @@ export class SettlementService implements OnModuleInit {
   constructor(
     private readonly dataSource: DataSource,
     private readonly jobRunner: JobRunner,
+    private readonly usersService: UsersService,
     private readonly contractsService: ContractsService,
     private readonly transactionsService: TransactionsService,
     private readonly contractSyncService: ContractSyncService,
@@ -40,6 +42,7 @@ export class SettlementService implements OnModuleInit {
   async startSettlement(fields: NewTransaction): Promise<Transaction> {
     // The row and its recheck commit before the core call, so a crash at any later point is recovered.
     const transaction = await this.dataSource.transaction(async (manager) => {
+      await this.usersService.lockMember(manager, fields.userId);
       const pendingTransaction = await this.transactionsService.insertPendingTransaction(manager, fields);
       await this.scheduleRecheck(manager, pendingTransaction, RECHECK_DELAY_SECONDS);
       return pendingTransaction;

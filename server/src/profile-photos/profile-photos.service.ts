@@ -31,7 +31,7 @@ export class ProfilePhotosService {
   async savePhoto(userId: string, bytes: Buffer): Promise<string> {
     const { thumbnail } = await decodePhoto(bytes);
     return this.dataSource.transaction(async (manager) => {
-      await this.usersService.lockUser(manager, userId);
+      await this.usersService.lockMember(manager, userId);
       await this.deletePhoto(userId, manager);
       const { id } = await this.filesService.saveFile(manager, { mime: 'image/jpeg', content: thumbnail, thumbnail });
       await manager.insert(ProfilePhoto, { userId, fileId: id });

@@ -55,7 +55,10 @@ export class RetirementService {
 
   async savePlan(userId: string, goal: RetirementGoalDto): Promise<RetirementPlanDto> {
     const plan = await this.previewPlan(userId, goal);
-    await this.plans.upsert({ ...goal, userId }, ['userId']);
+    await this.plans.manager.transaction(async (manager) => {
+      await this.usersService.lockMember(manager, userId);
+      await manager.upsert(RetirementPlan, { ...goal, userId }, ['userId']);
+    });
     return plan;
   }
 

@@ -5,9 +5,9 @@ import { IdParamsDto } from '../common/id-params.dto.js';
 import {
   CreateScheduleItemDto,
   OccurrenceDto,
+  OccurrenceListDto,
   ScheduleMonthDto,
   ScheduleQueryDto,
-  UpcomingScheduleDto,
   UpdateScheduleItemDto,
 } from './dto/schedule.dto.js';
 import { ScheduleService } from './schedule.service.js';
@@ -23,9 +23,9 @@ export class ScheduleController {
   }
 
   @Get('upcoming')
-  @ZodResponse({ status: 200, type: UpcomingScheduleDto })
-  async listUpcoming(@CurrentUserId() userId: string): Promise<UpcomingScheduleDto> {
-    return { items: await this.scheduleService.listUpcoming(userId) };
+  @ZodResponse({ status: 200, type: OccurrenceListDto })
+  listUpcoming(@CurrentUserId() userId: string): Promise<OccurrenceListDto> {
+    return this.scheduleService.listUpcoming(userId);
   }
 
   @Post()

@@ -10,6 +10,7 @@ import { UsersService } from '../users/users.service.js';
 import type {
   CreateScheduleItemDto,
   OccurrenceDto,
+  OccurrenceListDto,
   ScheduleMonthDto,
   UpdateScheduleItemDto,
 } from './dto/schedule.dto.js';
@@ -31,20 +32,20 @@ export class ScheduleService {
   /** No item repeats more often than monthly, so each has at most one occurrence here. */
   async listMonth(userId: string, month = getToday().slice(0, 7)): Promise<ScheduleMonthDto> {
     const occurrences = await this.listNextOccurrences(userId, () => `${month}-01`);
-    const items = occurrences.filter(({ date }) => date.startsWith(month));
-    return { items, totalKrw: sumKrw(items.map(({ amountKrw }) => amountKrw ?? '0')).toFixed() };
+    const items = occurrences.items.filter(({ date }) => date.startsWith(month));
+    return { ...occurrences, items, totalKrw: sumKrw(items.map(({ amountKrw }) => amountKrw ?? '0')).toFixed() };
   }
 
   /** Each item appears once. An unpaid installment stays after its date. */
-  async listUpcoming(userId: string): Promise<OccurrenceDto[]> {
+  async listUpcoming(userId: string): Promise<OccurrenceListDto> {
     const occurrences = await this.listNextOccurrences(userId, ({ firstDate }) => firstDate ?? getToday());
-    return occurrences.slice(0, UPCOMING_ITEM_COUNT);
+    return { ...occurrences, items: occurrences.items.slice(0, UPCOMING_ITEM_COUNT) };
   }
 
   async createItem(userId: string, { amountKrw = null, ...fields }: CreateScheduleItemDto): Promise<OccurrenceDto> {
     const item = this.items.create({ ...fields, amountKrw, userId });
     await this.items.manager.transaction(async (manager) => {
-      await this.usersService.lockUser(manager, userId);
+      await this.usersService.lockMember(manager, userId);
       await saveOwnedRow(manager.getRepository(ScheduleItem), item, { owner: { userId }, maxRowCount: MAX_ITEM_COUNT });
     });
     return createOccurrence(createItemSeries(item), item.date);
@@ -80,16 +81,18 @@ export class ScheduleService {
   private async listNextOccurrences(
     userId: string,
     getEarliestDate: (series: Series) => string,
-  ): Promise<OccurrenceDto[]> {
+  ): Promise<OccurrenceListDto> {
     const [contracts, items] = await Promise.all([
       this.contractsService.listActiveContracts(userId),
       this.items.findBy({ userId }),
     ]);
-    return [...contracts.flatMap(listContractSeries), ...items.map(createItemSeries)]
+    const occurrences = [...contracts.flatMap(listContractSeries), ...items.map(createItemSeries)]
       .flatMap((series) => {
         const date = findNextOccurrence(series, getEarliestDate(series));
         return date ? [createOccurrence(series, date)] : [];
       })
       .sort((left, right) => left.date.localeCompare(right.date) || left.title.localeCompare(right.title));
+    const areContractsIncluded = contracts.length > 0 || (await this.contractsService.hasSynced(userId));
+    return { items: occurrences, areContractsIncluded };
   }
 }

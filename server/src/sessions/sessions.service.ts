@@ -4,11 +4,13 @@ import { generateToken, hashToken } from '../common/crypto/opaque-token.js';
 import { getInstantAfter, SECONDS_PER_DAY } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { AccessTokensService } from './access-tokens.service.js';
+import { ClosedAccountToken } from './closed-account-token.entity.js';
 import { Device, type Platform } from './device.entity.js';
 import { RefreshToken } from './refresh-token.entity.js';
 import { Session } from './session.entity.js';
 
 const SESSION_IDLE_TTL_SECONDS = 30 * SECONDS_PER_DAY;
+const INSERT_CHUNK_SIZE = 1000;
 
 export interface IssuedTokens {
   userId: string;
@@ -35,10 +37,16 @@ export class SessionsService {
     const tokens = refreshToken
       ? await this.dataSource.transaction((manager) => this.rotateToken(manager, refreshToken))
       : null;
-    if (!tokens) {
-      throw new DomainError('TOKEN_INVALID', 'refreshToken is missing, unknown, expired or superseded');
+    if (tokens) {
+      return tokens;
     }
-    return tokens;
+    if (
+      refreshToken &&
+      (await this.dataSource.manager.existsBy(ClosedAccountToken, { tokenHash: hashToken(refreshToken) }))
+    ) {
+      throw new DomainError('ACCOUNT_CLOSED', 'refreshToken belongs to an account that was closed');
+    }
+    throw new DomainError('TOKEN_INVALID', 'refreshToken is missing, unknown, expired or superseded');
   }
 
   async revokeSession(id: string): Promise<void> {
@@ -47,6 +55,16 @@ export class SessionsService {
 
   async revokeAllSessions(manager: EntityManager, userId: string): Promise<void> {
     await manager.delete(Session, { userId });
+  }
+
+  async revokeSessionsOfClosedAccount(manager: EntityManager, userId: string): Promise<void> {
+    const tokens = await manager.findBy(RefreshToken, { session: { userId } });
+    await manager.save(
+      ClosedAccountToken,
+      tokens.map(({ tokenHash }) => ({ tokenHash, closedAt: new Date() })),
+      { chunk: INSERT_CHUNK_SIZE },
+    );
+    await this.revokeAllSessions(manager, userId);
   }
 
   async revokeOtherSessions(manager: EntityManager, { id, userId }: Device): Promise<void> {

@@ -76,13 +76,21 @@ export class UsersService {
     return manager.findOneOrFail(User, { where: { id }, lock: { mode: 'for_no_key_update' } });
   }
 
+  /** Like `lockUser`, but refuses a request that was in flight when its account closed. */
+  async lockMember(manager: EntityManager, id: string): Promise<User> {
+    const user = await this.lockUser(manager, id);
+    if (user.memberType !== 'member') {
+      throw new DomainError('ACCOUNT_CLOSED', `The account of userId ${id} is closed`);
+    }
+    return user;
+  }
+
   async updatePinState(manager: EntityManager, id: string, pinState: Partial<PinState>): Promise<void> {
     await manager.update(User, { id }, pinState);
   }
 
-  /** The lock makes a PIN check that is still in flight fail without reading the hash. */
   async endMembership(manager: EntityManager, id: string): Promise<void> {
-    await manager.update(User, { id }, { memberType: 'guest', simplePinHash: '', pinLocked: true });
+    await manager.update(User, { id }, { memberType: 'guest', simplePinHash: '' });
   }
 
   private encodeIdentity({ name, birthDate, phone, ci }: VerifiedIdentity): IdentityColumns {

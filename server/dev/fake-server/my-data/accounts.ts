@@ -5,8 +5,10 @@ import { type FakeState, getOrCreateCustomer } from '../state.js';
 export const myDataSettingsSchema = z.object({
   /** Null if the person is no customer of the institution. */
   holdings: z.array(fakeHoldingSchema).nullable(),
-  /** Answers this page of every list with `rspCode` until it is set to null. */
-  failure: z.object({ rspCode: z.string(), pageNumber: z.int().default(1) }).nullable(),
+  /** Answers this page of every list, or of `resource` only, with `rspCode` until it is set to null. */
+  failure: z
+    .object({ rspCode: z.string(), pageNumber: z.int().default(1), resource: z.string().optional() })
+    .nullable(),
 });
 
 /** One person at one institution. */

@@ -41,8 +41,10 @@ export function addMyDataHoldingRoutes(server: FastifyInstance, state: FakeState
     }
     account.requestCount += 1;
     account.lastTransferType = headers['x-api-type'];
-    if (request.method === 'GET' && account.failure?.pageNumber === parameters.next_page) {
-      return sendAnswer(reply, account.failure.rspCode);
+    const { failure } = account;
+    const isFailingList = request.method === 'GET' && request.url.includes(failure?.resource ?? '');
+    if (isFailingList && failure?.pageNumber === parameters.next_page) {
+      return sendAnswer(reply, failure.rspCode);
     }
     return sendAnswer(reply, account.holdings ? createAnswer(account.holdings, parameters) : '40403');
   }

@@ -2,7 +2,7 @@ import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { certificateProofSchema } from '../../certificates/dto/certificate.dto.js';
 import { firstFactorSchema } from '../../credentials/dto/auth-method.dto.js';
-import { INDUSTRIES } from '../../gateways/my-data/my-data.types.js';
+import { CONSENT_SCOPES, INDUSTRIES } from '../../gateways/my-data/my-data.types.js';
 import { CONNECTION_STATES, getCurrentState, isRenewable } from '../connection-state.js';
 import type { Connection } from '../connection.entity.js';
 
@@ -21,7 +21,12 @@ export const connectionSchema = z.object({
   lastSyncAt: z.iso.datetime().nullable(),
 });
 
-const selectionSchema = z.object({ institutionCodes: z.array(z.string().max(20)).min(1).max(MAX_INSTITUTION_COUNT) });
+const selectionSchema = z.object({
+  institutionCodes: z
+    .array(z.string().regex(/^[A-Za-z\d]{1,20}$/))
+    .min(1)
+    .max(MAX_INSTITUTION_COUNT),
+});
 
 export class InstitutionSelectionDto extends createZodDto(selectionSchema) {}
 
@@ -36,7 +41,7 @@ export class InstitutionListDto extends createZodDto(
   z.object({
     items: z.array(z.object({ code: z.string(), name: z.string(), nameEn: z.string(), industry: z.enum(INDUSTRIES) })),
     consentUntil: z.iso.date().describe('The last day of a consent given today'),
-    scope: z.enum(['all', 'deposits']).describe('A minor can link deposits only'),
+    scope: z.enum(CONSENT_SCOPES).describe('A minor can link deposits only'),
   }),
 ) {}
 

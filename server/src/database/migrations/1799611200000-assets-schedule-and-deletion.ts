@@ -26,6 +26,7 @@ export class AssetsScheduleAndDeletion1799611200000 implements MigrationInterfac
                 "holding_hash" text,
                 "category" "public"."assets_category_enum" NOT NULL,
                 "name" text NOT NULL,
+                "name_en" text,
                 "amount" numeric NOT NULL,
                 "currency" text NOT NULL,
                 "due_date" date,
@@ -48,6 +49,9 @@ export class AssetsScheduleAndDeletion1799611200000 implements MigrationInterfac
             CREATE TYPE "public"."connections_consent_method_enum" AS ENUM('pin', 'biometric', 'joint_cert')
         `);
     await queryRunner.query(`
+            CREATE TYPE "public"."connections_consent_scope_enum" AS ENUM('all', 'deposits')
+        `);
+    await queryRunner.query(`
             CREATE TYPE "public"."connections_sync_type_enum" AS ENUM('user-consent', 'user-refresh', 'scheduled')
         `);
     await queryRunner.query(`
@@ -61,6 +65,7 @@ export class AssetsScheduleAndDeletion1799611200000 implements MigrationInterfac
                 "state" "public"."connections_state_enum" NOT NULL,
                 "consent_until" date NOT NULL,
                 "consent_method" "public"."connections_consent_method_enum" NOT NULL,
+                "consent_scope" "public"."connections_consent_scope_enum" NOT NULL,
                 "is_consent_delivered" boolean NOT NULL,
                 "encrypted_tokens" text,
                 "encrypted_responses" text,
@@ -68,6 +73,7 @@ export class AssetsScheduleAndDeletion1799611200000 implements MigrationInterfac
                 "sync_type" "public"."connections_sync_type_enum" NOT NULL,
                 "sync_fail_count" integer NOT NULL,
                 "sync_requested_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                "sync_started_at" TIMESTAMP(3) WITH TIME ZONE,
                 "last_sync_at" TIMESTAMP(3) WITH TIME ZONE,
                 CONSTRAINT "UQ_71a6b539a2164a597f36140eac2" UNIQUE ("user_id", "institution_code"),
                 CONSTRAINT "PK_0a1f844af3122354cbd487a8d03" PRIMARY KEY ("id")
@@ -146,6 +152,13 @@ export class AssetsScheduleAndDeletion1799611200000 implements MigrationInterfac
         `);
     await queryRunner.query(`
             CREATE INDEX "IDX_863d22721ec6104dfc709e9a57" ON "schedule_items" ("user_id")
+        `);
+    await queryRunner.query(`
+            CREATE TABLE "closed_account_tokens" (
+                "token_hash" text NOT NULL,
+                "closed_at" TIMESTAMP(3) WITH TIME ZONE NOT NULL,
+                CONSTRAINT "PK_16a8ac9112dfb72144feabbc09a" PRIMARY KEY ("token_hash")
+            )
         `);
     await queryRunner.query(`
             ALTER TABLE "audit_entries"
@@ -263,6 +276,9 @@ export class AssetsScheduleAndDeletion1799611200000 implements MigrationInterfac
             ALTER TABLE "audit_entries" DROP COLUMN "roles"
         `);
     await queryRunner.query(`
+            DROP TABLE "closed_account_tokens"
+        `);
+    await queryRunner.query(`
             DROP INDEX "public"."IDX_863d22721ec6104dfc709e9a57"
         `);
     await queryRunner.query(`
@@ -303,6 +319,9 @@ export class AssetsScheduleAndDeletion1799611200000 implements MigrationInterfac
         `);
     await queryRunner.query(`
             DROP TYPE "public"."connections_sync_type_enum"
+        `);
+    await queryRunner.query(`
+            DROP TYPE "public"."connections_consent_scope_enum"
         `);
     await queryRunner.query(`
             DROP TYPE "public"."connections_consent_method_enum"

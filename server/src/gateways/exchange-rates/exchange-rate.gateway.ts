@@ -15,12 +15,10 @@ export interface DailyRate {
 }
 
 const rateRowSchema = z.object({
-  result: z.literal(SUCCESS_RESULT),
   cur_unit: z.string().regex(/^[A-Z]{3}(\(100\))?$/),
   deal_bas_r: z.string().regex(/^\d[\d,]*(\.\d+)?$/),
 });
-const failureRowSchema = z.object({ result: z.literal([2, 3, 4]) });
-const responseSchema = z.array(z.discriminatedUnion('result', [rateRowSchema, failureRowSchema])).nullable();
+const responseSchema = z.array(z.looseObject({ result: z.int() })).nullable();
 
 @Injectable()
 export class ExchangeRateGateway {
@@ -42,16 +40,20 @@ export class ExchangeRateGateway {
       query: { authkey: this.config.EXCHANGE_RATE_API_KEY, searchdate: date.replaceAll('-', ''), data: 'AP01' },
       responseSchema,
     });
-    return (rows ?? []).map((row) => {
-      if (row.result !== SUCCESS_RESULT) {
-        throw new GatewayError('INTERNAL_ERROR', `The exchange rate request for ${date} gave result ${row.result}`);
-      }
-      const code = row.cur_unit.slice(0, 3);
-      return {
-        currency: ISO_CODES[code] ?? code,
-        unitCount: row.cur_unit.endsWith('(100)') ? 100 : 1,
-        rateKrw: row.deal_bas_r.replaceAll(',', ''),
-      };
-    });
+    const failure = rows?.find(({ result }) => result !== SUCCESS_RESULT);
+    if (failure) {
+      throw new GatewayError('INTERNAL_ERROR', `The exchange rate request for ${date} gave result ${failure.result}`);
+    }
+    // A row that cannot be read leaves only its own currency stale.
+    return (rows ?? []).flatMap((row) => rateRowSchema.safeParse(row).data ?? []).map(mapToDailyRate);
   }
+}
+
+function mapToDailyRate({ cur_unit, deal_bas_r }: z.output<typeof rateRowSchema>): DailyRate {
+  const code = cur_unit.slice(0, 3);
+  return {
+    currency: ISO_CODES[code] ?? code,
+    unitCount: cur_unit.endsWith('(100)') ? 100 : 1,
+    rateKrw: deal_bas_r.replaceAll(',', ''),
+  };
 }

@@ -16,6 +16,7 @@ export async function listCardHoldings(transfer: Transfer): Promise<Holding[]> {
       key: `payment:${index}`,
       category: 'card',
       name: transfer.institution.name,
+      nameEn: transfer.institution.nameEn,
       amount: payment.pay_amt,
       currency: 'KRW',
       dueDate: formatDate(payment.pay_due_date),

@@ -8,6 +8,7 @@ import { listInsuranceHoldings } from './insurance-holdings.js';
 import { listInvestmentHoldings } from './investment-holdings.js';
 import { MyDataClient } from './my-data.client.js';
 import {
+  type ConsentScope,
   type Holding,
   type HoldingList,
   INDUSTRIES,
@@ -90,7 +91,7 @@ export class MyDataGateway {
   }
 
   /** Resolves only after every page of every call has arrived. */
-  async listHoldings(request: TransferRequest, scope: 'all' | 'deposits'): Promise<HoldingList> {
+  async listHoldings(request: TransferRequest, scope: ConsentScope): Promise<HoldingList> {
     const transfer = new Transfer(this.client, this.config.MYDATA_API_VERSION, request);
     const readHoldings = scope === 'deposits' ? listDepositHoldings : HOLDING_READERS[request.institution.industry];
     return { holdings: await readHoldings(transfer), responseCache: transfer.responseCache };

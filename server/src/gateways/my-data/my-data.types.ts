@@ -3,6 +3,9 @@ import { z } from 'zod';
 export const INDUSTRIES = ['bank', 'card', 'invest', 'insu'] as const;
 export type Industry = (typeof INDUSTRIES)[number];
 
+export const CONSENT_SCOPES = ['all', 'deposits'] as const;
+export type ConsentScope = (typeof CONSENT_SCOPES)[number];
+
 /** Why a transfer runs. It is sent as `x-api-type`. */
 export const TRANSFER_TYPES = ['user-consent', 'user-refresh', 'scheduled'] as const;
 export type TransferType = (typeof TRANSFER_TYPES)[number];
@@ -30,6 +33,7 @@ export interface Holding {
   key: string;
   category: 'deposit' | 'investment' | 'insurance' | 'pension' | 'loan' | 'card';
   name: string;
+  nameEn?: string;
   amount: string;
   currency: string;
   dueDate?: string;

@@ -14,11 +14,14 @@ export const RESULT_CODES = {
   consentEnded: '40106',
   notACustomer: '40403',
 } as const;
-const ASSET_CLOSED_CODES = ['40305', '40402'];
+/** On a first page, these mean that there is nothing: no customer for a list, a closed asset for a detail. */
+const EMPTY_RESULT_CODES: Record<Call['method'], string[]> = {
+  GET: [RESULT_CODES.notACustomer],
+  POST: ['40305', '40402'],
+};
 const REFUSAL_REASONS: Record<string, MyDataRefusal['reason']> = {
   [RESULT_CODES.tokenInvalid]: 'token_expired',
   [RESULT_CODES.consentEnded]: 'consent_ended',
-  [RESULT_CODES.notACustomer]: 'not_a_customer',
 };
 
 const envelopeSchema = z.looseObject({
@@ -73,7 +76,7 @@ export class Transfer {
       this.responseCache[cacheKey] = previous;
       return previous.pages.map((page) => pageSchema.parse(page));
     }
-    if (call.method === 'POST' && ASSET_CLOSED_CODES.includes(firstPage.rsp_code)) {
+    if (EMPTY_RESULT_CODES[call.method].includes(firstPage.rsp_code)) {
       return [];
     }
 

@@ -49,8 +49,11 @@ export class ScheduleQueryDto extends createZodDto(
   }),
 ) {}
 
-export class ScheduleMonthDto extends createZodDto(
-  z.object({ items: z.array(occurrenceSchema), totalKrw: signedKrwSchema }),
-) {}
+const occurrenceListSchema = z.object({
+  items: z.array(occurrenceSchema),
+  areContractsIncluded: z.boolean().describe("False until the member's first contract sync succeeds"),
+});
 
-export class UpcomingScheduleDto extends createZodDto(z.object({ items: z.array(occurrenceSchema) })) {}
+export class OccurrenceListDto extends createZodDto(occurrenceListSchema) {}
+
+export class ScheduleMonthDto extends createZodDto(occurrenceListSchema.extend({ totalKrw: signedKrwSchema })) {}
