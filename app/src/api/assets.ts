@@ -1,9 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import type { UploadOptions } from './http/FileClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { RETIREMENT_KEY } from './retirement';
 import type { AssetFields, AssetOverview, ExchangeRate } from './types';
+import { ignoreNotFound, reloadAfterWrite } from './writes';
 
 const SYNC_POLL_INTERVAL_MS = 1500;
 
@@ -18,15 +20,28 @@ interface AssetApi {
   deletePhoto: () => Promise<void>;
 }
 
+export function reloadAssets(queryClient: QueryClient): Promise<void> {
+  void queryClient.invalidateQueries({ queryKey: RETIREMENT_KEY });
+  return queryClient.invalidateQueries({ queryKey: ASSETS_KEY });
+}
+
 /** Polls while any connection is syncing. */
 export function useAssetOverview(): UseQueryResult<AssetOverview> {
-  const { memberApi } = useRuntime();
+  const { memberApi, queryClient } = useRuntime();
+
+  async function fetchOverview(): Promise<AssetOverview> {
+    const overview = await readData(memberApi.GET('/assets'));
+    if (countSyncs(overview) < countSyncs(queryClient.getQueryData(ASSETS_KEY))) {
+      void queryClient.invalidateQueries({ queryKey: RETIREMENT_KEY });
+    }
+    return overview;
+  }
+
   return useQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: ASSETS_KEY,
-    queryFn: () => readData(memberApi.GET('/assets')),
-    refetchInterval: ({ state }) =>
-      Boolean(state.data?.connections.some(({ isSyncing }) => isSyncing)) && SYNC_POLL_INTERVAL_MS,
+    queryFn: fetchOverview,
+    refetchInterval: ({ state }) => countSyncs(state.data) > 0 && SYNC_POLL_INTERVAL_MS,
   });
 }
 
@@ -38,27 +53,19 @@ export function useExchangeRates(): UseQueryResult<{ items: ExchangeRate[] }> {
 export function useAssetApi(): AssetApi {
   const { memberApi, memberFiles, queryClient } = useRuntime();
 
-  function reloadAssets(): Promise<void> {
-    void queryClient.invalidateQueries({ queryKey: ['retirement'] });
-    return queryClient.invalidateQueries({ queryKey: ASSETS_KEY });
-  }
-
-  async function reloadAfter(write: Promise<unknown>): Promise<void> {
-    try {
-      await write;
-    } catch (error) {
-      // After a timeout the write may have taken effect.
-      void reloadAssets();
-      throw error;
-    }
-    await reloadAssets();
-  }
+  const reloadAfter = (write: Promise<unknown>): Promise<void> =>
+    reloadAfterWrite(write, () => reloadAssets(queryClient));
 
   return {
     createAsset: (body) => reloadAfter(readData(memberApi.POST('/assets', { body }))),
     updateAsset: (id, body) => reloadAfter(readData(memberApi.PUT('/assets/{id}', { params: { path: { id } }, body }))),
-    deleteAsset: (id) => reloadAfter(readData(memberApi.DELETE('/assets/{id}', { params: { path: { id } } }))),
+    deleteAsset: (id) =>
+      reloadAfter(readData(memberApi.DELETE('/assets/{id}', { params: { path: { id } } })).catch(ignoreNotFound)),
     uploadPhoto: (options) => reloadAfter(memberFiles.uploadFile('/me/photo', options)),
     deletePhoto: () => reloadAfter(readData(memberApi.DELETE('/me/photo'))),
   };
+}
+
+function countSyncs(overview: AssetOverview | undefined): number {
+  return overview?.connections.filter(({ isSyncing }) => isSyncing).length ?? 0;
 }

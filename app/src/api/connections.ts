@@ -1,11 +1,12 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { OpenedCertificate } from '../lib/certificates/certificateTypes';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { ASSETS_KEY } from './assets';
+import { ASSETS_KEY, reloadAssets } from './assets';
 import { useBiometricsApi } from './biometrics';
 import { readData } from './http/apiClient';
 import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import type { AssetOverview, Connection, ConsentRequest, InstitutionList } from './types';
+import { ignoreNotFound } from './writes';
 
 interface ConsentApi {
   consentWithPin: (pin: string) => Promise<void>;
@@ -26,7 +27,6 @@ export function useInstitutions(): UseQueryResult<InstitutionList> {
 export function useConsentApi(institutionCodes: string[]): ConsentApi {
   const { memberApi, queryClient } = useRuntime();
   const { sendWithProof } = useBiometricsApi();
-  const reloadAssets = useReloadAssets();
 
   async function requestChallenge(): Promise<string> {
     const { challenge } = await readData(memberApi.POST('/connections/challenges', { body: { institutionCodes } }));
@@ -37,7 +37,7 @@ export function useConsentApi(institutionCodes: string[]): ConsentApi {
     const { items } = await readData(memberApi.POST('/connections', { body: { institutionCodes, ...confirmation } }));
     // Starts the overview's polling even if the reload fails.
     queryClient.setQueryData<AssetOverview>(ASSETS_KEY, (overview) => overview && replaceConnections(overview, items));
-    void reloadAssets();
+    void reloadAssets(queryClient);
   }
 
   return {
@@ -53,34 +53,26 @@ export function useConsentApi(institutionCodes: string[]): ConsentApi {
 
 /** Starts a sync of every institution whose consent is valid. */
 export function useSyncConnections(): UseMutationResult<unknown, Error, void> {
-  const { memberApi } = useRuntime();
-  const reloadAssets = useReloadAssets();
-  return useMutation({ mutationFn: () => readData(memberApi.POST('/connections/sync')), onSuccess: reloadAssets });
+  const { memberApi, queryClient } = useRuntime();
+  return useMutation({
+    mutationFn: () => readData(memberApi.POST('/connections/sync')),
+    onSuccess: () => reloadAssets(queryClient),
+  });
 }
 
 export function useSyncConnection(id: string): UseMutationResult<unknown, Error, void> {
-  const { memberApi } = useRuntime();
-  const reloadAssets = useReloadAssets();
+  const { memberApi, queryClient } = useRuntime();
   return useMutation({
     mutationFn: () => readData(memberApi.POST('/connections/{id}/sync', { params: { path: { id } } })),
-    onSettled: reloadAssets,
+    onSettled: () => reloadAssets(queryClient),
   });
 }
 
 export function useUnlinkConnection(id: string): () => Promise<void> {
-  const { memberApi } = useRuntime();
-  const reloadAssets = useReloadAssets();
+  const { memberApi, queryClient } = useRuntime();
   return async () => {
-    await readData(memberApi.DELETE('/connections/{id}', { params: { path: { id } } }));
-    void reloadAssets();
-  };
-}
-
-function useReloadAssets(): () => Promise<void> {
-  const { queryClient } = useRuntime();
-  return async () => {
-    void queryClient.invalidateQueries({ queryKey: ['retirement'] });
-    await queryClient.invalidateQueries({ queryKey: ASSETS_KEY });
+    await readData(memberApi.DELETE('/connections/{id}', { params: { path: { id } } })).catch(ignoreNotFound);
+    void reloadAssets(queryClient);
   };
 }
 

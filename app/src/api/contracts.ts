@@ -11,6 +11,7 @@ import { ASSETS_KEY } from './assets';
 import { readData } from './http/apiClient';
 import { PAYMENT_ACCOUNTS_KEY } from './paymentAccounts';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { RETIREMENT_KEY } from './retirement';
 import { SCHEDULE_KEY } from './schedule';
 import type { ContractDetail, ContractList } from './types';
 
@@ -19,7 +20,7 @@ export const CONTRACTS_KEY = ['contracts'];
 
 /** Reloads the contracts and everything that the server derives from them. */
 export async function reloadContracts(queryClient: QueryClient): Promise<void> {
-  const queryKeys = [CONTRACTS_KEY, ASSETS_KEY, SCHEDULE_KEY, ['retirement']];
+  const queryKeys = [CONTRACTS_KEY, ASSETS_KEY, SCHEDULE_KEY, RETIREMENT_KEY];
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 

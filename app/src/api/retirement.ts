@@ -4,7 +4,7 @@ import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
 import type { RetirementGoal, RetirementOverview, RetirementPlan } from './types';
 
-const RETIREMENT_KEY = ['retirement'];
+export const RETIREMENT_KEY = ['retirement'];
 
 export function useRetirementOverview(): UseQueryResult<RetirementOverview> {
   const { memberApi } = useRuntime();

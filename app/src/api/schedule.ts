@@ -1,9 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { hasErrorCode } from '../lib/apiError';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
-import type { Occurrence, ScheduleItemFields, ScheduleMonth } from './types';
+import type { OccurrenceList, ScheduleItemFields, ScheduleMonth } from './types';
+import { ignoreNotFound, reloadAfterWrite } from './writes';
 
 export const SCHEDULE_KEY = ['schedule'];
 
@@ -23,7 +23,7 @@ export function useScheduleMonth(month: string): UseQueryResult<ScheduleMonth> {
   });
 }
 
-export function useUpcomingSchedule(): UseQueryResult<{ items: Occurrence[] }> {
+export function useUpcomingSchedule(): UseQueryResult<OccurrenceList> {
   const { memberApi } = useRuntime();
   return useQuery({
     ...OFFLINE_QUERY_OPTIONS,
@@ -35,31 +35,14 @@ export function useUpcomingSchedule(): UseQueryResult<{ items: Occurrence[] }> {
 export function useScheduleItemApi(): ScheduleItemApi {
   const { memberApi, queryClient } = useRuntime();
 
-  async function reloadAfter(write: Promise<unknown>): Promise<void> {
-    const reloadSchedule = (): Promise<void> => queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY });
-    try {
-      await write;
-    } catch (error) {
-      // After a timeout the write may have taken effect.
-      void reloadSchedule();
-      throw error;
-    }
-    await reloadSchedule();
-  }
+  const reloadAfter = (write: Promise<unknown>): Promise<void> =>
+    reloadAfterWrite(write, () => queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY }));
 
   return {
     createItem: (id, fields) => reloadAfter(readData(memberApi.POST('/schedule', { body: { ...fields, id } }))),
     updateItem: (id, body) =>
       reloadAfter(readData(memberApi.PUT('/schedule/{id}', { params: { path: { id } }, body }))),
-    async deleteItem(id) {
-      try {
-        await reloadAfter(readData(memberApi.DELETE('/schedule/{id}', { params: { path: { id } } })));
-      } catch (error) {
-        // An earlier attempt or another device has already deleted it.
-        if (!hasErrorCode(error, 'NOT_FOUND')) {
-          throw error;
-        }
-      }
-    },
+    deleteItem: (id) =>
+      reloadAfter(readData(memberApi.DELETE('/schedule/{id}', { params: { path: { id } } })).catch(ignoreNotFound)),
   };
 }

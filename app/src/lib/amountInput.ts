@@ -2,8 +2,8 @@ import { Big } from 'big.js';
 import { groupDigits, sumKrw } from './money';
 
 const MAX_AMOUNT_DIGIT_COUNT = 12;
-const AMOUNT_PATTERN = /^(?:₩|KRW)? ?(\d+|\d{1,3}(?:[, ]\d{3})+)(?:\.(\d*))? ?(?:원|KRW)?$/i;
-const FIELD_AMOUNT_PATTERN = /^₩?(\d*)(?:\.(\d*))?원?$/;
+const AMOUNT_PATTERN = /^(?:₩|KRW)?(\d*)(?:\.(\d*))?(?:원|KRW)?$/i;
+const GROUPED_INTEGER_PATTERN = /^\D*(\d+|\d{1,3}([, ]\d{3})+)(\.\d*)?\D*$/;
 
 type AmountProblem = 'empty' | 'notANumber' | 'fraction' | 'tooLarge' | 'overLimit';
 
@@ -11,17 +11,18 @@ export type ParsedAmount = { amountKrw: string; problem: null } | { amountKrw: n
 
 /** Reads a typed or pasted won amount. It refuses what it does not understand instead of dropping characters. */
 export function parseAmount(text: string, maxAmountKrw: string | null = null): ParsedAmount {
-  const match = AMOUNT_PATTERN.exec(text.normalize('NFKC').trim() || '0');
-  if (!match) {
+  const normalizedText = text.normalize('NFKC').trim() || '0';
+  const parts = splitAmount(normalizedText);
+  if (!parts || !GROUPED_INTEGER_PATTERN.test(normalizedText)) {
     return { amountKrw: null, problem: 'notANumber' };
   }
 
-  const [, integerPart = '', fractionPart = ''] = match;
+  const { integerPart, fractionPart = '' } = parts;
   // Three zeros may be a thousands group, as in 15.000, so they are refused too.
   if (!/^0{0,2}$/.test(fractionPart)) {
     return { amountKrw: null, problem: 'fraction' };
   }
-  const amountKrw = new Big(integerPart.replace(/[, ]/g, '')).toFixed();
+  const amountKrw = new Big(`0${integerPart}`).toFixed();
   const problem = findRangeProblem(amountKrw, maxAmountKrw);
   return problem ? { amountKrw: null, problem } : { amountKrw, problem: null };
 }
@@ -70,12 +71,19 @@ type FieldProblem = 'empty' | 'zero' | 'negative' | 'notANumber' | 'fraction' | 
 
 /** Regroups the digits after each edit of an amount field. Any other text stays as typed. */
 export function regroupAmountText(text: string): string {
-  const match = FIELD_AMOUNT_PATTERN.exec(removeSeparators(text));
-  if (!match) {
+  const parts = splitAmount(text);
+  if (!parts) {
     return text;
   }
-  const [, integerPart = '', fractionPart] = match;
+  const { integerPart, fractionPart } = parts;
   return fractionPart === undefined ? groupDigits(integerPart) : `${groupDigits(integerPart || '0')}.${fractionPart}`;
+}
+
+/** Turns a comma into the decimal point if it was just typed as one, or was pasted before one or two final digits. */
+export function replaceDecimalComma(text: string, previousText: string, usesDecimalComma: boolean): string {
+  const isTyped = usesDecimalComma && text === `${previousText},`;
+  const isPasted = previousText === '' && /^\d+,\d{1,2}$/.test(text);
+  return isTyped || isPasted ? text.replace(/,(\d*)$/, '.$1') : text;
 }
 
 export function findAmountProblem(
@@ -86,11 +94,11 @@ export function findAmountProblem(
   if (compactText === '') {
     return isOptional ? null : 'empty';
   }
-  const match = FIELD_AMOUNT_PATTERN.exec(compactText);
-  if (!match) {
+  const parts = splitAmount(text);
+  if (!parts) {
     return /^[-−]/.test(compactText) ? 'negative' : 'notANumber';
   }
-  const [, integerPart = '', fractionPart = ''] = match;
+  const { integerPart, fractionPart = '' } = parts;
   if (fractionPart.length > fractionDigitCount) {
     return fractionDigitCount === 0 ? 'fraction' : 'longFraction';
   }
@@ -102,8 +110,14 @@ export function findAmountProblem(
 
 /** The decimal string in an amount field, or null if the field is empty or holds no number. */
 export function readAmountText(text: string): string | null {
-  const [, integerPart = '', fractionPart = ''] = FIELD_AMOUNT_PATTERN.exec(removeSeparators(text)) ?? [];
+  const { integerPart = '', fractionPart = '' } = splitAmount(text) ?? {};
   return integerPart + fractionPart === '' ? null : new Big(`0${integerPart}.${fractionPart}0`).toFixed();
+}
+
+/** Null if `text` is not a number. `fractionPart` is undefined without a decimal point. */
+function splitAmount(text: string): { integerPart: string; fractionPart?: string } | null {
+  const match = AMOUNT_PATTERN.exec(removeSeparators(text));
+  return match && { integerPart: match[1] ?? '', fractionPart: match[2] };
 }
 
 function removeSeparators(text: string): string {

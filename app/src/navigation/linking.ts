@@ -3,6 +3,8 @@ import { TERMS_DOCUMENTS } from '../components/auth/termsDocuments';
 import { CONTRACT_GROUPS } from '../lib/contracts';
 import type { RootStackParamList } from './routes';
 
+const MONTH_PATTERN = /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/;
+
 /** `Required` makes a route without a URL a type error. */
 const screens: Required<PathConfigMap<RootStackParamList>> = {
   Tabs: { screens: { Home: '', Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?`, Assets: 'asset-hub' } },
@@ -32,7 +34,7 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
 
   LinkInstitutions: 'connections/new',
   Connection: 'connections/:connectionId',
-  Schedule: 'schedule',
+  Schedule: { path: 'schedule', parse: { month: (text) => (MONTH_PATTERN.test(text) ? text : undefined) } },
   Retirement: 'retirement',
   DataDeletion: 'security/deletion',
   AccountClosed: 'account-closed',

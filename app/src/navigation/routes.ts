@@ -41,7 +41,7 @@ export type RootStackParamList = {
   /** With `institutionCode`, renews that institution's consent. */
   LinkInstitutions: { institutionCode: string } | undefined;
   Connection: { connectionId: string };
-  Schedule: { action: 'add' } | undefined;
+  Schedule: { action?: 'add'; month?: string } | undefined;
   Retirement: undefined;
   DataDeletion: undefined;
   AccountClosed: undefined;

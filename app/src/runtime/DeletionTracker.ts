@@ -4,9 +4,6 @@ import type { OfflineCache } from './OfflineCache';
 
 export const DELETION_REQUESTS_KEY = ['deletionRequests'];
 
-/** Just under the 30 idle days after which the server ends a session for that reason alone. */
-const MAX_CHECK_AGE_MS = 29 * 86_400_000;
-
 type TrackerDependencies = Pick<
   Runtime,
   'services' | 'queryClient' | 'credentials' | 'certificateStorage' | 'preferencesStore' | 'deletionStore'
@@ -27,7 +24,7 @@ export class DeletionTracker {
 
     // A closure stays tracked until the server refuses the session.
     const isFinished = request.state === 'done' && !request.closesAccount;
-    void deletionStore.setState({ trackedRequest: isFinished ? null : request, checkedAtMs: Date.now() });
+    void deletionStore.setState({ trackedRequest: isFinished ? null : request });
     if (!isTracked || request.dataDeletedAt !== trackedRequest.dataDeletedAt) {
       await this.clearCaches();
     }
@@ -38,12 +35,6 @@ export class DeletionTracker {
     if (deletionStore.getState().trackedRequest) {
       void deletionStore.setState({ trackedRequest: null });
     }
-  }
-
-  /** The server refuses the tokens of a closed account with the same code as expired ones. */
-  isClosureExpected(): boolean {
-    const { trackedRequest, checkedAtMs } = this.dependencies.deletionStore.getState();
-    return trackedRequest?.closesAccount === true && Date.now() - checkedAtMs < MAX_CHECK_AGE_MS;
   }
 
   /** Erases what a sign-out keeps for the next sign-in. */

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, readData } from '../api/http/apiClient';
-import { MemberSession } from '../api/http/MemberSession';
+import { MemberSession, type RefusalReason } from '../api/http/MemberSession';
 import type { Transport } from '../api/http/transport';
 import type { Tokens } from '../api/types';
 import { ApiError } from '../lib/apiError';
@@ -74,7 +74,7 @@ export class SessionManager {
     if (tokens) {
       await readData(publicApi.POST('/auth/sign-out', { headers: { authorization: `Bearer ${tokens.accessToken}` } }));
     }
-    if (tokens || error.code === 'TOKEN_INVALID') {
+    if (tokens || error.status === 401) {
       await credentials.unmarkCookie();
     }
   }
@@ -108,14 +108,14 @@ export class SessionManager {
       transport,
       requestTokens: (refreshToken) => readData(publicApi.POST('/auth/refresh', { body: { refreshToken } })),
       onRefreshed: (newTokens) => credentials.saveTokens(newTokens),
-      onExpired: () => this.endRefusedSession(tokens.userId),
+      onRefused: (reason) => this.endRefusedSession(tokens.userId, reason),
     });
     await offlineCache.openCache(tokens.userId);
   }
 
-  private async endRefusedSession(userId: string): Promise<void> {
+  private async endRefusedSession(userId: string, reason: RefusalReason): Promise<void> {
     const { deletionTracker, authStore } = this.dependencies;
-    if (deletionTracker.isClosureExpected()) {
+    if (reason === 'accountClosed') {
       authStore.setState({ isAccountClosed: true, isDeviceRegistered: false });
       await Promise.all([this.endSession(), deletionTracker.eraseCredentials(userId)]);
     } else {

@@ -6,15 +6,13 @@ import type { KeyValueStorage } from '../services/plainStorage';
 interface DeletionState {
   /** The signed-in member's request whose end this device has not handled yet. */
   trackedRequest: DeletionRequest | null;
-  /** When the server last returned `trackedRequest`, in milliseconds since the epoch. */
-  checkedAtMs: number;
 }
 
 export type DeletionStore = Mutate<StoreApi<DeletionState>, [['zustand/persist', unknown]]>;
 
 export function createDeletionStore(storage: KeyValueStorage): DeletionStore {
   return createStore<DeletionState>()(
-    persist((): DeletionState => ({ trackedRequest: null, checkedAtMs: 0 }), {
+    persist((): DeletionState => ({ trackedRequest: null }), {
       name: 'ondam.deletion',
       storage: createJSONStorage(() => storage),
       skipHydration: true,

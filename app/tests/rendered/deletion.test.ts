@@ -61,7 +61,7 @@ it('says farewell at the next launch after a waiting closure has finished', asyn
   screen.unmount();
   device.network.fetchResponse = createStubApi({
     'GET /deletion-requests': createRefusal,
-    'POST /auth/refresh': createRefusal,
+    'POST /auth/refresh': () => createProblem(401, 'ACCOUNT_CLOSED'),
   });
 
   await launchApp(device);

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from '../support/app';
+import { fillField, pressButton, pullToRefresh } from '../support/app';
 import { createDeferred, createProblem } from '../support/stubApi';
+import { createOverviewOf } from '../support/stubAssets';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 const PLAN = {
@@ -123,4 +124,44 @@ it('explains the age limit from 80', async () => {
   await openRetirement({ overview: { currentAge: 80, minTargetAge: 81, plan: null } });
 
   expect(await screen.findByText('This planner is for members under 80')).toBeOnTheScreen();
+});
+
+it('marks the result as outdated while the goal is invalid', async () => {
+  await openRetirement();
+
+  await fillField('Monthly income goal', '');
+
+  expect(await screen.findByText('This result is from before your last change')).toBeOnTheScreen();
+});
+
+it('shows a goal that another device saved after this one', async () => {
+  const overview = { ...OVERVIEW };
+  await launchStubbedMember('retirement', {
+    'GET /retirement': () => overview,
+    'POST /retirement/preview': () => PLAN,
+    'POST /retirement': () => ({ ...PLAN, targetMonthlyKrw: '3000000' }),
+  });
+  await fillField('Monthly income goal', '3000000');
+  await pressButton('Save plan');
+  await screen.findByText('We saved your plan');
+
+  overview.plan = { ...PLAN, targetMonthlyKrw: '4000000' };
+  await pullToRefresh();
+
+  expect(await screen.findByDisplayValue('4,000,000')).toBeOnTheScreen();
+});
+
+it('reloads when an institution finishes syncing', async () => {
+  const connection = { id: 'connection-1', isSyncing: true };
+  const overview = { ...OVERVIEW };
+  await launchStubbedMember('retirement', {
+    'GET /assets': () => ({ ...createOverviewOf([]), connections: [connection] }),
+    'GET /retirement': () => overview,
+  });
+  await screen.findByText('17%');
+
+  overview.plan = { ...PLAN, readinessPct: 45 };
+  connection.isSyncing = false;
+
+  expect(await screen.findByText('45%')).toBeOnTheScreen();
 });

@@ -57,7 +57,7 @@ export function createStubApi(handlers = {}) {
     'GET /me': () => ({ id: TOKENS.userId, name: '김서연', birthDate: '1985-03-01' }),
     'GET /contracts': () => createContractList(LOAN),
     'GET /assets': () => createAssetOverview(),
-    'GET /schedule/upcoming': () => ({ items: [] }),
+    'GET /schedule/upcoming': () => ({ items: [], areContractsIncluded: true }),
     ...handlers,
   };
   return async (url, init) => {

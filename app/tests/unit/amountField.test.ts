@@ -1,4 +1,4 @@
-import { findAmountProblem, readAmountText, regroupAmountText } from '../../src/lib/amountInput';
+import { findAmountProblem, readAmountText, regroupAmountText, replaceDecimalComma } from '../../src/lib/amountInput';
 
 it.each([
   ['1,2345', '12,345'],
@@ -33,4 +33,13 @@ it.each([
   ['1,000,000,000,000', {}, 'tooLarge'],
 ])('finds in %p with rules %p the problem %p', (text, rules, expected) => {
   expect(findAmountProblem(text, rules)).toBe(expected);
+});
+
+it.each([
+  ['1,200,', '1,200', true, '1,200.'],
+  ['1,', '1', false, '1,'],
+  ['10,50', '', false, '10.50'],
+  ['1,00', '1,000', true, '1,00'],
+])('reads the edit %p of %p with usesDecimalComma %p as %p', (text, previousText, usesDecimalComma, expected) => {
+  expect(replaceDecimalComma(text, previousText, usesDecimalComma)).toBe(expected);
 });

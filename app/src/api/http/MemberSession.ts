@@ -8,11 +8,13 @@ type ResponseStatus = Pick<HttpResponse, 'status'>;
 /** Sends one request with `authorization` as its Authorization header. */
 type AuthorizedSender<Result> = (authorization: string) => Promise<Result>;
 
+export type RefusalReason = 'expired' | 'accountClosed';
+
 interface SessionCallbacks {
   transport: Transport;
   requestTokens: (refreshToken: string | undefined) => Promise<Tokens>;
   onRefreshed: (tokens: Tokens) => Promise<void>;
-  onExpired: () => Promise<void>;
+  onRefused: (reason: RefusalReason) => Promise<void>;
 }
 
 /** Authenticates the requests of one sign-in. After `close`, none of its responses reaches a caller. */
@@ -45,7 +47,7 @@ export class MemberSession {
       await this.pendingRefresh;
     }
     const retriedResponse = await this.sendWithToken(send);
-    return retriedResponse.status === 401 ? this.expireSession() : retriedResponse;
+    return retriedResponse.status === 401 ? this.refuseSession('expired') : retriedResponse;
   }
 
   close(): void {
@@ -61,21 +63,25 @@ export class MemberSession {
   private async refreshTokens(): Promise<void> {
     const tokens = await this.callbacks.requestTokens(this.tokens.refreshToken).catch((error: unknown) => {
       if (hasErrorCode(error, 'TOKEN_INVALID')) {
-        return null;
+        return this.refuseSession('expired');
+      }
+      if (hasErrorCode(error, 'ACCOUNT_CLOSED')) {
+        return this.refuseSession('accountClosed');
       }
       throw error;
     });
     this.assertOpen();
     // The user id differs when another browser tab has replaced the cookie with another member's.
-    if (tokens === null || tokens.userId !== this.tokens.userId) {
-      return this.expireSession();
+    if (tokens.userId !== this.tokens.userId) {
+      return this.refuseSession('expired');
     }
     this.tokens = tokens;
     await this.callbacks.onRefreshed(tokens);
   }
 
-  private async expireSession(): Promise<never> {
-    await this.callbacks.onExpired();
+  private async refuseSession(reason: RefusalReason): Promise<never> {
+    this.assertOpen();
+    await this.callbacks.onRefused(reason);
     throw new ApiError('SESSION_ENDED', 'The server no longer accepts this sign-in');
   }
 

@@ -1,15 +1,15 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Asset, Connection } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { formatDecimal } from '../../lib/money';
 import { useIsOffline } from '../../state/connectionStore';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { radius, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
+import { CardCell } from '../shared/CardCell';
 import { IconTile } from '../shared/IconTile';
 import { SplitRow } from '../shared/SplitRow';
 import { Touchable } from '../shared/Touchable';
@@ -24,42 +24,45 @@ interface AssetSource {
 interface AssetRowProps extends AssetSource {
   isFirst: boolean;
   isLast: boolean;
-  onPress: (asset: Asset) => void;
+  onPress?: (asset: Asset) => void;
 }
 
-/** Draws its own part of the category's card, so that the list can virtualize single rows. */
 export const AssetRow = memo(function AssetRow({ asset, connection, isFirst, isLast, onPress }: AssetRowProps) {
   const { formatKrw, selectTranslation } = useFormatters();
-  const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const isOffline = useIsOffline();
   const isExpired = connection?.state === 'expired';
   const { icon, tone } = CATEGORY_APPEARANCES[asset.category];
   const textColor = isExpired ? 'caption' : 'onSurface';
-  return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      <Touchable
-        disabled={asset.manual && isOffline}
-        onPress={() => onPress(asset)}
-        style={[styles.row, !isFirst && styles.divider]}
-      >
-        {!isCompact && <IconTile icon={icon} tone={isExpired ? 'neutral' : tone} />}
-        <View style={styles.body}>
-          <SplitRow style={styles.headline}>
-            <AppText weight="semibold" color={textColor} style={isCompact ? styles.fullWidthName : styles.name}>
-              {selectTranslation(asset.name, asset.nameEn ?? asset.name)}
+  const content = (
+    <View style={styles.row}>
+      {!isCompact && <IconTile icon={icon} tone={isExpired ? 'neutral' : tone} />}
+      <View style={styles.body}>
+        <SplitRow style={styles.headline}>
+          <AppText weight="semibold" color={textColor} style={isCompact ? styles.fullWidthName : styles.name}>
+            {selectTranslation(asset.name, asset.nameEn ?? asset.name)}
+          </AppText>
+          {asset.amountKrw !== null && !asset.policy && (
+            <AppText weight="semibold" color={textColor}>
+              {formatKrw(asset.amountKrw)}
             </AppText>
-            {asset.amountKrw !== null && !asset.policy && (
-              <AppText weight="semibold" color={textColor}>
-                {formatKrw(asset.amountKrw)}
-              </AppText>
-            )}
-          </SplitRow>
-          <AssetDetails asset={asset} connection={connection} />
-          <AssetBadges asset={asset} connection={connection} />
-        </View>
-      </Touchable>
+          )}
+        </SplitRow>
+        <AssetDetails asset={asset} connection={connection} />
+        <AssetBadges asset={asset} connection={connection} />
+      </View>
     </View>
+  );
+  return (
+    <CardCell isFirst={isFirst} isLast={isLast}>
+      {onPress ? (
+        <Touchable disabled={asset.manual && isOffline} onPress={() => onPress(asset)}>
+          {content}
+        </Touchable>
+      ) : (
+        content
+      )}
+    </CardCell>
   );
 });
 
@@ -96,7 +99,6 @@ function AssetDetails({ asset, connection }: AssetSource): ReactNode {
 
 function AssetBadges({ asset, connection }: AssetSource): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const badges = [
     connection?.state === 'expired' && <Badge key="expired" label={t('assets.row.expired')} tone="neutral" />,
     asset.policy && <Badge key="policy" label={t('assets.row.coverageNotCounted')} tone="neutral" />,
@@ -106,21 +108,11 @@ function AssetBadges({ asset, connection }: AssetSource): ReactNode {
   return badges.length > 0 && <View style={styles.badges}>{badges}</View>;
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  cell: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstCell: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastCell: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, paddingVertical: spacing.md },
-  divider: { borderTopWidth: 1, borderTopColor: colors.border },
   body: { flex: 1 },
   headline: { alignItems: 'flex-start', rowGap: 0 },
   name: { flex: 1 },
   fullWidthName: { width: '100%' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
-}));
+});

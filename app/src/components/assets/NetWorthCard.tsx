@@ -32,10 +32,7 @@ export function NetWorthCard({ overview, trailing }: NetWorthCardProps): ReactNo
         </AppText>
         {trailing}
       </SplitRow>
-      <DisplayAmount
-        groupedDigits={groupDigits(netWorthKrw.replace('-', ''))}
-        isNegative={netWorthKrw.startsWith('-')}
-      />
+      <DisplayAmount groupedDigits={groupDigits(netWorthKrw)} />
       {!areContractsIncluded && (
         <AppText variant="caption" color="warning">
           {t('assets.contractsMissing.caption')}

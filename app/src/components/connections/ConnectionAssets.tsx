@@ -1,56 +1,35 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import type { Asset, AssetOverview } from '../../api/types';
-import { useFormatters } from '../../hooks/useFormatters';
+import { View } from 'react-native';
+import type { Asset, AssetOverview, Connection } from '../../api/types';
 import { subtractKrw } from '../../lib/money';
-import { CATEGORY_APPEARANCES } from '../assets/assetAppearance';
-import { SettingsRow } from '../settings/SettingsRow';
-import { AppText } from '../shared/AppText';
-import { Card } from '../shared/Card';
+import { AssetRow } from '../assets/AssetRow';
 
 interface ConnectionAssetsProps {
   assets: Asset[];
   categories: AssetOverview['categories'];
-  isExpired: boolean;
+  connection: Connection;
 }
 
-export function ConnectionAssets({ assets, categories, isExpired }: ConnectionAssetsProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatKrw, selectTranslation } = useFormatters();
-  if (assets.length === 0) {
-    return null;
-  }
-
-  function getSubtitle({ policy, amountKrw, category }: Asset): string {
-    if (policy) {
-      return t('assets.row.coverageNotCounted');
-    }
-    return amountKrw === null ? t('assets.row.noRate') : t(`assets.categories.${category}`);
-  }
-
-  function formatSignedAmount(amountKrw: string, { category }: Asset): string {
-    const isDebt = categories.some((total) => total.category === category && total.isDebt);
-    return formatKrw(isDebt ? subtractKrw('0', amountKrw) : amountKrw);
+/** Assets and debts share one card here, so a debt has a minus sign. */
+export function ConnectionAssets({ assets, categories, connection }: ConnectionAssetsProps): ReactNode {
+  function applySign(asset: Asset): Asset {
+    const isDebt = categories.some((total) => total.category === asset.category && total.isDebt);
+    return isDebt && asset.amountKrw !== null ? { ...asset, amountKrw: subtractKrw('0', asset.amountKrw) } : asset;
   }
 
   return (
-    <Card>
-      {assets.map((asset) => (
-        <SettingsRow
-          key={asset.id}
-          {...CATEGORY_APPEARANCES[asset.category]}
-          title={selectTranslation(asset.name, asset.nameEn ?? asset.name)}
-          subtitle={getSubtitle(asset)}
-          trailing={
-            asset.amountKrw !== null &&
-            !asset.policy && (
-              <AppText weight="semibold" color={isExpired ? 'caption' : 'onSurface'}>
-                {formatSignedAmount(asset.amountKrw, asset)}
-              </AppText>
-            )
-          }
-        />
-      ))}
-    </Card>
+    assets.length > 0 && (
+      <View>
+        {assets.map((asset, index) => (
+          <AssetRow
+            key={asset.id}
+            asset={applySign(asset)}
+            connection={connection}
+            isFirst={index === 0}
+            isLast={index === assets.length - 1}
+          />
+        ))}
+      </View>
+    )
   );
 }

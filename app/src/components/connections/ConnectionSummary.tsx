@@ -47,11 +47,7 @@ export function ConnectionSummary({ connection, assetCount }: ConnectionSummaryP
           </AppText>
         ) : (
           <>
-            <DisplayAmount
-              groupedDigits={groupDigits(netKrw.replace('-', ''))}
-              isNegative={netKrw.startsWith('-')}
-              color={status === 'expired' ? 'caption' : 'amount'}
-            />
+            <DisplayAmount groupedDigits={groupDigits(netKrw)} color={status === 'expired' ? 'caption' : 'amount'} />
             {assetCount === 0 && (
               <AppText variant="caption" color="caption">
                 {t('connections.nothingFound')}

@@ -43,8 +43,10 @@ export function SelectionStep({
   const visibleInstitutions = isSearching
     ? searchInstitutions(items, searchText)
     : items.filter((institution) => institution.industry === industry);
-  // An expired connection can be selected, which renews it.
-  const linkedCodes = connections.filter(({ state }) => state !== 'expired').map((item) => item.institutionCode);
+  // An expired connection can be selected, which renews it, and so can one that failed before its first figures.
+  const linkedCodes = connections
+    .filter(({ state, lastSyncAt }) => state !== 'expired' && (state !== 'error' || lastSyncAt !== null))
+    .map((item) => item.institutionCode);
   const selectableCodes = visibleInstitutions.map(({ code }) => code).filter((code) => !linkedCodes.includes(code));
 
   const areSelected = (codes: string[]): boolean => codes.every((code) => selectedCodes.includes(code));

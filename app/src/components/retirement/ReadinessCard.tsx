@@ -12,7 +12,14 @@ import { ReadinessRing } from './ReadinessRing';
 const MIN_ROW_LAYOUT_WIDTH = 340;
 const MAX_LARGE_AMOUNT_LENGTH = 11;
 
-export function ReadinessCard({ plan, isUpdating }: { plan: RetirementPlan; isUpdating: boolean }): ReactNode {
+interface ReadinessCardProps {
+  plan: RetirementPlan;
+  isUpdating: boolean;
+  /** The fields hold no valid goal, so `plan` is that of an earlier one. */
+  isOutdated: boolean;
+}
+
+export function ReadinessCard({ plan, isUpdating, isOutdated }: ReadinessCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatKrw } = useFormatters();
   const { colors } = useTheme();
@@ -22,6 +29,10 @@ export function ReadinessCard({ plan, isUpdating }: { plan: RetirementPlan; isUp
   const align = isStacked ? 'center' : undefined;
   const hasGap = gapKrw !== '0';
   const gapText = hasGap ? formatKrw(gapKrw) : t('retirement.noGap');
+  const projectionText =
+    projectedMonthlyKrw === '0'
+      ? t('retirement.noProjection')
+      : t('retirement.projection', { amount: formatKrw(projectedMonthlyKrw), targetAge, endAge });
   return (
     <HeaderCard>
       <View style={[styles.result, !isStacked && styles.row]}>
@@ -32,15 +43,13 @@ export function ReadinessCard({ plan, isUpdating }: { plan: RetirementPlan; isUp
           </AppText>
           <AppText
             variant={gapText.length > MAX_LARGE_AMOUNT_LENGTH ? 'cardTitle' : 'question'}
-            color="amount"
+            color={isOutdated ? 'caption' : 'amount'}
             align={align}
           >
             {gapText}
           </AppText>
-          <AppText variant="caption" color="onSurfaceVariant" align={align}>
-            {projectedMonthlyKrw === '0'
-              ? t('retirement.noProjection')
-              : t('retirement.projection', { amount: formatKrw(projectedMonthlyKrw), targetAge, endAge })}
+          <AppText variant="caption" color={isOutdated ? 'warning' : 'onSurfaceVariant'} align={align}>
+            {isOutdated ? t('retirement.previewFailed') : projectionText}
           </AppText>
         </View>
       </View>

@@ -37,7 +37,7 @@ export function RetirementPlanner({
   const showToast = useToast();
   const isOffline = useIsOffline();
   const savePlan = useSaveRetirementPlan();
-  const { control } = useForm({
+  const { control, getValues, reset } = useForm({
     mode: 'onChange',
     values: formatGoal(storedPlan),
     resetOptions: { keepDirtyValues: true, keepErrors: true },
@@ -56,7 +56,10 @@ export function RetirementPlanner({
 
   async function saveGoal(): Promise<void> {
     if (goal) {
+      const savedValues = getValues();
       await savePlan(goal);
+      // Unmarks the saved fields as edited, so that a later change from another device replaces them.
+      reset(savedValues, { keepValues: true, keepDirtyValues: false });
       showToast(t('retirement.savedToast'));
     }
   }
@@ -75,7 +78,7 @@ export function RetirementPlanner({
     >
       <BackGuard hasUnsavedInput={hasChanges} />
       {!error && <OfflineBanner updatedAt={updatedAt} />}
-      <ReadinessCard plan={plan} isUpdating={isUpdating} />
+      <ReadinessCard plan={plan} isUpdating={isUpdating} isOutdated={!goal} />
       {error && (
         <Banner
           icon="alert-circle"

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type FlatListProps, View } from 'react-native';
+import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Occurrence } from '../../api/types';
-import { createThemedStyles } from '../../theme/ThemeContext';
-import { contentColumn, radius, spacing } from '../../theme/tokens';
+import { contentColumn, spacing } from '../../theme/tokens';
+import { CardCell } from '../shared/CardCell';
 import { OccurrenceRow } from './OccurrenceRow';
 
 interface OccurrenceListProps extends Pick<FlatListProps<Occurrence>, 'refreshControl'> {
@@ -22,21 +22,18 @@ export function OccurrenceList({
   refreshControl,
   onEdit,
 }: OccurrenceListProps): ReactNode {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <FlatList
       data={occurrences}
       renderItem={({ item, index }) => (
-        <View style={[styles.row, index === 0 && styles.firstRow, index === occurrences.length - 1 && styles.lastRow]}>
-          <View style={index > 0 && styles.divider}>
-            <OccurrenceRow
-              occurrence={item}
-              tone={item.source === 'contract' ? 'primary' : 'warning'}
-              onEdit={() => onEdit(item)}
-            />
-          </View>
-        </View>
+        <CardCell isFirst={index === 0} isLast={index === occurrences.length - 1}>
+          <OccurrenceRow
+            occurrence={item}
+            tone={item.source === 'contract' ? 'primary' : 'warning'}
+            onEdit={() => onEdit(item)}
+          />
+        </CardCell>
       )}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
@@ -47,17 +44,7 @@ export function OccurrenceList({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { gap: spacing.md, marginBottom: spacing.xs },
-  row: {
-    paddingHorizontal: spacing.lg,
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  firstRow: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  lastRow: { borderBottomWidth: 1, borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-  divider: { borderTopWidth: 1, borderTopColor: colors.border },
-}));
+});

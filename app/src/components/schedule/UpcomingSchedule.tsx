@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUpcomingSchedule } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
-import { countDaysUntil } from '../../lib/dates';
+import { countDaysUntil, getMonth } from '../../lib/dates';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -52,7 +52,14 @@ function UpcomingList(): ReactNode {
       {data?.items.map((occurrence) => (
         <UpcomingRow key={occurrence.id} occurrence={occurrence} />
       ))}
-      {data?.items.length === 0 && (
+      {data?.areContractsIncluded === false && (
+        <ListRow
+          leading={<IconTile icon="alert-circle" tone="warning" />}
+          title={t('schedule.contractsMissing.title')}
+          subtitle={t('schedule.contractsMissing.message')}
+        />
+      )}
+      {data?.areContractsIncluded && data.items.length === 0 && (
         <AddScheduleRow
           title={t('schedule.upcoming.empty')}
           onPress={() => navigation.navigate('Schedule', { action: 'add' })}
@@ -81,7 +88,7 @@ function UpcomingRow({ occurrence }: { occurrence: Occurrence }): ReactNode {
       occurrence={occurrence}
       tone={dayCount <= DUE_SOON_DAY_COUNT ? 'primary' : 'neutral'}
       note={t(`schedule.upcoming.due.${getDueKey(dayCount)}`, { dayCount })}
-      onEdit={() => navigation.navigate('Schedule')}
+      onEdit={() => navigation.navigate('Schedule', { month: getMonth(occurrence.date) })}
     />
   );
 }

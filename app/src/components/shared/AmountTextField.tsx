@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useLanguage } from '../../hooks/useLanguage';
-import { findAmountProblem, readAmountText, regroupAmountText } from '../../lib/amountInput';
+import { findAmountProblem, readAmountText, regroupAmountText, replaceDecimalComma } from '../../lib/amountInput';
 import { formatKoreanUnits } from '../../lib/money';
 import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_TEXT_LENGTH = 24;
+/** In such a region, the decimal keypad of iOS has a comma and no point. */
+const USES_DECIMAL_COMMA = (0.5).toLocaleString().includes(',');
 
 interface AmountTextFieldProps extends TextFieldProps {
   /** Check it with `useAmountValidator`, and read it with `readAmountText`. */
@@ -33,7 +35,11 @@ export function AmountTextField({
       autoComplete="off"
       maxLength={MAX_TEXT_LENGTH}
       value={regroupAmountText(value)}
-      onChangeText={(text) => onChangeText(regroupAmountText(text))}
+      onChangeText={(text) =>
+        onChangeText(
+          regroupAmountText(fractionDigitCount > 0 ? replaceDecimalComma(text, value, USES_DECIMAL_COMMA) : text),
+        )
+      }
       {...fieldProps}
     />
   );

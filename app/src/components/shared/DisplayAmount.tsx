@@ -12,17 +12,17 @@ const DIGIT_WIDTH_EM = 0.58;
 const UNIT_SCALE = 0.66;
 
 interface DisplayAmountProps {
+  /** With a leading hyphen if the amount is negative. */
   groupedDigits: string;
-  isNegative?: boolean;
   color?: ColorName;
 }
 
 /** A screen's main amount. It shrinks to fit and is never truncated. */
-export function DisplayAmount({ groupedDigits, isNegative = false, color = 'amount' }: DisplayAmountProps): ReactNode {
+export function DisplayAmount({ groupedDigits, color = 'amount' }: DisplayAmountProps): ReactNode {
   const isKorean = useLanguage() === 'ko';
   const { width } = useWindowDimensions();
-  const sign = isNegative ? '−' : '';
-  const fittingFontSize = (width - HORIZONTAL_INSET) / ((sign.length + groupedDigits.length + 1) * DIGIT_WIDTH_EM);
+  const isNegative = groupedDigits.startsWith('-');
+  const fittingFontSize = (width - HORIZONTAL_INSET) / ((groupedDigits.length + 1) * DIGIT_WIDTH_EM);
   const fontSize = Math.min(TEXT_VARIANTS.display.style.fontSize, fittingFontSize);
 
   const unit = (
@@ -32,9 +32,9 @@ export function DisplayAmount({ groupedDigits, isNegative = false, color = 'amou
   );
   return (
     <AppText variant="display" color={color} style={[styles.digits, { fontSize }]}>
-      {sign}
+      {isNegative && '−'}
       {!isKorean && unit}
-      {groupedDigits}
+      {groupedDigits.replace('-', '')}
       {isKorean && unit}
     </AppText>
   );

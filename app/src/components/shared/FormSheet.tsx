@@ -51,6 +51,7 @@ export function FormSheet({
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation();
   const [question, setQuestion] = useState<Question | null>(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
   const returnToForm = (): void => setQuestion(null);
 
   function showQuestion(nextQuestion: Question): void {
@@ -58,7 +59,16 @@ export function FormSheet({
     setQuestion(nextQuestion);
   }
 
+  async function submitForm(): Promise<void> {
+    setIsSubmitting(true);
+    await onSubmit().finally(() => setIsSubmitting(false));
+  }
+
   function requestClose(): void {
+    // A request that has been sent cannot be discarded.
+    if (isSubmitting) {
+      return;
+    }
     if (question) {
       returnToForm();
     } else if (hasUnsavedInput) {
@@ -74,9 +84,10 @@ export function FormSheet({
         <KeyboardInsetView>
           <View style={styles.sheetArea}>
             <SheetPanel
+              key={title}
               title={title}
               onClose={requestClose}
-              footer={<SubmitButton label={submitLabel} isDisabled={isDisabled} onSubmit={onSubmit} />}
+              footer={<SubmitButton label={submitLabel} isDisabled={isDisabled} onSubmit={submitForm} />}
             >
               <View style={styles.fields}>
                 {children}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetOverview } from '../../api/assets';
 import { useSyncConnections } from '../../api/connections';
@@ -15,13 +15,11 @@ import { ErrorState } from '../../components/shared/ErrorState';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScreen } from '../../components/shared/TabScreen';
+import { useAddAction } from '../../hooks/useAddAction';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { type AssetListItem, type ChartSlice, listAssetItems, listChartSlices } from '../../lib/assets';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useIsMember } from '../../state/authStore';
-
-/** iOS cannot present the form while it still dismisses the action menu that requested it. */
-const MENU_DISMISSAL_MS = 350;
 
 export function AssetsScreen(props: TabScreenProps<'Assets'>): ReactNode {
   const { t } = useTranslation();
@@ -49,18 +47,11 @@ function AssetHub({ route, navigation }: TabScreenProps<'Assets'>): ReactNode {
   const slices = listChartSlices(overview?.categories ?? []);
   const selectedSlice = slices.find(({ id }) => id === selectedSliceId);
 
-  const action = route.params?.action;
-  useEffect(() => {
-    if (action !== 'add') {
-      return undefined;
-    }
-    const timer = setTimeout(() => {
-      navigation.setParams({ action: undefined });
-      setSelectedSliceId(null);
-      setFormTarget('new');
-    }, MENU_DISMISSAL_MS);
-    return () => clearTimeout(timer);
-  }, [action, navigation]);
+  useAddAction(route.params?.action, () => {
+    navigation.setParams({ action: undefined });
+    setSelectedSliceId(null);
+    setFormTarget('new');
+  });
 
   // Stable, so that a poll or an opened form renders no row again.
   const openAsset = useCallback(

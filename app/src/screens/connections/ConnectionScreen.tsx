@@ -49,7 +49,7 @@ export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connect
     <Screen title={name} footer={<ConnectionButtons connection={connection} />}>
       <OfflineBanner updatedAt={overview.calculatedAt} />
       <ConnectionSummary connection={connection} assetCount={assets.length} />
-      <ConnectionAssets assets={assets} categories={overview.categories} isExpired={connection.state === 'expired'} />
+      <ConnectionAssets assets={assets} categories={overview.categories} connection={connection} />
       <UnlinkButton connectionId={connection.id} name={name} />
     </Screen>
   );

@@ -1,6 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { useScheduleMonth } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
@@ -9,21 +8,20 @@ import { MonthCalendar } from '../../components/schedule/MonthCalendar';
 import { OccurrenceList } from '../../components/schedule/OccurrenceList';
 import { ScheduleHeading } from '../../components/schedule/ScheduleHeading';
 import { ScheduleItemSheet } from '../../components/schedule/ScheduleItemSheet';
+import { Banner } from '../../components/shared/Banner';
 import { Card } from '../../components/shared/Card';
 import { QueryView } from '../../components/shared/QueryView';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { Skeleton } from '../../components/shared/Skeleton';
+import { useAddAction } from '../../hooks/useAddAction';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getMonth, getToday } from '../../lib/dates';
 import { getMonthAfterSave } from '../../lib/schedule';
 import type { RootScreenProps } from '../../navigation/routes';
 
-/** iOS cannot present the sheet while the action menu is still being dismissed. */
-const SHEET_DELAY_MS = Platform.OS === 'ios' ? 500 : 0;
-
 export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'>): ReactNode {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(() => getMonth(getToday()));
+  const [month, setMonth] = useState(route.params?.month ?? getMonth(getToday()));
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ item?: Occurrence } | null>(null);
   const query = useScheduleMonth(month);
@@ -32,17 +30,10 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   const defaultDate = month === getMonth(getToday()) ? getToday() : `${month}-01`;
   const openEmptySheet = (): void => setSheet({});
 
-  const action = route.params?.action;
-  useEffect(() => {
-    if (action !== 'add') {
-      return;
-    }
-    const timer = setTimeout(() => {
-      setSheet({});
-      navigation.setParams({ action: undefined });
-    }, SHEET_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [action, navigation]);
+  useAddAction(route.params?.action, () => {
+    navigation.setParams({ action: undefined });
+    openEmptySheet();
+  });
 
   function showMonth(nextMonth: string): void {
     setMonth(nextMonth);
@@ -52,6 +43,13 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   const header = (
     <>
       {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
+      {query.data?.areContractsIncluded === false && (
+        <Banner
+          tone="warning"
+          title={t('schedule.contractsMissing.title')}
+          message={t('schedule.contractsMissing.message')}
+        />
+      )}
       <MonthCalendar
         month={month}
         occurrences={occurrences}

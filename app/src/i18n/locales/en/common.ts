@@ -45,8 +45,8 @@ export const common = {
     deleted: 'Draft deleted',
   },
   offline: {
-    disconnected: 'You’re offline. Payments are paused.',
-    unreachable: 'We can’t reach Ondam. Payments are paused.',
+    disconnected: 'You’re offline. Payments and changes are paused.',
+    unreachable: 'We can’t reach Ondam. Payments and changes are paused.',
     formPaused: 'We can’t reach Ondam. You can continue when the connection is back.',
     lastUpdated: 'Last updated {{time}}',
   },

@@ -22,6 +22,7 @@ export const errors: Record<ErrorCode, string> = {
   IDENTITY_SERVICE_UNAVAILABLE: 'We couldn’t reach your carrier. Please try again.',
   VERIFICATION_TOKEN_INVALID: 'Your verification has expired. Please verify again.',
   DEVICE_TOKEN_INVALID: 'This device is no longer registered. Please verify your identity.',
+  ACCOUNT_CLOSED: 'This account has been closed.',
   ALREADY_MEMBER: 'You’re already a member. Please sign in.',
   NOT_A_MEMBER: 'You haven’t joined yet. Please join first.',
 

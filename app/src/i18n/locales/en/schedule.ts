@@ -3,6 +3,7 @@ export const schedule = {
   add: 'Add schedule',
   overdue: 'Overdue',
   loadFailed: 'We couldn’t load your schedule',
+  contractsMissing: { title: 'Contract dates are missing', message: 'They appear once your contracts load.' },
   emptyMessage: 'Add rent, a card bill or a family event.',
   contractKinds: {
     insurance: 'Premium',

@@ -41,7 +41,7 @@ export const assets: Translation['assets'] = {
     dueDate: '{{date}} 납부',
     expired: '동의 만료',
     noRate: '환율이 없어 합산 제외',
-    staleRate: '지난 환율',
+    staleRate: '이전 환율 적용',
   },
   photo: {
     title: '프로필 사진',

@@ -82,7 +82,7 @@ export const connections: Translation['connections'] = {
     found: '{{assetCount}}개 찾았어요',
   },
   detail: {
-    netAmount: '부채를 뺀 자산',
+    netAmount: '순자산',
     noFigures: '아직 불러온 금액이 없어요',
     lastUpdate: '마지막 업데이트',
     notYet: '아직 없음',

@@ -22,6 +22,7 @@ export const errors: Translation['errors'] = {
   IDENTITY_SERVICE_UNAVAILABLE: '통신사에 연결하지 못했어요. 다시 시도해 주세요.',
   VERIFICATION_TOKEN_INVALID: '본인 확인 시간이 지났어요. 다시 인증해 주세요.',
   DEVICE_TOKEN_INVALID: '등록이 해제된 기기예요. 본인 확인을 다시 해 주세요.',
+  ACCOUNT_CLOSED: '탈퇴한 계정이에요.',
   ALREADY_MEMBER: '이미 가입한 회원이에요. 로그인해 주세요.',
   NOT_A_MEMBER: '아직 회원이 아니에요. 먼저 가입해 주세요.',
 
@@ -112,5 +113,5 @@ export const errors: Translation['errors'] = {
   CURRENCY_NOT_SUPPORTED: '아직 환율 정보가 없는 통화예요. 다른 통화를 골라 주세요.',
   MYDATA_UNAVAILABLE: '지금은 기관에 연결할 수 없어요. 잠시 후 다시 시도해 주세요.',
   CONSENT_EXPIRED: '동의 기간이 끝났어요. 다시 동의하면 업데이트할 수 있어요.',
-  TARGET_AGE_INVALID: '50세부터 80세 사이에서 지금보다 많은 나이를 골라 주세요.',
+  TARGET_AGE_INVALID: '50~80세 사이에서 지금보다 많은 나이를 골라 주세요.',
 };

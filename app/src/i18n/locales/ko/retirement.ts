@@ -14,7 +14,7 @@ export const retirement: Translation['retirement'] = {
   },
   slider: '{{label}} 조절',
   units: { age: '세', won: '원' },
-  ageOutOfRange: '{{minTargetAge}}세부터 {{maxTargetAge}}세 사이로 입력해 주세요.',
+  ageOutOfRange: '{{minTargetAge}}~{{maxTargetAge}}세 사이로 입력해 주세요.',
   onlyAge: '고를 수 있는 마지막 은퇴 나이인 {{maxTargetAge}}세를 기준으로 계산해요.',
   previewFailed: '바꾸기 전의 결과예요',
   contractsMissing: '온담 계약을 불러오지 못해 아직 반영하지 않았어요.',
