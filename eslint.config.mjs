@@ -18,7 +18,7 @@ const SERVER_LAYERS = [
   ['credentials'],
   ['certificates'],
   ['contracts'],
-  ['transactions', 'schedule', 'connections'],
+  ['transactions', 'schedule', 'connections', 'culture'],
   ['net-worth'],
   ['payment-accounts'],
   ['contract-sync'],

@@ -15,6 +15,8 @@ import { ConnectionsModule } from './connections/connections.module.js';
 import { ContractSyncModule } from './contract-sync/contract-sync.module.js';
 import { ContractsModule } from './contracts/contracts.module.js';
 import { CredentialsModule } from './credentials/credentials.module.js';
+import { CultureEditingModule } from './culture/culture-editing.module.js';
+import { CultureModule } from './culture/culture.module.js';
 import { createDataSourceOptions } from './database/data-source-options.js';
 import { DeletionRequestsModule } from './deletion-requests/deletion-requests.module.js';
 import { ExchangeRatesModule } from './exchange-rates/exchange-rates.module.js';
@@ -57,10 +59,11 @@ export const MEMBER_API_MODULES = [
   NetWorthModule,
   ScheduleModule,
   RetirementModule,
+  CultureModule,
   DeletionRequestsModule,
 ];
 
-export const STAFF_API_MODULES = [StaffModule, ClaimReviewsModule, IrpReviewsModule];
+export const STAFF_API_MODULES = [StaffModule, ClaimReviewsModule, IrpReviewsModule, CultureEditingModule];
 
 @Module({
   imports: [CryptoModule, ...MEMBER_API_MODULES, ...STAFF_API_MODULES],

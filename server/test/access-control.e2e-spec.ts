@@ -124,6 +124,7 @@ describe('separation of member and staff credentials', () => {
 describe('staff roles', () => {
   it.each([
     ['reviewer', /^\/staff\/(claims|irp)/, ['editor', 'admin']],
+    ['editor', /^\/staff\/culture/, ['reviewer', 'admin']],
     ['admin', /^\/staff\/(accounts|audit-log)/, ['editor', 'reviewer']],
   ])('refuses the routes of the %s role to the other roles', async (_role, pathPattern, otherRoles) => {
     const staff = await createSignedInStaff(otherRoles);

@@ -6,6 +6,7 @@ import { createDevEnvironment } from '../dev-environment.js';
 import { createFakeServer, type FakeServer } from '../fake-server/create-fake-server.js';
 import { createEmptyState } from '../fake-server/state.js';
 import { addAssetControlRoutes } from './asset-control.routes.js';
+import { addCultureControlRoutes } from './culture-control.routes.js';
 import { addReviewControlRoutes } from './review-control.routes.js';
 import { addTestControlRoutes } from './test-control.routes.js';
 
@@ -23,6 +24,7 @@ export async function startTestStack(settings: Environment = {}): Promise<TestSt
   const fakeServer = createFakeServer(await createEmptyState());
   addTestControlRoutes(fakeServer, () => app);
   addAssetControlRoutes(fakeServer, () => app);
+  addCultureControlRoutes(fakeServer, () => app);
   addReviewControlRoutes(fakeServer, () => app);
   const fakeServerUrl = await fakeServer.server.listen({ host: '127.0.0.1', port: 0 });
 

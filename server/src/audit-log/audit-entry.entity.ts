@@ -14,6 +14,8 @@ export const AUDIT_ACTIONS = [
   'staff_created',
   'staff_updated',
   'staff_reset',
+  'culture_published',
+  'culture_unpublished',
 ] as const;
 type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
@@ -33,11 +35,11 @@ export class AuditEntry {
   @Column('enum', { enum: AUDIT_ACTIONS })
   action: AuditAction;
 
-  /** The claim, document, application or staff account. */
+  /** The claim, document, application, staff account or culture item. */
   @Column('uuid')
   targetId: string;
 
-  /** A claim number, an application number or an email address. */
+  /** A claim number, an application number, an email address or a title. */
   @Column('text')
   targetLabel: string;
 

@@ -9,7 +9,16 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .string()
     .max(maxLength * MAX_CODE_UNITS_PER_CHARACTER)
     .overwrite((text) => text.normalize('NFC').replaceAll('\r\n', '\n').trim())
-    .refine((text) => [...text].length <= maxLength, `must have at most ${maxLength} characters`)
+    .superRefine((text, context) => {
+      if ([...text].length > maxLength) {
+        context.addIssue({
+          code: 'too_big',
+          origin: 'string',
+          maximum: maxLength,
+          message: `must have at most ${maxLength} characters`,
+        });
+      }
+    })
     .refine((text) => !text.includes('\0'), 'must not contain NUL');
 }
 

@@ -12,6 +12,10 @@ import { Connection } from '../connections/connection.entity.js';
 import { ContractSyncState } from '../contracts/contract-sync-state.entity.js';
 import { Contract } from '../contracts/contract.entity.js';
 import { AuthMethod } from '../credentials/auth-method.entity.js';
+import { Bookmark } from '../culture/bookmark.entity.js';
+import { CultureItem } from '../culture/culture-item.entity.js';
+import { DailyAssignment } from '../culture/daily-assignment.entity.js';
+import { NotificationPref } from '../culture/notification-pref.entity.js';
 import { DeletionRequest } from '../deletion-requests/deletion-request.entity.js';
 import { ExchangeRate } from '../exchange-rates/exchange-rate.entity.js';
 import { StoredFile } from '../files/stored-file.entity.js';
@@ -56,6 +60,7 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       Asset,
       AuditEntry,
       AuthMethod,
+      Bookmark,
       CertificateTransfer,
       Challenge,
       Claim,
@@ -65,12 +70,15 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       Connection,
       Contract,
       ContractSyncState,
+      CultureItem,
+      DailyAssignment,
       DeletionRequest,
       Device,
       ExchangeRate,
       IrpApplication,
       LoginRecord,
       Notification,
+      NotificationPref,
       PaymentAccount,
       PhoneVerification,
       ProfilePhoto,

@@ -5,6 +5,7 @@ import { ClaimsModule } from '../claims/claims.module.js';
 import { ConnectionsModule } from '../connections/connections.module.js';
 import { ContractsModule } from '../contracts/contracts.module.js';
 import { CredentialsModule } from '../credentials/credentials.module.js';
+import { CultureModule } from '../culture/culture.module.js';
 import { IrpModule } from '../irp/irp.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
@@ -29,6 +30,7 @@ import { PersonalDataService } from './personal-data.service.js';
     ConnectionsModule,
     ContractsModule,
     CredentialsModule,
+    CultureModule,
     IrpModule,
     JobsModule,
     NotificationsModule,

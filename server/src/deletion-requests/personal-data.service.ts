@@ -4,6 +4,8 @@ import { AssetsService } from '../assets/assets.service.js';
 import { ClaimFilingService } from '../claims/claim-filing.service.js';
 import { ConnectionsService } from '../connections/connections.service.js';
 import { ContractsService } from '../contracts/contracts.service.js';
+import { BookmarksService } from '../culture/bookmarks.service.js';
+import { NotificationPrefsService } from '../culture/notification-prefs.service.js';
 import { IrpFilingService } from '../irp/irp-filing.service.js';
 import { ProfilePhotosService } from '../profile-photos/profile-photos.service.js';
 import { RetirementService } from '../retirement/retirement.service.js';
@@ -19,6 +21,8 @@ export class PersonalDataService {
     private readonly scheduleService: ScheduleService,
     private readonly retirementService: RetirementService,
     private readonly photosService: ProfilePhotosService,
+    private readonly bookmarksService: BookmarksService,
+    private readonly prefsService: NotificationPrefsService,
     private readonly claimFilingService: ClaimFilingService,
     private readonly irpFilingService: IrpFilingService,
   ) {}
@@ -29,6 +33,8 @@ export class PersonalDataService {
     await this.scheduleService.deleteItems(manager, userId);
     await this.retirementService.deletePlan(manager, userId);
     await this.photosService.deletePhoto(userId, manager);
+    await this.bookmarksService.deleteBookmarks(manager, userId);
+    await this.prefsService.detachMember(manager, userId);
     await this.claimFilingService.deleteDrafts(manager, userId);
     await this.irpFilingService.deleteDrafts(manager, userId);
     await this.contractsService.markRetained(manager, userId);

@@ -50,10 +50,6 @@ export async function decodeImage(
   }
 }
 
-export function createThumbnail(image: Sharp): Promise<Buffer> {
-  return image
-    .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside' })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+export function createThumbnail(image: Sharp, edgePx = THUMBNAIL_EDGE_PX): Promise<Buffer> {
+  return image.resize(edgePx, edgePx, { fit: 'inside' }).flatten({ background: 'white' }).jpeg().toBuffer();
 }

@@ -28,6 +28,9 @@ export async function createSignedInStaff(roles = ['reviewer']) {
     get: (path: string) => api.get(path).set('Cookie', cookie),
     delete: (path: string) => api.delete(path).set('Cookie', cookie),
     post: (path: string, body = {}) => api.post(path).set('Cookie', cookie).send(body),
+    put: (path: string, body = {}) => api.put(path).set('Cookie', cookie).send(body),
+    upload: (path: string, content: Buffer) =>
+      api.post(path).set('Cookie', cookie).type('application/octet-stream').send(content),
     patch: (path: string, body = {}) => api.patch(path).set('Cookie', cookie).send(body),
   };
 }

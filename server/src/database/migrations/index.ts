@@ -3,6 +3,7 @@ import { SignInMethods1799432400000 } from './1799432400000-sign-in-methods.js';
 import { UserPhoneIndex1799433600000 } from './1799433600000-user-phone-index.js';
 import { ClaimsIrpAndStaff1799434800000 } from './1799434800000-claims-irp-and-staff.js';
 import { AssetsScheduleAndDeletion1799611200000 } from './1799611200000-assets-schedule-and-deletion.js';
+import { Culture1799614800000 } from './1799614800000-culture.js';
 
 /** Listed explicitly, because TypeORM cannot load a glob of TypeScript files under Vitest. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   UserPhoneIndex1799433600000,
   ClaimsIrpAndStaff1799434800000,
   AssetsScheduleAndDeletion1799611200000,
+  Culture1799614800000,
 ];
