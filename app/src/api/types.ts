@@ -89,3 +89,5 @@ export type ScheduleItemFields = Schemas['CreateScheduleItemDto'];
 export type RetirementOverview = Schemas['RetirementOverviewDto_Output'];
 export type RetirementPlan = Schemas['RetirementPlanDto_Output'];
 export type RetirementGoal = Schemas['RetirementGoalDto'];
+
+export type CultureItem = Schemas['CultureItemDto_Output'];

@@ -18,6 +18,7 @@ import { LinkInstitutionsScreen } from '../screens/connections/LinkInstitutionsS
 import { ContractDetailScreen } from '../screens/contracts/ContractDetailScreen';
 import { ChangePinScreen } from '../screens/credentials/ChangePinScreen';
 import { EnableBiometricsScreen } from '../screens/credentials/EnableBiometricsScreen';
+import { CultureDetailScreen } from '../screens/culture/CultureDetailScreen';
 import { AccountClosedScreen } from '../screens/deletion-requests/AccountClosedScreen';
 import { DataDeletionScreen } from '../screens/deletion-requests/DataDeletionScreen';
 import { NotFoundScreen } from '../screens/home/NotFoundScreen';
@@ -54,6 +55,7 @@ export function StackNavigator(): ReactNode {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
+      <Stack.Screen name="CultureDetail" component={CultureDetailScreen} />
       <Stack.Screen name="NotFound" component={NotFoundScreen} />
       {isAccountClosed && <Stack.Screen name="AccountClosed" component={AccountClosedScreen} />}
 

@@ -6,6 +6,7 @@ import { QuickActions } from '../components/navigation/QuickActions';
 import { TabPill } from '../components/navigation/TabPill';
 import { AssetsScreen } from '../screens/assets/AssetsScreen';
 import { ContractsScreen } from '../screens/contracts/ContractsScreen';
+import { CultureScreen } from '../screens/culture/CultureScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { useIsMember } from '../state/authStore';
 import { PAGE_TITLE_KEYS } from './pageTitles';
@@ -18,6 +19,7 @@ const TABS = [
   { name: 'Home', icon: 'home-outline', selectedIcon: 'home' },
   { name: 'Contracts', icon: 'document-text-outline', selectedIcon: 'document-text' },
   { name: 'Assets', icon: 'pie-chart-outline', selectedIcon: 'pie-chart' },
+  { name: 'Culture', icon: 'book-outline', selectedIcon: 'book' },
 ] as const;
 
 export function TabNavigator(): ReactNode {
@@ -30,6 +32,7 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Contracts" component={ContractsScreen} />
       <Tab.Screen name="Assets" component={AssetsScreen} />
+      <Tab.Screen name="Culture" component={CultureScreen} />
     </Tab.Navigator>
   );
 }

@@ -7,11 +7,19 @@ const MONTH_PATTERN = /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/;
 
 /** `Required` makes a route without a URL a type error. */
 const screens: Required<PathConfigMap<RootStackParamList>> = {
-  Tabs: { screens: { Home: '', Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?`, Assets: 'asset-hub' } },
+  Tabs: {
+    screens: {
+      Home: '',
+      Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?`,
+      Assets: 'asset-hub',
+      Culture: 'culture',
+    },
+  },
   Settings: 'settings',
   Terms: `terms/:document(${TERMS_DOCUMENTS.join('|')})`,
   Permissions: 'permissions',
   NotFound: '*',
+  CultureDetail: 'culture/:itemId',
 
   Join: 'join',
   SignIn: 'sign-in',

@@ -28,6 +28,8 @@ export const PAGE_TITLE_KEYS = {
   Retirement: 'retirement.title',
   DataDeletion: 'deletion.title',
   AccountClosed: 'deletion.farewell.title',
+  Culture: 'culture.title',
+  CultureDetail: 'culture.title',
   Security: 'security.title',
   Devices: 'security.devices.title',
   LoginHistory: 'security.history.title',

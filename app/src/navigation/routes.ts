@@ -10,6 +10,7 @@ export type TabParamList = {
   Home: undefined;
   Contracts: { group?: ContractGroup } | undefined;
   Assets: { action: 'add' } | undefined;
+  Culture: undefined;
 };
 
 export type RootStackParamList = {
@@ -18,6 +19,7 @@ export type RootStackParamList = {
   Terms: { document: TermsDocument };
   Permissions: undefined;
   NotFound: undefined;
+  CultureDetail: { itemId: string };
 
   Join: undefined;
   SignIn: undefined;

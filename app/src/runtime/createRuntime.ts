@@ -22,11 +22,16 @@ import { SessionManager } from './SessionManager';
 
 interface RuntimeOptions {
   apiUrl: string;
+  /** Where the web app is, if not at the root of the API's server. */
+  webUrl?: string;
   services: DeviceServices;
 }
 
 /** The objects that live as long as the app process. */
 export interface Runtime {
+  apiUrl: string;
+  /** The base of shared links, without a trailing slash. */
+  webUrl: string;
   services: DeviceServices;
   /** Calls public routes. */
   publicApi: ApiClient;
@@ -51,7 +56,7 @@ export interface Runtime {
   restoration: Promise<void>;
 }
 
-export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
+export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), services }: RuntimeOptions): Runtime {
   services.crashReporter.start();
   services.screenCapture.hideAppSwitcherPreview();
 
@@ -107,6 +112,8 @@ export function createRuntime({ apiUrl, services }: RuntimeOptions): Runtime {
   }
 
   return {
+    apiUrl,
+    webUrl,
     services,
     publicApi,
     memberApi,

@@ -7,6 +7,7 @@ import { documentFiles } from './documentFiles';
 import { fileUploader } from './fileUploader';
 import { haptics } from './haptics';
 import { integrity } from './integrity';
+import { linkSharing } from './linkSharing';
 import { network } from './network';
 import { pdfViewer } from './pdfViewer';
 import { permissions } from './permissions';
@@ -25,6 +26,7 @@ export const deviceServices = {
   fileUploader,
   haptics,
   integrity,
+  linkSharing,
   network,
   pdfViewer,
   permissions,

@@ -95,6 +95,7 @@ export function createTestDevice(fetchResponse = fetch) {
     certificateFiles: createCertificateFiles(),
     screenCapture: createScreenCapture(),
     crashReporter: { start: jest.fn(), recordScreen: jest.fn(), reportError: jest.fn() },
+    linkSharing: { shareLink: jest.fn(async () => 'offered') },
     network,
     ...createFileServices(network),
     haptics: { signalKeyPress: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },

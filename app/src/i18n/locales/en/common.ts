@@ -14,7 +14,7 @@ export const common = {
   dateTime: '{{date}} at {{time}}',
   stepProgress: 'Step {{stepNumber}} of {{stepCount}}',
   loadFailed: 'We couldn’t load this',
-  tabs: { Home: 'Home', Contracts: 'Contracts', Assets: 'Assets' },
+  tabs: { Home: 'Home', Contracts: 'Contracts', Assets: 'Assets', Culture: 'Culture' },
   actionMenu: 'Quick actions',
   openActionMenu: 'Open quick actions',
   closeActionMenu: 'Close quick actions',

@@ -6,6 +6,8 @@ import { claims } from './claims';
 import { common } from './common';
 import { connections } from './connections';
 import { contracts } from './contracts';
+import { culture } from './culture';
+import { dailyLiterature } from './dailyLiterature';
 import { deletion } from './deletion';
 import { documents } from './documents';
 import { errors } from './errors';
@@ -33,6 +35,8 @@ export const en = {
   common,
   connections,
   contracts,
+  culture,
+  dailyLiterature,
   deletion,
   documents,
   errors,

@@ -16,7 +16,7 @@ export const common: Translation['common'] = {
   dateTime: '{{date}} {{time}}',
   stepProgress: '{{stepCount}}단계 중 {{stepNumber}}단계',
   loadFailed: '불러오지 못했어요',
-  tabs: { Home: '홈', Contracts: '내 계약', Assets: '자산' },
+  tabs: { Home: '홈', Contracts: '내 계약', Assets: '자산', Culture: '문화' },
   actionMenu: '빠른 메뉴',
   openActionMenu: '빠른 메뉴 열기',
   closeActionMenu: '빠른 메뉴 닫기',

@@ -7,6 +7,8 @@ import { claims } from './claims';
 import { common } from './common';
 import { connections } from './connections';
 import { contracts } from './contracts';
+import { culture } from './culture';
+import { dailyLiterature } from './dailyLiterature';
 import { deletion } from './deletion';
 import { documents } from './documents';
 import { errors } from './errors';
@@ -34,6 +36,8 @@ export const ko: Translation = {
   common,
   connections,
   contracts,
+  culture,
+  dailyLiterature,
   deletion,
   documents,
   errors,
