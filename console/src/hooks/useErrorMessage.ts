@@ -6,6 +6,6 @@ export function useErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) {
     return t('errors.INTERNAL_ERROR');
   }
-  const { retryAfterSeconds = 60 } = error.details;
-  return t(`errors.${error.code}`, { minutes: Math.ceil(retryAfterSeconds / 60) });
+  const { retryAfterSeconds = 60, fileFormat } = error.details;
+  return t(`errors.${error.code}`, { minutes: Math.ceil(retryAfterSeconds / 60), fileFormat });
 }

@@ -8,7 +8,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: Pick<Problem, 'retryAfterSeconds'> = {},
+    readonly details: Pick<Problem, 'retryAfterSeconds' | 'fileFormat' | 'fieldProblems'> = {},
   ) {
     super(message);
   }

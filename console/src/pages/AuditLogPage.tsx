@@ -24,6 +24,8 @@ const ACTIONS: AuditEntry['action'][] = [
   'irp_approved',
   'irp_rejected',
   'irp_photo_viewed',
+  'culture_published',
+  'culture_unpublished',
   'staff_created',
   'staff_updated',
   'staff_reset',

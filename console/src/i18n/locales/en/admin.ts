@@ -13,7 +13,7 @@ export const accounts = {
   roleNames: { reviewer: 'Reviewer', editor: 'Editor', admin: 'Admin' },
   roleDescriptions: {
     reviewer: 'Reads documents and decides claims and IRP applications',
-    editor: 'Responsible for content; sees no member data',
+    editor: 'Publishes culture content; sees no member data',
     admin: 'Manages staff and reads the audit log',
   },
   statuses: { active: 'Active', pending: 'Setup pending', inactive: 'Deactivated' },
@@ -61,6 +61,8 @@ export const auditLog = {
     irp_approved: 'Approved an IRP application',
     irp_rejected: 'Rejected an IRP application',
     irp_photo_viewed: 'Viewed an ID photo',
+    culture_published: 'Published or scheduled a culture item',
+    culture_unpublished: 'Unpublished a culture item',
     staff_created: 'Added a staff member',
     staff_updated: 'Changed a staff account',
     staff_reset: 'Reset a staff sign-in',

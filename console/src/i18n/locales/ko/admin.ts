@@ -15,7 +15,7 @@ export const accounts: Translation['accounts'] = {
   roleNames: { reviewer: '심사자', editor: '편집자', admin: '관리자' },
   roleDescriptions: {
     reviewer: '서류를 열람하고 청구와 IRP 신청을 심사해요',
-    editor: '콘텐츠 담당이에요. 고객 정보는 볼 수 없어요',
+    editor: '문화 콘텐츠를 게시해요. 고객 정보는 볼 수 없어요',
     admin: '직원을 관리하고 감사 로그를 봐요',
   },
   statuses: { active: '사용 중', pending: '설정 대기', inactive: '사용 중지' },
@@ -62,6 +62,8 @@ export const auditLog: Translation['auditLog'] = {
     irp_approved: 'IRP 신청 승인',
     irp_rejected: 'IRP 신청 거절',
     irp_photo_viewed: '신분증 사진 열람',
+    culture_published: '문화 콘텐츠 게시·예약',
+    culture_unpublished: '문화 콘텐츠 게시 중단',
     staff_created: '직원 추가',
     staff_updated: '직원 계정 변경',
     staff_reset: '직원 로그인 초기화',
