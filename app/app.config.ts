@@ -6,12 +6,12 @@ const FACE_ID_USAGE = {
   ko: '로그인과 거래 확인에 Face ID를 사용합니다.',
 };
 const CAMERA_USAGE = {
-  en: 'Ondam uses the camera to photograph claim documents and your ID.',
-  ko: '보험금 청구 서류와 신분증을 촬영할 때 카메라를 사용합니다.',
+  en: 'Ondam uses the camera to photograph claim documents, your ID and your profile photo.',
+  ko: '보험금 청구 서류, 신분증, 프로필 사진을 촬영할 때 카메라를 사용합니다.',
 };
 const PHOTOS_USAGE = {
-  en: 'Ondam attaches the photos that you choose to a claim or an application.',
-  ko: '직접 고른 사진을 보험금 청구나 가입 신청에 첨부합니다.',
+  en: 'Ondam attaches the photos that you choose to a claim, an application or your profile.',
+  ko: '직접 고른 사진을 보험금 청구, 가입 신청, 프로필에 사용합니다.',
 };
 
 /** `assetsDirectory` is relative to the Expo project that uses this configuration. */
@@ -73,6 +73,7 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
         'expo-image-picker',
         { cameraPermission: CAMERA_USAGE.en, photosPermission: PHOTOS_USAGE.en, microphonePermission: false },
       ],
+      ['expo-notifications', { icon: `${assetsDirectory}/notification-icon.png`, color: '#2C67B4' }],
       ['expo-localization', { supportedLocales: ['ko', 'en'] }],
       [
         'expo-splash-screen',

@@ -2,6 +2,7 @@ import { type DeviceServices, deviceServices } from '@ondam/app/src/services/dev
 import { Platform } from 'react-native';
 import { createFakeBiometrics } from './fakes/createFakeBiometrics';
 import { createFakeIntegrity } from './fakes/createFakeIntegrity';
+import { createFakeNotifications } from './fakes/createFakeNotifications';
 import { createFakePermissions } from './fakes/createFakePermissions';
 import { isFakeRequested } from './requestedFakes';
 
@@ -25,6 +26,7 @@ export function createDevServices(): DeviceServices {
   if (isFakeRequested('phone')) {
     services.secureStorage = plainStorage;
     services.deviceInfo = { ...services.deviceInfo, platform: 'android', deviceName: 'Galaxy S26' };
+    services.notifications = createFakeNotifications(isFakeRequested('permissions-denied') ? 'denied' : 'granted');
   }
   if (isFakeRequested('outdated')) {
     services.deviceInfo = { ...services.deviceInfo, appVersion: '0.0.0' };

@@ -12,3 +12,4 @@ const fakeServerPort = process.env.EXPO_PUBLIC_FAKE_SERVER_PORT;
 
 export const API_URL = apiPort ? `http://${hostname}:${apiPort}/api` : getApiUrl();
 export const FAKE_SERVER_URL = fakeServerPort ? `http://${hostname}:${fakeServerPort}` : null;
+export const WEB_URL = Platform.OS === 'web' ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`;

@@ -29,3 +29,17 @@ test('payment accounts', async ({ page, app, captureScreen }) => {
   await app.pressButton(common.done);
   await captureScreen('accounts-6-list', paymentAccounts.title);
 });
+
+test('daily literature', async ({ page, app, captureScreen }) => {
+  const { dailyLiterature } = app.text;
+  const toggle = page.getByRole('switch', { name: dailyLiterature.title });
+  await page.goto('/settings?fakes=phone');
+  await captureScreen('daily-literature-off', dailyLiterature.off);
+  await toggle.click();
+  await captureScreen('daily-literature-on', dailyLiterature.on);
+  await app.getText(dailyLiterature.time).click();
+  await captureScreen('daily-literature-hour', dailyLiterature.timeTitle);
+  // The fake's permission is not kept across a reload.
+  await page.reload();
+  await captureScreen('daily-literature-blocked', dailyLiterature.blocked);
+});

@@ -66,6 +66,7 @@ export type IrpOverview = Schemas['IrpApplicationListDto_Output'];
 export type IrpApplication = Schemas['IrpApplicationDto_Output'];
 export type IrpDetails = Schemas['SaveIrpDraftDto'];
 
+export type DailyPiece = Schemas['DailyLiteratureListDto_Output']['items'][number];
 export type MemberNotification = Schemas['NotificationPageDto_Output']['items'][number];
 export type NotificationKind = MemberNotification['kind'];
 

@@ -42,6 +42,11 @@ export function getLocalDate(localDate: Date): string {
   return new Date(utcTime).toISOString().slice(0, 10);
 }
 
+/** `hour` on `date` in the device's time zone, but not before that date has begun in Seoul. */
+export function getDeliveryTime(date: string, hour: number): number {
+  return Math.max(createLocalDate(date).setHours(hour), Date.parse(date) - SEOUL_UTC_OFFSET_MS);
+}
+
 export function getCurrentYear(): number {
   return new Date(getToday()).getUTCFullYear();
 }
@@ -87,6 +92,13 @@ export function formatSeoulTime(instant: Instant, language: Language): string {
     hour: 'numeric',
     minute: '2-digit',
     timeZone: 'Asia/Seoul',
+  });
+}
+
+export function formatHour(hour: number, language: Language): string {
+  return new Date(Date.UTC(1970, 0, 1, hour)).toLocaleTimeString(LOCALES[language], {
+    hour: 'numeric',
+    timeZone: 'UTC',
   });
 }
 

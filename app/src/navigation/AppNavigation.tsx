@@ -1,8 +1,16 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  getActionFromState,
+  getStateFromPath,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeletionPolling } from '../api/deletionRequests';
 import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
+import { useDailyLiteratureRefill } from '../hooks/useDailyLiteratureRefill';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useAuthState } from '../state/authStore';
 import { useTheme } from '../theme/ThemeContext';
@@ -13,10 +21,23 @@ export function AppNavigation(): ReactNode {
   const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const { hasSessionExpired, isAccountClosed } = useAuthState();
-  const { crashReporter } = useRuntime().services;
+  const { crashReporter, notifications } = useRuntime().services;
   const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
   useConnectionRecovery();
   useDeletionPolling();
+  useDailyLiteratureRefill();
+
+  useEffect(() => {
+    function openPath(path: string): void {
+      const state = getStateFromPath(path, linking.config);
+      const action = state && getActionFromState(state, linking.config);
+      if (action) {
+        navigationRef.dispatch(action);
+      }
+    }
+    return isReady ? notifications?.watchTaps(openPath) : undefined;
+  }, [isReady, notifications, navigationRef]);
 
   useEffect(() => {
     if (hasSessionExpired) {
@@ -37,6 +58,11 @@ export function AppNavigation(): ReactNode {
     }
   }
 
+  function handleReady(): void {
+    recordScreen();
+    setIsReady(true);
+  }
+
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -46,7 +72,7 @@ export function AppNavigation(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      onReady={recordScreen}
+      onReady={handleReady}
       onStateChange={recordScreen}
       linking={linking}
       documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · ') }}

@@ -8,11 +8,13 @@ import { createI18n } from '../i18n/createI18n';
 import type { DeviceServices } from '../services/deviceServices';
 import { type AuthStore, createAuthStore } from '../state/authStore';
 import { type ConnectionStore, createConnectionStore } from '../state/connectionStore';
+import { createDailyLiteratureStore, type DailyLiteratureStore } from '../state/dailyLiteratureStore';
 import { createDeletionStore, type DeletionStore } from '../state/deletionStore';
 import { createLaunchStore, type LaunchStore } from '../state/launchStore';
 import { createPreferencesStore, type PreferencesStore } from '../state/preferencesStore';
 import { CertificateStorage } from './CertificateStorage';
 import { CredentialStorage } from './CredentialStorage';
+import { DailyLiteratureScheduler } from './DailyLiteratureScheduler';
 import { DeletionTracker } from './DeletionTracker';
 import { IdempotencyKeys } from './IdempotencyKeys';
 import { OfflineCache } from './OfflineCache';
@@ -47,6 +49,8 @@ export interface Runtime {
   pickerRecovery: PickerRecovery;
   deletionTracker: DeletionTracker;
   deletionStore: DeletionStore;
+  dailyLiteratureScheduler: DailyLiteratureScheduler;
+  dailyLiteratureStore: DailyLiteratureStore;
   launchStore: LaunchStore;
   authStore: AuthStore;
   connectionStore: ConnectionStore;
@@ -65,6 +69,8 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
   const connectionStore = createConnectionStore();
   const preferencesStore = createPreferencesStore(services.plainStorage);
   const deletionStore = createDeletionStore(services.plainStorage);
+  const dailyLiteratureStore = createDailyLiteratureStore(services.plainStorage);
+  const i18n = createI18n(preferencesStore, services.deviceInfo);
   const queryClient = createQueryClient();
 
   const transport = createTransport(services.network, (isApiReachable) => connectionStore.setState({ isApiReachable }));
@@ -105,6 +111,7 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
     await Promise.all([
       preferencesStore.persist.rehydrate(),
       deletionStore.persist.rehydrate(),
+      dailyLiteratureStore.persist.rehydrate(),
       sessionManager.restoreSession(),
       runLaunchCheck({ services, publicApi, credentials, launchStore }),
     ]);
@@ -130,7 +137,17 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
     authStore,
     connectionStore,
     preferencesStore,
-    i18n: createI18n(preferencesStore, services.deviceInfo),
+    dailyLiteratureScheduler: new DailyLiteratureScheduler({
+      services,
+      publicApi,
+      memberApi,
+      credentials,
+      authStore,
+      dailyLiteratureStore,
+      i18n,
+    }),
+    dailyLiteratureStore,
+    i18n,
     restoration: restoreState(),
   };
 }

@@ -9,6 +9,7 @@ import { haptics } from './haptics';
 import { integrity } from './integrity';
 import { linkSharing } from './linkSharing';
 import { network } from './network';
+import { notifications } from './notifications';
 import { pdfViewer } from './pdfViewer';
 import { permissions } from './permissions';
 import { plainStorage } from './plainStorage';
@@ -28,6 +29,7 @@ export const deviceServices = {
   integrity,
   linkSharing,
   network,
+  notifications,
   pdfViewer,
   permissions,
   plainStorage,

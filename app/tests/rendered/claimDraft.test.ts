@@ -1,7 +1,6 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { PrivateImage } from '../../src/components/shared/PrivateImage';
-import { fillField } from '../support/app';
+import { fillField, returnToForeground } from '../support/app';
 import { createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -26,11 +25,6 @@ function openDraftWithPdf(getThumbnail) {
     'GET /claims/claim-1': () => ({ ...claim, documents: [PDF] }),
     'GET /claims/claim-1/documents/document-1': getThumbnail,
   });
-}
-
-async function returnToForeground() {
-  await act(async () => focusManager.setFocused(false));
-  await act(async () => focusManager.setFocused(true));
 }
 
 it('replaces a saved field with an edit from another channel', async () => {

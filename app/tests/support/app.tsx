@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
 import { App } from '../../App';
@@ -47,4 +48,14 @@ export async function fillField(label: string, text: string) {
 
 export function pullToRefresh() {
   return act(async () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh'));
+}
+
+export async function toggleSwitch(label: string) {
+  const toggle = await screen.findByRole('switch', { name: label });
+  await act(async () => fireEvent(toggle, 'valueChange'));
+}
+
+export async function returnToForeground() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
 }

@@ -2,6 +2,7 @@ import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID }
 import { Platform } from 'react-native';
 import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
 import { createFakeIntegrity } from '../../../dev/src/fakes/createFakeIntegrity';
+import { createFakeNotifications } from '../../../dev/src/fakes/createFakeNotifications';
 import { createFakePermissions } from '../../../dev/src/fakes/createFakePermissions';
 import { createCertificateBundle } from '../../src/lib/certificates/createCertificateBundle';
 import { openCertificateBundle } from '../../src/lib/certificates/openCertificateBundle';
@@ -95,6 +96,7 @@ export function createTestDevice(fetchResponse = fetch) {
     certificateFiles: createCertificateFiles(),
     screenCapture: createScreenCapture(),
     crashReporter: { start: jest.fn(), recordScreen: jest.fn(), reportError: jest.fn() },
+    notifications: createFakeNotifications(),
     linkSharing: { shareLink: jest.fn(async () => 'offered') },
     network,
     ...createFileServices(network),

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TERMS_DOCUMENTS } from '../../components/auth/termsDocuments';
+import { DailyLiteratureCard } from '../../components/daily-literature/DailyLiteratureCard';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SignOutButton } from '../../components/settings/SignOutButton';
@@ -38,6 +39,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           </Card>
         </>
       )}
+      <GroupTitle title={t('notifications.title')} />
+      <DailyLiteratureCard />
       <GroupTitle title={t('settings.sections.display')} />
       <DisplaySettings />
       {!isMember && (

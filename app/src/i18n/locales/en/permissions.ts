@@ -23,7 +23,7 @@ export const permissions = {
   },
   camera: {
     title: 'Camera (optional)',
-    purpose: 'To photograph claim documents and your ID.',
+    purpose: 'To photograph claim documents, your ID and your profile photo.',
     denied: 'Camera access is off',
     alternative: 'Choose from your photos instead, or save your draft and finish later.',
   },

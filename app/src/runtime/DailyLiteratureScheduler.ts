@@ -1,0 +1,105 @@
+import { readData } from '../api/http/apiClient';
+import { getDeliveryTime, getLocalDate, getToday } from '../lib/dates';
+import { resolveLanguage } from '../lib/language';
+import type { NotificationChannel } from '../services/notifications';
+import type { Runtime } from './createRuntime';
+
+const SCHEDULED_DAY_COUNT = 30;
+
+type SchedulerDependencies = Pick<
+  Runtime,
+  'services' | 'publicApi' | 'memberApi' | 'credentials' | 'authStore' | 'dailyLiteratureStore' | 'i18n'
+>;
+
+/** Keeps the phone's scheduled notifications, and the server's NotificationPref, in step with the reader's choice. */
+export class DailyLiteratureScheduler {
+  private lastScheduling: Promise<void> = Promise.resolve();
+
+  constructor(private readonly dependencies: SchedulerDependencies) {}
+
+  async requestPermission(): Promise<void> {
+    await this.dependencies.services.notifications?.requestPermission(this.getChannel());
+  }
+
+  /** Takes effect at once, also offline. */
+  async changePref(change: { isEnabled: boolean } | { sendHour: number }): Promise<void> {
+    void this.dependencies.dailyLiteratureStore.setState(change);
+    await this.scheduleInTurn();
+    await this.refill();
+  }
+
+  /** What fails for lack of a connection is repeated by the next call. */
+  async refill(): Promise<void> {
+    const { dailyLiteratureStore: store } = this.dependencies;
+    this.savePref().catch(() => undefined);
+    if (store.getState().isEnabled) {
+      await this.loadPieces().catch(() => store.setState({ hasLoadFailed: true }));
+      await this.scheduleInTurn();
+    }
+  }
+
+  private getChannel(): NotificationChannel {
+    return { id: 'daily-literature', name: this.dependencies.i18n.t('dailyLiterature.title') };
+  }
+
+  private async loadPieces(): Promise<void> {
+    const { publicApi, i18n, dailyLiteratureStore: store } = this.dependencies;
+    const query = { language: resolveLanguage(i18n.language) };
+    const { items } = await readData(publicApi.GET('/culture/daily', { params: { query } }));
+    // West of Seoul, the phone's today can be the day before the server's.
+    const localToday = getLocalDate(new Date());
+    const earlierPieces = store.getState().pieces.filter(({ date }) => date === localToday && date < getToday());
+    void store.setState({ pieces: [...earlierPieces, ...items], hasLoadFailed: false });
+  }
+
+  /** Overlapping runs could otherwise schedule again what a later one has canceled. */
+  private scheduleInTurn(): Promise<void> {
+    const scheduling = this.lastScheduling.then(() => this.scheduleNotifications());
+    this.lastScheduling = scheduling.catch(() => undefined);
+    return scheduling;
+  }
+
+  private async scheduleNotifications(): Promise<void> {
+    const { services, i18n, dailyLiteratureStore: store } = this.dependencies;
+    const { isEnabled, sendHour, pieces, deliveryTimesByDate } = store.getState();
+    // A day whose notification has arrived gets no second one when the hour moves later.
+    const deliveredEntries = Object.entries(deliveryTimesByDate).filter(
+      ([date, time]) => time <= Date.now() && pieces.some((piece) => piece.date === date),
+    );
+    const notifications = (isEnabled ? pieces : [])
+      .filter(({ date }) => !deliveredEntries.some(([deliveredDate]) => deliveredDate === date))
+      .map(({ id, date, title, firstLine }) => ({
+        key: date,
+        title: i18n.t('dailyLiterature.notificationTitle', { title }),
+        body: firstLine,
+        deliveryTime: getDeliveryTime(date, sendHour),
+        path: `/culture/${id}`,
+      }))
+      .filter(({ deliveryTime }) => deliveryTime > Date.now())
+      .slice(0, SCHEDULED_DAY_COUNT);
+
+    await services.notifications?.replaceScheduled(this.getChannel(), notifications);
+    const scheduledEntries = notifications.map(({ key, deliveryTime }) => [key, deliveryTime] as const);
+    void store.setState({ deliveryTimesByDate: Object.fromEntries([...deliveredEntries, ...scheduledEntries]) });
+  }
+
+  private async savePref(): Promise<void> {
+    const { publicApi, memberApi, credentials, authStore, dailyLiteratureStore: store } = this.dependencies;
+    const { isEnabled, sendHour, savedPrefKey } = store.getState();
+    const { userId } = authStore.getState();
+    const prefKey = JSON.stringify([userId !== null, isEnabled, sendHour]);
+    const isUntouched = savedPrefKey === null && !isEnabled;
+    if (isUntouched || prefKey === savedPrefKey) {
+      return;
+    }
+
+    const { deviceId } = await credentials.describeDevice();
+    const body = { deviceId, dailyLiterature: isEnabled, sendHour };
+    await readData(
+      userId === null
+        ? publicApi.PUT('/notification-prefs/guest', { body })
+        : memberApi.PUT('/notification-prefs/member', { body }),
+    );
+    void store.setState({ savedPrefKey: prefKey });
+  }
+}

@@ -1,0 +1,51 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { launchApp, pressButton, returnToForeground, toggleSwitch } from '../support/app';
+import { createStubApi } from '../support/stubApi';
+import { createTestDevice } from '../support/testDevice';
+
+const PIECE = { id: 'poem-1', date: '2099-01-01', title: 'First Snow', firstLine: 'Snow fell all night.' };
+
+async function turnOn(pieces = [PIECE]) {
+  const device = createTestDevice(createStubApi({ 'GET /culture/daily': () => ({ items: pieces }) }));
+  await launchApp(device, 'settings');
+  await toggleSwitch('Daily literature');
+  await waitFor(() => expect(device.notifications.scheduled).toHaveLength(1));
+  return device;
+}
+
+it('has no notification after the toggle is turned off', async () => {
+  const device = await turnOn();
+
+  await toggleSwitch('Daily literature');
+
+  await waitFor(() => expect(device.notifications.scheduled).toEqual([]));
+});
+
+it('refills on a return to the app', async () => {
+  const pieces = [PIECE];
+  const device = await turnOn(pieces);
+  pieces.push({ ...PIECE, date: '2099-01-02' });
+
+  await returnToForeground();
+
+  await waitFor(() => expect(device.notifications.scheduled).toHaveLength(2));
+});
+
+it('says that the permission was withdrawn, and links to Settings', async () => {
+  const device = await turnOn();
+  const openSettings = jest.spyOn(device.permissions, 'openSettings');
+
+  device.notifications.permission = 'denied';
+  await returnToForeground();
+  await pressButton('Open Settings');
+
+  expect(screen.getByText('Notifications are turned off for Ondam')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Daily literature')).not.toBeChecked();
+  expect(openSettings).toHaveBeenCalled();
+});
+
+it('tells a browser that the notification is in the app', async () => {
+  await launchApp({ ...createTestDevice(createStubApi()), notifications: null }, 'settings');
+
+  expect(await screen.findByText('Get this notification in the Ondam app')).toBeOnTheScreen();
+});
