@@ -21,16 +21,15 @@ test('sign-in', async ({ page, staff, captureScreen }) => {
 test('unavailable pages', async ({ page, staff, captureScreen }) => {
   const { common, navigation, settings } = staff.text;
   await staff.signInNewStaff(['editor']);
-  await captureScreen('shell-1-no-access', navigation.noAccess.title);
   await staff.pressButton(matchTemplate(settings.menu));
-  await captureScreen('shell-2-menu', settings.appearance);
+  await captureScreen('shell-1-menu', settings.appearance);
   await page.goto('/console/claims');
-  await captureScreen('shell-3-forbidden', navigation.forbidden.title);
+  await captureScreen('shell-2-forbidden', navigation.forbidden.title);
   await page.goto('/console/unknown');
-  await captureScreen('shell-4-not-found', navigation.notFound.title);
+  await captureScreen('shell-3-not-found', navigation.notFound.title);
   await page.route('**/api/**', (route) => route.abort());
   await page.reload();
-  await captureScreen('shell-5-unreachable', common.loadFailed);
+  await captureScreen('shell-4-unreachable', common.loadFailed);
 });
 
 test('staff accounts and setup', async ({ page, staff, captureScreen }) => {

@@ -75,10 +75,10 @@ test('keeps an admin without the reviewer role out of claims', async ({ page, st
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['Audit log', 'Staff']);
 });
 
-test('tells an account without pages whom to ask', async ({ staff }) => {
+test('opens the culture section for an editor', async ({ staff }) => {
   await staff.signInNewStaff(['editor']);
 
-  await expect(staff.getText('There are no pages for your role')).toBeVisible();
+  await expect(staff.getHeading('Culture')).toBeVisible();
 });
 
 test('remembers the chosen language', async ({ page, staff }) => {

@@ -1,7 +1,7 @@
 import type { components, paths } from './schema';
 
 type Schemas = components['schemas'];
-type Filters<Path extends '/staff/claims' | '/staff/irp' | '/staff/audit-log'> = Omit<
+type Filters<Path extends '/staff/claims' | '/staff/irp' | '/staff/audit-log' | '/staff/culture'> = Omit<
   NonNullable<paths[Path]['get']['parameters']['query']>,
   'cursor'
 >;
@@ -34,3 +34,13 @@ export type IrpApplication = Schemas['IrpReviewDto_Output'];
 export type IrpFilters = Filters<'/staff/irp'>;
 export type IrpDecision = Schemas['IrpDecisionDto']['decision'];
 export type PaymentAccount = IrpApplication['linkedAccount'];
+
+export type CultureItem = Schemas['EditedItemDto_Output'];
+export type CultureKind = CultureItem['kind'];
+export type PublicationState = CultureItem['state'];
+export type CultureFields = Schemas['CreateCultureItemDto'];
+export type CultureFilters = Filters<'/staff/culture'>;
+export type PlannedDay = Schemas['DailyPlanDto_Output']['items'][number];
+export type ImportState = Exclude<PublicationState, 'scheduled'>;
+export type ImportedRow = Schemas['ImportResultDto_Output']['items'][number];
+export type FieldProblem = ImportedRow['problems'][number];

@@ -17,3 +17,16 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
+
+export function isUploadRefusal(error: unknown): boolean {
+  return hasErrorCode(
+    error,
+    'FILE_EMPTY',
+    'FILE_TOO_LARGE',
+    'FILE_TYPE_UNSUPPORTED',
+    'FILE_DAMAGED',
+    'PHOTO_REQUIRED',
+    'IMAGE_FORMAT_UNSUPPORTED',
+    'IMAGE_TOO_LARGE',
+  );
+}

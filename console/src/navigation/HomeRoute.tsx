@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { generatePath, Navigate } from 'react-router';
-import { NoAccessPage } from '../pages/NoAccessPage';
 import { useCurrentAccount } from '../state/AccountContext';
 import { listAllowedSections } from './sections';
 
-export function HomeRoute(): ReactElement {
+/** Every account has a role, and every role has a section. */
+export function HomeRoute(): ReactElement | undefined {
   const [firstSection] = listAllowedSections(useCurrentAccount());
-  return firstSection ? <Navigate to={generatePath(firstSection.pathPattern)} replace /> : <NoAccessPage />;
+  return firstSection && <Navigate to={generatePath(firstSection.pathPattern)} replace />;
 }

@@ -1,14 +1,15 @@
 import type { ComponentType } from 'react';
 import type { IconType } from 'react-icons';
-import { IoLeafOutline, IoListOutline, IoMedkitOutline, IoPeopleOutline } from 'react-icons/io5';
+import { IoBookOutline, IoLeafOutline, IoListOutline, IoMedkitOutline, IoPeopleOutline } from 'react-icons/io5';
 import type { StaffAccount, StaffRole } from '../api/types';
 import { AccountsPage } from '../pages/AccountsPage';
 import { AuditLogPage } from '../pages/AuditLogPage';
 import { ClaimsPage } from '../pages/ClaimsPage';
 import { IrpPage } from '../pages/IrpPage';
+import { CultureRoutes } from './CultureRoutes';
 
 export interface Section {
-  name: 'claims' | 'irp' | 'auditLog' | 'accounts';
+  name: 'claims' | 'irp' | 'culture' | 'auditLog' | 'accounts';
   pathPattern: string;
   role: StaffRole;
   icon: IconType;
@@ -18,6 +19,7 @@ export interface Section {
 export const SECTIONS: Section[] = [
   { name: 'claims', pathPattern: '/claims/:id?', role: 'reviewer', icon: IoMedkitOutline, page: ClaimsPage },
   { name: 'irp', pathPattern: '/irp/:id?', role: 'reviewer', icon: IoLeafOutline, page: IrpPage },
+  { name: 'culture', pathPattern: '/culture/*', role: 'editor', icon: IoBookOutline, page: CultureRoutes },
   { name: 'auditLog', pathPattern: '/audit-log', role: 'admin', icon: IoListOutline, page: AuditLogPage },
   { name: 'accounts', pathPattern: '/staff', role: 'admin', icon: IoPeopleOutline, page: AccountsPage },
 ];

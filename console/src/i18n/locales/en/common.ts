@@ -11,6 +11,7 @@ export const common = {
   loadMore: 'Show more',
   status: 'Status',
   clearFilters: 'Clear filters',
+  unsaved: { title: 'Leave without saving?', message: 'The changes you haven’t saved will be lost.', confirm: 'Leave' },
   noMatches: { title: 'No matches', message: 'Check the spelling or widen the filters.' },
 };
 
@@ -20,11 +21,6 @@ export const navigation = {
   forbidden: {
     title: 'Your role can’t open this page',
     message: 'If you need it for your work, ask an admin for the role.',
-  },
-  noAccess: {
-    title: 'There are no pages for your role',
-    message: 'You’re signed in. To review claims or manage staff, ask an admin for that role.',
-    action: 'Check my roles again',
   },
 };
 

@@ -2,6 +2,7 @@ import { accounts, auditLog } from './admin';
 import { auth, setup } from './auth';
 import { claims } from './claims';
 import { common, navigation, settings } from './common';
+import { culture } from './culture';
 import { errors } from './errors';
 import { irp } from './irp';
 import { documents, queue, review, shortcuts } from './review';
@@ -12,6 +13,7 @@ export const en = {
   auth,
   claims,
   common,
+  culture,
   documents,
   errors,
   irp,

@@ -13,6 +13,7 @@ export const common: Translation['common'] = {
   loadMore: '더 보기',
   status: '상태',
   clearFilters: '조건 지우기',
+  unsaved: { title: '저장하지 않고 나갈까요?', message: '저장하지 않은 내용은 사라져요.', confirm: '나가기' },
   noMatches: { title: '검색 결과가 없어요', message: '검색어를 확인하거나 조건을 넓혀 보세요.' },
 };
 
@@ -20,11 +21,6 @@ export const navigation: Translation['navigation'] = {
   goHome: '첫 화면으로',
   notFound: { title: '없는 페이지예요', message: '주소를 확인하거나 메뉴에서 골라 주세요.' },
   forbidden: { title: '이 화면을 볼 권한이 없어요', message: '업무에 필요하면 관리자에게 역할을 요청해 주세요.' },
-  noAccess: {
-    title: '내 역할로 볼 수 있는 화면이 없어요',
-    message: '청구 심사나 직원 관리가 필요하면 관리자에게 역할을 요청해 주세요.',
-    action: '내 역할 다시 확인',
-  },
 };
 
 export const settings: Translation['settings'] = {

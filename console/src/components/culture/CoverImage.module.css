@@ -1,0 +1,13 @@
+.cover {
+  display: flex;
+  flex: none;
+  height: auto;
+  border-radius: 10px;
+  aspect-ratio: 16 / 9;
+  object-fit: cover;
+}
+
+.icon {
+  width: clamp(20px, 14%, 44px);
+  height: auto;
+}
