@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 import { en } from '../../console/src/i18n/locales/en';
 import { ko } from '../../console/src/i18n/locales/ko';
+import { ConsoleCultureDriver } from './ConsoleCultureDriver';
 import { ConsoleDriver } from './ConsoleDriver';
 import { test as base } from './test';
 
-export const test = base.extend<{ staff: ConsoleDriver }>({
+export const test = base.extend<{ staff: ConsoleDriver; editor: ConsoleCultureDriver }>({
   staff: async ({ page, locale }, runTest) => {
     const pageErrors: string[] = [];
     page.on('pageerror', (error) => pageErrors.push(error.message));
@@ -17,4 +18,5 @@ export const test = base.extend<{ staff: ConsoleDriver }>({
     await runTest(new ConsoleDriver(page, locale === 'ko-KR' ? ko : en));
     expect(pageErrors).toEqual([]);
   },
+  editor: ({ staff }, runTest) => runTest(new ConsoleCultureDriver(staff)),
 });

@@ -18,7 +18,7 @@
 
   &[aria-current='date'] {
     border-color: var(--color-literatureBorder);
-    background: var(--color-literature);
+    background: var(--color-literatureSurface);
   }
 
   &:hover {

@@ -49,7 +49,7 @@
 
 .screen[data-kind='literature'] {
   border-color: var(--color-literatureBorder);
-  background: var(--color-literature);
+  background: var(--color-literatureSurface);
 
   & .kind {
     color: var(--color-warning);

@@ -7,8 +7,17 @@ export const culture = {
   languages: { ko: 'Korean', en: 'English' },
   states: { unpublished: 'Unpublished', scheduled: 'Scheduled', published: 'Published' },
   fields: {
-    kind: 'Kind', language: 'Language', title: 'Title', body: 'Text', author: 'Author', venue: 'Venue',
-    startDate: 'Start date', endDate: 'End date', source: 'Source', publishDate: 'Publish date', dailyDate: 'Daily literature date',
+    kind: 'Kind',
+    language: 'Language',
+    title: 'Title',
+    body: 'Text',
+    author: 'Author',
+    venue: 'Venue',
+    startDate: 'Start date',
+    endDate: 'End date',
+    source: 'Source',
+    publishDate: 'Publish date',
+    dailyDate: 'Daily literature date',
   },
   problems: {
     missing: 'This is required.',
@@ -27,7 +36,11 @@ export const culture = {
     anyLanguage: 'Any language',
     anyState: 'Any status',
     dailyOn: 'Daily piece on {{date}}',
-    empty: { title: 'No items yet', message: 'Write the first one, or import several from a file.', action: 'Write the first item' },
+    empty: {
+      title: 'No items yet',
+      message: 'Write the first one, or import several from a file.',
+      action: 'Write the first item',
+    },
   },
   editor: {
     title: 'Edit item',
@@ -44,7 +57,11 @@ export const culture = {
     },
     dailyHint: 'Add a daily literature date to make it that day’s piece.',
     actions: { unpublished: 'Unpublish', scheduled: 'Schedule', published: 'Publish now' },
-    saved: { unpublished: '{{title}}: saved, not published', scheduled: '{{title}}: scheduled', published: '{{title}}: published' },
+    saved: {
+      unpublished: '{{title}}: saved, not published',
+      scheduled: '{{title}}: scheduled',
+      published: '{{title}}: published',
+    },
     preview: 'App preview',
     period: 'Dates',
     emptyBody: 'The text appears here as you type.',
@@ -76,10 +93,15 @@ export const culture = {
     today: 'Today',
     scheduled: 'Scheduled',
     rotation: 'Rotation',
-    empty: { title: 'No literature to send', message: 'Publish a piece and the coming days fill up by themselves.', action: 'Write a piece' },
+    empty: {
+      title: 'No literature to send',
+      message: 'Publish a piece and the coming days fill up by themselves.',
+      action: 'Write a piece',
+    },
   },
   import: {
-    description: 'Add up to 500 items at once. Invalid rows and items that already exist are skipped, so you can correct a file and import it again.',
+    description:
+      'Add up to 500 items at once. Invalid rows and items that already exist are skipped, so you can correct a file and import it again.',
     file: 'JSON file',
     chooseFile: 'Choose a file',
     fileRequired: 'Choose a file to import.',

@@ -9,8 +9,17 @@ export const culture: Translation['culture'] = {
   languages: { ko: '한국어', en: '영어' },
   states: { unpublished: '미게시', scheduled: '게시 예약', published: '게시 중' },
   fields: {
-    kind: '종류', language: '언어', title: '제목', body: '본문', author: '지은이', venue: '장소',
-    startDate: '시작일', endDate: '종료일', source: '출처', publishDate: '게시일', dailyDate: '오늘의 문학 지정일',
+    kind: '종류',
+    language: '언어',
+    title: '제목',
+    body: '본문',
+    author: '지은이',
+    venue: '장소',
+    startDate: '시작일',
+    endDate: '종료일',
+    source: '출처',
+    publishDate: '게시일',
+    dailyDate: '오늘의 문학 지정일',
   },
   problems: {
     missing: '꼭 입력해야 해요.',
@@ -29,7 +38,11 @@ export const culture: Translation['culture'] = {
     anyLanguage: '모든 언어',
     anyState: '모든 상태',
     dailyOn: '{{date}} 오늘의 문학',
-    empty: { title: '아직 콘텐츠가 없어요', message: '직접 작성하거나 파일에서 한꺼번에 가져와 보세요.', action: '첫 콘텐츠 작성' },
+    empty: {
+      title: '아직 콘텐츠가 없어요',
+      message: '직접 작성하거나 파일에서 한꺼번에 가져와 보세요.',
+      action: '첫 콘텐츠 작성',
+    },
   },
   editor: {
     title: '콘텐츠 수정',
@@ -46,7 +59,11 @@ export const culture: Translation['culture'] = {
     },
     dailyHint: '지정일을 넣으면 그날의 오늘의 문학이 돼요.',
     actions: { unpublished: '게시 중단', scheduled: '예약하기', published: '지금 게시' },
-    saved: { unpublished: '{{title}}: 미게시로 저장했어요', scheduled: '{{title}}: 게시를 예약했어요', published: '{{title}}: 게시했어요' },
+    saved: {
+      unpublished: '{{title}}: 미게시로 저장했어요',
+      scheduled: '{{title}}: 게시를 예약했어요',
+      published: '{{title}}: 게시했어요',
+    },
     preview: '앱 미리보기',
     period: '기간',
     emptyBody: '입력한 본문이 여기에 보여요.',
@@ -81,7 +98,8 @@ export const culture: Translation['culture'] = {
     empty: { title: '보낼 작품이 없어요', message: '문학을 게시하면 편성이 자동으로 채워져요.', action: '작품 작성' },
   },
   import: {
-    description: '한 번에 500개까지 등록해요. 오류가 있는 행과 이미 있는 콘텐츠는 건너뛰니, 파일을 고쳐서 다시 가져와도 돼요.',
+    description:
+      '한 번에 500개까지 등록해요. 오류가 있는 행과 이미 있는 콘텐츠는 건너뛰니, 파일을 고쳐서 다시 가져와도 돼요.',
     file: 'JSON 파일',
     chooseFile: '파일 선택',
     fileRequired: '가져올 파일을 골라 주세요.',
