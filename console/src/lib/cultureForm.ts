@@ -64,7 +64,7 @@ export function mapToFields(values: CultureFormValues, storedItem: CultureItem |
     body: values.body.trim(),
     author: values.author.trim() || null,
     venue: (isEvent(kind) && values.venue.trim()) || null,
-    startDate: (isEvent(kind) && values.startDate) || null,
+    startDate: (kind !== 'literature' && values.startDate) || null,
     endDate: (isEvent(kind) && values.endDate) || null,
     source: values.source.trim() || null,
     publishDate: getPublishDate(values, storedItem),

@@ -48,12 +48,17 @@ export function ContentFields({ form }: { form: CultureForm }): ReactElement {
           <DateField label={markOptional(t('culture.fields.endDate'))} {...form.getInputProps('endDate')} />
         </SimpleGrid>
       )}
+      {kind === 'book' && (
+        <SimpleGrid cols={2} spacing="sm">
+          <DateField label={markOptional(t('culture.editor.releaseDate'))} {...form.getInputProps('startDate')} />
+        </SimpleGrid>
+      )}
       <Textarea
         label={t('culture.fields.body')}
         placeholder={t(kind === 'literature' ? 'culture.editor.stanzaHint' : 'culture.editor.paragraphHint')}
         autosize
         minRows={5}
-        maxRows={16}
+        maxRows={10}
         {...form.getInputProps('body')}
       />
       <TextInput

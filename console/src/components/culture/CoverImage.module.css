@@ -3,7 +3,6 @@
   flex: none;
   height: auto;
   border-radius: 10px;
-  aspect-ratio: 16 / 9;
   object-fit: cover;
 }
 

@@ -20,9 +20,10 @@ interface CoverImageProps {
   source: CoverSource;
   kind: CultureKind;
   width: number | string;
+  aspectRatio?: number;
 }
 
-export function CoverImage({ source, kind, width }: CoverImageProps): ReactElement {
+export function CoverImage({ source, kind, width, aspectRatio = 4 / 3 }: CoverImageProps): ReactElement {
   const [failedSource, setFailedSource] = useState<CoverSource>(null);
   const attachFile = useCallback(
     (image: HTMLImageElement) => {
@@ -39,7 +40,7 @@ export function CoverImage({ source, kind, width }: CoverImageProps): ReactEleme
   if (source === null || source === failedSource) {
     const { icon: Icon, tone } = FALLBACKS[kind];
     return (
-      <ThemeIcon className={classes.cover} variant="light" color={tone} w={width}>
+      <ThemeIcon className={classes.cover} variant="light" color={tone} style={{ width, aspectRatio }}>
         <Icon className={classes.icon} aria-hidden />
       </ThemeIcon>
     );
@@ -48,7 +49,7 @@ export function CoverImage({ source, kind, width }: CoverImageProps): ReactEleme
     <img
       ref={attachFile}
       className={classes.cover}
-      style={{ width }}
+      style={{ width, aspectRatio }}
       src={typeof source === 'string' ? source : undefined}
       alt=""
       loading="lazy"

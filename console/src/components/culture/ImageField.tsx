@@ -28,7 +28,7 @@ export function ImageField({ cover, kind, error, onChange }: ImageFieldProps): R
 
   return (
     <Group gap="sm" wrap="nowrap">
-      <CoverImage source={cover} kind={kind} width={96} />
+      <CoverImage source={cover} kind={kind} width={80} />
       <Input.Wrapper flex={1} label={t('culture.image.label')} labelElement="div" error={error && errorMessage}>
         <Text size="xs" c="dimmed">
           {cover instanceof File ? cover.name : t('culture.image.hint')}

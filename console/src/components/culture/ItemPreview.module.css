@@ -65,6 +65,6 @@
   & .paragraph {
     margin-bottom: 12px;
     font-size: 1.125rem;
-    line-height: 1.85;
+    line-height: 2;
   }
 }

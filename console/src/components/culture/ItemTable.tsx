@@ -29,7 +29,7 @@ export function ItemTable({ items }: { items: CultureItem[] }): ReactElement {
           <Table.Tr key={item.id} className={classes.row}>
             <Table.Td>
               <Group gap="sm" wrap="nowrap">
-                <CoverImage source={getCoverThumbnailUrl(item)} kind={item.kind} width={80} />
+                <CoverImage source={getCoverThumbnailUrl(item)} kind={item.kind} width={64} />
                 <div className={classes.summary}>
                   <Link to={{ pathname: `/culture/${item.id}`, search }} className={classes.link} lang={item.language}>
                     {item.title}

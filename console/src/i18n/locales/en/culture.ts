@@ -63,6 +63,7 @@ export const culture = {
       published: '{{title}}: published',
     },
     preview: 'App preview',
+    releaseDate: 'Release date',
     period: 'Dates',
     emptyBody: 'The text appears here as you type.',
   },

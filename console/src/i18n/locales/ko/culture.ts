@@ -65,6 +65,7 @@ export const culture: Translation['culture'] = {
       published: '{{title}}: 게시했어요',
     },
     preview: '앱 미리보기',
+    releaseDate: '출간일',
     period: '기간',
     emptyBody: '입력한 본문이 여기에 보여요.',
   },
