@@ -39,9 +39,9 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** Counts calendar months and ignores the days: January 31 to February 1 is 1. */
 export function countMonthsBetween(startDate: string, endDate: string): number {
-  const start = parseCalendarDate(startDate);
-  const end = parseCalendarDate(endDate);
-  return (end.year - start.year) * MONTHS_PER_YEAR + end.month - start.month;
+  const getMonthNumber = (date: string): number =>
+    Number(date.slice(0, 4)) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
+  return getMonthNumber(endDate) - getMonthNumber(startDate);
 }
 
 /** Completed years. A person born on February 29 ages on March 1 in a common year. */

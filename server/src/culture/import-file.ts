@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { FieldProblem } from '../common/errors/problem.dto.js';
+import { normalizeTypedText } from '../common/typed-text.js';
 import { type ItemFields, itemFieldsSchema } from './dto/culture-editing.dto.js';
 
 const MAX_ROW_COUNT = 500;
@@ -58,7 +59,7 @@ function normalizeValue(field: string, value: unknown): unknown {
   if (typeof text !== 'string') {
     return value;
   }
-  return (CASE_INSENSITIVE_FIELDS.includes(field) ? text.toLowerCase() : text).trim() || null;
+  return (CASE_INSENSITIVE_FIELDS.includes(field) ? normalizeTypedText(text).toLowerCase() : text).trim() || null;
 }
 
 function describeIssue({ path, code }: z.core.$ZodIssue, values: Record<string, unknown>): FieldProblem {

@@ -38,7 +38,8 @@ export class ScheduleService {
 
   /** Each item appears once. An unpaid installment stays after its date. */
   async listUpcoming(userId: string): Promise<OccurrenceListDto> {
-    const occurrences = await this.listNextOccurrences(userId, ({ firstDate }) => firstDate ?? getToday());
+    const today = getToday();
+    const occurrences = await this.listNextOccurrences(userId, ({ firstDate }) => firstDate ?? today);
     return { ...occurrences, items: occurrences.items.slice(0, UPCOMING_ITEM_COUNT) };
   }
 
