@@ -12,7 +12,7 @@ async function addForeignCash(name: string, amount: string, currencyName: string
   await fillField('Name', name);
   await fillField('Amount', amount);
   await pressButton('Save');
-  await waitFor(() => expect(screen.queryByText('Add an asset')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Add an asset')).not.toBeOnTheScreen());
 }
 
 it('raises the net worth by 1,000 USD at the fetched rate', async () => {

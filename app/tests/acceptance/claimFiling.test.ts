@@ -135,7 +135,7 @@ it('saves text that was typed offline when the connection returns', async () => 
 
   await act(async () => device.network.reconnect());
 
-  await waitFor(() => expect(screen.queryByText(/^We can’t reach Ondam/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^We can’t reach Ondam/)).not.toBeOnTheScreen());
 });
 
 it('deletes a draft', async () => {

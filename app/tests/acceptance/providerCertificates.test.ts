@@ -56,7 +56,7 @@ it('lets a member sign a lost phone out from an unregistered device', async () =
   await pressButton('Sign out iPhone 18');
   await pressButton('Sign out');
 
-  await waitFor(() => expect(screen.queryByText('iPhone 18')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('iPhone 18')).not.toBeOnTheScreen());
   const headers = { authorization: `Bearer ${lostPhoneTokens.accessToken}` };
   expect(await fetch(`${process.env.TEST_SERVER_URL}/api/me`, { headers })).toMatchObject({ status: 401 });
 });

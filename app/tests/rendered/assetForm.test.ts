@@ -58,7 +58,7 @@ it('accepts cents after the currency changes to dollars', async () => {
 
   await pressControl('radio', 'US dollar (USD)');
 
-  await waitFor(() => expect(screen.queryByText('Enter a whole amount, without decimals.')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Enter a whole amount, without decimals.')).not.toBeOnTheScreen());
 });
 
 it('offers only won and the currencies with a rate', async () => {
