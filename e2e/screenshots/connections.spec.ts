@@ -19,7 +19,7 @@ test('linking', async ({ page, app, captureScreen }) => {
   await app.pressButton(link);
   await app.fillField(select.search, 'xyz');
   await captureScreen('link-no-match', select.noMatch.title);
-  await app.pressButton(select.clearSearch);
+  await app.pressButton(app.text.common.clearSearch);
   await app.pressButton(select.selectAll);
   await page.getByRole('checkbox').last().click();
   await captureScreen('link-select', select.question);

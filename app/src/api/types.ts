@@ -92,3 +92,7 @@ export type RetirementPlan = Schemas['RetirementPlanDto_Output'];
 export type RetirementGoal = Schemas['RetirementGoalDto'];
 
 export type CultureItem = Schemas['CultureItemDto_Output'];
+
+export type CultureKind = CultureItem['kind'];
+export type CulturePage = Schemas['CulturePageDto_Output'];
+export type TodayLiterature = Schemas['TodayLiteratureDto_Output'];

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberGuard } from '../components/auth/MemberGuard';
+import { BookmarkProvider } from '../components/culture/BookmarkProvider';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetPinScreen } from '../screens/auth/ResetPinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -44,13 +45,22 @@ import { PAGE_TITLE_KEYS } from './pageTitles';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
+const SIGN_IN_ROUTES = ['Join', 'SignIn', 'ResetPin'];
+
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function StackNavigator(): ReactNode {
   const { t } = useTranslation();
   const { userId, signInCount, isAccountClosed } = useAuthState();
   return (
-    <Stack.Navigator screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}>
+    <Stack.Navigator
+      layout={({ state, children }) => (
+        <BookmarkProvider isSigningIn={state.routes.some(({ name }) => SIGN_IN_ROUTES.includes(name))}>
+          {children}
+        </BookmarkProvider>
+      )}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />

@@ -1,3 +1,4 @@
+import { isMemberQuery } from '../api/queryClient';
 import type { DeletionRequest } from '../api/types';
 import type { Runtime } from './createRuntime';
 import type { OfflineCache } from './OfflineCache';
@@ -54,7 +55,9 @@ export class DeletionTracker {
   private async clearCaches(): Promise<void> {
     const { services, queryClient, offlineCache } = this.dependencies;
     services.pdfViewer.deleteCopy();
-    void queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== DELETION_REQUESTS_KEY[0] });
+    void queryClient.resetQueries({
+      predicate: (query) => isMemberQuery(query) && query.queryKey[0] !== DELETION_REQUESTS_KEY[0],
+    });
     await offlineCache.eraseEntries();
   }
 }

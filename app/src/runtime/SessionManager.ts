@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { type ApiClient, readData } from '../api/http/apiClient';
 import { MemberSession, type RefusalReason } from '../api/http/MemberSession';
 import type { Transport } from '../api/http/transport';
+import { isMemberQuery } from '../api/queryClient';
 import type { Tokens } from '../api/types';
 import { ApiError } from '../lib/apiError';
 import type { AuthStore } from '../state/authStore';
@@ -86,7 +87,8 @@ export class SessionManager {
     this.session = null;
     deletionTracker.stopTracking();
     authStore.setState({ userId: null });
-    queryClient.clear();
+    queryClient.removeQueries({ predicate: isMemberQuery });
+    queryClient.getMutationCache().clear();
     await Promise.all([offlineCache.eraseCache(), credentials.eraseSession()]);
   }
 

@@ -19,6 +19,7 @@ import { DeletionTracker } from './DeletionTracker';
 import { IdempotencyKeys } from './IdempotencyKeys';
 import { OfflineCache } from './OfflineCache';
 import { PickerRecovery } from './PickerRecovery';
+import { PublicCache } from './PublicCache';
 import { runLaunchCheck } from './runLaunchCheck';
 import { SessionManager } from './SessionManager';
 
@@ -112,6 +113,7 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
       preferencesStore.persist.rehydrate(),
       deletionStore.persist.rehydrate(),
       dailyLiteratureStore.persist.rehydrate(),
+      new PublicCache(services, queryClient).openCache(),
       sessionManager.restoreSession(),
       runLaunchCheck({ services, publicApi, credentials, launchStore }),
     ]);

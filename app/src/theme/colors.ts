@@ -28,6 +28,8 @@ const lightColors = {
   unread: '#C8602B',
   debt: '#C98F2B',
   headerCardBorder: '#D9E5F2',
+  literatureSurface: '#FBF7F1',
+  literatureBorder: '#EEE3D2',
   onBrand: '#FFFFFF',
   scrim: 'rgba(15, 23, 34, 0.4)',
   shadow: 'rgba(20, 51, 92, 0.14)',
@@ -70,6 +72,8 @@ const darkColors: Colors = {
   unread: '#F0935F',
   debt: '#D9A441',
   headerCardBorder: '#2A3B50',
+  literatureSurface: '#211D19',
+  literatureBorder: '#3A3128',
   onBrand: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.4)',
@@ -79,6 +83,25 @@ export const COLORS: Record<ColorScheme, Colors> = { light: lightColors, dark: d
 
 /** For the slices of a chart, from the largest. The same in both schemes. */
 export const CHART_COLORS = ['#2C67B4', '#3D9A9C', '#8B7BD8', '#D9A441', '#8A9BAD'];
+
+export interface CoverPalette {
+  sky: string;
+  accent: string;
+  far: string;
+  middle: string;
+  near: string;
+}
+
+/** For the artwork of a culture item that has no image. The same in both schemes. */
+export const COVER_PALETTES: [CoverPalette, ...CoverPalette[]] = [
+  { sky: '#F5DFC8', accent: '#E0825A', far: '#91A9C5', middle: '#4E73A3', near: '#1C3A62' },
+  { sky: '#1F3554', accent: '#F6E7C1', far: '#35547D', middle: '#567AA6', near: '#12233A' },
+  { sky: '#DEEBDD', accent: '#E3AE4F', far: '#A3C5AC', middle: '#639C7E', near: '#2A6650' },
+  { sky: '#F7E4E2', accent: '#CF6670', far: '#DDB2B8', middle: '#A87C96', near: '#5B4163' },
+  { sky: '#3B3062', accent: '#F7C9A0', far: '#57488F', middle: '#8672BD', near: '#241D42' },
+  { sky: '#F6EDD8', accent: '#C2543A', far: '#E2C592', middle: '#BC8F55', near: '#65482E' },
+  { sky: '#DCEDF0', accent: '#EE9B7A', far: '#9CC9CE', middle: '#529AA3', near: '#1F5560' },
+];
 
 export type Gradients = Record<'homeHeader' | 'headerCard' | 'brand', [string, string, ...string[]]>;
 

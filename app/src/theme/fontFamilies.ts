@@ -13,3 +13,9 @@ export function getFontFamily(language: Language, weight: FontWeight): string {
   const family = FONT_FAMILIES[language][weight];
   return Platform.OS === 'web' ? `${family}, ${FONT_FAMILIES.ko[weight]}, system-ui, sans-serif` : family;
 }
+
+export const SERIF_FONT_FAMILY = 'NanumMyeongjo-Regular';
+
+export function getSerifFontFamily(): string {
+  return Platform.OS === 'web' ? `${SERIF_FONT_FAMILY}, ${FONT_FAMILIES.ko.regular}, serif` : SERIF_FONT_FAMILY;
+}

@@ -41,6 +41,10 @@ export function createAssetOverview(overrides = {}) {
   };
 }
 
+export function createPage(...items) {
+  return { items, nextCursor: null };
+}
+
 export function createProblem(status: number, code: string, extensions = {}) {
   return Response.json({ status, code, detail: code, ...extensions }, { status });
 }
@@ -58,11 +62,14 @@ export function createStubApi(handlers = {}) {
     'GET /contracts': () => createContractList(LOAN),
     'GET /assets': () => createAssetOverview(),
     'GET /schedule/upcoming': () => ({ items: [], areContractsIncluded: true }),
+    'GET /culture': () => createPage(),
+    'GET /culture/today': () => ({ date: '2027-01-08', item: null }),
+    'GET /bookmarks/ids': () => ({ items: [] }),
     ...handlers,
   };
   return async (url, init) => {
     const handler = allHandlers[`${init.method} ${new URL(url).pathname.replace('/api', '')}`];
-    const result = handler ? await handler(init) : createProblem(404, 'NOT_FOUND');
+    const result = handler ? await handler(init, new URL(url).searchParams) : createProblem(404, 'NOT_FOUND');
     return result instanceof Response ? result : Response.json(result);
   };
 }

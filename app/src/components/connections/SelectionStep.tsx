@@ -13,10 +13,10 @@ import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { SegmentedControl } from '../shared/SegmentedControl';
 import { SplitRow } from '../shared/SplitRow';
+import { SearchField } from '../shared/SearchField';
 import { StatusView } from '../shared/StatusView';
 import { StepScreen } from '../shared/StepScreen';
 import { InstitutionRow } from './InstitutionRow';
-import { SearchField } from './SearchField';
 
 interface SelectionStepProps {
   institutionList: InstitutionList;
@@ -72,7 +72,7 @@ export function SelectionStep({
     >
       <OfflineNotice />
       {scope === 'deposits' && <Banner message={t('connections.select.depositsOnly')} />}
-      <SearchField value={searchText} onChangeText={setSearchText} />
+      <SearchField label={t('connections.select.search')} value={searchText} onChangeText={setSearchText} />
       {!isSearching && industries.length > 1 && (
         <SegmentedControl
           options={industries.map((value) => ({ value, label: t(`connections.industries.${value}`) }))}

@@ -2,40 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useReloadCulture } from '../../api/culture';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getToday } from '../../lib/dates';
 import { useAuthState } from '../../state/authStore';
 import { spacing } from '../../theme/tokens';
 import { WifiWarning } from '../connection/WifiWarning';
+import { CultureFeed } from '../culture/CultureFeed';
+import { CultureOfflineBanner } from '../culture/CultureOfflineBanner';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
-import { Card } from '../shared/Card';
 import { HeaderCard } from '../shared/HeaderCard';
-import { IconTile } from '../shared/IconTile';
-import { ListRow } from '../shared/ListRow';
-import { SectionTitle } from '../shared/SectionTitle';
 import { SplitRow } from '../shared/SplitRow';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
-import { WelcomeIllustration } from './WelcomeIllustration';
-
-const FEATURES = [
-  { name: 'contracts', icon: 'shield-checkmark', tone: 'primary' },
-  { name: 'payments', icon: 'card', tone: 'pension' },
-  { name: 'security', icon: 'keypad', tone: 'investment' },
-] as const;
 
 export function GuestHome(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const { isDeviceRegistered } = useAuthState();
+  const refreshControl = useRefreshControl(useReloadCulture());
   return (
-    <TabScreen hasGradient>
+    <TabScreen hasGradient refreshControl={refreshControl}>
       <TabHeader overline={formatDate(getToday(), 'weekday')} title={t('common.appName')} />
       <WifiWarning isDismissible />
+      <CultureOfflineBanner />
       <HeaderCard>
-        <WelcomeIllustration />
         <AppText role="heading" variant="section" color="heading">
           {t('home.guest.title')}
         </AppText>
@@ -57,17 +51,7 @@ export function GuestHome(): ReactNode {
           />
         </SplitRow>
       </HeaderCard>
-      <SectionTitle title={t('home.guest.featuresTitle')} />
-      <Card>
-        {FEATURES.map(({ name, icon, tone }) => (
-          <ListRow
-            key={name}
-            leading={<IconTile icon={icon} tone={tone} />}
-            title={t(`home.guest.${name}.title`)}
-            subtitle={t(`home.guest.${name}.message`)}
-          />
-        ))}
-      </Card>
+      <CultureFeed />
     </TabScreen>
   );
 }

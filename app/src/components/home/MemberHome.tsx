@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useContracts } from '../../api/contracts';
+import { useContracts, useSyncContracts } from '../../api/contracts';
+import { useReloadCulture } from '../../api/culture';
 import { useProfile } from '../../api/users';
-import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePickerRecovery } from '../../hooks/usePickerRecovery';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
@@ -13,6 +14,7 @@ import { ClaimRequestBanners } from '../claims/ClaimRequestBanners';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
+import { CultureFeed } from '../culture/CultureFeed';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { UpcomingSchedule } from '../schedule/UpcomingSchedule';
 import { Skeleton } from '../shared/Skeleton';
@@ -27,7 +29,9 @@ export function MemberHome(): ReactNode {
   const { formatDate } = useFormatters();
   const { data: profile } = useProfile();
   const { data: contracts, error } = useContracts();
-  const refreshControl = useContractsRefreshControl();
+  const sync = useSyncContracts();
+  const reloadCulture = useReloadCulture();
+  const refreshControl = useRefreshControl(() => Promise.all([sync.mutateAsync(), reloadCulture()]));
   useSyncWhenStale();
   usePickerRecovery();
 
@@ -50,6 +54,7 @@ export function MemberHome(): ReactNode {
       )}
       <UpcomingSchedule />
       {contracts?.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
+      <CultureFeed />
     </TabScreen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
+import type { Language } from '../../lib/language';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
 import { getFontFamily, type FontWeight } from '../../theme/fontFamilies';
@@ -11,6 +12,8 @@ interface AppTextProps extends TextProps {
   color?: ColorName;
   weight?: FontWeight;
   align?: 'center' | 'right';
+  /** The language of the text, where it may differ from the app's. */
+  language?: Language;
 }
 
 export function AppText({
@@ -18,15 +21,19 @@ export function AppText({
   color = 'onSurface',
   weight,
   align,
+  language,
   style,
   ...props
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const textRole = TEXT_VARIANTS[variant];
-  const fontFamily = getFontFamily(useLanguage(), weight ?? textRole.weight);
+  const appLanguage = useLanguage();
+  const fontFamily = getFontFamily(language ?? appLanguage, weight ?? textRole.weight);
   return (
     <Text
       maxFontSizeMultiplier={textRole.maxScale}
+      accessibilityLanguage={language}
+      {...Platform.select({ web: { lang: language } })}
       lineBreakStrategyIOS="hangul-word"
       style={[styles.text, textRole.style, { fontFamily, color: colors[color], textAlign: align }, style]}
       {...props}

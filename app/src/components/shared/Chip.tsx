@@ -4,11 +4,23 @@ import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+interface ChipProps {
+  label: string;
+  /** Makes the chip one option of a radio group. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={styles.chip}>
-      <AppText variant="secondary" weight="semibold" color="onSurfaceVariant">
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selectedChip]}
+    >
+      <AppText variant="secondary" weight="semibold" color={isSelected ? 'onPrimary' : 'onSurfaceVariant'}>
         {label}
       </AppText>
     </Touchable>
@@ -25,4 +37,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.surfaceVariant,
   },
+  selectedChip: { backgroundColor: colors.primary },
 }));

@@ -1,22 +1,30 @@
 import type { ReactNode } from 'react';
+import type { ColorName } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface IconButtonProps {
+interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  color?: ColorName;
   variant?: 'plain' | 'outlined';
 }
 
-export function IconButton({ icon, label, onPress, variant = 'plain' }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color = 'onSurface',
+  variant = 'plain',
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   const isOutlined = variant === 'outlined';
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.button, isOutlined && styles.outlined]}>
-      <Icon name={icon} size={isOutlined ? 20 : 24} color={isOutlined ? 'primary' : 'onSurface'} />
+      <Icon name={icon} size={isOutlined ? 20 : 24} color={isOutlined ? 'primary' : color} />
     </Touchable>
   );
 }

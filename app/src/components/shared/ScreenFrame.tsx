@@ -7,16 +7,16 @@ import { useTheme } from '../../theme/ThemeContext';
 import { contentColumn, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { IconButton, type IconButtonProps } from './IconButton';
+import { IconButton } from './IconButton';
 
 export interface ScreenFrameProps {
   title?: string;
   exitIcon?: 'back' | 'close';
-  background?: 'background' | 'surface';
+  background?: 'background' | 'surface' | 'literatureSurface';
   /** A text button at the end of the header. */
   headerAction?: ButtonProps;
-  /** An icon button at the end of the header. */
-  headerIconAction?: IconButtonProps;
+  /** Icon buttons at the end of the header. */
+  headerIcons?: ReactNode;
   children: ReactNode;
 }
 
@@ -26,7 +26,7 @@ export function ScreenFrame({
   exitIcon = 'back',
   background = 'background',
   headerAction,
-  headerIconAction,
+  headerIcons,
   children,
 }: ScreenFrameProps): ReactNode {
   const { t } = useTranslation();
@@ -46,13 +46,13 @@ export function ScreenFrame({
             role="heading"
             variant="cardTitle"
             align="center"
-            style={[styles.title, !headerAction && !headerIconAction && styles.centeredTitle]}
+            style={[styles.title, !headerAction && !headerIcons && styles.centeredTitle]}
           >
             {title}
           </AppText>
         )}
         {headerAction && <Button {...headerAction} variant="text" size="small" style={styles.action} />}
-        {headerIconAction && <IconButton {...headerIconAction} />}
+        {headerIcons ? <View style={styles.icons}>{headerIcons}</View> : null}
       </View>
       {children}
     </View>
@@ -70,5 +70,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   centeredTitle: { marginRight: sizes.touchTarget },
+  icons: { flexDirection: 'row', marginLeft: 'auto' },
   action: { paddingRight: spacing.md },
 });

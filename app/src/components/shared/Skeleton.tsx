@@ -17,16 +17,9 @@ interface SkeletonProps {
 }
 
 export function Skeleton({ hasHeaderCard = false, rowCounts }: SkeletonProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
-
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.skeleton, pulseStyle]}>
+    <SkeletonFrame>
       {hasHeaderCard && (
         <HeaderCard>
           <Placeholder width="35%" height={14} />
@@ -47,11 +40,28 @@ export function Skeleton({ hasHeaderCard = false, rowCounts }: SkeletonProps): R
           ))}
         </Card>
       ))}
+    </SkeletonFrame>
+  );
+}
+
+/** Pulses its placeholders and announces them as one loading indicator. */
+export function SkeletonFrame({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.skeleton, pulseStyle]}>
+      {children}
     </Animated.View>
   );
 }
 
-function Placeholder({ width, height }: { width: DimensionValue; height: number }): ReactNode {
+export function Placeholder({ width, height }: { width: DimensionValue; height: number }): ReactNode {
   const styles = useStyles();
   return <View style={[styles.placeholder, { width, height }]} />;
 }

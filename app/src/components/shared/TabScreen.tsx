@@ -14,6 +14,9 @@ interface TabScreenProps<Item> extends Pick<ScrollViewProps, 'refreshControl'> {
   itemGap?: number;
   /** Fills the remaining height while there are no items. */
   emptyContent?: ReactNode;
+  /** Follows the items. */
+  footer?: ReactElement;
+  onEndReached?: () => void;
   children: ReactNode;
 }
 
@@ -25,6 +28,8 @@ export function TabScreen<Item extends { id: string }>({
   renderItem,
   itemGap = spacing.md,
   emptyContent,
+  footer,
+  onEndReached,
   children,
 }: TabScreenProps<Item>): ReactNode {
   const { gradients } = useTheme();
@@ -37,6 +42,9 @@ export function TabScreen<Item extends { id: string }>({
         renderItem={({ item }) => renderItem?.(item) ?? null}
         ListHeaderComponent={<View style={styles.header}>{children}</View>}
         ListEmptyComponent={<View style={styles.emptyContent}>{emptyContent}</View>}
+        ListFooterComponent={footer}
+        onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[
           styles.content,

@@ -11,6 +11,7 @@ import { ScheduleItemSheet } from '../../components/schedule/ScheduleItemSheet';
 import { Banner } from '../../components/shared/Banner';
 import { Card } from '../../components/shared/Card';
 import { QueryView } from '../../components/shared/QueryView';
+import { IconButton } from '../../components/shared/IconButton';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { useAddAction } from '../../hooks/useAddAction';
@@ -69,7 +70,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   return (
     <ScreenFrame
       title={t('schedule.title')}
-      headerIconAction={{ icon: 'add', label: t('schedule.add'), onPress: openEmptySheet }}
+      headerIcons={<IconButton icon="add" label={t('schedule.add')} onPress={openEmptySheet} />}
     >
       <OccurrenceList
         occurrences={selectedDate ? occurrences.filter(({ date }) => date === selectedDate) : occurrences}

@@ -7,6 +7,7 @@ export const common = {
   done: 'Done',
   retry: 'Try again',
   loading: 'Loading',
+  clearSearch: 'Clear search',
   deleteDigit: 'Delete last digit',
   today: 'today',
   upcoming: 'still to come',

@@ -36,7 +36,6 @@ export const connections = {
     description: 'One consent covers all of them for a year.',
     depositsOnly: 'Under 19, you can link bank deposits only.',
     search: 'Search by name',
-    clearSearch: 'Clear search',
     selected: '{{total}} selected',
     selectAll: 'Select all',
     deselectAll: 'Deselect all',

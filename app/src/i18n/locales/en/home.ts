@@ -7,11 +7,7 @@ export const home = {
   groupCount: '{{group}}, {{contractCount}}',
   emptyMessage: 'When you take out an Ondam policy, pension, loan or fund, it appears here by itself.',
   guest: {
-    title: 'Insurance, pension and loans in one place',
+    title: 'Insurance, pension and assets in one place',
     message: 'Join with your mobile number.',
-    featuresTitle: 'With Ondam',
-    contracts: { title: 'See every contract', message: 'Coverage, balances and due dates' },
-    payments: { title: 'Pay in a few taps', message: 'Premiums, loans, pensions and funds' },
-    security: { title: 'One simple password', message: 'Six digits, only on your own devices' },
   },
 };

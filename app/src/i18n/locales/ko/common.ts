@@ -9,6 +9,7 @@ export const common: Translation['common'] = {
   done: '완료',
   retry: '다시 시도',
   loading: '불러오는 중',
+  clearSearch: '검색어 지우기',
   deleteDigit: '한 자리 지우기',
   today: '오늘',
   upcoming: '예정',

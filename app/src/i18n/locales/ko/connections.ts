@@ -38,7 +38,6 @@ export const connections: Translation['connections'] = {
     description: '한 번 동의하면 1년 동안 모두 불러와요.',
     depositsOnly: '만 19세 미만은 은행 예·적금만 연결할 수 있어요.',
     search: '기관 이름 검색',
-    clearSearch: '검색어 지우기',
     selected: '{{total}}곳 선택',
     selectAll: '모두 선택',
     deselectAll: '선택 해제',

@@ -9,11 +9,7 @@ export const home: Translation['home'] = {
   groupCount: '{{group}} {{contractCount}}건',
   emptyMessage: '온담의 보험, 퇴직연금, 대출, 펀드에 가입하면 여기에 자동으로 나타나요.',
   guest: {
-    title: '보험부터 연금, 대출까지\n한곳에 담았어요',
+    title: '보험부터 연금, 자산까지\n한곳에 담았어요',
     message: '휴대폰 번호로 간편하게 시작하세요.',
-    featuresTitle: '온담에서는',
-    contracts: { title: '내 계약을 한눈에', message: '보장, 잔액, 납입일을 모아 봐요' },
-    payments: { title: '몇 번만 누르면 납입 끝', message: '보험료, 대출, 연금, 펀드까지' },
-    security: { title: '간편비밀번호 하나로', message: '등록한 내 기기에서만 열려요' },
   },
 };

@@ -6,17 +6,19 @@ import { getFontFamily } from '../../theme/fontFamilies';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { TEXT_VARIANTS } from '../../theme/typography';
-import { Icon } from '../shared/Icon';
-import { IconButton } from '../shared/IconButton';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 
 const MAX_SEARCH_LENGTH = 50;
 
 interface SearchFieldProps {
+  label: string;
   value: string;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ label, value, autoFocus, onChangeText }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
@@ -26,9 +28,10 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <Icon name="search" color="onSurfaceVariant" />
       <TextInput
-        aria-label={t('connections.select.search')}
-        placeholder={t('connections.select.search')}
+        aria-label={label}
+        placeholder={label}
         value={value}
+        autoFocus={autoFocus}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -42,7 +45,7 @@ export function SearchField({ value, onChangeText }: SearchFieldProps): ReactNod
         style={[styles.input, { fontFamily }]}
       />
       {value !== '' && (
-        <IconButton icon="close-circle" label={t('connections.select.clearSearch')} onPress={() => onChangeText('')} />
+        <IconButton icon="close-circle" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
       )}
     </View>
   );

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCultureItems, useReloadCulture, useTodayLiterature } from '../../api/culture';
+import { useColumnCount } from '../../hooks/useColumnCount';
+import { useLanguage } from '../../hooks/useLanguage';
+import { splitIntoRows } from '../../lib/culture';
+import { spacing } from '../../theme/tokens';
+import { Banner } from '../shared/Banner';
+import { Button } from '../shared/Button';
+import { IconButton } from '../shared/IconButton';
+import { SectionTitle } from '../shared/SectionTitle';
+import { CultureGridRow, CultureGridSkeleton } from './CultureGrid';
+import { NoCulture } from './NoCulture';
+import { TodayLiteratureCard } from './TodayLiteratureCard';
+
+/** Fills whole rows at every column count. */
+const FEED_ITEM_COUNT = 6;
+
+/** The part of Home that guests and members share. */
+export function CultureFeed(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const language = useLanguage();
+  const columnCount = useColumnCount();
+  const reloadCulture = useReloadCulture();
+  const { data: today } = useTodayLiterature(language);
+  const { data: items, isPending, isLoadingError } = useCultureItems({ language, filter: 'except_literature' });
+
+  if (items?.length === 0) {
+    return today?.item === null ? <NoCulture /> : <TodayLiteratureCard />;
+  }
+  return (
+    <>
+      <TodayLiteratureCard />
+      <View style={styles.heading}>
+        <SectionTitle title={t('culture.onNow')} />
+        <Button
+          label={t('culture.seeAll')}
+          accessibilityLabel={`${t('culture.title')}, ${t('culture.seeAll')}`}
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Culture' })}
+          style={styles.link}
+        />
+      </View>
+      {isPending && <CultureGridSkeleton rowCount={1} />}
+      {isLoadingError && (
+        <Banner
+          icon="alert-circle-outline"
+          message={t('culture.feedFailed')}
+          trailing={
+            <IconButton
+              icon="refresh"
+              label={t('culture.reloadFeed')}
+              // This banner already shows a failure.
+              onPress={() => void reloadCulture().catch(() => undefined)}
+            />
+          }
+        />
+      )}
+      {splitIntoRows(items?.slice(0, FEED_ITEM_COUNT) ?? [], columnCount).map((row) => (
+        <CultureGridRow key={row.id} items={row.items} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
+  link: { marginBottom: -spacing.sm },
+});

@@ -1,0 +1,49 @@
+import type { CultureItem } from '../api/types';
+
+const MIN_PARAGRAPH_LENGTH = 70;
+
+type EventStatus = { name: 'opens' | 'until' | 'oneDay'; date: string } | { name: 'ongoing' | 'ended'; date?: never };
+
+export function isEvent({ kind }: CultureItem): boolean {
+  return kind === 'exhibition' || kind === 'performance';
+}
+
+export function getEventStatus({ startDate, endDate }: CultureItem, today: string): EventStatus {
+  if (endDate !== null && endDate < today) {
+    return { name: 'ended' };
+  }
+  if (startDate !== null && startDate === endDate) {
+    return { name: 'oneDay', date: startDate };
+  }
+  if (startDate !== null && startDate > today) {
+    return { name: 'opens', date: startDate };
+  }
+  return endDate === null ? { name: 'ongoing' } : { name: 'until', date: endDate };
+}
+
+/** Returns the lines of each stanza. */
+export function splitStanzas(body: string): string[][] {
+  return body.split('\n\n').map((stanza) => stanza.split('\n'));
+}
+
+/** Whether `line` is too long to be a line of verse. */
+export function isParagraph(line: string): boolean {
+  return line.length >= MIN_PARAGRAPH_LENGTH;
+}
+
+export interface GridRow {
+  id: string;
+  items: CultureItem[];
+}
+
+export function splitIntoRows(items: CultureItem[], columnCount: number): GridRow[] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) => ({
+    id: String(rowIndex),
+    items: items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  }));
+}
+
+/** A non-negative integer that is always the same for `text`. */
+export function calculateSeed(text: string): number {
+  return [...text].reduce((seed, character) => (seed * 131 + character.charCodeAt(0)) % 1_000_003, 0);
+}

@@ -1,0 +1,194 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { getToday } from '../../src/lib/dates';
+import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '../support/app';
+import { signOut } from '../support/journeys';
+import { createDeferred, createPage, createProblem, createStubApi, TOKENS } from '../support/stubApi';
+import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
+import { EXHIBITION, POEM } from '../support/stubCulture';
+import { createTestDevice } from '../support/testDevice';
+
+const HANDLERS = {
+  'GET /culture': () => createPage(EXHIBITION),
+  'GET /culture/today': () => ({ date: getToday(), item: POEM }),
+  'GET /culture/poem-1': () => POEM,
+  'GET /culture/exhibition-1': () => EXHIBITION,
+};
+
+function createNoContent() {
+  return new Response(null, { status: 204 });
+}
+
+describe('the Culture tab', () => {
+  it('says so when nothing is published', async () => {
+    await launchStubbedGuest('culture');
+
+    expect(await screen.findByText('The shelves are being filled')).toBeOnTheScreen();
+  });
+
+  it('loads the list on retry after a failure', async () => {
+    const listItems = jest.fn(HANDLERS['GET /culture']).mockReturnValueOnce(createProblem(500, 'INTERNAL_ERROR'));
+    await launchStubbedGuest('culture', { 'GET /culture': listItems });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('The Moon Jar')).toBeOnTheScreen();
+  });
+
+  it('searches once typing has paused', async () => {
+    const listItems = jest.fn((_init, query) => (query.has('search') ? createPage() : createPage(EXHIBITION)));
+    await launchStubbedGuest('culture', { 'GET /culture': listItems });
+    await pressButton('Search');
+    const field = screen.getByLabelText('Title, author or venue');
+
+    fireEvent.changeText(field, 'ja');
+    await fillField('Title, author or venue', 'jazz');
+
+    await screen.findByText('No results');
+    expect(listItems.mock.calls.map(([, query]) => query.get('search'))).toEqual([null, 'jazz']);
+  });
+
+  it('appends the next page at the end of the list', async () => {
+    await launchStubbedGuest('culture', {
+      'GET /culture': (_init, query) =>
+        query.get('cursor') === 'next' ? createPage(POEM) : { items: [EXHIBITION], nextCursor: 'next' },
+    });
+    await screen.findByText('The Moon Jar');
+
+    await act(async () => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
+
+    expect(await screen.findByText('First Snow')).toBeOnTheScreen();
+  });
+
+  it('marks an item in the other language', async () => {
+    await launchStubbedGuest('culture', { 'GET /culture': () => createPage({ ...POEM, language: 'ko' }) });
+
+    expect(await screen.findByText('Literature · Korean')).toBeOnTheScreen();
+  });
+
+  it('draws artwork for an image that fails to load', async () => {
+    await launchStubbedGuest('culture', HANDLERS);
+    const image = await screen.findByTestId('cover-image', { includeHiddenElements: true });
+
+    await act(async () => fireEvent(image, 'error', { nativeEvent: { error: 'Not found' } }));
+
+    expect(screen.getByTestId('cover-artwork', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+});
+
+describe('an item', () => {
+  it('shows the venue and dates of an event', async () => {
+    await launchStubbedGuest('culture/exhibition-1', HANDLERS);
+
+    expect(await screen.findByText('River Gallery')).toBeOnTheScreen();
+    expect(screen.getByText('Jan 5, 2020 – Feb 28, 2099')).toBeOnTheScreen();
+  });
+
+  it('is shared as its web address', async () => {
+    const device = await launchStubbedMember('culture/poem-1', HANDLERS);
+
+    await pressButton('Share');
+
+    expect(device.linkSharing.shareLink).toHaveBeenCalledWith({
+      title: 'First Snow',
+      url: 'http://api.test/culture/poem-1',
+    });
+  });
+
+  it('leaves the loaded list once the server has answered 404', async () => {
+    await launchStubbedGuest('culture', { 'GET /culture': () => createPage(EXHIBITION) });
+    await pressButton(/^The Moon Jar/);
+    await screen.findByText('This isn’t available');
+
+    await pressButton('Back');
+
+    expect(screen.queryByText('The Moon Jar')).toBeNull();
+  });
+
+  it('is readable by a guest after an offline cold start', async () => {
+    const device = createTestDevice(createStubApi(HANDLERS));
+    await launchApp(device);
+    await screen.findByText('First Snow');
+    screen.unmount();
+    device.network.disconnect();
+
+    await launchApp(device, 'culture/poem-1');
+
+    expect(await screen.findByText('I took my broom.')).toBeOnTheScreen();
+  });
+
+  it('stays on Home after an offline sign-out', async () => {
+    const device = await launchStubbedMember('', HANDLERS);
+    await screen.findByText('The Moon Jar');
+    await act(async () => device.network.disconnect());
+
+    await signOut();
+
+    expect(screen.getByText('The Moon Jar')).toBeOnTheScreen();
+  });
+});
+
+describe('a bookmark', () => {
+  it('shows before the server answers, and is withdrawn with a message if it fails', async () => {
+    const response = createDeferred();
+    await launchStubbedMember('culture/poem-1', { ...HANDLERS, 'POST /bookmarks': () => response.promise });
+    await pressButton('Bookmark First Snow');
+    await screen.findByRole('button', { name: 'Remove bookmark from First Snow' });
+
+    await act(async () => response.resolve(createProblem(500, 'INTERNAL_ERROR')));
+
+    expect(await screen.findByText(/^We couldn’t change your bookmark/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Bookmark First Snow' })).toBeOnTheScreen();
+  });
+
+  it('leaves the list of bookmarks when it is removed', async () => {
+    let items = [POEM];
+    await launchStubbedMember('culture', {
+      ...HANDLERS,
+      'GET /bookmarks': () => createPage(...items),
+      'GET /bookmarks/ids': () => ({ items: items.map(({ id }) => id) }),
+      'DELETE /bookmarks/poem-1': () => {
+        items = [];
+        return createNoContent();
+      },
+    });
+    await pressControl('radio', 'Bookmarks');
+
+    await pressButton('Remove bookmark from First Snow');
+
+    expect(await screen.findByText('No bookmarks yet')).toBeOnTheScreen();
+  });
+
+  describe('of a guest on Home', () => {
+    async function startSignInFromPrompt() {
+      const addBookmark = jest.fn(createNoContent);
+      const device = createTestDevice(
+        createStubApi({ ...HANDLERS, 'POST /auth/pin': () => TOKENS, 'POST /bookmarks': addBookmark }),
+      );
+      await storeSignIn(device, { ...TOKENS, refreshToken: undefined });
+      await launchApp(device);
+      await pressButton('Bookmark First Snow');
+      await pressButton('Sign in');
+      return addBookmark;
+    }
+
+    it('is saved after sign-in', async () => {
+      const addBookmark = await startSignInFromPrompt();
+
+      await pressDigits('135790');
+
+      await waitFor(() => expect(addBookmark).toHaveBeenCalledTimes(1));
+    });
+
+    it('is dropped if that sign-in is abandoned', async () => {
+      const addBookmark = await startSignInFromPrompt();
+      await pressButton(/^(Back|Close)$/);
+      await pressButton('Sign in');
+
+      await pressDigits('135790');
+
+      await screen.findByText(/^Hello/);
+      expect(addBookmark).not.toHaveBeenCalled();
+    });
+  });
+});
