@@ -4,6 +4,7 @@ import { loadSampleCulture, publishCultureItem } from '../../dev/testing/culture
 import { createPdf } from '../../dev/testing/sampleDocuments';
 import { createJsonFile } from '../support/ConsoleCultureDriver';
 import { test } from '../support/consoleScreenshotTest';
+import { matchTemplate } from '../support/screenshotTest';
 
 const MS_PER_DAY = 86_400_000;
 const EMPTY_PAGE = { json: { items: [], nextCursor: null } };
@@ -114,7 +115,7 @@ test('culture import', async ({ staff, editor, locale, captureScreen }) => {
   await staff.signInNewStaff(['editor'], 'culture/import');
   await captureScreen('culture-import-1', culture.import.format);
   await editor.importFile(createJsonFile('[\n  { "kind": "book"\n    "title": "1984" }\n]'));
-  await captureScreen('culture-import-2-not-json', 'items.json');
+  await captureScreen('culture-import-2-not-json', staff.getText(matchTemplate(culture.import.errorLine)));
   await editor.importFile(createJsonFile(JSON.stringify([fields, fields, { ...fields, kind: 'exhibition' }, 7])));
   await captureScreen('culture-import-3-result', culture.import.notAnObject);
 });

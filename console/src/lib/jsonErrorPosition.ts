@@ -1,14 +1,15 @@
-import { ApiError } from './apiError';
+export type JsonErrorPosition = { line: number; column: number } | { excerpt: string };
 
-/** Reads the JSON parser's message, which names either a line and column or the text around the error. */
-export function getJsonErrorPosition(error: unknown): { line: string; column: string } | { excerpt: string } | null {
-  if (!(error instanceof ApiError) || error.code !== 'IMPORT_NOT_JSON') {
+/** `parserMessage` names either the offset of the error in `text` or the characters around it. */
+export function getJsonErrorPosition(parserMessage: string, text: string): JsonErrorPosition | null {
+  const [, excerpt] = /, (?:\.{3})?"(.+)"(?:\.{3})? is not valid JSON$/s.exec(parserMessage) ?? [];
+  if (excerpt) {
+    return { excerpt };
+  }
+  const [, offset] = /at position (\d+)/.exec(parserMessage) ?? [];
+  if (!offset) {
     return null;
   }
-  const [, line, column] = /\(line (\d+) column (\d+)\)$/.exec(error.message) ?? [];
-  if (line && column) {
-    return { line, column };
-  }
-  const [, excerpt] = /, (?:\.{3})?"(.+)"(?:\.{3})? is not valid JSON$/s.exec(error.message) ?? [];
-  return excerpt ? { excerpt } : null;
+  const precedingText = text.slice(0, Number(offset));
+  return { line: precedingText.split('\n').length, column: precedingText.length - precedingText.lastIndexOf('\n') };
 }

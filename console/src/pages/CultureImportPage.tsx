@@ -58,7 +58,7 @@ export function CultureImportPage(): ReactElement {
             <Button type="submit" loading={isPending}>
               {t('culture.import.submit')}
             </Button>
-            {error && <ImportFailure fileName={request.file.name} error={error} />}
+            {error && <ImportFailure file={request.file} error={error} />}
           </Stack>
         </form>
         <ImportFormat />

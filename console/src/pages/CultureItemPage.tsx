@@ -1,10 +1,9 @@
-import { Box } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useParams } from 'react-router';
 import { useCultureItem } from '../api/culture';
 import { ItemEditor } from '../components/culture/ItemEditor';
+import { ItemEditorSkeleton } from '../components/culture/ItemEditorSkeleton';
 import { ErrorState } from '../components/shared/ErrorState';
-import { SkeletonList } from '../components/shared/SkeletonList';
 import { hasErrorCode } from '../lib/apiError';
 import { UnavailablePage } from './UnavailablePage';
 
@@ -21,9 +20,5 @@ export function CultureItemPage(): ReactElement {
   if (error) {
     return <ErrorState error={error} onRetry={refetch} />;
   }
-  return (
-    <Box maw={800} p={24}>
-      <SkeletonList rowCount={7} rowHeight={68} />
-    </Box>
-  );
+  return <ItemEditorSkeleton />;
 }

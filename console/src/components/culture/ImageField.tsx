@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CultureKind } from '../../api/types';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { ImageChange } from '../../lib/cultureForm';
+import { revealElement } from '../../lib/revealElement';
 import { CoverImage, type CoverSource } from './CoverImage';
 
 interface ImageFieldProps {
@@ -27,7 +28,7 @@ export function ImageField({ cover, kind, error, onChange }: ImageFieldProps): R
   }
 
   return (
-    <Group gap="sm" wrap="nowrap">
+    <Group ref={error && revealElement} gap="sm" wrap="nowrap">
       <CoverImage source={cover} kind={kind} width={80} />
       <Input.Wrapper flex={1} label={t('culture.image.label')} labelElement="div" error={error && errorMessage}>
         <Text size="xs" c="dimmed">

@@ -19,17 +19,15 @@
 .fields {
   position: relative;
   flex: 1;
+  min-height: 200px;
   overflow-y: auto;
+  scroll-padding-block: 32px;
 }
 
 .choices {
   display: grid;
   grid-template-columns: 5fr 2fr;
   gap: 12px;
-}
-
-.divider {
-  border-color: var(--color-border);
 }
 
 .actions {

@@ -1,4 +1,4 @@
-import { Button, Divider, Group, Stack, Title } from '@mantine/core';
+import { Button, Group, Stack, Title } from '@mantine/core';
 import { type ReactElement, type SubmitEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoChevronBack } from 'react-icons/io5';
@@ -70,10 +70,9 @@ export function ItemEditor({ initialItem }: { initialItem: CultureItem | null })
           </Group>
           <ContentFields form={form} />
           <ImageField cover={cover} kind={kind} error={isUploadRefusal(error) ? error : null} onChange={changeImage} />
-          <Divider className={classes.divider} />
-          <PublicationFields form={form} />
         </Stack>
         <Stack className={classes.actions} gap="sm">
+          <PublicationFields form={form} />
           <SaveFailure editor={editor} />
           <Group>
             {storedItem?.state === 'unpublished' && (

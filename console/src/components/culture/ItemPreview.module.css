@@ -37,7 +37,7 @@
 .title {
   margin: 2px 0 4px;
   color: var(--color-heading);
-  font-size: 1.8125rem;
+  font-size: 1.5625rem;
   font-weight: 600;
   line-height: 1.25;
 }
@@ -60,6 +60,10 @@
     color: var(--color-onSurface);
     font-family: 'Nanum Myeongjo', serif;
     font-weight: 400;
+  }
+
+  & .title {
+    font-size: 1.875rem;
   }
 
   & .paragraph {
