@@ -88,6 +88,20 @@ describe('an import', () => {
     expect((await postImport(editor, [POEM])).body.items).toMatchObject([{ result: 'duplicate' }]);
   });
 
+  it('reads a field name in another spelling', async () => {
+    await postImport(editor, [{ ...POEM, publish_date: '2027-09-01' }]);
+
+    expect((await editor.get('/staff/culture')).body.items).toMatchObject([{ publishDate: '2027-09-01' }]);
+  });
+
+  it('adds nothing for a row that equals an edited item', async () => {
+    await putItem(editor, await createItem(editor), { title: '함박눈' });
+
+    expect((await postImport(editor, [{ ...POEM, title: '함박눈' }])).body.items).toMatchObject([
+      { result: 'duplicate' },
+    ]);
+  });
+
   it('publishes nothing by default', async () => {
     await postImport(editor, [POEM], { state: undefined }).expect(200);
 

@@ -63,6 +63,21 @@ it("keeps today's piece when more are published", async () => {
   expect((await listTitles('/culture/daily')).slice(0, 2)).toEqual(['A', 'B']);
 });
 
+it('keeps the announced days when a piece is published', async () => {
+  await publishPoems(['A', 'B', 'C']);
+  await getTodayItem();
+
+  await publishPoems(['N']);
+
+  expect((await listTitles('/culture/daily')).slice(0, 5)).toEqual(['A', 'B', 'C', 'N', 'A']);
+});
+
+it('does not announce a future piece that no editor has scheduled for a day', async () => {
+  await createItem(editor, { publishDate: '2027-01-20' });
+
+  expect(await listTitles('/culture/daily')).toEqual([]);
+});
+
 it("replaces today's piece when it is unpublished", async () => {
   const item = await createItem(editor);
   await publishPoems(['B']);

@@ -1,12 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 
-/** Whether the system lets the app show notifications. Read again on each return to the app. */
+/** Whether the system lets the app show the daily literature. Read again on each return to the app. */
 export function useNotificationPermission(): UseQueryResult<boolean> {
-  const { notifications } = useRuntime().services;
+  const { dailyLiteratureScheduler } = useRuntime();
   return useQuery({
     queryKey: ['notificationPermission'],
-    queryFn: () => notifications?.isPermitted() ?? false,
+    queryFn: () => dailyLiteratureScheduler.isPermitted(),
     staleTime: 0,
   });
 }

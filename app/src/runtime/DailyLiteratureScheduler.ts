@@ -13,9 +13,14 @@ type SchedulerDependencies = Pick<
 
 /** Keeps the phone's scheduled notifications, and the server's NotificationPref, in step with the reader's choice. */
 export class DailyLiteratureScheduler {
+  private lastSave: Promise<void> = Promise.resolve();
   private lastScheduling: Promise<void> = Promise.resolve();
 
   constructor(private readonly dependencies: SchedulerDependencies) {}
+
+  async isPermitted(): Promise<boolean> {
+    return (await this.dependencies.services.notifications?.isPermitted(this.getChannel())) ?? false;
+  }
 
   async requestPermission(): Promise<void> {
     await this.dependencies.services.notifications?.requestPermission(this.getChannel());
@@ -31,7 +36,7 @@ export class DailyLiteratureScheduler {
   /** What fails for lack of a connection is repeated by the next call. */
   async refill(): Promise<void> {
     const { dailyLiteratureStore: store } = this.dependencies;
-    this.savePref().catch(() => undefined);
+    this.lastSave = this.lastSave.then(() => this.savePref()).catch(() => undefined);
     if (store.getState().isEnabled) {
       await this.loadPieces().catch(() => store.setState({ hasLoadFailed: true }));
       await this.scheduleInTurn();
@@ -61,12 +66,13 @@ export class DailyLiteratureScheduler {
 
   private async scheduleNotifications(): Promise<void> {
     const { services, i18n, dailyLiteratureStore: store } = this.dependencies;
+    const isPermitted = await this.isPermitted();
     const { isEnabled, sendHour, pieces, deliveryTimesByDate } = store.getState();
     // A day whose notification has arrived gets no second one when the hour moves later.
     const deliveredEntries = Object.entries(deliveryTimesByDate).filter(
       ([date, time]) => time <= Date.now() && pieces.some((piece) => piece.date === date),
     );
-    const notifications = (isEnabled ? pieces : [])
+    const notifications = (isEnabled && isPermitted ? pieces : [])
       .filter(({ date }) => !deliveredEntries.some(([deliveredDate]) => deliveredDate === date))
       .map(({ id, date, title, firstLine }) => ({
         key: date,
@@ -78,7 +84,9 @@ export class DailyLiteratureScheduler {
       .filter(({ deliveryTime }) => deliveryTime > Date.now())
       .slice(0, SCHEDULED_DAY_COUNT);
 
-    await services.notifications?.replaceScheduled(this.getChannel(), notifications);
+    // Android's alarms are inexact, so one that is due may not have arrived yet.
+    const dueDates = isEnabled ? deliveredEntries.map(([date]) => date) : [];
+    await services.notifications?.replaceScheduled(this.getChannel(), notifications, dueDates);
     const scheduledEntries = notifications.map(({ key, deliveryTime }) => [key, deliveryTime] as const);
     void store.setState({ deliveryTimesByDate: Object.fromEntries([...deliveredEntries, ...scheduledEntries]) });
   }
@@ -87,7 +95,7 @@ export class DailyLiteratureScheduler {
     const { publicApi, memberApi, credentials, authStore, dailyLiteratureStore: store } = this.dependencies;
     const { isEnabled, sendHour, savedPrefKey } = store.getState();
     const { userId } = authStore.getState();
-    const prefKey = JSON.stringify([userId !== null, isEnabled, sendHour]);
+    const prefKey = JSON.stringify([userId, isEnabled, sendHour]);
     const isUntouched = savedPrefKey === null && !isEnabled;
     if (isUntouched || prefKey === savedPrefKey) {
       return;

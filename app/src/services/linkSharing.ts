@@ -1,6 +1,6 @@
 import { Platform, Share } from 'react-native';
 
-export interface SharedLink {
+interface SharedLink {
   title: string;
   url: string;
 }

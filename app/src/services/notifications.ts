@@ -5,8 +5,10 @@ import {
   clearLastNotificationResponse,
   getAllScheduledNotificationsAsync,
   getLastNotificationResponse,
+  getNotificationChannelAsync,
   getPermissionsAsync,
   type NotificationResponse,
+  PermissionStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -32,11 +34,16 @@ export interface LocalNotification {
 }
 
 export interface NotificationsService {
-  isPermitted: () => Promise<boolean>;
+  /** Android can block a single channel. */
+  isPermitted: (channel: NotificationChannel) => Promise<boolean>;
   /** Shows the system's prompt if it still allows one. */
   requestPermission: (channel: NotificationChannel) => Promise<void>;
-  /** Makes `notifications` the only scheduled ones of `channel`. */
-  replaceScheduled: (channel: NotificationChannel, notifications: LocalNotification[]) => Promise<void>;
+  /** Makes `notifications` the only scheduled ones of `channel`, beside those of `dueKeys` that still wait. */
+  replaceScheduled: (
+    channel: NotificationChannel,
+    notifications: LocalNotification[],
+    dueKeys: string[],
+  ) => Promise<void>;
   /** Also reports the tap that launched the app. Returns the function that stops watching. */
   watchTaps: (onTap: (path: string) => void) => () => void;
 }
@@ -48,7 +55,12 @@ async function saveChannel({ id, name }: NotificationChannel): Promise<void> {
 
 /** Null in browsers. */
 export const notifications: NotificationsService | null = {
-  isPermitted: async () => (await getPermissionsAsync()).granted,
+  async isPermitted({ id }) {
+    // On Android, `granted` stays true when the user has turned the app's notifications off.
+    const { status } = await getPermissionsAsync();
+    const channel = await getNotificationChannelAsync(id);
+    return status === PermissionStatus.GRANTED && channel?.importance !== AndroidImportance.NONE;
+  },
 
   async requestPermission(channel) {
     // Android 13 shows no prompt before a channel exists.
@@ -56,10 +68,10 @@ export const notifications: NotificationsService | null = {
     await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
 
-  async replaceScheduled(channel, localNotifications) {
+  async replaceScheduled(channel, localNotifications, dueKeys) {
     await saveChannel(channel);
     const prefix = `${channel.id}:`;
-    const identifiers = localNotifications.map(({ key }) => prefix + key);
+    const identifiers = [...dueKeys, ...localNotifications.map(({ key }) => key)].map((key) => prefix + key);
     for (const { identifier } of await getAllScheduledNotificationsAsync()) {
       if (identifier.startsWith(prefix) && !identifiers.includes(identifier)) {
         await cancelScheduledNotificationAsync(identifier);

@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import { startRuntime } from '../support/stubbedRuntime';
 import { createProblem, createStubApi } from '../support/stubApi';
 import { createTestDevice } from '../support/testDevice';
@@ -22,6 +23,7 @@ async function turnOn(handlers = {}) {
     }),
   );
   const { dailyLiteratureScheduler: scheduler } = await startRuntime(device);
+  await scheduler.requestPermission();
   await scheduler.changePref({ isEnabled: true });
   return { device, scheduler, notifications: device.notifications };
 }
@@ -85,5 +87,5 @@ it('saves the preference at the next refill after a failure', async () => {
 
   await scheduler.refill();
 
-  expect(savePref).toHaveBeenCalledTimes(2);
+  await waitFor(() => expect(savePref).toHaveBeenCalledTimes(2));
 });

@@ -58,12 +58,12 @@ export class CultureEditingService {
     return item;
   }
 
-  /** Runs `edit` in a transaction, after the other edits, and has the coming days planned again. */
+  /** Runs `edit` in a transaction, after the other edits, and releases the planned days that it outdates. */
   runEdit<Result>(edit: (manager: EntityManager) => Promise<Result>): Promise<Result> {
     return this.items.manager.transaction(async (manager) => {
       await this.dailyService.lockPlan(manager);
       const result = await edit(manager);
-      await this.dailyService.clearPlan(manager);
+      await this.dailyService.releaseOutdatedDates(manager);
       return result;
     });
   }
@@ -74,10 +74,7 @@ export class CultureEditingService {
       throw createFieldsError(insertion.problems);
     }
     if (insertion.result === 'duplicate') {
-      throw new DomainError(
-        'CULTURE_ITEM_EXISTS',
-        `Culture item ${insertion.item.id} was created with the same content`,
-      );
+      throw new DomainError('CULTURE_ITEM_EXISTS', `Culture item ${insertion.item.id} has or had the same content`);
     }
     return insertion.item;
   }
@@ -85,7 +82,17 @@ export class CultureEditingService {
   /** Call it within `runEdit`. */
   async insertItem(manager: EntityManager, editor: Actor, fields: ItemFields): Promise<Insertion> {
     const contentHash = hashContent(fields);
-    const existingItem = await manager.findOneBy(CultureItem, { contentHash });
+    const { kind, language, title, body, author, venue, startDate } = fields;
+    const sameContent = {
+      kind,
+      language,
+      title,
+      body,
+      author: author ?? IsNull(),
+      venue: venue ?? IsNull(),
+      startDate: startDate ?? IsNull(),
+    };
+    const existingItem = await manager.findOneBy(CultureItem, [{ contentHash }, sameContent]);
     if (existingItem) {
       return { result: 'duplicate', item: existingItem };
     }

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { Between, type EntityManager, type FindOptionsWhere, IsNull, MoreThan, Not, Repository } from 'typeorm';
+import { Between, type EntityManager, In, IsNull, MoreThanOrEqual, Not, Repository } from 'typeorm';
 import { addToDate, getToday } from '../common/dates.js';
-import { CultureItem, getOtherLanguage, type Language } from './culture-item.entity.js';
+import { CultureItem, getOtherLanguage, type Language, LANGUAGES } from './culture-item.entity.js';
 import { DailyAssignment } from './daily-assignment.entity.js';
-import { assignDates } from './rotation.js';
+import { assignDates, type Assignment, listOutdatedDates } from './rotation.js';
 
 /** Today and the next 30 days, because a phone may be past today's hour. */
 export const PLANNED_DAY_COUNT = 31;
@@ -34,58 +34,55 @@ export class DailyLiteratureService {
         order: { date: 'ASC' },
       });
     const assignments = await readAssignments();
-    if (
-      assignments.length === dayCount ||
-      !(await this.assignments.manager.existsBy(CultureItem, createPieceFilter(language)))
-    ) {
+    const { manager } = this.assignments;
+    if (assignments.length === dayCount || (await planOpenDates(manager, language)).length === 0) {
       return assignments;
     }
-    await this.assignments.manager.transaction((manager) => this.assignOpenDates(manager, language));
+    await manager.transaction(async (lockingManager) => {
+      await this.lockPlan(lockingManager);
+      const plannedAssignments = await planOpenDates(lockingManager, language);
+      await lockingManager.insert(
+        DailyAssignment,
+        plannedAssignments.map((assignment) => ({ ...assignment, language })),
+      );
+    });
     return readAssignments();
   }
 
-  /** Orders edits and the rotation. Readers are not blocked. */
+  /** Orders edits and the filling of open dates. A read of planned dates is not blocked. */
   async lockPlan(manager: EntityManager): Promise<void> {
     await manager.query('LOCK TABLE daily_assignments IN EXCLUSIVE MODE');
   }
 
-  /** After an edit, under `lockPlan`. Today keeps its piece unless that has been withdrawn or another is scheduled. */
-  async clearPlan(manager: EntityManager): Promise<void> {
-    const today = getToday();
-    await manager.delete(DailyAssignment, { date: MoreThan(today) });
-    for (const { language, item } of await manager.find(DailyAssignment, {
-      where: { date: today },
-      relations: { item: true },
-    })) {
-      const isEligible =
-        item.kind === 'literature' &&
-        item.language === language &&
-        item.publishDate !== null &&
-        item.publishDate <= today;
-      if (!isEligible || (await manager.existsBy(CultureItem, { language, dailyDate: today }))) {
-        await manager.delete(DailyAssignment, { language, date: today });
-      }
+  /** Call it after an edit, under `lockPlan`. */
+  async releaseOutdatedDates(manager: EntityManager): Promise<void> {
+    for (const language of LANGUAGES) {
+      const assignments = await manager.find(DailyAssignment, {
+        where: { language, date: MoreThanOrEqual(getToday()) },
+        order: { date: 'ASC' },
+      });
+      const outdatedDates = listOutdatedDates(assignments, await listPieces(manager, language));
+      await manager.delete(DailyAssignment, { language, date: In(outdatedDates) });
     }
-  }
-
-  private async assignOpenDates(manager: EntityManager, language: Language): Promise<void> {
-    await this.lockPlan(manager);
-    const assignments = await manager.findBy(DailyAssignment, { language });
-    const pieces = await manager.find(CultureItem, {
-      select: { id: true, publishDate: true, dailyDate: true },
-      where: createPieceFilter(language),
-      order: { sequenceNumber: 'ASC' },
-    });
-    const openDates = Array.from({ length: PLANNED_DAY_COUNT }, (_, index) =>
-      addToDate(getToday(), { days: index }),
-    ).filter((date) => !assignments.some((assignment) => assignment.date === date));
-    await manager.insert(
-      DailyAssignment,
-      assignDates(openDates, pieces, assignments).map((assignment) => ({ ...assignment, language })),
-    );
   }
 }
 
-function createPieceFilter(language: Language): FindOptionsWhere<CultureItem> {
-  return { language, kind: 'literature', publishDate: Not(IsNull()) };
+async function planOpenDates(manager: EntityManager, language: Language): Promise<Assignment[]> {
+  const pieces = await listPieces(manager, language);
+  if (pieces.length === 0) {
+    return [];
+  }
+  const assignments = await manager.findBy(DailyAssignment, { language });
+  const today = getToday();
+  const dates = Array.from({ length: PLANNED_DAY_COUNT }, (_, index) => addToDate(today, { days: index }));
+  const openDates = dates.filter((date) => !assignments.some((assignment) => assignment.date === date));
+  return assignDates(openDates, pieces, assignments);
+}
+
+function listPieces(manager: EntityManager, language: Language): Promise<CultureItem[]> {
+  return manager.find(CultureItem, {
+    select: { id: true, publishDate: true, dailyDate: true },
+    where: { language, kind: 'literature', publishDate: Not(IsNull()) },
+    order: { sequenceNumber: 'ASC' },
+  });
 }

@@ -42,7 +42,10 @@ function parseRow(row: unknown): ImportRow {
     return { title: null, problems: [{ field: null, cause: 'invalid' }] };
   }
   const values = Object.fromEntries(
-    Object.entries(record).map(([field, value]) => [field, normalizeValue(field, value)]),
+    Object.entries(record).map(([key, value]) => {
+      const field = resolveField(key);
+      return [field, normalizeValue(field, value)];
+    }),
   );
   const title = itemFieldsSchema.shape.title.safeParse(values.title).data ?? null;
   const { data: fields, error } = itemFieldsSchema.safeParse(values);
@@ -51,6 +54,12 @@ function parseRow(row: unknown): ImportRow {
   }
   const problemsByField = new Map(error.issues.map((issue) => [issue.path[0], describeIssue(issue, values)]));
   return { title, problems: [...problemsByField.values()] };
+}
+
+/** Reads `publish_date` and `Publish Date` as `publishDate`. */
+function resolveField(key: string): string {
+  const compactKey = key.replace(/[\s_-]/g, '').toLowerCase();
+  return Object.keys(itemFieldsSchema.shape).find((field) => field.toLowerCase() === compactKey) ?? key;
 }
 
 /** An export from a spreadsheet has blank text for a missing value, and a number for a title such as 1984. */

@@ -20,7 +20,10 @@ export function listFieldProblems(fields: ItemFields): FieldProblem[] {
   if (dailyDate && kind !== 'literature') {
     problems.push({ field: 'dailyDate', cause: 'not_literature' });
   }
-  if (dailyDate && (!publishDate || dailyDate < publishDate)) {
+  if (dailyDate && !publishDate) {
+    problems.push({ field: 'publishDate', cause: 'missing' });
+  }
+  if (dailyDate && publishDate && dailyDate < publishDate) {
     problems.push({ field: 'dailyDate', cause: 'before_publish_date' });
   }
   return problems;

@@ -1,15 +1,16 @@
+import { getToday } from '../common/dates.js';
 import type { CultureItem } from './culture-item.entity.js';
 
 type Piece = Pick<CultureItem, 'id' | 'publishDate' | 'dailyDate'>;
 
-interface Assignment {
+export interface Assignment {
   date: string;
   itemId: string;
 }
 
 /**
  * Gives each of `openDates` the piece scheduled for it, or else the published piece whose nearest other day is
- * farthest away. A tie goes to the earlier of `pieces`. A date before any publication gets no assignment.
+ * farthest away. A tie goes to the earlier of `pieces`. Without either, a date gets no assignment.
  */
 export function assignDates(openDates: string[], pieces: Piece[], existingAssignments: Assignment[]): Assignment[] {
   const timesById = new Map(pieces.map(({ id, dailyDate }) => [id, dailyDate ? [Date.parse(dailyDate)] : []]));
@@ -17,15 +18,16 @@ export function assignDates(openDates: string[], pieces: Piece[], existingAssign
     timesById.get(itemId)?.push(Date.parse(date));
   }
 
+  const today = getToday();
+  const publishedPieces = pieces.filter((piece) => isPublished(piece, today));
+
   function selectPiece(date: string): Piece | undefined {
     const time = Date.parse(date);
-    const publishedPieces = pieces.filter(({ publishDate }) => publishDate !== null && publishDate <= date);
     const distances = publishedPieces.map(({ id }) =>
       Math.min(...(timesById.get(id) ?? []).map((other) => Math.abs(other - time))),
     );
     return (
-      publishedPieces.find(({ dailyDate }) => dailyDate === date) ??
-      publishedPieces[distances.indexOf(Math.max(...distances))]
+      pieces.find(({ dailyDate }) => dailyDate === date) ?? publishedPieces[distances.indexOf(Math.max(...distances))]
     );
   }
 
@@ -38,4 +40,31 @@ export function assignDates(openDates: string[], pieces: Piece[], existingAssign
     }
   }
   return assignments;
+}
+
+/**
+ * The dates from today whose piece must be chosen again after an edit. The others stay, because phones have scheduled
+ * them. A piece's second turn is released, so that new pieces join the rotation.
+ */
+export function listOutdatedDates(assignments: Assignment[], pieces: Piece[]): string[] {
+  const today = getToday();
+
+  function isCurrent({ date, itemId }: Assignment, index: number): boolean {
+    const scheduledPiece = pieces.find(({ dailyDate }) => dailyDate === date);
+    if (scheduledPiece) {
+      return scheduledPiece.id === itemId;
+    }
+    const piece = pieces.find(({ id }) => id === itemId);
+    if (!piece || !isPublished(piece, today)) {
+      return false;
+    }
+    const isScheduledLater = piece.dailyDate !== null && piece.dailyDate > date;
+    const isFirstTurn = assignments.findIndex((assignment) => assignment.itemId === itemId) === index;
+    return date === today || (isFirstTurn && !isScheduledLater);
+  }
+  return assignments.filter((assignment, index) => !isCurrent(assignment, index)).map(({ date }) => date);
+}
+
+function isPublished({ publishDate }: Piece, today: string): boolean {
+  return publishDate !== null && publishDate <= today;
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
-import { formatHour } from '../../lib/dates';
+import { formatHour, getToday } from '../../lib/dates';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { SettingsRow } from '../settings/SettingsRow';
 import { AppText } from '../shared/AppText';
@@ -40,25 +40,32 @@ function DailyLiteratureControls(): ReactNode {
   const { isEnabled, sendHour, pieces, hasLoadFailed } = useStore(dailyLiteratureStore);
   const { data: isPermitted, refetch: reloadPermission } = useNotificationPermission();
   const [isChoosingHour, setIsChoosingHour] = useState(false);
-  const isBlocked = isEnabled && isPermitted === false;
+  const [wasDenied, setWasDenied] = useState(false);
+  const isBlocked = (isEnabled || wasDenied) && isPermitted === false;
   const isOn = isEnabled && !isBlocked;
   const showError = (error: Error): void => showToast(getErrorMessage(error));
 
   async function turnOn(): Promise<void> {
     await scheduler.requestPermission();
     const { data: isGranted } = await reloadPermission();
-    // The system prompts once or twice; after that only its settings can grant the permission.
-    if (isBlocked && !isGranted) {
+    setWasDenied(!isGranted);
+    if (isGranted) {
+      await scheduler.changePref({ isEnabled: true });
+    } else if (isBlocked) {
+      // The system prompts once or twice; after that only its settings can grant the permission.
       await services.permissions.openSettings();
     }
-    await scheduler.changePref({ isEnabled: true });
   }
 
   function getSubtitle(): string {
     if (!isOn) {
       return t(isBlocked ? 'dailyLiterature.blocked' : 'dailyLiterature.off');
     }
-    return t(hasLoadFailed && pieces.length === 0 ? 'dailyLiterature.notScheduled' : 'dailyLiterature.on');
+    return t(
+      hasLoadFailed && !pieces.some(({ date }) => date > getToday())
+        ? 'dailyLiterature.notScheduled'
+        : 'dailyLiterature.on',
+    );
   }
 
   return (

@@ -2,7 +2,10 @@ import * as ExpoNotifications from 'expo-notifications';
 import { notifications } from '../../../src/services/notifications';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
+  PermissionStatus: { GRANTED: 'granted' },
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
   cancelScheduledNotificationAsync: jest.fn(),
@@ -27,7 +30,7 @@ const POEM = {
 afterEach(() => jest.clearAllMocks());
 
 it('schedules a notification for its date, under an identifier that a refill reuses', async () => {
-  await notifications.replaceScheduled(CHANNEL, [POEM]);
+  await notifications.replaceScheduled(CHANNEL, [POEM], []);
 
   expect(expo.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'daily:2027-01-09',
@@ -36,11 +39,11 @@ it('schedules a notification for its date, under an identifier that a refill reu
   });
 });
 
-it("cancels only its channel's notifications that are no longer listed", async () => {
-  const identifiers = ['daily:2027-01-09', 'daily:2027-01-10', 'other:2027-01-10'];
+it("cancels only its channel's notifications that are neither listed nor due", async () => {
+  const identifiers = ['daily:2027-01-08', 'daily:2027-01-09', 'daily:2027-01-10', 'other:2027-01-10'];
   expo.getAllScheduledNotificationsAsync.mockResolvedValueOnce(identifiers.map((identifier) => ({ identifier })));
 
-  await notifications.replaceScheduled(CHANNEL, [POEM]);
+  await notifications.replaceScheduled(CHANNEL, [POEM], ['2027-01-08']);
 
   expect(expo.cancelScheduledNotificationAsync.mock.calls).toEqual([['daily:2027-01-10']]);
 });
@@ -54,4 +57,15 @@ it('reports the tap that launched the app', () => {
   notifications.watchTaps(onTap);
 
   expect(onTap).toHaveBeenCalledWith('/culture/1');
+});
+
+it.each([
+  ['granted', null, true],
+  ['granted', { importance: 2 }, false],
+  ['denied', { importance: 5 }, false],
+])('with status %s and channel %j is permitted: %s', async (status, channel, expected) => {
+  expo.getPermissionsAsync.mockResolvedValueOnce({ status, granted: true });
+  expo.getNotificationChannelAsync.mockResolvedValueOnce(channel);
+
+  expect(await notifications.isPermitted(CHANNEL)).toBe(expected);
 });
