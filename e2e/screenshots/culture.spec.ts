@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { loadSampleCulture, publishCultureItem } from '../../dev/testing/culture';
+import { EXHIBITION, POEM } from '../../app/tests/support/stubCulture';
+import { loadSampleCulture } from '../../dev/testing/culture';
 import { matchTemplate, test } from '../support/screenshotTest';
 
 const LIST_URL = '**/api/culture?*';
@@ -7,16 +8,25 @@ const TODAY_URL = '**/api/culture/today?*';
 
 test.beforeAll(loadSampleCulture);
 
-/** Waits for the covers and the literature font, which load after the text. */
+/** Waits for the literature font and the covers in the viewport; the others load lazily. */
 async function waitForAssets(page: Page): Promise<void> {
-  await page.waitForFunction(
-    () => document.fonts.status === 'loaded' && [...document.images].every((image) => image.complete),
-  );
+  await page.waitForFunction(() => {
+    const visibleImages = [...document.images].filter((image) => {
+      const { top, bottom } = image.getBoundingClientRect();
+      return bottom > 0 && top < window.innerHeight;
+    });
+    return document.fonts.status === 'loaded' && visibleImages.every((image) => image.complete);
+  });
+}
+
+async function openStubbedItem(page: Page, item: { id: string }): Promise<void> {
+  await page.route(`**/api/culture/${item.id}`, (route) => route.fulfill({ json: item }));
+  await page.goto(`/culture/${item.id}`);
 }
 
 async function scrollToTop(page: Page, text: string): Promise<void> {
   const element = page.getByText(text, { exact: true }).filter({ visible: true }).first();
-  await element.evaluate((node) => node.scrollIntoView({ block: 'start' }));
+  await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
   await waitForAssets(page);
 }
 
@@ -46,8 +56,9 @@ test('member', async ({ page, app, captureScreen }) => {
   const { culture } = app.text;
   await app.signInOnFakePhone('loan');
   await page.goto('/?fakes=phone');
-  await scrollToTop(page, culture.today);
-  await captureScreen('culture-home-member', culture.today);
+  await expect(app.getText(culture.today)).toBeVisible();
+  await scrollToTop(page, culture.onNow);
+  await captureScreen('culture-home-member', culture.onNow);
   await page.goto('/culture?fakes=phone');
   await expect(app.getText(culture.today)).toBeVisible();
   await waitForAssets(page);
@@ -77,19 +88,24 @@ test('details', async ({ page, app, captureScreen }) => {
 });
 
 test('long lines without an image', async ({ page, app, captureScreen }) => {
-  const itemId = await publishCultureItem({
-    kind: 'literature',
+  const poem = {
+    ...POEM,
     language: 'ko',
-    title: `긴 저녁 ${test.info().project.name.length}`,
+    title: '긴 저녁',
     author: '온담 편집부',
     body: '골목 끝 가게의 불이 꺼지고 나서야 나는 오늘 하루가 길었다는 것을 알았다\n바람이 분다\n담장 너머 감나무는 남은 열매 하나를 끝내 내려놓지 않는다\n\n집으로 가는 길',
     source: 'https://example.com/wiki/긴_저녁_(시집)/골목_끝_가게',
-    publishDate: '2020-01-01',
-  });
-  await page.goto(`/culture/${itemId}`);
+  };
+  await openStubbedItem(page, poem);
   await expect(app.getText('바람이 분다')).toBeVisible();
   await waitForAssets(page);
   await captureScreen('culture-long-lines', app.text.culture.detail.browse);
+});
+
+test('an event that has ended', async ({ page, app, captureScreen }) => {
+  const event = { ...EXHIBITION, endDate: '2020-03-01', imageUrl: null };
+  await openStubbedItem(page, event);
+  await captureScreen('culture-ended', app.text.culture.eventStatus.ended);
 });
 
 test('failed images and a missing item', async ({ page, app, captureScreen }) => {

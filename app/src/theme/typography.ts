@@ -22,6 +22,8 @@ export const TEXT_VARIANTS = {
   caption: { style: { fontSize: 13, lineHeight: 18 }, weight: 'regular', maxScale: 2 },
   badge: { style: { fontSize: 12, lineHeight: 16 }, weight: 'semibold', maxScale: 2 },
   tab: { style: { fontSize: 11, lineHeight: 14 }, weight: 'semibold', maxScale: 1.3 },
+  // Four tabs and the action button leave no room to scale; iOS enlarges a tab on a long press.
+  tabBar: { style: { fontSize: 11, lineHeight: 15 }, weight: 'semibold', maxScale: 1 },
 } satisfies Record<string, TextRole>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

@@ -28,9 +28,17 @@ export function TabPill({ tabs, selectedIndex }: { tabs: Tab[]; selectedIndex: n
           const isSelected = index === selectedIndex;
           const color = isSelected ? 'primary' : 'onSurfaceVariant';
           return (
-            <Touchable key={label} role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
+            <Touchable
+              key={label}
+              role="tab"
+              aria-selected={isSelected}
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
+              onPress={onPress}
+              style={styles.tab}
+            >
               <Icon name={isSelected ? selectedIcon : icon} size={22} color={color} />
-              <AppText variant="tab" color={color}>
+              <AppText variant="tabBar" color={color} style={styles.label}>
                 {label}
               </AppText>
             </Touchable>
@@ -60,5 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.primaryContainer,
   },
+  // At width 320 the longest label is slightly wider than its tab, and must not wrap.
+  label: { marginHorizontal: -spacing.xs },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs, borderRadius: radius.pill },
 }));
