@@ -5,7 +5,13 @@ import { launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '
 import { createTestDevice } from '../support/testDevice';
 
 function publishBook(title: string) {
-  return publishCultureItem({ kind: 'book', language: 'en', title, body: 'Twelve essays on walking home.' });
+  return publishCultureItem({
+    kind: 'book',
+    language: 'en',
+    title,
+    author: 'Ann Lee',
+    body: 'Twelve essays on walking home.',
+  });
 }
 
 it('prompts a guest who bookmarks to sign in, and keeps the item readable', async () => {
@@ -14,7 +20,7 @@ it('prompts a guest who bookmarks to sign in, and keeps the item readable', asyn
   await launchApp(createTestDevice());
   await pressControl('tab', 'Culture');
   await pressControl('radio', 'Books');
-  await pressButton(`${title}, Book`);
+  await pressButton(`${title}, Book, Ann Lee`);
 
   await pressButton(`Bookmark ${title}`);
 
@@ -36,5 +42,5 @@ it('completes a guest’s bookmark after sign-in', async () => {
   await screen.findByText('Saved to your bookmarks');
   await pressButton('Explore more culture');
   await pressControl('radio', 'Bookmarks');
-  expect(await screen.findByRole('button', { name: `${title}, Book` })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: `${title}, Book, Ann Lee` })).toBeOnTheScreen();
 });

@@ -1,16 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useCultureItems, useReloadCulture, useTodayLiterature } from '../../api/culture';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useLanguage } from '../../hooks/useLanguage';
 import { splitIntoRows } from '../../lib/culture';
-import { spacing } from '../../theme/tokens';
 import { Banner } from '../shared/Banner';
-import { Button } from '../shared/Button';
 import { IconButton } from '../shared/IconButton';
-import { SectionTitle } from '../shared/SectionTitle';
+import { SectionHeader } from '../shared/SectionHeader';
 import { CultureGridRow, CultureGridSkeleton } from './CultureGrid';
 import { NoCulture } from './NoCulture';
 import { TodayLiteratureCard } from './TodayLiteratureCard';
@@ -34,17 +31,14 @@ export function CultureFeed(): ReactNode {
   return (
     <>
       <TodayLiteratureCard />
-      <View style={styles.heading}>
-        <SectionTitle title={t('culture.onNow')} />
-        <Button
-          label={t('culture.seeAll')}
-          accessibilityLabel={`${t('culture.title')}, ${t('culture.seeAll')}`}
-          variant="text"
-          size="small"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Culture' })}
-          style={styles.link}
-        />
-      </View>
+      <SectionHeader
+        title={t('culture.onNow')}
+        link={{
+          label: t('culture.seeAll'),
+          accessibilityLabel: `${t('culture.title')}, ${t('culture.seeAll')}`,
+          onPress: () => navigation.navigate('Tabs', { screen: 'Culture' }),
+        }}
+      />
       {isPending && <CultureGridSkeleton rowCount={1} />}
       {isLoadingError && (
         <Banner
@@ -66,8 +60,3 @@ export function CultureFeed(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between' },
-  link: { marginBottom: -spacing.sm },
-});

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useReloadCulture } from '../../api/culture';
+import { useReloadCulture, useTodayLiterature } from '../../api/culture';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getToday } from '../../lib/dates';
 import { useAuthState } from '../../state/authStore';
@@ -23,12 +24,13 @@ export function GuestHome(): ReactNode {
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const { isDeviceRegistered } = useAuthState();
+  const { data: todayLiterature } = useTodayLiterature(useLanguage());
   const refreshControl = useRefreshControl(useReloadCulture());
   return (
     <TabScreen hasGradient refreshControl={refreshControl}>
       <TabHeader overline={formatDate(getToday(), 'weekday')} title={t('common.appName')} />
       <WifiWarning isDismissible />
-      <CultureOfflineBanner />
+      {todayLiterature && <CultureOfflineBanner />}
       <HeaderCard>
         <AppText role="heading" variant="section" color="heading">
           {t('home.guest.title')}

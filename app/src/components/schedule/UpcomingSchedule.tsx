@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useUpcomingSchedule } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
 import { countDaysUntil, getMonth } from '../../lib/dates';
-import { spacing } from '../../theme/tokens';
-import { AppText } from '../shared/AppText';
-import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
+import { SectionHeader } from '../shared/SectionHeader';
 import { Skeleton } from '../shared/Skeleton';
-import { SplitRow } from '../shared/SplitRow';
 import { AddScheduleRow } from './AddScheduleRow';
 import { OccurrenceRow } from './OccurrenceRow';
 
@@ -24,17 +20,10 @@ export function UpcomingSchedule(): ReactNode {
   const navigation = useNavigation();
   return (
     <>
-      <SplitRow style={styles.header}>
-        <AppText role="heading" variant="section" color="heading">
-          {t('schedule.upcoming.title')}
-        </AppText>
-        <Button
-          label={t('schedule.upcoming.link')}
-          variant="text"
-          size="small"
-          onPress={() => navigation.navigate('Schedule')}
-        />
-      </SplitRow>
+      <SectionHeader
+        title={t('schedule.upcoming.title')}
+        link={{ label: t('schedule.upcoming.link'), onPress: () => navigation.navigate('Schedule') }}
+      />
       <UpcomingList />
     </>
   );
@@ -102,7 +91,3 @@ function getDueKey(dayCount: number): 'past' | 'today' | 'tomorrow' | 'inDays' {
   }
   return dayCount === 1 ? 'tomorrow' : 'inDays';
 }
-
-const styles = StyleSheet.create({
-  header: { marginHorizontal: spacing.xs, marginBottom: -spacing.sm },
-});
