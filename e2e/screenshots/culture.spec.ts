@@ -11,7 +11,7 @@ test.beforeAll(loadSampleCulture);
 /** Waits for the literature font and the covers in the viewport; the others load lazily. */
 async function waitForAssets(page: Page): Promise<void> {
   await page.waitForFunction(() => {
-    const visibleImages = [...document.images].filter((image) => {
+    const visibleImages = Array.from(document.images).filter((image) => {
       const { top, bottom } = image.getBoundingClientRect();
       return bottom > 0 && top < window.innerHeight;
     });
