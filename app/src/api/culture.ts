@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import {
   type InfiniteData,
+  keepPreviousData,
   type QueryClient,
   type QueryKey,
   useInfiniteQuery,
@@ -7,16 +9,18 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { hasErrorCode } from '../lib/apiError';
 import type { Language } from '../lib/language';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { BOOKMARK_LIST_KEY, BOOKMARKS_KEY } from './bookmarks';
 import { readData } from './http/apiClient';
-import { OFFLINE_QUERY_OPTIONS, PUBLIC_KEY, TRANSIENT_QUERY_OPTIONS } from './queryClient';
+import { OFFLINE_QUERY_OPTIONS, PUBLIC_KEY, STALE_TIME_MS, TRANSIENT_QUERY_OPTIONS } from './queryClient';
 import type { CultureItem, CultureKind, CulturePage, TodayLiterature } from './types';
 
 const CULTURE_KEY = [...PUBLIC_KEY, 'culture'];
 const LIST_KEY = [...CULTURE_KEY, 'list'];
+const ITEM_KEY = [...CULTURE_KEY, 'item'];
 const TODAY_KEY = [...CULTURE_KEY, 'today'];
 
 export type CultureFilter = CultureKind | 'all' | 'except_literature' | 'bookmarks';
@@ -29,14 +33,20 @@ interface ListOptions {
 }
 
 export function useCultureItems({ language, filter, search = '' }: ListOptions): UseInfiniteQueryResult<CultureItem[]> {
-  const { publicApi, memberApi } = useRuntime();
+  const { publicApi, memberApi, queryClient } = useRuntime();
 
-  function fetchPage(cursor: string | undefined): Promise<CulturePage> {
+  function requestPage(cursor: string | undefined): Promise<CulturePage> {
     if (filter === 'bookmarks') {
       return readData(memberApi.GET('/bookmarks', { params: { query: { cursor } } }));
     }
     const query = { language, cursor, kind: filter === 'all' ? undefined : filter, search: search || undefined };
     return readData(publicApi.GET('/culture', { params: { query } }));
+  }
+
+  async function fetchPage(cursor: string | undefined): Promise<CulturePage> {
+    const page = await requestPage(cursor);
+    updateOpenedItems(queryClient, page.items);
+    return page;
   }
 
   const cacheOptions: { queryKey: QueryKey } =
@@ -50,14 +60,19 @@ export function useCultureItems({ language, filter, search = '' }: ListOptions):
     initialPageParam: '',
     getNextPageParam: ({ nextCursor }) => nextCursor,
     select: listPageItems,
+    placeholderData: search === '' ? undefined : keepPreviousData,
   });
 }
 
 export function useTodayLiterature(language: Language): UseQueryResult<TodayLiterature> {
-  const { publicApi } = useRuntime();
+  const { publicApi, queryClient } = useRuntime();
   return useQuery({
     queryKey: [...TODAY_KEY, language],
-    queryFn: () => readData(publicApi.GET('/culture/today', { params: { query: { language } } })),
+    async queryFn() {
+      const today = await readData(publicApi.GET('/culture/today', { params: { query: { language } } }));
+      updateOpenedItems(queryClient, today.item ? [today.item] : []);
+      return today;
+    },
   });
 }
 
@@ -79,9 +94,9 @@ export function useCultureItem(id: string): UseQueryResult<CultureItem | null> {
   }
 
   return useQuery({
-    queryKey: [...CULTURE_KEY, 'item', id],
+    queryKey: [...ITEM_KEY, id],
     queryFn: fetchItem,
-    initialData: () => findCachedItem(queryClient, id),
+    initialData: () => listCachedItems(queryClient).find((item) => item.id === id),
     staleTime: 0,
   });
 }
@@ -97,18 +112,43 @@ export function useReloadCulture(): () => Promise<unknown> {
     );
 }
 
+/** Tabs stay mounted, so returning to one would not reload its queries. */
+export function useReloadCultureOnFocus(): void {
+  const { queryClient } = useRuntime();
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: CULTURE_KEY, type: 'active', predicate: (query) => query.isStaleByTime(STALE_TIME_MS) },
+        { cancelRefetch: false },
+      );
+    }, [queryClient]),
+  );
+}
+
 function listPageItems(list: InfiniteData<CulturePage> | undefined): CultureItem[] {
   return list?.pages.flatMap(({ items }) => items) ?? [];
 }
 
-function findCachedItem(queryClient: QueryClient, id: string): CultureItem | undefined {
-  const listedItems = [LIST_KEY, BOOKMARK_LIST_KEY]
+/** The items of every loaded list, each in its most recently loaded version. */
+export function listCachedItems(queryClient: QueryClient): CultureItem[] {
+  const lists = [LIST_KEY, BOOKMARK_LIST_KEY]
     .flatMap((queryKey) => queryClient.getQueriesData<InfiniteData<CulturePage>>({ queryKey }))
-    .flatMap(([, list]) => listPageItems(list));
-  const dailyItems = queryClient
+    .map(([queryKey, list]) => ({ queryKey, items: listPageItems(list) }));
+  const dailyLists = queryClient
     .getQueriesData<TodayLiterature>({ queryKey: TODAY_KEY })
-    .flatMap(([, today]) => today?.item ?? []);
-  return [...dailyItems, ...listedItems].find((item) => item.id === id);
+    .map(([queryKey, today]) => ({ queryKey, items: today?.item ? [today.item] : [] }));
+  const getLoadTime = (queryKey: QueryKey): number => queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0;
+  const oldestFirstItems = [...lists, ...dailyLists]
+    .sort((first, second) => getLoadTime(first.queryKey) - getLoadTime(second.queryKey))
+    .flatMap(({ items }) => items);
+  return [...new Map(oldestFirstItems.map((item) => [item.id, item])).values()];
+}
+
+/** An item that was opened earlier has its own copy, which would otherwise be read offline after a correction. */
+function updateOpenedItems(queryClient: QueryClient, items: CultureItem[]): void {
+  for (const item of items.filter(({ id }) => queryClient.getQueryState([...ITEM_KEY, id]))) {
+    queryClient.setQueryData([...ITEM_KEY, item.id], item);
+  }
 }
 
 function removeCachedItem(queryClient: QueryClient, id: string): void {

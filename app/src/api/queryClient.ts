@@ -1,6 +1,6 @@
 import { type Query, QueryClient } from '@tanstack/react-query';
 
-const STALE_TIME_MS = 10_000;
+export const STALE_TIME_MS = 10_000;
 const TRANSIENT_GC_TIME_MS = 300_000;
 
 /** Spread into a query that must survive a cold start without a connection. */

@@ -24,6 +24,6 @@ export function useCultureLabels(item: CultureItem): CultureLabels {
   const kind = t(`culture.kinds.${item.kind}`);
   return {
     category: item.language === language ? kind : `${kind} · ${t(`culture.languages.${item.language}`)}`,
-    summary: isEvent(item) ? formatEventStatus() : item.author,
+    summary: isEvent(item.kind) ? formatEventStatus() : item.author,
   };
 }

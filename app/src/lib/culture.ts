@@ -4,7 +4,7 @@ const MIN_PARAGRAPH_LENGTH = 70;
 
 type EventStatus = { name: 'opens' | 'until' | 'oneDay'; date: string } | { name: 'ongoing' | 'ended'; date?: never };
 
-export function isEvent({ kind }: CultureItem): boolean {
+export function isEvent(kind: CultureItem['kind']): boolean {
   return kind === 'exhibition' || kind === 'performance';
 }
 
@@ -23,12 +23,17 @@ export function getEventStatus({ startDate, endDate }: CultureItem, today: strin
 
 /** Returns the lines of each stanza. */
 export function splitStanzas(body: string): string[][] {
-  return body.split('\n\n').map((stanza) => stanza.split('\n'));
+  return body.split(/\n\s*\n/).map((stanza) => stanza.split('\n'));
 }
 
-/** Whether `line` is too long to be a line of verse. */
-export function isParagraph(line: string): boolean {
-  return line.length >= MIN_PARAGRAPH_LENGTH;
+/** Whether a line of `body` is too long to be a line of verse. */
+export function isProse(body: string): boolean {
+  return body.split('\n').some((line) => line.length >= MIN_PARAGRAPH_LENGTH);
+}
+
+/** Null unless `text` is an http or https address. */
+export function getWebHost(text: string): string | null {
+  return /^https?:\/\/([\w.-]+)(?:[/?#]\S*)?$/i.exec(text)?.[1] ?? null;
 }
 
 export interface GridRow {

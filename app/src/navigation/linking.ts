@@ -1,5 +1,6 @@
 import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 import { TERMS_DOCUMENTS } from '../components/auth/termsDocuments';
+import { MEMBER_FILTERS } from '../components/culture/FilterChips';
 import { CONTRACT_GROUPS } from '../lib/contracts';
 import type { RootStackParamList } from './routes';
 
@@ -12,7 +13,10 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
       Home: '',
       Contracts: `contracts/:group(${CONTRACT_GROUPS.join('|')})?`,
       Assets: 'asset-hub',
-      Culture: 'culture',
+      Culture: {
+        path: 'culture',
+        parse: { filter: (text) => MEMBER_FILTERS.find((filter) => filter === text) ?? 'all' },
+      },
     },
   },
   Settings: 'settings',

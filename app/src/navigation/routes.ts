@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { PaymentKind, SecurityDeviceKind } from '../api/types';
 import type { TermsDocument } from '../components/auth/termsDocuments';
+import type { ChipFilter } from '../components/culture/FilterChips';
 import type { ContractGroup } from '../lib/contracts';
 import type { PaymentDraft } from '../lib/paymentDraft';
 
@@ -10,7 +11,7 @@ export type TabParamList = {
   Home: undefined;
   Contracts: { group?: ContractGroup } | undefined;
   Assets: { action: 'add' } | undefined;
-  Culture: undefined;
+  Culture: { filter: ChipFilter } | undefined;
 };
 
 export type RootStackParamList = {

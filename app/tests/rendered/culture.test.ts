@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { getToday } from '../../src/lib/dates';
-import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '../support/app';
+import {
+  fillField,
+  launchApp,
+  pressButton,
+  pressControl,
+  pressDigits,
+  pullToRefresh,
+  storeSignIn,
+} from '../support/app';
 import { signOut } from '../support/journeys';
 import { createDeferred, createPage, createProblem, createStubApi, TOKENS } from '../support/stubApi';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
@@ -117,6 +125,32 @@ describe('an item', () => {
     expect(await screen.findByText('I took my broom.')).toBeOnTheScreen();
   });
 
+  it('has its corrected text offline once a list has loaded it', async () => {
+    const exhibition = { ...EXHIBITION };
+    const device = await launchStubbedMember('', { ...HANDLERS, 'GET /culture': () => createPage(exhibition) });
+    await pressButton(/The Moon Jar/);
+    await screen.findByText('Forty white jars.');
+    await pressButton('Back');
+    exhibition.body = 'Fifty white jars.';
+    await pullToRefresh();
+    await act(async () => device.network.disconnect());
+
+    await pressButton(/The Moon Jar/);
+
+    expect(await screen.findByText('Fifty white jars.')).toBeOnTheScreen();
+  });
+
+  it('is listed offline under a kind that was never opened', async () => {
+    const device = await launchStubbedMember('', HANDLERS);
+    await screen.findByText('The Moon Jar');
+    await act(async () => device.network.disconnect());
+    await pressControl('tab', 'Culture');
+
+    await pressControl('radio', 'Exhibitions');
+
+    expect(await screen.findByText('The Moon Jar')).toBeOnTheScreen();
+  });
+
   it('stays on Home after an offline sign-out', async () => {
     const device = await launchStubbedMember('', HANDLERS);
     await screen.findByText('The Moon Jar');
@@ -125,6 +159,30 @@ describe('an item', () => {
     await signOut();
 
     expect(screen.getByText('The Moon Jar')).toBeOnTheScreen();
+  });
+});
+
+describe('Home', () => {
+  it('lists literature when nothing else is published', async () => {
+    await launchStubbedGuest('', {
+      'GET /culture': (_init, query) => (query.get('kind') === 'literature' ? createPage(POEM) : createPage()),
+    });
+
+    expect(await screen.findByText('First Snow')).toBeOnTheScreen();
+  });
+
+  it('drops an unpublished item on the return from another tab', async () => {
+    let items = [EXHIBITION];
+    await launchStubbedGuest('', { 'GET /culture': () => createPage(...items) });
+    await screen.findByText('The Moon Jar');
+    await pressControl('tab', 'Assets');
+    items = [];
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+
+    await pressControl('tab', 'Home');
+    clock.mockRestore();
+
+    expect(await screen.findByText('The shelves are being filled')).toBeOnTheScreen();
   });
 });
 

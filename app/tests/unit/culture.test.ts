@@ -1,4 +1,4 @@
-import { getEventStatus, splitStanzas } from '../../src/lib/culture';
+import { getEventStatus, getWebHost, splitStanzas } from '../../src/lib/culture';
 import { EXHIBITION } from '../support/stubCulture';
 
 it.each([
@@ -14,4 +14,13 @@ it.each([
 
 it('keeps the lines, indentation and stanzas of a poem', () => {
   expect(splitStanzas('one\n  two\n\nthree')).toEqual([['one', '  two'], ['three']]);
+});
+
+it.each([
+  ['https://ko.wikisource.org/wiki/%EC%8B%9C', 'ko.wikisource.org'],
+  ['javascript:alert(1)', null],
+  ['https://example.com@other.example/', null],
+  ['Sample text', null],
+])('reads the host of the source %s as %s', (source, expectedHost) => {
+  expect(getWebHost(source)).toBe(expectedHost);
 });

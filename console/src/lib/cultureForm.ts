@@ -1,3 +1,4 @@
+import { isEvent } from '@ondam/app/src/lib/culture';
 import { getToday } from '@ondam/app/src/lib/dates';
 import type { Language } from '@ondam/app/src/lib/language';
 import type { CultureFields, CultureItem, CultureKind, FieldProblem, PublicationState } from '../api/types';
@@ -31,8 +32,8 @@ export interface FormProblem {
   cause: FieldProblem['cause'] | 'not_future' | 'in_past';
 }
 
-export function isEvent(kind: CultureKind): boolean {
-  return kind === 'exhibition' || kind === 'performance';
+export function canHaveDailyDate({ kind, state }: CultureFormValues): boolean {
+  return kind === 'literature' && state !== 'unpublished';
 }
 
 export function createFormValues(item: CultureItem | null, defaultLanguage: Language): CultureFormValues {
@@ -55,8 +56,7 @@ export function createFormValues(item: CultureItem | null, defaultLanguage: Lang
 
 /** Omits the values of the inputs that the chosen kind and state hide. */
 export function mapToFields(values: CultureFormValues, storedItem: CultureItem | null): CultureFields {
-  const { kind, language, state } = values;
-  const hasDailyDate = kind === 'literature' && state !== 'unpublished';
+  const { kind, language } = values;
   return {
     kind,
     language,
@@ -68,7 +68,7 @@ export function mapToFields(values: CultureFormValues, storedItem: CultureItem |
     endDate: (isEvent(kind) && values.endDate) || null,
     source: values.source.trim() || null,
     publishDate: getPublishDate(values, storedItem),
-    dailyDate: (hasDailyDate && values.dailyDate) || null,
+    dailyDate: (canHaveDailyDate(values) && values.dailyDate) || null,
   };
 }
 
@@ -90,11 +90,6 @@ export function listFormProblems(values: CultureFormValues, storedItem: CultureI
     problems.push({ field: 'dailyDate', cause: 'in_past' });
   }
   return problems;
-}
-
-/** Stanzas or paragraphs, which blank lines separate. */
-export function splitParagraphs(body: string): string[] {
-  return body.split(/\n\s*\n/).filter((paragraph) => paragraph.trim() !== '');
 }
 
 /** Counts as the server does: code points in NFC. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCultureItems, useReloadCulture, useTodayLiterature } from '../../api/culture';
+import { useCultureItems, useReloadCulture, useReloadCultureOnFocus } from '../../api/culture';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useLanguage } from '../../hooks/useLanguage';
 import { splitIntoRows } from '../../lib/culture';
@@ -22,21 +22,27 @@ export function CultureFeed(): ReactNode {
   const language = useLanguage();
   const columnCount = useColumnCount();
   const reloadCulture = useReloadCulture();
-  const { data: today } = useTodayLiterature(language);
-  const { data: items, isPending, isLoadingError } = useCultureItems({ language, filter: 'except_literature' });
+  const listings = useCultureItems({ language, filter: 'except_literature' });
+  const hasListings = listings.data?.length !== 0;
+  const {
+    data: items,
+    isPending,
+    isLoadingError,
+  } = useCultureItems({ language, filter: hasListings ? 'except_literature' : 'literature' });
+  useReloadCultureOnFocus();
 
   if (items?.length === 0) {
-    return today?.item === null ? <NoCulture /> : <TodayLiteratureCard />;
+    return <NoCulture />;
   }
   return (
     <>
       <TodayLiteratureCard />
       <SectionHeader
-        title={t('culture.onNow')}
+        title={t(hasListings ? 'culture.onNow' : 'culture.kinds.literature')}
         link={{
           label: t('culture.seeAll'),
           accessibilityLabel: `${t('culture.title')}, ${t('culture.seeAll')}`,
-          onPress: () => navigation.navigate('Tabs', { screen: 'Culture' }),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Culture', params: { filter: 'all' } }),
         }}
       />
       {isPending && <CultureGridSkeleton rowCount={1} />}

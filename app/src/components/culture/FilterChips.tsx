@@ -6,7 +6,7 @@ import { Chip } from '../shared/Chip';
 
 const PUBLIC_FILTERS = ['all', 'book', 'exhibition', 'performance', 'literature'] as const;
 /** Bookmarks come early, because the last chips are off screen on a phone. */
-const MEMBER_FILTERS = ['all', 'bookmarks', 'book', 'exhibition', 'performance', 'literature'] as const;
+export const MEMBER_FILTERS = ['all', 'bookmarks', 'book', 'exhibition', 'performance', 'literature'] as const;
 
 export type ChipFilter = (typeof MEMBER_FILTERS)[number];
 

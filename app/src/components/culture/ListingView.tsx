@@ -42,7 +42,7 @@ export function ListingView({
         <AppText role="heading" variant="question" color="heading" language={item.language}>
           {item.title}
         </AppText>
-        {isEvent(item) && summary !== null && (
+        {isEvent(item.kind) && summary !== null && (
           <View style={styles.status}>
             <Badge label={summary} tone={STATUS_TONES[getEventStatus(item, getToday()).name]} />
           </View>
@@ -76,8 +76,8 @@ function FactsCard({ item }: { item: CultureItem }): ReactNode {
   const facts = [
     { name: 'author', icon: 'person', value: item.author },
     { name: 'venue', icon: 'location', value: item.venue },
-    { name: 'dates', icon: 'calendar', value: isEvent(item) ? formatPeriod() : null },
-    { name: 'published', icon: 'calendar', value: isEvent(item) ? null : startDate },
+    { name: 'dates', icon: 'calendar', value: isEvent(item.kind) ? formatPeriod() : null },
+    { name: 'published', icon: 'calendar', value: isEvent(item.kind) ? null : startDate },
   ] as const;
   const rows = facts.flatMap(({ name, icon, value }) =>
     value === null ? (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CultureItem } from '../../api/types';
 import { useCultureLabels } from '../../hooks/useCultureLabels';
 import { useSerifStyle } from '../../hooks/useSerifStyle';
-import { isParagraph, splitStanzas } from '../../lib/culture';
+import { isProse, splitStanzas } from '../../lib/culture';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { CultureCover } from './CultureCover';
@@ -13,6 +13,7 @@ export function LiteratureView({ item }: { item: CultureItem }): ReactNode {
   const { category } = useCultureLabels(item);
   const serifStyle = useSerifStyle();
   const { language } = item;
+  const stanzaStyle = isProse(item.body) ? styles.paragraphs : styles.stanza;
   return (
     <>
       <CultureCover item={item} variant="wide" />
@@ -29,7 +30,7 @@ export function LiteratureView({ item }: { item: CultureItem }): ReactNode {
           )}
         </View>
         {splitStanzas(item.body).map((lines, stanzaIndex) => (
-          <View key={stanzaIndex} accessible style={lines.some(isParagraph) ? styles.paragraphs : styles.stanza}>
+          <View key={stanzaIndex} accessible style={stanzaStyle}>
             {lines.map((line, lineIndex) => (
               <AppText key={lineIndex} variant="literature" language={language} style={serifStyle}>
                 {line}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { FlatList, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { loadNextPage } from '../../lib/paging';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { contentColumn, spacing } from '../../theme/tokens';
 import { ErrorState } from './ErrorState';
@@ -27,12 +28,6 @@ export function PagedList<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(() => query.refetch());
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      void query.fetchNextPage();
-    }
-  }
-
   return (
     <FlatList
       tabIndex={Platform.select({ web: 0 })}
@@ -53,7 +48,7 @@ export function PagedList<Item extends { id: string }>({
       }
       ListFooterComponentStyle={[styles.footer, query.isLoadingError && styles.fullHeightFooter]}
       refreshControl={refreshControl}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage(query)}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
     />
   );

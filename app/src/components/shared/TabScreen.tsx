@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/ThemeContext';
 import { contentColumn, sizes, spacing } from '../../theme/tokens';
@@ -45,6 +45,7 @@ export function TabScreen<Item extends { id: string }>({
         ListFooterComponent={footer}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
         refreshControl={refreshControl}
         contentContainerStyle={[
           styles.content,

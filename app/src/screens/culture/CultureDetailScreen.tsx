@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCultureItem } from '../../api/culture';
@@ -7,7 +7,7 @@ import { CultureCover } from '../../components/culture/CultureCover';
 import { ListingView } from '../../components/culture/ListingView';
 import { LiteratureView } from '../../components/culture/LiteratureView';
 import { ShareButton } from '../../components/culture/ShareButton';
-import { AppText } from '../../components/shared/AppText';
+import { SourceCredit } from '../../components/culture/SourceCredit';
 import { Button } from '../../components/shared/Button';
 import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
@@ -22,6 +22,8 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
   const styles = useStyles();
   const query = useCultureItem(route.params.itemId);
   const item = query.data;
+  useEffect(() => navigation.setOptions({ title: item?.title ?? t('culture.title') }), [navigation, item, t]);
+
   const browseButton = (
     <Button
       label={t('culture.detail.browse')}
@@ -61,11 +63,7 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
     >
       {item.kind === 'literature' ? <LiteratureView item={item} /> : <ListingView item={item} kind={item.kind} />}
       <View style={[styles.footer, item.kind === 'literature' && styles.literatureFooter]}>
-        {item.source !== null && (
-          <AppText selectable variant="caption" color="caption">
-            {t('culture.detail.source', { source: item.source })}
-          </AppText>
-        )}
+        {item.source !== null && <SourceCredit source={item.source} />}
         {browseButton}
       </View>
     </Screen>

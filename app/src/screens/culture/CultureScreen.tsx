@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCultureItems, useReloadCulture } from '../../api/culture';
+import { listCachedItems, useCultureItems, useReloadCulture, useReloadCultureOnFocus } from '../../api/culture';
 import { CultureGridRow, CultureGridSkeleton } from '../../components/culture/CultureGrid';
 import { CultureOfflineBanner } from '../../components/culture/CultureOfflineBanner';
 import { EmptyCultureList } from '../../components/culture/EmptyCultureList';
@@ -18,16 +18,23 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { splitIntoRows } from '../../lib/culture';
+import { loadNextPage } from '../../lib/paging';
+import type { TabScreenProps } from '../../navigation/routes';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import { useIsMember } from '../../state/authStore';
+import { useIsOffline } from '../../state/connectionStore';
 
 const SEARCH_DELAY_MS = 300;
 
-export function CultureScreen(): ReactNode {
+export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>): ReactNode {
   const { t } = useTranslation();
   const isMember = useIsMember();
   const columnCount = useColumnCount();
   const refreshControl = useRefreshControl(useReloadCulture());
-  const [chosenFilter, setChosenFilter] = useState<ChipFilter>('all');
+  const { queryClient } = useRuntime();
+  const isOffline = useIsOffline();
+  const chosenFilter = route.params?.filter ?? 'all';
+  const setChosenFilter = (filter: ChipFilter): void => navigation.setParams({ filter });
   const [isSearching, setIsSearching] = useState(false);
   const [searchText, setSearchText] = useState('');
   const debouncedText = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
@@ -36,6 +43,12 @@ export function CultureScreen(): ReactNode {
   const hasBookmarks = isMember && !isSearching;
   const filter = chosenFilter === 'bookmarks' && !hasBookmarks ? 'all' : chosenFilter;
   const query = useCultureItems({ language: useLanguage(), filter, search });
+  // Offline, a kind that was never opened shows its items from the other loaded lists.
+  const usesCachedItems = isOffline && !query.data && search === '' && filter !== 'bookmarks';
+  const items = usesCachedItems
+    ? listCachedItems(queryClient).filter(({ kind }) => filter === 'all' || kind === filter)
+    : (query.data ?? []);
+  useReloadCultureOnFocus();
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
@@ -47,18 +60,12 @@ export function CultureScreen(): ReactNode {
     setSearchText('');
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
-
   return (
     <TabScreen
       refreshControl={refreshControl}
-      items={splitIntoRows(query.data ?? [], columnCount)}
+      items={splitIntoRows(items, columnCount)}
       renderItem={(row) => <CultureGridRow items={row.items} />}
-      onEndReached={loadNextPage}
+      onEndReached={() => void loadNextPage(query)}
       emptyContent={
         <>
           {query.isPending && <CultureGridSkeleton rowCount={3} />}
@@ -89,7 +96,7 @@ export function CultureScreen(): ReactNode {
           </>
         }
       />
-      {query.data && <CultureOfflineBanner />}
+      {(query.data || items.length > 0) && <CultureOfflineBanner />}
       {isSearching ? (
         <SearchField autoFocus label={t('culture.search.label')} value={searchText} onChangeText={setSearchText} />
       ) : (

@@ -1,8 +1,9 @@
 import { SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { isEvent } from '@ondam/app/src/lib/culture';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CultureForm } from '../../hooks/useCultureEditor';
-import { CULTURE_KINDS, CULTURE_LANGUAGES, isEvent } from '../../lib/cultureForm';
+import { CULTURE_KINDS, CULTURE_LANGUAGES } from '../../lib/cultureForm';
 import { SegmentedField } from '../shared/SegmentedField';
 import { DateField } from './DateField';
 import classes from './ItemEditor.module.css';

@@ -43,6 +43,7 @@
 }
 
 .paragraph {
+  display: grid;
   margin: 0;
   white-space: pre-wrap;
 }
@@ -67,8 +68,9 @@
   }
 
   & .paragraph {
-    margin-bottom: 12px;
+    gap: 8px;
+    margin-bottom: 16px;
     font-size: 1.125rem;
-    line-height: 2;
+    line-height: 1.6;
   }
 }

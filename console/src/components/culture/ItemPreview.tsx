@@ -1,9 +1,9 @@
 import { Stack, Text } from '@mantine/core';
+import { splitStanzas } from '@ondam/app/src/lib/culture';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoBookmarkOutline, IoChevronBack, IoShareOutline } from 'react-icons/io5';
 import type { CultureFields } from '../../api/types';
-import { splitParagraphs } from '../../lib/cultureForm';
 import { CoverImage, type CoverSource } from './CoverImage';
 import classes from './ItemPreview.module.css';
 import { PreviewFacts } from './PreviewFacts';
@@ -23,6 +23,11 @@ export function ItemPreview({ fields, cover }: { fields: CultureFields; cover: C
         <IoBookmarkOutline size={22} />
       </div>
       <CoverImage source={cover} kind={kind} width="100%" aspectRatio={isLiterature ? 16 / 9 : 4 / 3} />
+      {cover === null && (
+        <Text size="xs" c="dimmed" ta="center" mt={4}>
+          {t('culture.editor.artworkNote')}
+        </Text>
+      )}
       <Stack lang={language} gap="md" px={8} pt="lg">
         <div>
           <p className={classes.kind}>{translateForReader(`culture.kinds.${kind}`)}</p>
@@ -32,9 +37,11 @@ export function ItemPreview({ fields, cover }: { fields: CultureFields; cover: C
           </Text>
         </div>
         {!isLiterature && <PreviewFacts fields={fields} />}
-        {splitParagraphs(body || translateForReader('culture.editor.emptyBody')).map((paragraph, index) => (
+        {splitStanzas(body || translateForReader('culture.editor.emptyBody')).map((lines, index) => (
           <p key={index} className={classes.paragraph}>
-            {paragraph}
+            {lines.map((line, lineIndex) => (
+              <span key={lineIndex}>{line}</span>
+            ))}
           </p>
         ))}
         {source && (

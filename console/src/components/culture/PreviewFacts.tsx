@@ -1,10 +1,10 @@
 import { Group, Paper, Stack, Text, ThemeIcon } from '@mantine/core';
+import { isEvent } from '@ondam/app/src/lib/culture';
 import { formatDate } from '@ondam/app/src/lib/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCalendar, IoLocation, IoPerson } from 'react-icons/io5';
 import type { CultureFields } from '../../api/types';
-import { isEvent } from '../../lib/cultureForm';
 import { getColor } from '../../theme/cssVariables';
 
 /** The card of facts on the detail screen of a book or an event. */

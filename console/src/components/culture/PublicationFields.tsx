@@ -2,14 +2,14 @@ import { SimpleGrid, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CultureForm } from '../../hooks/useCultureEditor';
-import { PUBLICATION_STATES } from '../../lib/cultureForm';
+import { canHaveDailyDate, PUBLICATION_STATES } from '../../lib/cultureForm';
 import { SegmentedField } from '../shared/SegmentedField';
 import { DateField } from './DateField';
 
 export function PublicationFields({ form }: { form: CultureForm }): ReactElement {
   const { t } = useTranslation();
-  const { kind, state } = form.values;
-  const hasDailyDate = kind === 'literature' && state !== 'unpublished';
+  const { state } = form.values;
+  const hasDailyDate = canHaveDailyDate(form.values);
   return (
     <>
       <div>

@@ -46,6 +46,7 @@ export const culture = {
     title: 'Edit item',
     optional: '{{label}} (optional)',
     artist: 'Artist',
+    artworkNote: 'Without an image, the app draws a landscape here.',
     stanzaHint: 'Line breaks are kept. Leave a blank line between stanzas.',
     paragraphHint: 'Leave a blank line between paragraphs.',
     sourceHint: 'A credit or a web address',

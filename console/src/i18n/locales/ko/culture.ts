@@ -2,10 +2,10 @@ import type { Translation } from '../en';
 
 export const culture: Translation['culture'] = {
   title: '문화',
-  description: '앱에서 누구나 볼 수 있는 문학, 도서, 전시, 공연을 관리해요.',
+  description: '앱에서 누구나 볼 수 있는 문학, 책, 전시, 공연을 관리해요.',
   add: '새 콘텐츠',
   tabs: { items: '콘텐츠', daily: '오늘의 문학', import: '가져오기' },
-  kinds: { literature: '문학', book: '도서', exhibition: '전시', performance: '공연' },
+  kinds: { literature: '문학', book: '책', exhibition: '전시', performance: '공연' },
   languages: { ko: '한국어', en: '영어' },
   states: { unpublished: '미게시', scheduled: '게시 예약', published: '게시 중' },
   fields: {
@@ -48,6 +48,7 @@ export const culture: Translation['culture'] = {
     title: '콘텐츠 수정',
     optional: '{{label}} (선택)',
     artist: '작가·출연',
+    artworkNote: '이미지가 없으면 앱에서 풍경 그림을 대신 보여 줘요.',
     stanzaHint: '줄바꿈은 그대로 보여요. 연 사이는 한 줄 비워 주세요.',
     paragraphHint: '문단 사이는 한 줄 비워 주세요.',
     sourceHint: '출처 문구나 웹 주소',
@@ -75,7 +76,7 @@ export const culture: Translation['culture'] = {
     add: '이미지 선택',
     replace: '바꾸기',
     remove: '지우기',
-    refused: '글은 저장했지만 이미지는 올리지 못했어요. 이미지를 바꾸거나 지운 뒤 마무리해 주세요.',
+    refused: '글은 저장했지만 이미지는 올리지 못했어요. 이미지를 바꾸거나 지운 뒤 다시 저장해 주세요.',
   },
   conflict: {
     title: '편집하는 동안 이 콘텐츠가 수정됐어요',
