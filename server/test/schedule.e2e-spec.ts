@@ -118,6 +118,12 @@ describe('upcoming items', () => {
     expect(body.items.map(({ date }) => date)).toEqual(['2027-01-08', '2027-02-07', '2027-04-01']);
   });
 
+  it('leaves out a maturity that is more than a year away', async () => {
+    const member = await createBorrower();
+
+    expect((await member.get('/schedule/upcoming')).body.items).toMatchObject([{ contractEvent: 'installment' }]);
+  });
+
   it('starts with an overdue installment', async () => {
     const member = await createBorrower({ nextDueDate: '2027-01-03' });
 

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, Repository } from 'typeorm';
-import { getToday } from '../common/dates.js';
+import { addToDate, getToday } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { sumKrw } from '../common/money.js';
 import { ContractsService } from '../contracts/contracts.service.js';
@@ -20,6 +20,7 @@ import { createItemSeries, createOccurrence, listContractSeries, type Series } f
 
 const MAX_ITEM_COUNT = 1000;
 const UPCOMING_ITEM_COUNT = 3;
+const UPCOMING_PERIOD = { years: 1 };
 
 @Injectable()
 export class ScheduleService {
@@ -40,7 +41,11 @@ export class ScheduleService {
   async listUpcoming(userId: string): Promise<OccurrenceListDto> {
     const today = getToday();
     const occurrences = await this.listNextOccurrences(userId, ({ firstDate }) => firstDate ?? today);
-    return { ...occurrences, items: occurrences.items.slice(0, UPCOMING_ITEM_COUNT) };
+    const lastDate = addToDate(today, UPCOMING_PERIOD);
+    return {
+      ...occurrences,
+      items: occurrences.items.filter(({ date }) => date <= lastDate).slice(0, UPCOMING_ITEM_COUNT),
+    };
   }
 
   async createItem(userId: string, { amountKrw = null, ...fields }: CreateScheduleItemDto): Promise<OccurrenceDto> {
