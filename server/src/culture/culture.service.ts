@@ -10,7 +10,7 @@ import { type FileContent, FilesService } from '../files/files.service.js';
 import { CultureItem, getOtherLanguage } from './culture-item.entity.js';
 import { type CulturePageDto, type CultureQueryDto, mapToCultureItemDto } from './dto/culture.dto.js';
 
-export const SEARCHED_COLUMNS = ['item.title', 'item.author', 'item.venue', 'item.body'];
+export const SEARCHED_COLUMNS = ['item.title', 'item.author', 'item.venue'];
 
 export function createPublishedFilter(): FindOptionsWhere<CultureItem> {
   return { publishDate: LessThanOrEqual(getToday()) };

@@ -8,7 +8,9 @@ export function addTextSearch(
   search: string | undefined,
 ): void {
   if (search) {
-    const conditions = columns.map((column) => `strpos(lower(translate(${column}, '- ', '')), lower(:search)) > 0`);
+    const conditions = columns.map(
+      (column) => `strpos(lower(replace(replace(${column}, '-', ''), ' ', '')), lower(:search)) > 0`,
+    );
     query.andWhere(`(${conditions.join(' OR ')})`, { search: normalizeTypedText(search).replace(/[- ]/g, '') });
   }
 }

@@ -25,7 +25,7 @@ export const cultureItemSchema = z.object({
 
 const languageQuerySchema = z.object({ language: z.enum(LANGUAGES).default('ko').describe("The reader's language") });
 
-export const searchSchema = createTextSchema(100).optional().describe('Part of a title, author, venue or body');
+export const searchSchema = createTextSchema(100).optional().describe('Part of a title, author or venue');
 
 export class CultureItemDto extends createZodDto(cultureItemSchema) {}
 
