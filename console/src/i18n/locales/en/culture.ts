@@ -31,7 +31,7 @@ export const culture = {
     in_past: 'Choose today or a later date.',
   },
   list: {
-    search: 'Title, author, venue or text',
+    search: 'Title, author or venue',
     anyKind: 'Any kind',
     anyLanguage: 'Any language',
     anyState: 'Any status',

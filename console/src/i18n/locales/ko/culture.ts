@@ -33,7 +33,7 @@ export const culture: Translation['culture'] = {
     in_past: '오늘부터 고를 수 있어요.',
   },
   list: {
-    search: '제목, 지은이, 장소, 본문',
+    search: '제목, 지은이, 장소',
     anyKind: '모든 종류',
     anyLanguage: '모든 언어',
     anyState: '모든 상태',
