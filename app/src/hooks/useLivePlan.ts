@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useRetirementPreview } from '../api/retirement';
 import type { RetirementPlan } from '../api/types';
 import { type Goal, isSameGoal } from '../lib/retirement';
+import { useDebouncedValue } from './useDebouncedValue';
 
 const PREVIEW_DEBOUNCE_MS = 200;
 
@@ -15,12 +16,7 @@ interface LivePlan {
 
 /** Has the server calculate the plan for `goal`, which must keep its identity between renders. */
 export function useLivePlan(goal: Goal | null, storedPlan: RetirementPlan): LivePlan {
-  const [debouncedGoal, setDebouncedGoal] = useState(goal);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedGoal(goal), PREVIEW_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [goal]);
-
+  const debouncedGoal = useDebouncedValue(goal, PREVIEW_DEBOUNCE_MS);
   const isStoredGoal = isSameGoal(debouncedGoal, storedPlan);
   const preview = useRetirementPreview(isStoredGoal ? null : debouncedGoal);
   const currentPlan = isStoredGoal ? storedPlan : preview.data;
