@@ -59,12 +59,15 @@ export class ConnectionSyncService implements OnModuleInit {
       { ...sync, syncStartedAt: IsNull() },
       { syncStartedAt: new Date() },
     );
+    if (!affected) {
+      return;
+    }
     const connection = await this.connections
       .createQueryBuilder('connection')
       .addSelect(['connection.encryptedTokens', 'connection.encryptedResponses'])
       .where(sync)
       .getOne();
-    if (!affected || !connection) {
+    if (!connection) {
       return;
     }
     if (!canSync(connection)) {
