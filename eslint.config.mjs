@@ -26,7 +26,7 @@ const SERVER_LAYERS = [
   ['payments'],
   ['auth'],
   ['claims', 'irp', 'retirement'],
-  ['deletion-requests'],
+  ['action-items', 'deletion-requests'],
 ];
 const APP_LAYERS = [
   ['lib', 'theme'],

@@ -4,6 +4,7 @@ import { readData } from './http/apiClient';
 import type { UploadOptions } from './http/FileClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
 import { RETIREMENT_KEY } from './retirement';
+import { SCHEDULE_KEY } from './schedule';
 import type { AssetFields, AssetOverview, ExchangeRate } from './types';
 import { ignoreNotFound, reloadAfterWrite } from './writes';
 
@@ -20,8 +21,14 @@ interface AssetApi {
   deletePhoto: () => Promise<void>;
 }
 
+function reloadDerivedQueries(queryClient: QueryClient): void {
+  for (const queryKey of [RETIREMENT_KEY, SCHEDULE_KEY]) {
+    void queryClient.invalidateQueries({ queryKey });
+  }
+}
+
 export function reloadAssets(queryClient: QueryClient): Promise<void> {
-  void queryClient.invalidateQueries({ queryKey: RETIREMENT_KEY });
+  reloadDerivedQueries(queryClient);
   return queryClient.invalidateQueries({ queryKey: ASSETS_KEY });
 }
 
@@ -32,7 +39,7 @@ export function useAssetOverview(): UseQueryResult<AssetOverview> {
   async function fetchOverview(): Promise<AssetOverview> {
     const overview = await readData(memberApi.GET('/assets'));
     if (countSyncs(overview) < countSyncs(queryClient.getQueryData(ASSETS_KEY))) {
-      void queryClient.invalidateQueries({ queryKey: RETIREMENT_KEY });
+      reloadDerivedQueries(queryClient);
     }
     return overview;
   }

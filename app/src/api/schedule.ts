@@ -2,7 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
-import type { OccurrenceList, ScheduleItemFields, ScheduleMonth } from './types';
+import type { OccurrenceList, ScheduleItemFields, ScheduleMonth, ShortfallResult } from './types';
 import { ignoreNotFound, reloadAfterWrite } from './writes';
 
 export const SCHEDULE_KEY = ['schedule'];
@@ -29,6 +29,15 @@ export function useUpcomingSchedule(): UseQueryResult<OccurrenceList> {
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...SCHEDULE_KEY, 'upcoming'],
     queryFn: () => readData(memberApi.GET('/schedule/upcoming')),
+  });
+}
+
+export function useShortfall(): UseQueryResult<ShortfallResult> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    ...OFFLINE_QUERY_OPTIONS,
+    queryKey: [...SCHEDULE_KEY, 'shortfall'],
+    queryFn: () => readData(memberApi.GET('/schedule/shortfall')),
   });
 }
 

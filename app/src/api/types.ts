@@ -86,6 +86,7 @@ export type DeletionRequestList = Schemas['DeletionRequestListDto_Output'];
 export type ScheduleMonth = Schemas['ScheduleMonthDto_Output'];
 export type OccurrenceList = Schemas['OccurrenceListDto_Output'];
 export type Occurrence = Schemas['OccurrenceDto_Output'];
+export type ShortfallResult = Schemas['ShortfallResultDto_Output'];
 export type ScheduleItemFields = Schemas['CreateScheduleItemDto'];
 export type RetirementOverview = Schemas['RetirementOverviewDto_Output'];
 export type RetirementPlan = Schemas['RetirementPlanDto_Output'];

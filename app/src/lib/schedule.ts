@@ -7,7 +7,7 @@ export const MIN_SCHEDULE_DATE = '1900-01-01';
 export const MAX_SCHEDULE_DATE = '2199-12-31';
 export const MAX_SCHEDULE_TITLE_LENGTH = 50;
 export const REPEATS = ['none', 'monthly', 'yearly'] as const;
-export const SCHEDULE_SOURCES = ['contract', 'user'] as const;
+export const SCHEDULE_SOURCES = ['contract', 'linked', 'user'] as const;
 
 export function isScheduleDate(date: string): boolean {
   return date.length === MIN_SCHEDULE_DATE.length && date >= MIN_SCHEDULE_DATE && date <= MAX_SCHEDULE_DATE;

@@ -12,6 +12,8 @@ const RENT = {
   contractId: null,
   contractType: null,
   contractEvent: null,
+  connectionId: null,
+  linkedCategory: null,
   title: 'Rent',
   titleEn: null,
   date: `${MONTH}-28`,

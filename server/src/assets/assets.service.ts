@@ -23,9 +23,11 @@ export class AssetsService {
   ) {}
 
   async listAssets(userId: string): Promise<AssetDto[]> {
-    const assets = await this.assets.findBy({ userId });
-    const rates = assets.some(({ currency }) => currency !== 'KRW') ? await this.ratesService.listRates() : [];
-    return assets.map((asset) => valueAsset(asset, rates));
+    return this.valueAssets(await this.assets.findBy({ userId }));
+  }
+
+  async listLinkedAssets(userId: string): Promise<AssetDto[]> {
+    return this.valueAssets(await this.assets.findBy({ userId, connectionId: Not(IsNull()) }));
   }
 
   async createAsset(userId: string, fields: CreateAssetDto): Promise<AssetDto> {
@@ -94,6 +96,11 @@ export class AssetsService {
       throw new DomainError('NOT_FOUND', `Manual asset ${id} not found`);
     }
     return asset;
+  }
+
+  private async valueAssets(assets: Asset[]): Promise<AssetDto[]> {
+    const rates = assets.some(({ currency }) => currency !== 'KRW') ? await this.ratesService.listRates() : [];
+    return assets.map((asset) => valueAsset(asset, rates));
   }
 
   private async valueManualAsset(asset: Asset): Promise<AssetDto> {

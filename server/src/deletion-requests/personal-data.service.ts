@@ -9,7 +9,7 @@ import { NotificationPrefsService } from '../culture/notification-prefs.service.
 import { IrpFilingService } from '../irp/irp-filing.service.js';
 import { ProfilePhotosService } from '../profile-photos/profile-photos.service.js';
 import { RetirementService } from '../retirement/retirement.service.js';
-import { ScheduleService } from '../schedule/schedule.service.js';
+import { ScheduleItemsService } from '../schedule/schedule-items.service.js';
 
 /** The one list of what a data deletion removes. */
 @Injectable()
@@ -18,7 +18,7 @@ export class PersonalDataService {
     private readonly contractsService: ContractsService,
     private readonly connectionsService: ConnectionsService,
     private readonly assetsService: AssetsService,
-    private readonly scheduleService: ScheduleService,
+    private readonly scheduleItemsService: ScheduleItemsService,
     private readonly retirementService: RetirementService,
     private readonly photosService: ProfilePhotosService,
     private readonly bookmarksService: BookmarksService,
@@ -30,7 +30,7 @@ export class PersonalDataService {
   async deletePersonalData(manager: EntityManager, userId: string): Promise<void> {
     await this.connectionsService.deleteConnections(manager, { userId });
     await this.assetsService.deleteAssets(manager, userId);
-    await this.scheduleService.deleteItems(manager, userId);
+    await this.scheduleItemsService.deleteItems(manager, userId);
     await this.retirementService.deletePlan(manager, userId);
     await this.photosService.deletePhoto(userId, manager);
     await this.bookmarksService.deleteBookmarks(manager, userId);

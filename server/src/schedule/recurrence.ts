@@ -29,3 +29,13 @@ export function findNextOccurrence(recurrence: Recurrence, date: string): string
   const occurrence = candidate >= earliestDate ? candidate : addToDate(originalDate, { months: monthCount + interval });
   return lastDate && occurrence > lastDate ? null : occurrence;
 }
+
+export function listOccurrenceDates(recurrence: Recurrence, startDate: string, endDate: string): string[] {
+  const dates: string[] = [];
+  let date = findNextOccurrence(recurrence, startDate);
+  while (date !== null && date <= endDate) {
+    dates.push(date);
+    date = findNextOccurrence(recurrence, addToDate(date, { days: 1 }));
+  }
+  return dates;
+}

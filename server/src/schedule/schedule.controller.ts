@@ -4,17 +4,23 @@ import { CurrentUserId } from '../common/http/principal.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import {
   CreateScheduleItemDto,
+  DueDateListDto,
   OccurrenceDto,
   OccurrenceListDto,
   ScheduleMonthDto,
   ScheduleQueryDto,
+  ShortfallResultDto,
   UpdateScheduleItemDto,
 } from './dto/schedule.dto.js';
+import { ScheduleItemsService } from './schedule-items.service.js';
 import { ScheduleService } from './schedule.service.js';
 
 @Controller('schedule')
 export class ScheduleController {
-  constructor(private readonly scheduleService: ScheduleService) {}
+  constructor(
+    private readonly scheduleService: ScheduleService,
+    private readonly itemsService: ScheduleItemsService,
+  ) {}
 
   @Get()
   @ZodResponse({ status: 200, type: ScheduleMonthDto })
@@ -28,10 +34,22 @@ export class ScheduleController {
     return this.scheduleService.listUpcoming(userId);
   }
 
+  @Get('due-dates')
+  @ZodResponse({ status: 200, type: DueDateListDto })
+  listDueDates(@CurrentUserId() userId: string): Promise<DueDateListDto> {
+    return this.scheduleService.listDueDates(userId);
+  }
+
+  @Get('shortfall')
+  @ZodResponse({ status: 200, type: ShortfallResultDto })
+  getShortfall(@CurrentUserId() userId: string): Promise<ShortfallResultDto> {
+    return this.scheduleService.forecastPayments(userId);
+  }
+
   @Post()
   @ZodResponse({ status: 201, type: OccurrenceDto })
   createItem(@CurrentUserId() userId: string, @Body() body: CreateScheduleItemDto): Promise<OccurrenceDto> {
-    return this.scheduleService.createItem(userId, body);
+    return this.itemsService.createItem(userId, body);
   }
 
   @Put(':id')
@@ -41,12 +59,12 @@ export class ScheduleController {
     @Param() { id }: IdParamsDto,
     @Body() body: UpdateScheduleItemDto,
   ): Promise<OccurrenceDto> {
-    return this.scheduleService.updateItem(userId, id, body);
+    return this.itemsService.updateItem(userId, id, body);
   }
 
   @Delete(':id')
   @HttpCode(204)
   deleteItem(@CurrentUserId() userId: string, @Param() { id }: IdParamsDto): Promise<void> {
-    return this.scheduleService.deleteItem(userId, id);
+    return this.itemsService.deleteItem(userId, id);
   }
 }

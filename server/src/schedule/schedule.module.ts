@@ -1,15 +1,17 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { AssetsModule } from '../assets/assets.module.js';
 import { ContractsModule } from '../contracts/contracts.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { ScheduleItem } from './schedule-item.entity.js';
+import { ScheduleItemsService } from './schedule-items.service.js';
 import { ScheduleController } from './schedule.controller.js';
 import { ScheduleService } from './schedule.service.js';
 
 @Module({
-  imports: [TypeOrmModule.forFeature([ScheduleItem]), ContractsModule, UsersModule],
+  imports: [TypeOrmModule.forFeature([ScheduleItem]), AssetsModule, ContractsModule, UsersModule],
   controllers: [ScheduleController],
-  providers: [ScheduleService],
-  exports: [ScheduleService],
+  providers: [ScheduleItemsService, ScheduleService],
+  exports: [ScheduleItemsService, ScheduleService],
 })
 export class ScheduleModule {}

@@ -61,6 +61,11 @@ export async function linkInstitutions(member, institutionCodes = [BANK]) {
   return body.items;
 }
 
+export function linkHoldings(member, holdings, institutionCode = BANK) {
+  getInstitutionAccount(member, institutionCode).holdings = holdings;
+  return linkInstitutions(member, [institutionCode]);
+}
+
 export async function refreshConnections(member) {
   await member.post('/connections/sync').expect(202);
   await finishSyncs();

@@ -6,6 +6,8 @@ import { contentColumn, spacing } from '../../theme/tokens';
 import { CardCell } from '../shared/CardCell';
 import { OccurrenceRow } from './OccurrenceRow';
 
+const SOURCE_TONES = { contract: 'primary', linked: 'investment', user: 'warning' } as const;
+
 interface OccurrenceListProps extends Pick<FlatListProps<Occurrence>, 'refreshControl'> {
   occurrences: Occurrence[];
   header: ReactElement;
@@ -28,11 +30,7 @@ export function OccurrenceList({
       data={occurrences}
       renderItem={({ item, index }) => (
         <CardCell isFirst={index === 0} isLast={index === occurrences.length - 1}>
-          <OccurrenceRow
-            occurrence={item}
-            tone={item.source === 'contract' ? 'primary' : 'warning'}
-            onEdit={() => onEdit(item)}
-          />
+          <OccurrenceRow occurrence={item} tone={SOURCE_TONES[item.source]} onEdit={() => onEdit(item)} />
         </CardCell>
       )}
       ListHeaderComponent={header}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Occurrence } from '../../api/types';
@@ -13,7 +14,7 @@ interface OccurrenceRowProps {
   tone: Tone;
   /** Follows the kind of item. An overdue installment says so instead. */
   note?: string;
-  /** Called for the member's own item. A contract's item opens its contract. */
+  /** Called for the member's own item. Other items open their contract or institution. */
   onEdit: () => void;
 }
 
@@ -21,17 +22,33 @@ export function OccurrenceRow({ occurrence, tone, note, onEdit }: OccurrenceRowP
   const { t } = useTranslation();
   const { formatKrw, selectTranslation } = useFormatters();
   const navigation = useNavigation();
-  const { contractId, contractType, contractEvent, title, titleEn, date, amountKrw, repeat, isOverdue } = occurrence;
-  const contractKind = contractEvent === 'maturity' ? 'maturity' : contractType;
-  const kind = contractKind ? t(`schedule.contractKinds.${contractKind}`) : t(`schedule.ownKinds.${repeat}`);
+  const { contractId, connectionId, title, titleEn, date, amountKrw, isOverdue } = occurrence;
+
+  function openItem(): void {
+    if (contractId) {
+      navigation.navigate('ContractDetail', { contractId });
+    } else if (connectionId) {
+      navigation.navigate('Connection', { connectionId });
+    } else {
+      onEdit();
+    }
+  }
+
   return (
     <ListRow
       leading={<DateTile date={date} tone={isOverdue ? 'error' : tone} />}
       title={selectTranslation(title, titleEn ?? title)}
-      subtitle={[kind, isOverdue ? t('schedule.overdue') : note].filter(Boolean).join(' · ')}
+      subtitle={[t(getKindKey(occurrence)), isOverdue ? t('schedule.overdue') : note].filter(Boolean).join(' · ')}
       subtitleColor={isOverdue ? 'error' : 'caption'}
       trailing={amountKrw !== null && <AppText weight="semibold">{formatKrw(amountKrw)}</AppText>}
-      onPress={contractId ? () => navigation.navigate('ContractDetail', { contractId }) : onEdit}
+      onPress={openItem}
     />
   );
+}
+
+function getKindKey({ contractType, contractEvent, linkedCategory, repeat }: Occurrence): ParseKeys {
+  if (contractType) {
+    return `schedule.contractKinds.${contractEvent === 'maturity' ? 'maturity' : contractType}`;
+  }
+  return linkedCategory ? `schedule.linkedKinds.${linkedCategory}` : `schedule.ownKinds.${repeat}`;
 }

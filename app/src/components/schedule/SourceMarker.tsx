@@ -6,7 +6,7 @@ import { radius } from '../../theme/tokens';
 
 export const MARKER_SIZE = 6;
 
-/** A dot for a contract's item and a diamond for the member's own, so that color is not the only difference. */
+/** A dot for a contract's item, a ring for a linked one and a diamond for the member's own, so that color is not the only difference. */
 export function SourceMarker({ source }: { source: Occurrence['source'] }): ReactNode {
   const styles = useStyles();
   return <View style={[styles.marker, styles[source]]} />;
@@ -15,5 +15,6 @@ export function SourceMarker({ source }: { source: Occurrence['source'] }): Reac
 const useStyles = createThemedStyles((colors) => ({
   marker: { width: MARKER_SIZE, height: MARKER_SIZE },
   contract: { borderRadius: radius.pill, backgroundColor: colors.primary },
+  linked: { borderRadius: radius.pill, borderWidth: 1.5, borderColor: colors.investment },
   user: { backgroundColor: colors.warning, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
 }));

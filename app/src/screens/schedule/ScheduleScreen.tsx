@@ -8,6 +8,7 @@ import { MonthCalendar } from '../../components/schedule/MonthCalendar';
 import { OccurrenceList } from '../../components/schedule/OccurrenceList';
 import { ScheduleHeading } from '../../components/schedule/ScheduleHeading';
 import { ScheduleItemSheet } from '../../components/schedule/ScheduleItemSheet';
+import { ShortfallBanner } from '../../components/schedule/ShortfallBanner';
 import { Banner } from '../../components/shared/Banner';
 import { Card } from '../../components/shared/Card';
 import { QueryView } from '../../components/shared/QueryView';
@@ -51,6 +52,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
           message={t('schedule.contractsMissing.message')}
         />
       )}
+      <ShortfallBanner />
       <MonthCalendar
         month={month}
         occurrences={occurrences}

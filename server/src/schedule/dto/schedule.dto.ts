@@ -12,10 +12,12 @@ const YEAR_MESSAGE = 'expected a year from 1900 to 2199';
 
 const occurrenceSchema = z.object({
   id: z.string().describe('The same for every occurrence of an item'),
-  source: z.enum(['user', 'contract']),
+  source: z.enum(['user', 'contract', 'linked']),
   contractId: z.string().nullable(),
   contractType: contractTypeSchema.nullable(),
   contractEvent: z.enum(['installment', 'maturity']).nullable(),
+  connectionId: z.string().nullable(),
+  linkedCategory: z.enum(['card', 'loan']).nullable(),
   title: z.string(),
   titleEn: z.string().nullable(),
   date: z.iso.date().describe('Of this occurrence'),
@@ -57,3 +59,19 @@ const occurrenceListSchema = z.object({
 export class OccurrenceListDto extends createZodDto(occurrenceListSchema) {}
 
 export class ScheduleMonthDto extends createZodDto(occurrenceListSchema.extend({ totalKrw: signedKrwSchema })) {}
+
+export class DueDateListDto extends createZodDto(
+  z.object({ items: z.array(z.object({ date: z.iso.date(), paymentCount: z.int() })) }),
+) {}
+
+export const shortfallSchema = z.object({
+  date: z.iso.date().describe('The first date whose payments the deposits do not cover'),
+  amountKrw: signedKrwSchema.describe('paymentsKrw minus depositsKrw'),
+  paymentsKrw: signedKrwSchema.describe('Due within 7 days, or overdue'),
+  depositsKrw: signedKrwSchema,
+  depositsUpdatedAt: z.iso.datetime().describe('Of the oldest balance'),
+});
+
+export type Shortfall = z.output<typeof shortfallSchema>;
+
+export class ShortfallResultDto extends createZodDto(z.object({ shortfall: shortfallSchema.nullable() })) {}

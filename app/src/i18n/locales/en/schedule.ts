@@ -4,7 +4,7 @@ export const schedule = {
   overdue: 'Overdue',
   loadFailed: 'We couldn’t load your schedule',
   contractsMissing: { title: 'Contract dates are missing', message: 'They appear once your contracts load.' },
-  emptyMessage: 'Add rent, a card bill or a family event.',
+  emptyMessage: 'Add rent, tuition or a family event.',
   contractKinds: {
     insurance: 'Premium',
     loan: 'Repayment',
@@ -12,6 +12,11 @@ export const schedule = {
     fund: 'Contribution',
     trust: 'Contribution',
     maturity: 'Maturity',
+  },
+  linkedKinds: { card: 'Card bill', loan: 'Loan payment' },
+  shortfall: {
+    title: 'You may be {{amount}} short from {{date}}',
+    message: '{{payments}} is due within 7 days. Your linked deposits hold {{deposits}} (as of {{time}}).',
   },
   ownKinds: { none: 'One time', monthly: 'Every month', yearly: 'Every year' },
   empty: { month: 'Nothing this month', day: 'Nothing on this day' },
@@ -22,7 +27,7 @@ export const schedule = {
     previous: 'Previous month',
     next: 'Next month',
     today: 'Today',
-    sources: { contract: 'From your contracts', user: 'Added by you' },
+    sources: { contract: 'From your contracts', linked: 'Linked', user: 'Added by you' },
   },
   form: {
     editTitle: 'Edit schedule',

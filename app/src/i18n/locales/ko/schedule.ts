@@ -6,7 +6,7 @@ export const schedule: Translation['schedule'] = {
   overdue: '납입일 지남',
   loadFailed: '일정을 불러오지 못했어요',
   contractsMissing: { title: '계약 일정이 빠져 있어요', message: '계약을 불러오면 함께 보여 드려요.' },
-  emptyMessage: '월세, 카드 대금, 경조사를 적어 두세요.',
+  emptyMessage: '월세, 학원비, 경조사를 적어 두세요.',
   contractKinds: {
     insurance: '보험료',
     loan: '대출 상환',
@@ -14,6 +14,11 @@ export const schedule: Translation['schedule'] = {
     fund: '펀드 납입',
     trust: '신탁 납입',
     maturity: '만기',
+  },
+  linkedKinds: { card: '카드 대금', loan: '대출 상환일' },
+  shortfall: {
+    title: '{{date}}부터 {{amount}}이 부족할 수 있어요',
+    message: '7일 안에 나갈 돈은 {{payments}}, 연결한 예금은 {{deposits}}이에요. ({{time}} 기준)',
   },
   ownKinds: { none: '한 번', monthly: '매월', yearly: '매년' },
   empty: { month: '이달에는 일정이 없어요', day: '이날에는 일정이 없어요' },
@@ -24,7 +29,7 @@ export const schedule: Translation['schedule'] = {
     previous: '이전 달',
     next: '다음 달',
     today: '오늘',
-    sources: { contract: '계약 일정', user: '직접 추가한 일정' },
+    sources: { contract: '계약 일정', linked: '연결한 기관', user: '직접 추가한 일정' },
   },
   form: {
     editTitle: '일정 수정',

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShortfall } from '../../api/schedule';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Banner } from '../shared/Banner';
+
+/** Renders nothing while the linked deposits cover the next 7 days, or none is linked. */
+export function ShortfallBanner(): ReactNode {
+  const { t } = useTranslation();
+  const { formatKrw, formatDate, formatRecentTime } = useFormatters();
+  const shortfall = useShortfall().data?.shortfall;
+  if (!shortfall) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      icon="wallet"
+      title={t('schedule.shortfall.title', {
+        date: formatDate(shortfall.date, 'monthDay'),
+        amount: formatKrw(shortfall.amountKrw),
+      })}
+      message={t('schedule.shortfall.message', {
+        payments: formatKrw(shortfall.paymentsKrw),
+        deposits: formatKrw(shortfall.depositsKrw),
+        time: formatRecentTime(shortfall.depositsUpdatedAt),
+      })}
+    />
+  );
+}
