@@ -7,6 +7,9 @@ const COMPACT_UNITS = {
   en: { base: 1000, names: ['', 'K', 'M', 'B', 'T'] },
 };
 
+/** Replaces the digits and the sign of a hidden amount. Its length is fixed, so it does not reveal the magnitude. */
+export const AMOUNT_MASK = '•••••';
+
 /** Works on the decimal string, because Hermes converts the input of Intl.NumberFormat to a double. */
 export function groupDigits(digits: string): string {
   return digits.replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,8 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MemberGuard } from '../components/auth/MemberGuard';
 import { BookmarkProvider } from '../components/culture/BookmarkProvider';
+import { VisibleAmounts } from '../components/shared/VisibleAmounts';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetPinScreen } from '../screens/auth/ResetPinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -49,6 +50,15 @@ const SIGN_IN_ROUTES = ['Join', 'SignIn', 'ResetPin'];
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** A screen's `layout` replaces the `screenLayout` of its group, so this repeats the guard. */
+function renderAmountEntryLayout({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <MemberGuard>
+      <VisibleAmounts>{children}</VisibleAmounts>
+    </MemberGuard>
+  );
+}
+
 export function StackNavigator(): ReactNode {
   const { t } = useTranslation();
   const { userId, signInCount, isAccountClosed } = useAuthState();
@@ -78,8 +88,8 @@ export function StackNavigator(): ReactNode {
 
       <Stack.Group screenLayout={({ children }) => <MemberGuard>{children}</MemberGuard>}>
         <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
-        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} />
-        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} />
+        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} layout={renderAmountEntryLayout} />
+        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} layout={renderAmountEntryLayout} />
         <Stack.Screen name="Transaction" component={TransactionScreen} />
         <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
         <Stack.Screen name="AddAccount" component={AddAccountScreen} />
@@ -88,7 +98,7 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Claim" component={ClaimScreen} />
         <Stack.Screen name="EditClaim" component={EditClaimScreen} />
         <Stack.Screen name="Irp" component={IrpScreen} />
-        <Stack.Screen name="IrpApplication" component={IrpApplicationScreen} />
+        <Stack.Screen name="IrpApplication" component={IrpApplicationScreen} layout={renderAmountEntryLayout} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
         <Stack.Screen name="LinkInstitutions" component={LinkInstitutionsScreen} />
         <Stack.Screen name="Connection" component={ConnectionScreen} />

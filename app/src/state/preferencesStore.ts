@@ -9,6 +9,7 @@ import type { ColorScheme } from '../theme/colors';
 export interface Preferences {
   language: Language | 'system';
   appearance: ColorScheme | 'system';
+  areAmountsHidden: boolean;
   lastSignInMethod: SignInMethod | null;
   /** Whether this device holds a biometric key. Reading the key itself would show a prompt. */
   isBiometricsEnabled: boolean;
@@ -22,6 +23,7 @@ export function createPreferencesStore(storage: KeyValueStorage): PreferencesSto
       (): Preferences => ({
         language: 'system',
         appearance: 'system',
+        areAmountsHidden: false,
         lastSignInMethod: null,
         isBiometricsEnabled: false,
       }),

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Asset, Connection } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { formatDecimal } from '../../lib/money';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
@@ -68,7 +67,7 @@ export const AssetRow = memo(function AssetRow({ asset, connection, isFirst, isL
 
 function AssetDetails({ asset, connection }: AssetSource): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatDate, selectTranslation } = useFormatters();
+  const { formatKrw, formatForeignAmount, formatDate, selectTranslation } = useFormatters();
   const { currency, rate, policy, dueDate } = asset;
 
   function getSourceLabel(): string {
@@ -83,7 +82,7 @@ function AssetDetails({ asset, connection }: AssetSource): ReactNode {
 
   const details = [
     getSourceLabel(),
-    currency !== 'KRW' && `${currency}\u00a0${formatDecimal(asset.amount)}`,
+    currency !== 'KRW' && formatForeignAmount(asset.amount, currency),
     policy?.coverageKrw && t('assets.row.coverage', { amount: formatKrw(policy.coverageKrw) }),
     dueDate && t('assets.row.dueDate', { date: formatDate(dueDate, 'monthDay') }),
   ];

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { useLanguage } from '../../hooks/useLanguage';
 import type { ChartSlice } from '../../lib/assets';
-import { formatCompactKrw } from '../../lib/money';
 import { CHART_COLORS } from '../../theme/colors';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
@@ -27,7 +26,7 @@ interface CategoryChartCardProps {
 
 export function CategoryChartCard({ assetsKrw, slices, selectedSlice, onSelect }: CategoryChartCardProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
+  const { formatCompactKrw } = useFormatters();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const toggleSlice = ({ id }: ChartSlice): void => onSelect(id === selectedSlice?.id ? null : id);
@@ -43,7 +42,7 @@ export function CategoryChartCard({ assetsKrw, slices, selectedSlice, onSelect }
           <AppText variant="caption" color="onSurfaceVariant">
             {t('assets.totalAssets')}
           </AppText>
-          <AppText variant="cardTitle">{formatCompactKrw(assetsKrw, language)}</AppText>
+          <AppText variant="cardTitle">{formatCompactKrw(assetsKrw)}</AppText>
         </DonutChart>
         <View
           role="radiogroup"

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { HiddenAmountsContext } from '../../hooks/useAreAmountsHidden';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePreferences } from '../../state/preferencesStore';
 import { COLORS } from '../../theme/colors';
@@ -8,7 +9,7 @@ import { ColorSchemeContext } from '../../theme/ThemeContext';
 
 /** Applies the display preferences to the app and to the surfaces that the platform draws. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
-  const { appearance } = usePreferences();
+  const { appearance, areAmountsHidden } = usePreferences();
   const language = useLanguage();
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
@@ -25,7 +26,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   return (
     <ColorSchemeContext value={scheme}>
       <View role="main" style={[styles.root, { backgroundColor: COLORS[scheme].background }]}>
-        {children}
+        <HiddenAmountsContext value={areAmountsHidden}>{children}</HiddenAmountsContext>
       </View>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
     </ColorSchemeContext>

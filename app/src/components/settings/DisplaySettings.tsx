@@ -4,6 +4,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import { type Preferences, usePreferences } from '../../state/preferencesStore';
 import { Card } from '../shared/Card';
 import { OptionSheet } from '../shared/OptionSheet';
+import { Toggle } from '../shared/Toggle';
 import { SettingsRow } from './SettingsRow';
 
 const LANGUAGES: Preferences['language'][] = ['system', 'ko', 'en'];
@@ -12,7 +13,7 @@ const APPEARANCES: Preferences['appearance'][] = ['system', 'light', 'dark'];
 export function DisplaySettings(): ReactNode {
   const { t } = useTranslation();
   const { preferencesStore } = useRuntime();
-  const { language, appearance } = usePreferences();
+  const { language, appearance, areAmountsHidden } = usePreferences();
   const [openSheet, setOpenSheet] = useState<'language' | 'appearance' | null>(null);
   return (
     <>
@@ -30,6 +31,19 @@ export function DisplaySettings(): ReactNode {
           title={t('settings.appearance.title')}
           subtitle={t(`settings.appearance.${appearance}`)}
           onPress={() => setOpenSheet('appearance')}
+        />
+        <SettingsRow
+          icon="eye-off"
+          tone="primary"
+          title={t('settings.hideAmounts.title')}
+          subtitle={t('settings.hideAmounts.description')}
+          trailing={
+            <Toggle
+              label={t('settings.hideAmounts.title')}
+              isOn={areAmountsHidden}
+              onToggle={() => void preferencesStore.setState({ areAmountsHidden: !areAmountsHidden })}
+            />
+          }
         />
       </Card>
       {openSheet === 'language' && (

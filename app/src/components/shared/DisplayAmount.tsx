@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useAreAmountsHidden } from '../../hooks/useAreAmountsHidden';
 import { useLanguage } from '../../hooks/useLanguage';
+import { AMOUNT_MASK } from '../../lib/money';
 import type { ColorName } from '../../theme/colors';
 import { getFontFamily } from '../../theme/fontFamilies';
 import { TEXT_VARIANTS } from '../../theme/typography';
@@ -21,8 +23,9 @@ interface DisplayAmountProps {
 export function DisplayAmount({ groupedDigits, color = 'amount' }: DisplayAmountProps): ReactNode {
   const isKorean = useLanguage() === 'ko';
   const { width } = useWindowDimensions();
-  const isNegative = groupedDigits.startsWith('-');
-  const fittingFontSize = (width - HORIZONTAL_INSET) / ((groupedDigits.length + 1) * DIGIT_WIDTH_EM);
+  const text = useAreAmountsHidden() ? AMOUNT_MASK : groupedDigits;
+  const isNegative = text.startsWith('-');
+  const fittingFontSize = (width - HORIZONTAL_INSET) / ((text.length + 1) * DIGIT_WIDTH_EM);
   const fontSize = Math.min(TEXT_VARIANTS.display.style.fontSize, fittingFontSize);
 
   const unit = (
@@ -34,7 +37,7 @@ export function DisplayAmount({ groupedDigits, color = 'amount' }: DisplayAmount
     <AppText variant="display" color={color} style={[styles.digits, { fontSize }]}>
       {isNegative && '−'}
       {!isKorean && unit}
-      {groupedDigits.replace('-', '')}
+      {text.replace('-', '')}
       {isKorean && unit}
     </AppText>
   );
