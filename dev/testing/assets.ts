@@ -21,6 +21,14 @@ export async function linkInstitutions(customer: Customer, institutionCodes: str
   await runJobs(customer);
 }
 
+/** Links a bank at which the customer has one deposit of `amount` won. */
+export async function linkDeposit(customer: Customer, amount: string): Promise<void> {
+  const institutionCode = 'BANK000901';
+  const holdings = [{ kind: 'deposit', number: '1', name: '한빛 급여통장', amount }];
+  await fakeServer.sendRequest('/control/mydata', { ci: customer.ci, institutionCode, holdings });
+  await linkInstitutions(customer, [institutionCode]);
+}
+
 /** `rspCode` null lets the institution answer again. */
 export async function setInstitutionFailure(
   { ci }: Customer,

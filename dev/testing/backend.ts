@@ -11,7 +11,7 @@ export const WRONG_PIN = '246801';
 export const API_URL = `${process.env.TEST_SERVER_URL}/api`;
 export const fakeServer = new FakeServerClient(`${process.env.TEST_FAKE_SERVER_URL}`);
 
-export type PortfolioName = 'full' | 'loan' | 'insurance' | 'empty';
+export type PortfolioName = 'full' | 'loan' | 'insurance' | 'due-soon' | 'overdue' | 'empty';
 
 export interface Customer extends PersonalDetails {
   ci: string;

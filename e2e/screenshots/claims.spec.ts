@@ -99,8 +99,8 @@ test('claim from submission to payout', async ({ page, app, captureScreen }) => 
     message: '진료비 세부내역서를 올려 주세요. 병원 원무과에서 받을 수 있어요.',
   });
   await page.goto('/');
-  await captureScreen('home-document-request', claims.documentRequest);
-  await app.getText(claims.documentRequest).click();
+  await captureScreen('home-document-request', app.text.actionItems.kinds.claim_documents.title);
+  await app.getText(app.text.actionItems.kinds.claim_documents.title).click();
   await captureScreen('claim-status-more-info', claims.status.more_info.title);
   await app.pressButton(claims.addDocument);
   await captureScreen('claim-add-document', claims.request.question);

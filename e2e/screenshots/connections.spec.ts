@@ -52,7 +52,7 @@ test('renewal with a certificate', async ({ page, app, captureScreen }) => {
   await app.submitField(certificates.password.label, CERTIFICATE_PASSWORD);
   await app.pressDigits(PIN);
   await app.getText(certificates.import.done).waitFor();
-  await page.goto('/connections/new?institutionCode=INVS000001');
+  await page.goto('/connections/new?institutionCodes=INVS000001');
   await captureScreen('link-renewal', connections.consent.useCertificate);
   await app.pressButton(connections.consent.useCertificate);
   await captureScreen('link-certificate', connections.consent.sign);

@@ -47,7 +47,7 @@ export async function fileClaim(
 export async function addRequestedDocument(app: AppDriver, file: SampleFile = createPdf()): Promise<void> {
   const { claims, documents } = app.text;
   await app.page.goto('/');
-  await app.getText(claims.documentRequest).click();
+  await app.getText(app.text.actionItems.kinds.claim_documents.title).click();
   await app.pressButton(claims.addDocument);
   await addDocuments(app, documents.sources.files, [file]);
   await app.page.getByRole('checkbox', { name: claims.consent.label }).click();

@@ -120,6 +120,14 @@ describe('a refused payout', () => {
     expect(await getClaim(member, claimId)).toMatchObject({ state: 'approved', isPayoutRefused: true });
   });
 
+  it('becomes an action item', async () => {
+    const { member, claimId } = await createRefusedPayout();
+
+    const { body } = await member.get('/action-items');
+
+    expect(body.items).toMatchObject([{ kind: 'claim_payout', id: claimId }]);
+  });
+
   it('pays the new account once for 10 parallel retries', async () => {
     const { member, claimId, newAccount, payoutAccountId } = await createRefusedPayout();
 

@@ -3,18 +3,10 @@ import { createWholeLifePolicy } from '../dev/fixtures/insurance-contracts.js';
 import { createPolicyLoan } from '../dev/fixtures/loan-contracts.js';
 import { createDeposit, linkHoldings, linkInstitutions, postAsset } from './support/assets.js';
 import { createMember } from './support/members.js';
-import { createPayer, overrideContract } from './support/payments.js';
+import { createPayer } from './support/payments.js';
 
 const CARD_ISSUER = 'CARD000001';
 const LENDER = 'BANK000903';
-
-function createPremium(nextDueDate: string) {
-  return overrideContract(createWholeLifePolicy(), { nextDueDate, nextDueAmount: '128000' });
-}
-
-function createRepayment(nextDueDate: string) {
-  return overrideContract(createPolicyLoan(), { nextDueDate, nextDueAmount: '356000' });
-}
 
 function linkDeposit(member, amount: string) {
   return linkHoldings(member, [createDeposit('1', amount)]);
@@ -77,7 +69,7 @@ describe('linked items in the schedule', () => {
 
 describe('the shortfall', () => {
   it('starts on the first date that the deposits do not cover', async () => {
-    const member = await createPayer(createPremium('2027-01-10'), createRepayment('2027-01-14'));
+    const member = await createPayer(createWholeLifePolicy('2027-01-10'), createPolicyLoan('2027-01-14', '356000'));
 
     await linkDeposit(member, '400000');
 
@@ -90,7 +82,7 @@ describe('the shortfall', () => {
   });
 
   it('includes the payments after that date', async () => {
-    const member = await createPayer(createPremium('2027-01-10'), createRepayment('2027-01-14'));
+    const member = await createPayer(createWholeLifePolicy('2027-01-10'), createPolicyLoan('2027-01-14', '356000'));
 
     await linkDeposit(member, '100000');
 
@@ -98,7 +90,7 @@ describe('the shortfall', () => {
   });
 
   it('is absent without a linked deposit', async () => {
-    const member = await createPayer(createPremium('2027-01-10'));
+    const member = await createPayer(createWholeLifePolicy('2027-01-10'));
     await postAsset(member, { category: 'deposit', amount: '1000' }).expect(201);
 
     await linkInstitutions(member, [CARD_ISSUER]);
@@ -107,7 +99,7 @@ describe('the shortfall', () => {
   });
 
   it('is absent when the deposits equal the payments', async () => {
-    const member = await createPayer(createPremium('2027-01-10'));
+    const member = await createPayer(createWholeLifePolicy('2027-01-10'));
 
     await linkDeposit(member, '128000');
 
@@ -118,7 +110,7 @@ describe('the shortfall', () => {
     ['2027-01-15', '128000'],
     ['2027-01-16', undefined],
   ])('for a premium due on %s is %s', async (nextDueDate, expectedAmountKrw) => {
-    const member = await createPayer(createPremium(nextDueDate));
+    const member = await createPayer(createWholeLifePolicy(nextDueDate));
 
     await linkDeposit(member, '0');
 
@@ -126,7 +118,7 @@ describe('the shortfall', () => {
   });
 
   it('counts each overdue installment as due today', async () => {
-    const member = await createPayer(createPremium('2026-12-05'));
+    const member = await createPayer(createWholeLifePolicy('2026-12-05'));
 
     await linkDeposit(member, '0');
 
@@ -146,7 +138,7 @@ describe('the shortfall', () => {
 
 describe('due dates', () => {
   it('counts the payments of each date in the next three months', async () => {
-    const member = await createPayer(createPremium('2027-01-13'));
+    const member = await createPayer(createWholeLifePolicy('2027-01-13'));
 
     await linkInstitutions(member, [CARD_ISSUER]);
 
@@ -158,7 +150,7 @@ describe('due dates', () => {
   });
 
   it('starts after today', async () => {
-    const member = await createPayer(createPremium('2027-01-08'));
+    const member = await createPayer(createWholeLifePolicy('2027-01-08'));
 
     expect((await listDueDates(member))[0].date).toBe('2027-02-08');
   });

@@ -1,5 +1,6 @@
 import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { ACTION_ITEMS_KEY } from './actionItems';
 import { readData } from './http/apiClient';
 import type { UploadOptions } from './http/FileClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
@@ -22,7 +23,7 @@ interface AssetApi {
 }
 
 function reloadDerivedQueries(queryClient: QueryClient): void {
-  for (const queryKey of [RETIREMENT_KEY, SCHEDULE_KEY]) {
+  for (const queryKey of [RETIREMENT_KEY, SCHEDULE_KEY, ACTION_ITEMS_KEY]) {
     void queryClient.invalidateQueries({ queryKey });
   }
 }

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
+import { ACTION_ITEMS_KEY } from './actionItems';
 import { ASSETS_KEY } from './assets';
 import { readData } from './http/apiClient';
 import { PAYMENT_ACCOUNTS_KEY } from './paymentAccounts';
@@ -20,7 +21,7 @@ export const CONTRACTS_KEY = ['contracts'];
 
 /** Reloads the contracts and everything that the server derives from them. */
 export async function reloadContracts(queryClient: QueryClient): Promise<void> {
-  const queryKeys = [CONTRACTS_KEY, ASSETS_KEY, SCHEDULE_KEY, RETIREMENT_KEY];
+  const queryKeys = [CONTRACTS_KEY, ASSETS_KEY, SCHEDULE_KEY, RETIREMENT_KEY, ACTION_ITEMS_KEY];
   await Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 

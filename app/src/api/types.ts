@@ -97,3 +97,5 @@ export type CultureItem = Schemas['CultureItemDto_Output'];
 export type CultureKind = CultureItem['kind'];
 export type CulturePage = Schemas['CulturePageDto_Output'];
 export type TodayLiterature = Schemas['TodayLiteratureDto_Output'];
+
+export type ActionItem = Schemas['ActionItemListDto_Output']['items'][number];

@@ -44,7 +44,11 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   IrpApplication: 'irp/apply',
   Notifications: 'notifications',
 
-  LinkInstitutions: 'connections/new',
+  LinkInstitutions: {
+    path: 'connections/new',
+    parse: { institutionCodes: (text) => text.split(',') },
+    stringify: { institutionCodes: (codes) => codes.join() },
+  },
   Connection: 'connections/:connectionId',
   Schedule: { path: 'schedule', parse: { month: (text) => (MONTH_PATTERN.test(text) ? text : undefined) } },
   Retirement: 'retirement',

@@ -41,8 +41,8 @@ export type RootStackParamList = {
   IrpApplication: undefined;
   Notifications: undefined;
 
-  /** With `institutionCode`, renews that institution's consent. */
-  LinkInstitutions: { institutionCode: string } | undefined;
+  /** With `institutionCodes`, renews the consent of those institutions. */
+  LinkInstitutions: { institutionCodes: string[] } | undefined;
   Connection: { connectionId: string };
   Schedule: { action?: 'add'; month?: string } | undefined;
   Retirement: undefined;

@@ -15,7 +15,7 @@ async function createDecidedClaim(decision) {
 it('resubmits a claim with the document that the reviewer asked for', async () => {
   const { device } = await createDecidedClaim({ decision: 'more_info', message: 'Please add the itemized bill.' });
   await launchApp(device);
-  await pressButton('Your claim needs one more document');
+  await pressButton(/Your claim needs one more document/);
   await screen.findByText('Please add the itemized bill.');
   await pressButton('Add document');
   await pickFiles(device, 'Files', [createPdf()]);

@@ -62,6 +62,7 @@ export function createStubApi(handlers = {}) {
     'GET /contracts': () => createContractList(LOAN),
     'GET /assets': () => createAssetOverview(),
     'GET /schedule/upcoming': () => ({ items: [], areContractsIncluded: true }),
+    'GET /action-items': () => ({ items: [] }),
     'GET /culture': () => createPage(),
     'GET /culture/today': () => ({ date: '2027-01-08', item: null }),
     'GET /bookmarks/ids': () => ({ items: [] }),

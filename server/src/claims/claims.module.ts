@@ -16,6 +16,7 @@ import { ClaimPayoutsService } from './claim-payouts.service.js';
 import { Claim } from './claim.entity.js';
 import { ClaimsController } from './claims.controller.js';
 import { ClaimsService } from './claims.service.js';
+import { WaitingClaimsService } from './waiting-claims.service.js';
 
 @Module({
   imports: [
@@ -30,7 +31,7 @@ import { ClaimsService } from './claims.service.js';
     UsersModule,
   ],
   controllers: [ClaimDocumentsController, ClaimPayoutsController, ClaimsController],
-  providers: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService],
-  exports: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService],
+  providers: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService, WaitingClaimsService],
+  exports: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService, WaitingClaimsService],
 })
 export class ClaimsModule {}

@@ -24,6 +24,10 @@ export class IrpApplicationsService {
     });
   }
 
+  listDrafts(userId: string): Promise<IrpApplication[]> {
+    return this.applications.findBy({ userId, state: 'draft' });
+  }
+
   async getApplication(where: ApplicationFilter): Promise<IrpApplication> {
     const [application] = await this.applications.find({ where, relations: { linkedAccount: true, user: true } });
     if (!application) {

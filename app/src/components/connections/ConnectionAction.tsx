@@ -33,7 +33,7 @@ export function ConnectionAction({ connection, ...buttonProps }: ConnectionActio
   const renewAction = {
     label: t('connections.renew'),
     accessibilityLabel: t('connections.renewNamed', { name }),
-    onPress: () => navigation.navigate('LinkInstitutions', { institutionCode: connection.institutionCode }),
+    onPress: () => navigation.navigate('LinkInstitutions', { institutionCodes: [connection.institutionCode] }),
   };
   const action = getConnectionStatus(connection) === 'failed' ? retryAction : renewAction;
   return <Button {...buttonProps} {...action} size="small" isDisabled={isOffline} isBusy={sync.isPending} />;

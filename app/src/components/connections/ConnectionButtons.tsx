@@ -22,7 +22,7 @@ export function ConnectionButtons({ connection }: { connection: Connection }): R
         <Button
           label={t('connections.renewConsent')}
           isDisabled={isOffline}
-          onPress={() => navigation.navigate('LinkInstitutions', { institutionCode })}
+          onPress={() => navigation.navigate('LinkInstitutions', { institutionCodes: [institutionCode] })}
         />
       )}
       {state !== 'expired' && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContracts, useSyncContracts } from '../../api/contracts';
 import { useReloadCulture } from '../../api/culture';
+import { usePendingTransactions } from '../../api/transactions';
 import { useProfile } from '../../api/users';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePickerRecovery } from '../../hooks/usePickerRecovery';
@@ -9,8 +10,8 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
+import { ActionItemList } from '../action-items/ActionItemList';
 import { ClaimsCard } from '../claims/ClaimsCard';
-import { ClaimRequestBanners } from '../claims/ClaimRequestBanners';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
@@ -20,7 +21,6 @@ import { UpcomingSchedule } from '../schedule/UpcomingSchedule';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
-import { PendingTransactionBanners } from '../transactions/PendingTransactionBanners';
 import { ContractSummary } from './ContractSummary';
 import { NetWorthSummary } from './NetWorthSummary';
 
@@ -34,6 +34,8 @@ export function MemberHome(): ReactNode {
   const refreshControl = useRefreshControl(() => Promise.all([sync.mutateAsync(), reloadCulture()]));
   useSyncWhenStale();
   usePickerRecovery();
+  // Reloads the balances and the action items when a pending transaction settles.
+  usePendingTransactions();
 
   return (
     <TabScreen hasGradient refreshControl={refreshControl}>
@@ -44,8 +46,7 @@ export function MemberHome(): ReactNode {
       />
       <WifiWarning isDismissible />
       {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
-      <PendingTransactionBanners />
-      <ClaimRequestBanners />
+      <ActionItemList />
       <NetWorthSummary />
       {contracts ? (
         <ContractSummary contracts={contracts.items} />

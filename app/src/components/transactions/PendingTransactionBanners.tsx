@@ -7,13 +7,13 @@ import { Banner } from '../shared/Banner';
 import { Icon } from '../shared/Icon';
 import { Touchable } from '../shared/Touchable';
 
-/** One banner for each pending transaction of the member, or of one contract. */
-export function PendingTransactionBanners({ contractId }: { contractId?: string }): ReactNode {
+/** One banner for each pending transaction of a contract. */
+export function PendingTransactionBanners({ contractId }: { contractId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatKrw } = useFormatters();
   const navigation = useNavigation();
   return usePendingTransactions()
-    .filter((transaction) => contractId === undefined || transaction.contractId === contractId)
+    .filter((transaction) => transaction.contractId === contractId)
     .map(({ id, amountKrw }) => (
       <Touchable key={id} onPress={() => navigation.navigate('Transaction', { transactionId: id })}>
         <Banner

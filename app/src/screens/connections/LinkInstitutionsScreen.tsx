@@ -15,15 +15,15 @@ export function LinkInstitutionsScreen({ route }: RootScreenProps<'LinkInstituti
   const { t } = useTranslation();
   const institutionsQuery = useInstitutions();
   const overviewQuery = useAssetOverview();
-  const renewedCode = route.params?.institutionCode;
+  const requestedCodes = route.params?.institutionCodes ?? [];
 
   if (institutionsQuery.data && overviewQuery.data) {
     return (
       <LinkSteps
-        key={renewedCode}
+        key={requestedCodes.join()}
         institutionList={institutionsQuery.data}
         overview={overviewQuery.data}
-        renewedCode={renewedCode}
+        requestedCodes={requestedCodes}
       />
     );
   }
@@ -40,11 +40,11 @@ export function LinkInstitutionsScreen({ route }: RootScreenProps<'LinkInstituti
 interface LinkStepsProps {
   institutionList: InstitutionList;
   overview: AssetOverview;
-  renewedCode?: string;
+  requestedCodes: string[];
 }
 
-function LinkSteps({ institutionList, overview, renewedCode }: LinkStepsProps): ReactNode {
-  const renewedCodes = institutionList.items.map(({ code }) => code).filter((code) => code === renewedCode);
+function LinkSteps({ institutionList, overview, requestedCodes }: LinkStepsProps): ReactNode {
+  const renewedCodes = institutionList.items.map(({ code }) => code).filter((code) => requestedCodes.includes(code));
   const isRenewal = renewedCodes.length > 0;
   const [selectedCodes, setSelectedCodes] = useState(renewedCodes);
   const [step, setStep] = useState<'selection' | 'consent' | 'progress'>(isRenewal ? 'consent' : 'selection');

@@ -6,7 +6,6 @@ export const claims = {
   addDocument: 'Add document',
   viewAll: 'See my claims',
   viewContract: 'View contract',
-  documentRequest: 'Your claim needs one more document',
   accidentOn: 'Accident on {{date}}',
   noAccidentDate: 'No accident date yet',
   oneFile: '1 file',

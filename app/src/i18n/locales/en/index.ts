@@ -1,3 +1,4 @@
+import { actionItems } from './actionItems';
 import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
@@ -27,6 +28,7 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const en = {
+  actionItems,
   assets,
   auth,
   biometrics,

@@ -8,7 +8,6 @@ export const claims: Translation['claims'] = {
   addDocument: '서류 추가',
   viewAll: '청구 내역 보기',
   viewContract: '계약 보기',
-  documentRequest: '보험금 청구에 서류가 더 필요해요',
   accidentOn: '사고일 {{date}}',
   noAccidentDate: '사고일을 아직 입력하지 않았어요',
   oneFile: '1개',

@@ -1,4 +1,5 @@
 import type { Translation } from '../en';
+import { actionItems } from './actionItems';
 import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
@@ -28,6 +29,7 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const ko: Translation = {
+  actionItems,
   assets,
   auth,
   biometrics,

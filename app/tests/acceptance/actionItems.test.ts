@@ -1,0 +1,65 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { linkDeposit, linkInstitutions, setConsentEnd } from '../../../dev/testing/assets';
+import { PIN } from '../../../dev/testing/backend';
+import { pressButton, pressDigits, pullToRefresh } from '../support/app';
+import { launchAsMember } from '../support/journeys';
+
+const OVERDUE_ITEM = /premium is overdue/;
+const SHORTFALL = /^You may be ₩84,000 short from /;
+
+it('removes an overdue premium from Home once it is paid', async () => {
+  await launchAsMember('overdue');
+  await pressButton(OVERDUE_ITEM);
+  await pressButton('Pay ₩128,000');
+  await pressDigits(PIN);
+
+  await pressButton('Done');
+
+  await screen.findByText('Coming up');
+  await waitFor(() => expect(screen.queryByText(OVERDUE_ITEM)).toBeNull());
+});
+
+it('reaches the PIN for a due premium in three taps from Home', async () => {
+  await launchAsMember('due-soon');
+
+  await pressButton(/Ondam Whole Life/);
+  await pressButton(/^Pay/);
+  await pressButton('Pay ₩128,000');
+
+  expect(await screen.findByRole('button', { name: '0' })).toBeOnTheScreen();
+});
+
+it('explains a shortfall on the schedule', async () => {
+  const { customer } = await launchAsMember('due-soon');
+  await linkDeposit(customer, '400000');
+  await pullToRefresh();
+
+  await pressButton(/You may be ₩84,000 short/);
+
+  expect(
+    await screen.findByText(/^₩484,000 is due within 7 days. Your linked deposits hold ₩400,000/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(SHORTFALL)).toBeOnTheScreen();
+});
+
+it('shows a linked card bill without a shortfall warning when no deposit is linked', async () => {
+  const { customer } = await launchAsMember('due-soon');
+  await linkInstitutions(customer, ['CARD000001']);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText('Card bill · In 5 days')).toBeOnTheScreen();
+  expect(screen.queryByText(/^You may be/)).toBeNull();
+});
+
+it('renews every ending consent from one item', async () => {
+  const { customer } = await launchAsMember('empty');
+  await linkInstitutions(customer, ['BANK000901', 'BANK000902']);
+  await setConsentEnd(customer, 'BANK000901', 10);
+  await setConsentEnd(customer, 'BANK000902', 10);
+  await pullToRefresh();
+
+  await pressButton(/Renew your consent by/);
+
+  expect(await screen.findByText(/Hanbit Bank, Nuri Bank/)).toBeOnTheScreen();
+});
