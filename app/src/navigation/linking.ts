@@ -47,7 +47,7 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   LinkInstitutions: {
     path: 'connections/new',
     parse: { institutionCodes: (text) => text.split(',') },
-    stringify: { institutionCodes: (codes) => codes.join() },
+    stringify: { institutionCodes: (codes: string[]) => codes.join() },
   },
   Connection: 'connections/:connectionId',
   Schedule: { path: 'schedule', parse: { month: (text) => (MONTH_PATTERN.test(text) ? text : undefined) } },

@@ -28,14 +28,10 @@ export function selectMostUrgent(items: ActionItem[]): ActionItem[] {
 
 export function createClaimItem({ id, state, contract }: Claim): ActionItem {
   const subject = { id, name: contract.productName, nameEn: contract.productNameEn };
-  switch (state) {
-    case 'draft':
-      return { ...subject, kind: 'claim_draft' };
-    case 'more_info':
-      return { ...subject, kind: 'claim_documents' };
-    default:
-      return { ...subject, kind: 'claim_payout' };
+  if (state === 'draft') {
+    return { ...subject, kind: 'claim_draft' };
   }
+  return { ...subject, kind: state === 'more_info' ? 'claim_documents' : 'claim_payout' };
 }
 
 /** A policy gets one item, for its oldest premium, and none while a payment to it is pending. */
