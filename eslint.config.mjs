@@ -25,6 +25,7 @@ const SERVER_LAYERS = [
   ['security-devices'],
   ['payments'],
   ['auth'],
+  ['account-freeze'],
   ['claims', 'irp', 'retirement'],
   ['action-items', 'deletion-requests'],
 ];

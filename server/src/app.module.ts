@@ -2,6 +2,7 @@ import { type DynamicModule, Module } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { ZodSerializerInterceptor, ZodValidationPipe } from 'nestjs-zod';
+import { AccountFreezeModule } from './account-freeze/account-freeze.module.js';
 import { ActionItemsModule } from './action-items/action-items.module.js';
 import { AssetsModule } from './assets/assets.module.js';
 import { AuthModule } from './auth/auth.module.js';
@@ -50,6 +51,7 @@ export const MEMBER_API_MODULES = [
   SecurityDevicesModule,
   PaymentsModule,
   AuthModule,
+  AccountFreezeModule,
   NotificationsModule,
   ClaimsModule,
   IrpModule,

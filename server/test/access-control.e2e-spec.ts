@@ -6,6 +6,7 @@ import { postAsset, postConsent } from './support/assets.js';
 import { createDraft, createPolicyholder, PHOTO, postDocument, postDraft } from './support/claims.js';
 import { postIrpDraft } from './support/irp.js';
 import { addDevice, createMember } from './support/members.js';
+import { fillPath, listProtectedRoutes } from './support/routes.js';
 import { api, TEST_START_TIME } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
@@ -21,23 +22,6 @@ const VALID_BODY = {
   date: '2027-01-31',
   repeat: 'none',
 };
-
-/** Reads the OpenAPI files, so a new route is covered without a change here. Only public routes set `security`. */
-function listProtectedRoutes({ paths }) {
-  return Object.entries(paths).flatMap(([path, operations]) =>
-    Object.entries(operations)
-      .filter(([, operation]) => !operation.security)
-      .map(([method, operation]) => ({
-        method,
-        path,
-        isUpload: 'application/octet-stream' in (operation.requestBody?.content ?? {}),
-      })),
-  );
-}
-
-function fillPath(path: string, ids = {}) {
-  return path.replace(/\{(\w+)\}/g, (_match, name) => ids[name] ?? randomUUID());
-}
 
 async function createOwnedIds() {
   const owner = await addDevice(await createPolicyholder());

@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hasErrorCode } from '../lib/apiError';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useBiometricsApi } from './biometrics';
 import { reloadContracts } from './contracts';
@@ -6,6 +7,7 @@ import { readData } from './http/apiClient';
 import { UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { getTransactionKey, PENDING_TRANSACTIONS_KEY } from './transactions';
 import type { AmountLimit, CreatedTransaction, Payment, PaymentKind, Quote, TransactionRequest } from './types';
+import { PROFILE_KEY } from './users';
 
 export function useAmountLimit(contractId: string, kind: PaymentKind): UseQueryResult<AmountLimit> {
   const { memberApi } = useRuntime();
@@ -44,6 +46,11 @@ export function usePaymentApi(): PaymentApi {
       );
       queryClient.setQueryData(getTransactionKey(transaction.id), transaction);
       return transaction;
+    } catch (error) {
+      if (hasErrorCode(error, 'ACCOUNT_FROZEN')) {
+        void queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
+      }
+      throw error;
     } finally {
       // Also after a timeout, when the payment may have gone through.
       void reloadContracts(queryClient);

@@ -5,6 +5,8 @@ type Schemas = components['schemas'];
 export type Problem = Schemas['ProblemDto'];
 
 export type Profile = Schemas['ProfileDto_Output'];
+export type FreezeLift = Schemas['LiftFreezeDto'];
+export type LiftHold = Schemas['LiftHoldDto_Output'];
 export type Tokens = Schemas['TokensDto_Output'];
 export type PersonalDetails = Schemas['PersonalDetailsDto'];
 export type DetailToValidate = Schemas['ValidateDetailDto'];

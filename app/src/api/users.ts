@@ -4,7 +4,9 @@ import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
 import type { Profile } from './types';
 
+export const PROFILE_KEY = ['profile'];
+
 export function useProfile(): UseQueryResult<Profile> {
   const { memberApi } = useRuntime();
-  return useQuery({ ...OFFLINE_QUERY_OPTIONS, queryKey: ['profile'], queryFn: () => readData(memberApi.GET('/me')) });
+  return useQuery({ ...OFFLINE_QUERY_OPTIONS, queryKey: PROFILE_KEY, queryFn: () => readData(memberApi.GET('/me')) });
 }

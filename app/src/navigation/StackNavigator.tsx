@@ -1,9 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FreezeGuard } from '../components/account-freeze/FreezeGuard';
 import { MemberGuard } from '../components/auth/MemberGuard';
 import { BookmarkProvider } from '../components/culture/BookmarkProvider';
+<<<<<<< HEAD
 import { VisibleAmounts } from '../components/shared/VisibleAmounts';
+=======
+import { AccountFreezeScreen } from '../screens/account-freeze/AccountFreezeScreen';
+import { LiftFreezeScreen } from '../screens/account-freeze/LiftFreezeScreen';
+>>>>>>> 8558417 (Let a member freeze the account)
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetPinScreen } from '../screens/auth/ResetPinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -88,11 +94,13 @@ export function StackNavigator(): ReactNode {
 
       <Stack.Group screenLayout={({ children }) => <MemberGuard>{children}</MemberGuard>}>
         <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
+<<<<<<< HEAD
         <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} layout={renderAmountEntryLayout} />
         <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} layout={renderAmountEntryLayout} />
+=======
+>>>>>>> 8558417 (Let a member freeze the account)
         <Stack.Screen name="Transaction" component={TransactionScreen} />
         <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
-        <Stack.Screen name="AddAccount" component={AddAccountScreen} />
         <Stack.Screen name="Claims" component={ClaimsScreen} />
         <Stack.Screen name="NewClaim" component={NewClaimScreen} />
         <Stack.Screen name="Claim" component={ClaimScreen} />
@@ -100,7 +108,6 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Irp" component={IrpScreen} />
         <Stack.Screen name="IrpApplication" component={IrpApplicationScreen} layout={renderAmountEntryLayout} />
         <Stack.Screen name="Notifications" component={NotificationsScreen} />
-        <Stack.Screen name="LinkInstitutions" component={LinkInstitutionsScreen} />
         <Stack.Screen name="Connection" component={ConnectionScreen} />
         <Stack.Screen name="Schedule" component={ScheduleScreen} />
         <Stack.Screen name="Retirement" component={RetirementScreen} />
@@ -108,11 +115,27 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Security" component={SecurityScreen} />
         <Stack.Screen name="Devices" component={DevicesScreen} />
         <Stack.Screen name="LoginHistory" component={LoginHistoryScreen} />
-        <Stack.Screen name="EnableBiometrics" component={EnableBiometricsScreen} />
         <Stack.Screen name="Certificates" component={CertificatesScreen} />
+        <Stack.Screen name="SecurityDevice" component={SecurityDeviceScreen} />
+        <Stack.Screen name="AccountFreeze" component={AccountFreezeScreen} />
+        {/* A PIN reset that starts here puts the lift on hold. */}
+        <Stack.Screen name="LiftFreeze" component={LiftFreezeScreen} navigationKey={`sign-in-${signInCount}`} />
+      </Stack.Group>
+
+      <Stack.Group
+        screenLayout={({ children }) => (
+          <MemberGuard>
+            <FreezeGuard>{children}</FreezeGuard>
+          </MemberGuard>
+        )}
+      >
+        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} />
+        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} />
+        <Stack.Screen name="AddAccount" component={AddAccountScreen} />
+        <Stack.Screen name="LinkInstitutions" component={LinkInstitutionsScreen} />
+        <Stack.Screen name="EnableBiometrics" component={EnableBiometricsScreen} />
         <Stack.Screen name="ImportCertificate" component={ImportCertificateScreen} />
         <Stack.Screen name="TransferCertificate" component={TransferCertificateScreen} />
-        <Stack.Screen name="SecurityDevice" component={SecurityDeviceScreen} />
         <Stack.Screen name="RegisterSecurityDevice" component={RegisterSecurityDeviceScreen} />
         {/* A PIN reset that starts here makes the change needless. */}
         <Stack.Screen name="ChangePin" component={ChangePinScreen} navigationKey={`sign-in-${signInCount}`} />

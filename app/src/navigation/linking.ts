@@ -56,6 +56,8 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   AccountClosed: 'account-closed',
 
   Security: 'security',
+  AccountFreeze: 'security/freeze',
+  LiftFreeze: 'security/freeze/lift',
   Devices: 'security/devices',
   LoginHistory: 'security/history',
   EnableBiometrics: 'security/biometrics',

@@ -31,6 +31,8 @@ export const PAGE_TITLE_KEYS = {
   Culture: 'culture.title',
   CultureDetail: 'culture.title',
   Security: 'security.title',
+  AccountFreeze: 'accountFreeze.title',
+  LiftFreeze: 'accountFreeze.lift.title',
   Devices: 'security.devices.title',
   LoginHistory: 'security.history.title',
   EnableBiometrics: 'signIn.methods.biometric',

@@ -50,6 +50,8 @@ export type RootStackParamList = {
   AccountClosed: undefined;
 
   Security: undefined;
+  AccountFreeze: undefined;
+  LiftFreeze: undefined;
   Devices: undefined;
   LoginHistory: undefined;
   EnableBiometrics: { reason: 'joined' } | undefined;

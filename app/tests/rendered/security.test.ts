@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { FlatList, Linking } from 'react-native';
+import { en } from '../../src/i18n/locales/en';
 import { launchApp, pressButton, pressDigits } from '../support/app';
 import { createPin } from '../support/journeys';
 import { createProblem } from '../support/stubApi';
@@ -89,4 +90,51 @@ it('loads older sign-ins at the end of the history', async () => {
   await act(async () => fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1), 'endReached'));
 
   expect(await screen.findByText(/Old phone/)).toBeOnTheScreen();
+});
+
+describe('account freeze', () => {
+  const FROZEN_HANDLERS = {
+    'GET /me': () => ({ id: 'member-a', name: '김서연', birthDate: '1985-03-01', frozenAt: '2027-01-08T01:00:00Z' }),
+    'GET /account-freeze/hold': () => ({ holdEndsAt: null }),
+    'GET /deletion-requests': () => ({ items: [], closureBlockers: [] }),
+  };
+
+  it('shows a failed freeze in the confirmation', async () => {
+    await launchStubbedMember('security/freeze', {
+      'POST /account-freeze': () => createProblem(500, 'INTERNAL_ERROR'),
+    });
+    await pressButton('Freeze my account');
+
+    await pressButton('Freeze');
+
+    expect(await screen.findByText(en.errors.INTERNAL_ERROR)).toBeOnTheScreen();
+  });
+
+  it('dials the police', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await launchStubbedMember('security/freeze');
+
+    await pressButton('Police 112');
+
+    expect(openUrl).toHaveBeenCalledWith('tel:112');
+  });
+
+  it('opens the frozen state from the banner on Home', async () => {
+    await launchStubbedMember('', FROZEN_HANDLERS);
+
+    await pressButton(/^Your account is frozen/);
+
+    expect(await screen.findByRole('button', { name: 'Lift the freeze' })).toBeOnTheScreen();
+  });
+
+  it.each(['security/password', 'accounts/add', 'connections/new', 'security/deletion'])(
+    'leads from %s to the frozen state',
+    async (path) => {
+      await launchStubbedMember(path, FROZEN_HANDLERS);
+
+      await pressButton('View the freeze');
+
+      expect(await screen.findByRole('button', { name: 'Lift the freeze' })).toBeOnTheScreen();
+    },
+  );
 });

@@ -58,7 +58,7 @@ export function createDeferred() {
 /** Returns a `fetch` that answers each `METHOD /path` with its handler's body or Response. */
 export function createStubApi(handlers = {}) {
   const allHandlers = {
-    'GET /me': () => ({ id: TOKENS.userId, name: '김서연', birthDate: '1985-03-01' }),
+    'GET /me': () => ({ id: TOKENS.userId, name: '김서연', birthDate: '1985-03-01', frozenAt: null }),
     'GET /contracts': () => createContractList(LOAN),
     'GET /assets': () => createAssetOverview(),
     'GET /schedule/upcoming': () => ({ items: [], areContractsIncluded: true }),

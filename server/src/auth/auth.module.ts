@@ -44,5 +44,6 @@ import { SmsCodesService } from './sms-codes.service.js';
     SignInService,
     SmsCodesService,
   ],
+  exports: [PhoneVerificationsService],
 })
 export class AuthModule {}

@@ -16,6 +16,11 @@ import { SmsCodesService } from './sms-codes.service.js';
 
 const VERIFICATION_TOKEN_TTL_SECONDS = 600;
 
+interface CompletedVerification {
+  identity: VerifiedIdentity;
+  verifiedAt: Date;
+}
+
 @Injectable()
 export class PhoneVerificationsService {
   constructor(
@@ -66,14 +71,25 @@ export class PhoneVerificationsService {
   }
 
   async getVerifiedIdentity(verificationToken: string): Promise<VerifiedIdentity> {
+    const verification = await this.findCompletedVerification(verificationToken);
+    if (!verification) {
+      throw createTokenInvalidError();
+    }
+    return verification.identity;
+  }
+
+  async findCompletedVerification(verificationToken: string): Promise<CompletedVerification | null> {
     const verification = await this.verifications.findOneBy({
       tokenHash: hashToken(verificationToken),
       expiresAt: MoreThan(new Date()),
     });
     if (!verification?.encryptedCi) {
-      throw createTokenInvalidError();
+      return null;
     }
-    return { ...this.decodeDetails(verification), ci: this.cryptoService.decryptText(verification.encryptedCi) };
+    return {
+      identity: { ...this.decodeDetails(verification), ci: this.cryptoService.decryptText(verification.encryptedCi) },
+      verifiedAt: new Date(verification.expiresAt.getTime() - VERIFICATION_TOKEN_TTL_SECONDS * 1000),
+    };
   }
 
   async consumeToken(manager: EntityManager, verificationToken: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { Body, Controller, Delete, HttpCode, Param, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { ChallengeDto } from '../challenges/dto/challenge.dto.js';
+import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { CertificateTransfersService } from './certificate-transfers.service.js';
@@ -8,6 +9,7 @@ import { RegisterCertificateDto } from './dto/certificate.dto.js';
 import { RedeemTransferDto, TransferContentDto, TransferDto } from './dto/transfer.dto.js';
 import { JointCertificatesService } from './joint-certificates.service.js';
 
+@BlockedWhenFrozen()
 @Controller('certificates')
 export class CertificatesController {
   constructor(

@@ -1,5 +1,6 @@
 import { Body, Controller, Param, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
+import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { ClaimPayoutsService } from './claim-payouts.service.js';
@@ -13,6 +14,7 @@ export class ClaimPayoutsController {
     private readonly payoutsService: ClaimPayoutsService,
   ) {}
 
+  @BlockedWhenFrozen()
   @Post()
   @ZodResponse({ status: 200, type: ClaimDto })
   async retryPayout(

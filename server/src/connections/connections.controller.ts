@@ -1,6 +1,7 @@
 import { Body, Controller, Delete, Get, HttpCode, Param, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { ChallengeDto } from '../challenges/dto/challenge.dto.js';
+import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
 import { CurrentPrincipal, CurrentUserId, type Principal } from '../common/http/principal.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { ConnectionsService } from './connections.service.js';
@@ -31,12 +32,14 @@ export class ConnectionsController {
     return this.consentsService.listInstitutions(userId);
   }
 
+  @BlockedWhenFrozen()
   @Post('challenges')
   @ZodResponse({ status: 201, type: ChallengeDto })
   issueChallenge(@CurrentUserId() userId: string, @Body() body: InstitutionSelectionDto): Promise<ChallengeDto> {
     return this.consentsService.issueChallenge(userId, body.institutionCodes);
   }
 
+  @BlockedWhenFrozen()
   @Post()
   @ZodResponse({ status: 201, type: ConnectionListDto })
   async linkInstitutions(

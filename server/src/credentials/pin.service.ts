@@ -6,6 +6,7 @@ import { CONFIG, type Config } from '../config/config.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import type { Device } from '../sessions/device.entity.js';
 import { SessionsService } from '../sessions/sessions.service.js';
+import type { User } from '../users/user.entity.js';
 import { UsersService } from '../users/users.service.js';
 import { AuthMethodsService } from './auth-methods.service.js';
 import type { ChangePinDto } from './dto/auth-method.dto.js';
@@ -18,7 +19,7 @@ export class PinService {
   private readonly pepper: Buffer;
 
   constructor(
-    @Inject(CONFIG) config: Config,
+    @Inject(CONFIG) private readonly config: Config,
     private readonly dataSource: DataSource,
     private readonly usersService: UsersService,
     private readonly sessionsService: SessionsService,
@@ -50,6 +51,12 @@ export class PinService {
     await this.activatePin(manager, userId);
     await this.authMethodsService.deactivateMethods({ userId, kind: 'biometric' }, manager);
     await this.notificationsService.notifyMember(manager, userId, 'pin_reset');
+  }
+
+  /** Whoever holds the member's phone can reset the PIN, so a reset starts a hold. Null if none is running. */
+  getResetHoldEnd({ pinResetAt }: User): Date | null {
+    const holdEnd = pinResetAt && new Date(pinResetAt.getTime() + this.config.PIN_RESET_HOLD_SECONDS * 1000);
+    return holdEnd && holdEnd > new Date() ? holdEnd : null;
   }
 
   async validatePinChange(userId: string, { currentPin, newPin }: ChangePinDto): Promise<void> {

@@ -1,5 +1,6 @@
 import { Body, Controller, Delete, Get, HttpCode, Param, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
+import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { DeletionRequestsService } from './deletion-requests.service.js';
@@ -20,6 +21,7 @@ export class DeletionRequestsController {
     return this.requestsService.listRequests(userId);
   }
 
+  @BlockedWhenFrozen()
   @Post()
   @ZodResponse({ status: 201, type: DeletionRequestDto })
   async createRequest(

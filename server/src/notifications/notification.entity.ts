@@ -24,6 +24,8 @@ export const NOTIFICATION_KINDS = [
   'security_device_suspended',
   'data_deleted',
   'account_closed',
+  'account_frozen',
+  'account_freeze_lifted',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

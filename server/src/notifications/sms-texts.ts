@@ -30,4 +30,6 @@ export const SMS_TEXTS: Record<NotificationKind, string | null> = {
   security_device_suspended: createSecurityText('여러 번 잘못 입력해 보안매체가 정지됐어요.'),
   data_deleted: null,
   account_closed: '[온담] 회원 탈퇴가 끝났어요. 가입하신 계약은 그대로 유지돼요.',
+  account_frozen: '[온담] 계정을 잠갔어요. 온담은 전화나 문자로 잠금 해제나 인증번호를 요구하지 않아요.',
+  account_freeze_lifted: '[온담] 계정 잠금이 풀렸어요. 본인이 한 일이 아니라면 바로 앱에서 다시 잠가 주세요.',
 };

@@ -1,5 +1,6 @@
 import { Body, Controller, Get, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
+import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
 import { VerificationDto, VerifyCodeDto } from '../verification-codes/dto/verification.dto.js';
 import { AccountVerificationsService } from './account-verifications.service.js';
@@ -25,12 +26,14 @@ export class PaymentAccountsController {
     return { items: await this.paymentAccountsService.listBanks() };
   }
 
+  @BlockedWhenFrozen()
   @Post('verifications')
   @ZodResponse({ status: 201, type: VerificationDto })
   startVerification(@CurrentUserId() userId: string, @Body() body: BankAccountDto): Promise<VerificationDto> {
     return this.accountVerificationsService.startVerification(userId, body);
   }
 
+  @BlockedWhenFrozen()
   @Post()
   @ZodResponse({ status: 201, type: PaymentAccountDto })
   addAccount(@CurrentUserId() userId: string, @Body() body: VerifyCodeDto): Promise<PaymentAccountDto> {

@@ -2,6 +2,7 @@ import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { ApiHeader } from '@nestjs/swagger';
 import { ZodResponse } from 'nestjs-zod';
 import { ChallengeDto } from '../challenges/dto/challenge.dto.js';
+import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
 import { CurrentSessionId, CurrentUserId } from '../common/http/principal.decorator.js';
 import { AuthorizationService } from './authorization.service.js';
 import {
@@ -30,12 +31,14 @@ export class PaymentsController {
     return this.quotesService.getAmountLimit(userId, query);
   }
 
+  @BlockedWhenFrozen()
   @Post('quote')
   @ZodResponse({ status: 200, type: QuoteDto })
   createQuote(@CurrentUserId() userId: string, @Body() body: QuoteRequestDto): Promise<QuoteDto> {
     return this.quotesService.createQuote(userId, body);
   }
 
+  @BlockedWhenFrozen()
   @Post('challenges')
   @ZodResponse({ status: 201, type: ChallengeDto })
   issueChallenge(@CurrentUserId() userId: string, @Body() body: QuoteRequestDto): Promise<ChallengeDto> {

@@ -2,6 +2,8 @@ import { Injectable } from '@nestjs/common';
 import { DomainError } from '../common/errors/domain-error.js';
 import { mapToTransactionDto } from '../transactions/dto/transaction.dto.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
+import { assertNotFrozen } from '../users/assert-not-frozen.js';
+import { UsersService } from '../users/users.service.js';
 import { AuthorizationService } from './authorization.service.js';
 import type { CreatedTransactionDto, CreateTransactionDto } from './dto/payment.dto.js';
 import { QuotesService } from './quotes.service.js';
@@ -18,6 +20,7 @@ interface PaymentRequest extends CreateTransactionDto {
 @Injectable()
 export class PaymentsService {
   constructor(
+    private readonly usersService: UsersService,
     private readonly transactionsService: TransactionsService,
     private readonly quotesService: QuotesService,
     private readonly authorizationService: AuthorizationService,
@@ -44,6 +47,8 @@ export class PaymentsService {
   }
 
   private async executePayment(userId: string, request: PaymentRequest): Promise<CreatedTransactionDto> {
+    // Not left to the freeze guard, which would also refuse the replay of a payment that was made.
+    assertNotFrozen(await this.usersService.getUser(userId));
     const { dueDate } = await this.quotesService.validatePayment(userId, request);
     const securityStep = await this.authorizationService.authorizeTransaction(
       { userId, sessionId: request.sessionId },

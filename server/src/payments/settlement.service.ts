@@ -10,6 +10,7 @@ import { JobRunner } from '../jobs/job-runner.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import type { Transaction } from '../transactions/transaction.entity.js';
 import { type NewTransaction, TransactionsService } from '../transactions/transactions.service.js';
+import { assertNotFrozen } from '../users/assert-not-frozen.js';
 import { UsersService } from '../users/users.service.js';
 import { CoreSubmissionService } from './core-submission.service.js';
 import { RECHECK_TRANSACTION_JOB, RECONCILE_TRANSACTIONS_JOB } from './settlement.jobs.js';
@@ -42,7 +43,8 @@ export class SettlementService implements OnModuleInit {
   async startSettlement(fields: NewTransaction): Promise<Transaction> {
     // The row and its recheck commit before the core call, so a crash at any later point is recovered.
     const transaction = await this.dataSource.transaction(async (manager) => {
-      await this.usersService.lockMember(manager, fields.userId);
+      // A freeze takes the same lock, so no transaction is inserted after it has committed.
+      assertNotFrozen(await this.usersService.lockMember(manager, fields.userId));
       const pendingTransaction = await this.transactionsService.insertPendingTransaction(manager, fields);
       await this.scheduleRecheck(manager, pendingTransaction, RECHECK_DELAY_SECONDS);
       return pendingTransaction;

@@ -1,5 +1,6 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
+import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
 import { CurrentSessionId, CurrentUserId } from '../common/http/principal.decorator.js';
 import { DevicesService } from '../sessions/devices.service.js';
 import { VerificationDto, VerifyCodeDto } from '../verification-codes/dto/verification.dto.js';
@@ -16,6 +17,7 @@ import { RegistrationsService } from './registrations.service.js';
 import { SecurityCardsService } from './security-cards.service.js';
 
 /** In order: start, verify, then `otp` or `card`, then complete. */
+@BlockedWhenFrozen()
 @Controller('security-devices/registration')
 export class RegistrationsController {
   constructor(

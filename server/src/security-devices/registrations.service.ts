@@ -1,10 +1,9 @@
-import { Inject, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { MoreThan, Repository } from 'typeorm';
 import { getInstantAfter } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { Principal } from '../common/http/principal.decorator.js';
-import { CONFIG, type Config } from '../config/config.js';
 import { PinService } from '../credentials/pin.service.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
 import { DepositCodesService } from '../payment-accounts/deposit-codes.service.js';
@@ -22,7 +21,6 @@ const AUTHORIZATION_TTL_SECONDS = 600;
 @Injectable()
 export class RegistrationsService {
   constructor(
-    @Inject(CONFIG) private readonly config: Config,
     @InjectRepository(SecurityDeviceRegistration)
     private readonly registrations: Repository<SecurityDeviceRegistration>,
     private readonly usersService: UsersService,
@@ -34,11 +32,9 @@ export class RegistrationsService {
     private readonly notificationsService: NotificationsService,
   ) {}
 
-  /** Whoever holds the member's phone can reset the PIN, so a reset delays the next registration. */
   async getHoldSeconds(userId: string): Promise<number> {
-    const { pinResetAt } = await this.usersService.getUser(userId);
-    const elapsedSeconds = pinResetAt ? (Date.now() - pinResetAt.getTime()) / 1000 : Infinity;
-    return Math.max(0, Math.ceil(this.config.PIN_RESET_HOLD_SECONDS - elapsedSeconds));
+    const holdEnd = this.pinService.getResetHoldEnd(await this.usersService.getUser(userId));
+    return holdEnd ? Math.ceil((holdEnd.getTime() - Date.now()) / 1000) : 0;
   }
 
   async startRegistration(

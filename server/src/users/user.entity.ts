@@ -43,6 +43,10 @@ export class User {
   @Column({ ...INSTANT_COLUMN, nullable: true })
   pinResetAt: Date | null;
 
+  /** Set while the member has frozen the account. */
+  @Column({ ...INSTANT_COLUMN, nullable: true })
+  frozenAt: Date | null;
+
   @Column(INSTANT_COLUMN)
   createdAt: Date;
 }

@@ -1,7 +1,7 @@
 import { Controller, Get } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
-import { ProfileDto } from './dto/profile.dto.js';
+import { mapToProfileDto, ProfileDto } from './dto/profile.dto.js';
 import { UsersService } from './users.service.js';
 
 @Controller('me')
@@ -10,7 +10,7 @@ export class UsersController {
 
   @Get()
   @ZodResponse({ status: 200, type: ProfileDto })
-  getProfile(@CurrentUserId() userId: string): Promise<ProfileDto> {
-    return this.usersService.getUser(userId);
+  async getProfile(@CurrentUserId() userId: string): Promise<ProfileDto> {
+    return mapToProfileDto(await this.usersService.getUser(userId));
   }
 }

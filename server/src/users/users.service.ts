@@ -89,6 +89,10 @@ export class UsersService {
     await manager.update(User, { id }, pinState);
   }
 
+  async updateFrozenAt(manager: EntityManager, id: string, frozenAt: Date | null): Promise<void> {
+    await manager.update(User, { id }, { frozenAt });
+  }
+
   async endMembership(manager: EntityManager, id: string): Promise<void> {
     await manager.update(User, { id }, { memberType: 'guest', simplePinHash: '' });
   }

@@ -10,7 +10,11 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
+<<<<<<< HEAD
 import { ActionItemList } from '../action-items/ActionItemList';
+=======
+import { FreezeBanner } from '../account-freeze/FreezeBanner';
+>>>>>>> 8558417 (Let a member freeze the account)
 import { ClaimsCard } from '../claims/ClaimsCard';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';
@@ -44,6 +48,7 @@ export function MemberHome(): ReactNode {
         title={profile ? t('home.greeting', { name: getGreetingName(profile.name) }) : t('home.greetingWithoutName')}
         action={<NotificationBell />}
       />
+      <FreezeBanner />
       <WifiWarning isDismissible />
       {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
       <ActionItemList />

@@ -3,7 +3,15 @@ import type { IconAppearance } from '../shared/IconTile';
 
 interface KindPresentation extends IconAppearance {
   routeName:
-    'Claim' | 'Transaction' | 'Irp' | 'Devices' | 'Certificates' | 'LoginHistory' | 'Security' | 'DataDeletion';
+    | 'Claim'
+    | 'Transaction'
+    | 'Irp'
+    | 'Devices'
+    | 'Certificates'
+    | 'LoginHistory'
+    | 'Security'
+    | 'DataDeletion'
+    | 'AccountFreeze';
 }
 
 export const NOTIFICATION_KINDS: Record<NotificationKind, KindPresentation> = {
@@ -26,6 +34,8 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindPresentation> = {
   certificate_removed: { icon: 'ribbon', tone: 'primary', routeName: 'Certificates' },
   security_device_registered: { icon: 'shield-checkmark', tone: 'primary', routeName: 'Security' },
   security_device_suspended: { icon: 'shield', tone: 'error', routeName: 'Security' },
+  account_frozen: { icon: 'lock-closed', tone: 'warning', routeName: 'AccountFreeze' },
+  account_freeze_lifted: { icon: 'lock-open', tone: 'primary', routeName: 'AccountFreeze' },
   data_deleted: { icon: 'trash', tone: 'neutral', routeName: 'DataDeletion' },
   account_closed: { icon: 'person-remove', tone: 'neutral', routeName: 'DataDeletion' },
 };

@@ -5,6 +5,7 @@ import { useQuote } from '../../api/payments';
 import type { Contract, Payment, PaymentAccount } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useConnectionState } from '../../state/connectionStore';
+import { SuspiciousCallLink } from '../account-freeze/SuspiciousCallLink';
 import { WifiWarning } from '../connection/WifiWarning';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
@@ -110,6 +111,7 @@ export function PaymentConfirmation({
       <PaymentSummary contract={contract} kind={payment.kind} amountKrw={quote.amountKrw} />
       <QuoteCard payment={payment} account={account} quote={quote} onChangeAccount={onChangeAccount} />
       {payment.kind === 'redeem' && <Banner message={t('payments.confirm.redemptionNotice')} />}
+      <SuspiciousCallLink />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeletionRequests } from '../../api/deletionRequests';
 import type { DeletionRequest } from '../../api/types';
+import { FreezeGuard } from '../../components/account-freeze/FreezeGuard';
 import { RequestStatus } from '../../components/deletion-requests/RequestStatus';
 import { RequestSteps } from '../../components/deletion-requests/RequestSteps';
 import { ErrorState } from '../../components/shared/ErrorState';
@@ -27,7 +28,11 @@ export function DataDeletionScreen(): ReactNode {
     setShownRequest(openRequest);
   }
   if (!shownRequest) {
-    return <RequestSteps requestList={requestList} onCreated={setShownRequest} />;
+    return (
+      <FreezeGuard>
+        <RequestSteps requestList={requestList} onCreated={setShownRequest} />
+      </FreezeGuard>
+    );
   }
   return (
     <RequestStatus

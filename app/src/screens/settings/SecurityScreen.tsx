@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthMethods } from '../../api/authMethods';
+import { FreezeRow } from '../../components/account-freeze/FreezeRow';
 import { SecurityDevicesCard } from '../../components/security-devices/SecurityDevicesCard';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SignInMethodsCard } from '../../components/settings/SignInMethodsCard';
@@ -16,6 +17,9 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>): Rea
   const methodsQuery = useAuthMethods();
   return (
     <Screen title={t('security.title')}>
+      <Card>
+        <FreezeRow />
+      </Card>
       <GroupTitle title={t('security.sections.signInMethods')} />
       <QueryView query={methodsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
         {(methods) => <SignInMethodsCard {...methods} />}

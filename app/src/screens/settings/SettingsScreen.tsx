@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FreezeRow } from '../../components/account-freeze/FreezeRow';
 import { TERMS_DOCUMENTS } from '../../components/auth/termsDocuments';
 import { DailyLiteratureCard } from '../../components/daily-literature/DailyLiteratureCard';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               subtitle={t('security.summary')}
               onPress={() => navigation.navigate('Security')}
             />
+            <FreezeRow />
             <SettingsRow
               icon="wallet"
               tone="primary"

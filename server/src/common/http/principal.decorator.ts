@@ -17,7 +17,7 @@ export const CurrentPrincipal = createParamDecorator((_data, context) => getPrin
 export const CurrentUserId = createParamDecorator((_data, context) => getPrincipal(context).userId);
 export const CurrentSessionId = createParamDecorator((_data, context) => getPrincipal(context).sessionId);
 
-function getPrincipal(context: ExecutionContext): Principal {
+export function getPrincipal(context: ExecutionContext): Principal {
   const { principal } = context.switchToHttp().getRequest<FastifyRequest>();
   if (!principal) {
     throw new Error(`Handler ${context.getHandler().name} is public and has no principal`);

@@ -90,6 +90,10 @@ export const errors: Record<ErrorCode, string> = {
   SECURITY_DEVICE_SUSPENDED: 'The OTP or card you used is suspended after too many wrong codes. It needs replacing.',
   SECURITY_CARD_NOT_FOUND: 'No card with that serial number was issued to you.',
   REGISTRATION_ON_HOLD: 'Your simple password was reset recently. The wait protects you in case it wasn’t you.',
+  ACCOUNT_FROZEN: 'Your account is frozen. To continue, lift the freeze in Settings.',
+  FREEZE_LIFT_ON_HOLD: 'Your simple password was reset recently, so the freeze can’t be lifted yet.',
+  REVERIFICATION_REQUIRED: 'That verification is no longer valid. Please verify again.',
+  VERIFIED_PERSON_MISMATCH: 'Only the account holder can lift the freeze. Please verify with your own details.',
   REGISTRATION_EXPIRED: 'The registration took too long. Please start again.',
 
   FILE_EMPTY: 'This file is empty. Choose another one.',

@@ -1,4 +1,8 @@
+<<<<<<< HEAD
 import { actionItems } from './actionItems';
+=======
+import { accountFreeze } from './accountFreeze';
+>>>>>>> 8558417 (Let a member freeze the account)
 import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
@@ -28,7 +32,11 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const en = {
+<<<<<<< HEAD
   actionItems,
+=======
+  accountFreeze,
+>>>>>>> 8558417 (Let a member freeze the account)
   assets,
   auth,
   biometrics,

@@ -25,6 +25,8 @@ export const notifications = {
     security_device_registered: 'An OTP or security card was registered',
     security_device_suspended: 'An OTP or security card was suspended',
     data_deleted: 'Your data was deleted',
+    account_frozen: 'Your account was frozen',
+    account_freeze_lifted: 'The freeze on your account was lifted',
     account_closed: 'Your account was closed',
   },
 };

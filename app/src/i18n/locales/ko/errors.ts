@@ -90,6 +90,10 @@ export const errors: Translation['errors'] = {
   SECURITY_DEVICE_SUSPENDED: '여러 번 잘못 입력해 해당 보안매체가 정지됐어요. 새로 등록해야 해요.',
   SECURITY_CARD_NOT_FOUND: '본인에게 발급된 보안카드의 일련번호가 아니에요.',
   REGISTRATION_ON_HOLD: '최근에 간편비밀번호를 재설정했어요. 다른 사람의 시도일 수도 있어 잠시 등록을 막고 있어요.',
+  ACCOUNT_FROZEN: '계정이 잠겨 있어요. 설정에서 잠금을 푼 뒤 이용해 주세요.',
+  FREEZE_LIFT_ON_HOLD: '최근에 간편비밀번호를 재설정해서 아직 잠금을 풀 수 없어요.',
+  REVERIFICATION_REQUIRED: '본인 확인이 만료됐어요. 다시 진행해 주세요.',
+  VERIFIED_PERSON_MISMATCH: '계정 주인만 잠금을 풀 수 있어요. 본인 정보로 다시 확인해 주세요.',
   REGISTRATION_EXPIRED: '등록 시간이 지났어요. 처음부터 다시 진행해 주세요.',
 
   FILE_EMPTY: '내용이 없는 파일이에요. 다른 파일을 골라 주세요.',

@@ -1,5 +1,9 @@
 import type { Translation } from '../en';
+<<<<<<< HEAD
 import { actionItems } from './actionItems';
+=======
+import { accountFreeze } from './accountFreeze';
+>>>>>>> 8558417 (Let a member freeze the account)
 import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
@@ -29,7 +33,11 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const ko: Translation = {
+<<<<<<< HEAD
   actionItems,
+=======
+  accountFreeze,
+>>>>>>> 8558417 (Let a member freeze the account)
   assets,
   auth,
   biometrics,

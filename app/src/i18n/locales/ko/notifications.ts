@@ -27,6 +27,8 @@ export const notifications: Translation['notifications'] = {
     security_device_registered: '보안매체가 등록됐어요',
     security_device_suspended: '보안매체가 정지됐어요',
     data_deleted: '요청하신 데이터를 삭제했어요',
+    account_frozen: '계정을 잠갔어요',
+    account_freeze_lifted: '계정 잠금이 풀렸어요',
     account_closed: '회원 탈퇴가 끝났어요',
   },
 };

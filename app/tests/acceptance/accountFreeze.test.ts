@@ -1,0 +1,64 @@
+import { screen } from '@testing-library/react-native';
+import { API_URL, listExecutedAmounts, PIN } from '../../../dev/testing/backend';
+import { pressButton, pressDigits } from '../support/app';
+import { createPin, enterRepayment, launchAsMember, verifyIdentity } from '../support/journeys';
+
+async function freezeAccount() {
+  await pressButton('Freeze my account');
+  await pressButton('Freeze');
+  await screen.findByText('Your account is frozen');
+}
+
+/** The freeze commits after the member has entered the PIN, just before the transaction reaches the API. */
+function freezeBeforeNextTransaction({ network }) {
+  network.fetchResponse = async (url, init) => {
+    if (url.endsWith('/api/transactions')) {
+      await fetch(`${API_URL}/account-freeze`, {
+        method: 'POST',
+        headers: { authorization: init.headers.authorization },
+      });
+    }
+    return fetch(url, init);
+  };
+}
+
+it('refuses a transaction sent just after the freeze without a debit', async () => {
+  const { customer, device } = await launchAsMember('loan', 'contracts');
+  freezeBeforeNextTransaction(device);
+  await enterRepayment('200000');
+  await pressButton('Repay ₩200,000');
+
+  await pressDigits(PIN);
+
+  expect(await screen.findByText('Not available while frozen')).toBeOnTheScreen();
+  expect(await listExecutedAmounts(customer)).toEqual([]);
+});
+
+it('resumes a payment after a freeze from its confirmation is lifted', async () => {
+  const { customer } = await launchAsMember('loan', 'contracts');
+  await enterRepayment('200000');
+  await pressButton('On a suspicious call?');
+  await freezeAccount();
+
+  await pressButton('Lift the freeze');
+  await verifyIdentity(customer);
+  await pressDigits(PIN);
+
+  await screen.findByRole('button', { name: 'Freeze my account' });
+  await pressButton('Back');
+  expect(await screen.findByRole('button', { name: 'Repay ₩200,000' })).toBeOnTheScreen();
+});
+
+it('says until when a PIN reset delays the lift', async () => {
+  const { customer } = await launchAsMember('empty', 'security/freeze');
+  await freezeAccount();
+  await pressButton('Lift the freeze');
+  await verifyIdentity(customer);
+
+  await pressButton(/^Forgot/);
+  await verifyIdentity(customer);
+  await createPin('402817');
+
+  expect(await screen.findByText(/^You can lift the freeze from /)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Lift the freeze' })).toBeDisabled();
+});
