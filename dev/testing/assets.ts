@@ -2,6 +2,7 @@ import { type Customer, fakeServer, PIN, runJobs } from './backend';
 
 /** A failing institution is tried three times before its connection shows the error. */
 const SYNC_ATTEMPT_COUNT = 3;
+const DEPOSIT_BANK = 'BANK000901';
 
 interface PersonalData {
   assetCount: number;
@@ -21,12 +22,15 @@ export async function linkInstitutions(customer: Customer, institutionCodes: str
   await runJobs(customer);
 }
 
-/** Links a bank at which the customer has one deposit of `amount` won. */
-export async function linkDeposit(customer: Customer, amount: string): Promise<void> {
-  const institutionCode = 'BANK000901';
+/** Gives the customer one deposit of `amount` won at `DEPOSIT_BANK`. */
+export async function setDeposit({ ci }: Customer, amount: string): Promise<void> {
   const holdings = [{ kind: 'deposit', number: '1', name: '한빛 급여통장', amount }];
-  await fakeServer.sendRequest('/control/mydata', { ci: customer.ci, institutionCode, holdings });
-  await linkInstitutions(customer, [institutionCode]);
+  await fakeServer.sendRequest('/control/mydata', { ci, institutionCode: DEPOSIT_BANK, holdings });
+}
+
+export async function linkDeposit(customer: Customer, amount: string): Promise<void> {
+  await setDeposit(customer, amount);
+  await linkInstitutions(customer, [DEPOSIT_BANK]);
 }
 
 /** `rspCode` null lets the institution answer again. */

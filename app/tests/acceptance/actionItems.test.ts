@@ -1,11 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { linkDeposit, linkInstitutions, setConsentEnd } from '../../../dev/testing/assets';
-import { PIN } from '../../../dev/testing/backend';
+import { linkDeposit, linkInstitutions, setConsentEnd, setDeposit } from '../../../dev/testing/assets';
+import { PIN, runJobs } from '../../../dev/testing/backend';
 import { pressButton, pressDigits, pullToRefresh } from '../support/app';
 import { launchAsMember } from '../support/journeys';
 
 const OVERDUE_ITEM = /premium is overdue/;
 const SHORTFALL = /^You may be ₩84,000 short from /;
+
+async function openShortfall() {
+  const { customer } = await launchAsMember('due-soon');
+  await linkDeposit(customer, '400000');
+  await pullToRefresh();
+  await pressButton(/You may be ₩84,000 short/);
+  return customer;
+}
 
 it('removes an overdue premium from Home once it is paid', async () => {
   await launchAsMember('overdue');
@@ -30,16 +38,23 @@ it('reaches the PIN for a due premium in three taps from Home', async () => {
 });
 
 it('explains a shortfall on the schedule', async () => {
-  const { customer } = await launchAsMember('due-soon');
-  await linkDeposit(customer, '400000');
-  await pullToRefresh();
-
-  await pressButton(/You may be ₩84,000 short/);
+  await openShortfall();
 
   expect(
     await screen.findByText(/^₩484,000 is due within 7 days. Your linked deposits hold ₩400,000/),
   ).toBeOnTheScreen();
   expect(screen.getByText(SHORTFALL)).toBeOnTheScreen();
+});
+
+it('removes the shortfall once the updated balance covers the payments', async () => {
+  const customer = await openShortfall();
+  await setDeposit(customer, '500000');
+
+  await pressButton('Update balances');
+  await waitFor(async () => {
+    await runJobs(customer);
+    expect(screen.queryByText(SHORTFALL)).toBeNull();
+  });
 });
 
 it('shows a linked card bill without a shortfall warning when no deposit is linked', async () => {

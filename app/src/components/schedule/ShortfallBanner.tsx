@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useShortfall } from '../../api/schedule';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Banner } from '../shared/Banner';
+import { UpdateBalancesButton } from './UpdateBalancesButton';
 
 /** Renders nothing while the linked deposits cover the next 7 days, or none is linked. */
 export function ShortfallBanner(): ReactNode {
@@ -25,6 +26,7 @@ export function ShortfallBanner(): ReactNode {
         deposits: formatKrw(shortfall.depositsKrw),
         time: formatRecentTime(shortfall.depositsUpdatedAt),
       })}
+      trailing={<UpdateBalancesButton />}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useScheduleMonth } from '../../api/schedule';
+import { useReloadSchedule, useScheduleMonth } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
 import { AddScheduleRow } from '../../components/schedule/AddScheduleRow';
@@ -27,7 +27,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ item?: Occurrence } | null>(null);
   const query = useScheduleMonth(month);
-  const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
+  const refreshControl = useRefreshControl(useReloadSchedule());
   const occurrences = query.data?.items ?? [];
   const defaultDate = month === getMonth(getToday()) ? getToday() : `${month}-01`;
   const openEmptySheet = (): void => setSheet({});

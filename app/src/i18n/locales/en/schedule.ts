@@ -17,6 +17,7 @@ export const schedule = {
   shortfall: {
     title: 'You may be {{amount}} short from {{date}}',
     message: '{{payments}} is due within 7 days. Your linked deposits hold {{deposits}} (as of {{time}}).',
+    updateBalances: 'Update balances',
   },
   ownKinds: { none: 'One time', monthly: 'Every month', yearly: 'Every year' },
   empty: { month: 'Nothing this month', day: 'Nothing on this day' },

@@ -19,6 +19,7 @@ export const schedule: Translation['schedule'] = {
   shortfall: {
     title: '{{date}}부터 {{amount}}이 부족할 수 있어요',
     message: '7일 안에 나갈 돈은 {{payments}}, 연결한 예금은 {{deposits}}이에요. ({{time}} 기준)',
+    updateBalances: '잔액 다시 불러오기',
   },
   ownKinds: { none: '한 번', monthly: '매월', yearly: '매년' },
   empty: { month: '이달에는 일정이 없어요', day: '이날에는 일정이 없어요' },
