@@ -4,12 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FreezeGuard } from '../components/account-freeze/FreezeGuard';
 import { MemberGuard } from '../components/auth/MemberGuard';
 import { BookmarkProvider } from '../components/culture/BookmarkProvider';
-<<<<<<< HEAD
-import { VisibleAmounts } from '../components/shared/VisibleAmounts';
-=======
 import { AccountFreezeScreen } from '../screens/account-freeze/AccountFreezeScreen';
 import { LiftFreezeScreen } from '../screens/account-freeze/LiftFreezeScreen';
->>>>>>> 8558417 (Let a member freeze the account)
+import { VisibleAmounts } from '../components/shared/VisibleAmounts';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetPinScreen } from '../screens/auth/ResetPinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -94,11 +91,8 @@ export function StackNavigator(): ReactNode {
 
       <Stack.Group screenLayout={({ children }) => <MemberGuard>{children}</MemberGuard>}>
         <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
-<<<<<<< HEAD
         <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} layout={renderAmountEntryLayout} />
         <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} layout={renderAmountEntryLayout} />
-=======
->>>>>>> 8558417 (Let a member freeze the account)
         <Stack.Screen name="Transaction" component={TransactionScreen} />
         <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
         <Stack.Screen name="Claims" component={ClaimsScreen} />

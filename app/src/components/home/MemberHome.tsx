@@ -10,11 +10,8 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
-<<<<<<< HEAD
-import { ActionItemList } from '../action-items/ActionItemList';
-=======
 import { FreezeBanner } from '../account-freeze/FreezeBanner';
->>>>>>> 8558417 (Let a member freeze the account)
+import { ActionItemList } from '../action-items/ActionItemList';
 import { ClaimsCard } from '../claims/ClaimsCard';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';

@@ -1,8 +1,5 @@
-<<<<<<< HEAD
-import { actionItems } from './actionItems';
-=======
 import { accountFreeze } from './accountFreeze';
->>>>>>> 8558417 (Let a member freeze the account)
+import { actionItems } from './actionItems';
 import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
@@ -32,11 +29,8 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const en = {
-<<<<<<< HEAD
-  actionItems,
-=======
   accountFreeze,
->>>>>>> 8558417 (Let a member freeze the account)
+  actionItems,
   assets,
   auth,
   biometrics,

@@ -1,9 +1,6 @@
 import type { Translation } from '../en';
-<<<<<<< HEAD
-import { actionItems } from './actionItems';
-=======
 import { accountFreeze } from './accountFreeze';
->>>>>>> 8558417 (Let a member freeze the account)
+import { actionItems } from './actionItems';
 import { assets } from './assets';
 import { auth } from './auth';
 import { biometrics } from './biometrics';
@@ -33,11 +30,8 @@ import { signIn } from './signIn';
 import { terms } from './terms';
 
 export const ko: Translation = {
-<<<<<<< HEAD
-  actionItems,
-=======
   accountFreeze,
->>>>>>> 8558417 (Let a member freeze the account)
+  actionItems,
   assets,
   auth,
   biometrics,
