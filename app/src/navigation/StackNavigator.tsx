@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FreezeGuard } from '../components/account-freeze/FreezeGuard';
 import { MemberGuard } from '../components/auth/MemberGuard';
 import { BookmarkProvider } from '../components/culture/BookmarkProvider';
+import { VisibleAmounts } from '../components/shared/VisibleAmounts';
 import { AccountFreezeScreen } from '../screens/account-freeze/AccountFreezeScreen';
 import { LiftFreezeScreen } from '../screens/account-freeze/LiftFreezeScreen';
-import { VisibleAmounts } from '../components/shared/VisibleAmounts';
 import { JoinScreen } from '../screens/auth/JoinScreen';
 import { ResetPinScreen } from '../screens/auth/ResetPinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -62,6 +62,10 @@ function renderAmountEntryLayout({ children }: { children: ReactElement }): Reac
   );
 }
 
+function renderPaymentLayout({ children }: { children: ReactElement }): ReactElement {
+  return renderAmountEntryLayout({ children: <FreezeGuard>{children}</FreezeGuard> });
+}
+
 export function StackNavigator(): ReactNode {
   const { t } = useTranslation();
   const { userId, signInCount, isAccountClosed } = useAuthState();
@@ -91,8 +95,6 @@ export function StackNavigator(): ReactNode {
 
       <Stack.Group screenLayout={({ children }) => <MemberGuard>{children}</MemberGuard>}>
         <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
-        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} layout={renderAmountEntryLayout} />
-        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} layout={renderAmountEntryLayout} />
         <Stack.Screen name="Transaction" component={TransactionScreen} />
         <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
         <Stack.Screen name="Claims" component={ClaimsScreen} />
@@ -123,8 +125,8 @@ export function StackNavigator(): ReactNode {
           </MemberGuard>
         )}
       >
-        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} />
-        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} />
+        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} layout={renderPaymentLayout} />
+        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} layout={renderPaymentLayout} />
         <Stack.Screen name="AddAccount" component={AddAccountScreen} />
         <Stack.Screen name="LinkInstitutions" component={LinkInstitutionsScreen} />
         <Stack.Screen name="EnableBiometrics" component={EnableBiometricsScreen} />
