@@ -19,7 +19,7 @@ const SERVER_LAYERS = [
   ['certificates'],
   ['contracts'],
   ['transactions', 'schedule', 'connections', 'culture'],
-  ['net-worth'],
+  ['net-worth', 'tax-credit'],
   ['payment-accounts'],
   ['contract-sync'],
   ['security-devices'],

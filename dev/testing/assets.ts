@@ -56,6 +56,16 @@ export async function addSampleAssets({ ci }: Customer): Promise<void> {
   await fakeServer.sendRequest('/test/sample-assets', { ci });
 }
 
+/** Adds a snapshot for each of the last `dayCount` days. */
+export async function addNetWorthHistory({ ci }: Customer, dayCount: number): Promise<void> {
+  await fakeServer.sendRequest('/test/net-worth-history', { ci, dayCount });
+}
+
+/** Call it before the customer joins, when the contracts are copied. */
+export async function setYearlyContribution({ ci }: Customer, amountKrw: string): Promise<void> {
+  await fakeServer.sendRequest('/test/yearly-contributions', { ci, amountKrw });
+}
+
 export async function setBirthDate({ ci }: Customer, birthDate: string): Promise<void> {
   await fakeServer.sendRequest('/test/birth-dates', { ci, birthDate });
 }

@@ -12,7 +12,7 @@ async function scrollToText(app: AppDriver, text: string): Promise<void> {
   while (!(await app.getText(text).isVisible())) {
     await app.page.mouse.wheel(0, 400);
   }
-  await app.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await app.scrollToCenter(app.getText(text));
 }
 
 test('hub with linked institutions', async ({ page, context, app, captureScreen }) => {

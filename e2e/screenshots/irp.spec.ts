@@ -5,10 +5,12 @@ import { applyForIrp } from '../support/claimJourneys';
 import { matchTemplate, test } from '../support/screenshotTest';
 
 test('IRP steps', async ({ page, app, captureScreen }) => {
-  const { common, documents, irp, payments } = app.text;
+  const { common, documents, irp, payments, taxCredit } = app.text;
   await app.signInNewMember('full');
   await page.goto('/irp');
   await captureScreen('irp-introduction', irp.introduction.title);
+  await app.scrollToCenter(app.getText(taxCredit.salary));
+  await captureScreen('irp-tax-credit', taxCredit.salary);
   await app.pressButton(irp.start);
   await app.fillField(irp.fields.employer, '한울상사');
   await captureScreen('irp-employer', irp.employer.question);
@@ -16,7 +18,7 @@ test('IRP steps', async ({ page, app, captureScreen }) => {
   await app.fillField(payments.amount.label, '2000000');
   await captureScreen('irp-over-limit', matchTemplate(irp.contribution.overLimit));
   await app.fillField(payments.amount.label, '300000');
-  await captureScreen('irp-contribution', irp.contribution.question);
+  await captureScreen('irp-contribution', matchTemplate(taxCredit.preview));
   await app.pressButton(common.next);
   await captureScreen('irp-account', irp.account.question);
   await app.pressButton(common.next);

@@ -26,6 +26,10 @@ export class AppDriver {
   }
 
   /** The last match is the one in an open dialog. */
+  async scrollToCenter(locator: Locator): Promise<void> {
+    await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  }
+
   async pressButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).last().click();
   }

@@ -35,6 +35,7 @@ import { ScheduleModule } from './schedule/schedule.module.js';
 import { SecurityDevicesModule } from './security-devices/security-devices.module.js';
 import { SessionsModule } from './sessions/sessions.module.js';
 import { StaffModule } from './staff/staff.module.js';
+import { TaxCreditModule } from './tax-credit/tax-credit.module.js';
 import { TransactionsModule } from './transactions/transactions.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -45,6 +46,7 @@ export const MEMBER_API_MODULES = [
   CredentialsModule,
   CertificatesModule,
   ContractsModule,
+  TaxCreditModule,
   TransactionsModule,
   PaymentAccountsModule,
   ContractSyncModule,

@@ -6,12 +6,13 @@ import type { UploadOptions } from './http/FileClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
 import { RETIREMENT_KEY } from './retirement';
 import { SCHEDULE_KEY } from './schedule';
-import type { AssetFields, AssetOverview, ExchangeRate } from './types';
+import type { AssetFields, AssetOverview, ExchangeRate, HistoryRange, NetWorthHistory } from './types';
 import { ignoreNotFound, reloadAfterWrite } from './writes';
 
 const SYNC_POLL_INTERVAL_MS = 1500;
 
 export const ASSETS_KEY = ['assets'];
+const HISTORY_KEY = [...ASSETS_KEY, 'history'];
 
 interface AssetApi {
   /** Repeating it with the same `id` adds no second asset. */
@@ -41,6 +42,7 @@ export function useAssetOverview(): UseQueryResult<AssetOverview> {
     const overview = await readData(memberApi.GET('/assets'));
     if (countSyncs(overview) < countSyncs(queryClient.getQueryData(ASSETS_KEY))) {
       reloadDerivedQueries(queryClient);
+      void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
     }
     return overview;
   }
@@ -50,6 +52,15 @@ export function useAssetOverview(): UseQueryResult<AssetOverview> {
     queryKey: ASSETS_KEY,
     queryFn: fetchOverview,
     refetchInterval: ({ state }) => countSyncs(state.data) > 0 && SYNC_POLL_INTERVAL_MS,
+  });
+}
+
+export function useNetWorthHistory(range: HistoryRange): UseQueryResult<NetWorthHistory> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    ...OFFLINE_QUERY_OPTIONS,
+    queryKey: [...HISTORY_KEY, range],
+    queryFn: () => readData(memberApi.GET('/assets/history', { params: { query: { range } } })),
   });
 }
 

@@ -1,4 +1,4 @@
-import type { components } from './schema';
+import type { components, paths } from './schema';
 
 type Schemas = components['schemas'];
 
@@ -19,6 +19,9 @@ export type DeviceDescription = Pick<Schemas['VerifiedSignInDto'], 'deviceId' | 
 export type ContractList = Schemas['ContractListDto_Output'];
 export type Contract = ContractList['items'][number];
 export type ContractDetail = Schemas['ContractDetailDto_Output'];
+export type TaxCredit = Schemas['TaxCreditDto_Output'];
+export type TaxCreditPreview = Schemas['TaxCreditPreviewDto_Output'];
+export type SalaryBand = Schemas['SalaryBandDto']['salaryBand'];
 export type ContractType = Contract['type'];
 export type ContractStatus = Contract['status'];
 
@@ -75,6 +78,10 @@ export type NotificationKind = MemberNotification['kind'];
 export type AssetOverview = Schemas['AssetOverviewDto_Output'];
 export type Asset = Schemas['AssetDto_Output'];
 export type AssetCategory = Asset['category'];
+export type NetWorthHistory = Schemas['NetWorthHistoryDto_Output'];
+export type HistoryPoint = NetWorthHistory['points'][number];
+export type HistoryChange = NonNullable<NetWorthHistory['change']>;
+export type HistoryRange = paths['/assets/history']['get']['parameters']['query']['range'];
 export type AssetFields = Schemas['CreateAssetDto'];
 export type ExchangeRate = Schemas['ExchangeRateListDto_Output']['items'][number];
 

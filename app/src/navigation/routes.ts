@@ -27,7 +27,7 @@ export type RootStackParamList = {
   ResetPin: { reason: 'locked' } | undefined;
 
   ContractDetail: { contractId: string };
-  PaymentAmount: { contractId: string; kind: Exclude<PaymentKind, 'premium'> };
+  PaymentAmount: { contractId: string; kind: Exclude<PaymentKind, 'premium'>; initialAmountKrw?: string };
   PaymentConfirm: PaymentDraft;
   Transaction: { transactionId: string; notice?: 'replay' };
   PaymentAccounts: undefined;

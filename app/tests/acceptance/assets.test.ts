@@ -1,8 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addNetWorthHistory } from '../../../dev/testing/assets';
+import { createCustomer, enrollCustomer } from '../../../dev/testing/backend';
 import { createIdCardImage } from '../../../dev/testing/sampleDocuments';
-import { fillField, launchApp, pressButton, pressControl } from '../support/app';
-import { launchAsMember } from '../support/journeys';
+import { fillField, launchApp, pressButton, pressControl, storeSignIn } from '../support/app';
+import { enterRepayment, launchAsMember } from '../support/journeys';
 import { readOfflineCache } from '../support/offlineCache';
+import { createTestDevice } from '../support/testDevice';
 
 async function addForeignCash(name: string, amount: string, currencyName: string) {
   await pressButton('Add manual asset');
@@ -59,4 +62,27 @@ it('shows cached assets with their time and disables changes after a cold start 
   expect(screen.getByText(/^Last updated .+ at \d+:\d\d/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Link institution' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add manual asset' })).toBeDisabled();
+});
+
+it('charts a year of history from the line on Home', async () => {
+  const customer = await createCustomer('loan');
+  const device = createTestDevice();
+  await storeSignIn(device, await enrollCustomer(customer));
+  await addNetWorthHistory(customer, 400);
+  await launchApp(device);
+  await pressButton(/^Net worth −₩12,400,000, \+₩[\d,]+ since last month/);
+
+  await pressControl('tab', '1 year');
+
+  expect(await screen.findByText(/^\+₩[\d,]+ in a year$/)).toBeOnTheScreen();
+});
+
+it('shows the amount to approve while amounts are hidden', async () => {
+  await launchAsMember('loan');
+  await pressButton('Hide amounts');
+  await pressButton('Loan, 1');
+
+  await enterRepayment('200000');
+
+  expect(await screen.findByRole('button', { name: /^Repay ₩200,000/ })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Path } from 'react-native-svg';
-import { pressButton, pressControl, pullToRefresh } from '../support/app';
+import { Path, Polyline } from 'react-native-svg';
+import { launchApp, pressButton, pressControl, pullToRefresh, toggleSwitch } from '../support/app';
 import { createAssetOverview, createDeferred, createProblem } from '../support/stubApi';
 import { CAR, createOverviewOf, USD_RATE } from '../support/stubAssets';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
@@ -156,4 +156,78 @@ it('removes the profile photo', async () => {
   await pressButton('Remove photo');
 
   expect(await screen.findByRole('button', { name: 'Add a profile photo' })).toBeOnTheScreen();
+});
+
+describe('the net worth history', () => {
+  const monthHistory = {
+    points: [
+      { date: '2020-01-05', netWorthKrw: '18500000' },
+      { date: '2020-01-08', netWorthKrw: '18000000' },
+    ],
+    change: { amountKrw: '-500000', startDate: '2020-01-05', coversRange: false },
+  };
+  const overview = createOverviewOf([CAR], { netWorthKrw: '18000000', monthHistory });
+
+  it('has no line on Home for a new member', async () => {
+    await launchStubbedMember('');
+
+    expect(await screen.findByText(/^We record your net worth each night/)).toBeOnTheScreen();
+    expect(screen.UNSAFE_queryByType(Polyline)).toBeNull();
+  });
+
+  it('names the start date of a history shorter than a month', async () => {
+    await launchStubbedMember('', { 'GET /assets': () => overview });
+
+    expect(await screen.findByText('−₩500,000 since Jan 5, 2020')).toBeOnTheScreen();
+  });
+
+  it('reads out the touched point', async () => {
+    await launchHub(overview);
+    const chart = await screen.findByRole('img', {
+      name: 'Net worth chart, from ₩18,500,000 on Jan 5, 2020 to ₩18,000,000 on Jan 8, 2020',
+    });
+    const surface = chart.find(({ props }) => 'onResponderMove' in props);
+    await act(async () => fireEvent(surface, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+
+    await act(async () => fireEvent(surface, 'responderGrant', { nativeEvent: { locationX: 100 } }));
+
+    expect(screen.getByText('₩18,500,000')).toBeOnTheScreen();
+  });
+
+  it('retries a range that failed to load', async () => {
+    const getHistory = jest
+      .fn(() => ({ ...monthHistory, change: { ...monthHistory.change, amountKrw: '70000', coversRange: true } }))
+      .mockReturnValueOnce(createProblem(500, 'INTERNAL_ERROR'));
+    await launchHub(overview, { 'GET /assets/history': getHistory });
+    await pressControl('tab', '3 months');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('+₩70,000 in 3 months')).toBeOnTheScreen();
+  });
+});
+
+describe('hidden amounts', () => {
+  const dollars = { ...CAR, category: 'cash_foreign', amount: '45', currency: 'USD', amountKrw: '62105' };
+  const handlers = { 'GET /assets': () => createOverviewOf([dollars], { netWorthKrw: '62105', assetsKrw: '62105' }) };
+
+  it('leave no amount in a text or a label of the hub', async () => {
+    await launchStubbedMember('asset-hub', handlers);
+
+    await pressButton('Hide amounts');
+
+    expect(screen.queryAllByText(/₩\d|USD\s45/)).toEqual([]);
+    expect(screen.queryAllByLabelText(/₩\d/)).toEqual([]);
+    expect(screen.getByText(/USD\s•••••/)).toBeOnTheScreen();
+  });
+
+  it('stay hidden on Home after a restart', async () => {
+    const device = await launchStubbedMember('settings', handlers);
+    await toggleSwitch('Hide amounts');
+    screen.unmount();
+
+    await launchApp(device);
+
+    expect(await screen.findByRole('button', { name: 'Net worth ₩•••••. See your assets' })).toBeOnTheScreen();
+  });
 });

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { pressButton } from '../support/app';
+import { fillField, pressButton, pressControl } from '../support/app';
 import { createDeferred } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -64,4 +64,18 @@ it('hides "Open another IRP" at the yearly limit', async () => {
 
   await screen.findByText('Your IRP is open');
   expect(screen.queryByRole('button', { name: 'Open another IRP' })).toBeNull();
+});
+
+it('shows the tax credit that the typed contribution would add', async () => {
+  await launchStubbedMember('irp/apply', {
+    'GET /irp': () => ({ items: [], maxMonthlyKrw: '1500000' }),
+    'GET /payment-accounts': () => ({ items: [ACCOUNT] }),
+    'POST /tax-credit/preview': () => ({ additionalCreditKrw: '594000' }),
+  });
+  await pressControl('radio', 'Self-employed');
+  await pressButton('Next');
+
+  await fillField('Amount', '300000');
+
+  expect(await screen.findByText(/adds about ₩594,000 to this year’s tax credit/)).toBeOnTheScreen();
 });

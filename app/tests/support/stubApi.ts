@@ -34,6 +34,7 @@ export function createAssetOverview(overrides = {}) {
     categories: [],
     items: [],
     connections: [],
+    monthHistory: { points: [], change: null },
     areContractsIncluded: true,
     photoId: null,
     calculatedAt: new Date().toISOString(),

@@ -1,4 +1,5 @@
 import { calculateDebtRatio, listChartSlices } from '../../src/lib/assets';
+import { plotPoints } from '../../src/lib/lineChart';
 import { formatCompactKrw, formatDecimal } from '../../src/lib/money';
 
 describe('listChartSlices', () => {
@@ -43,4 +44,25 @@ it.each([
   ['-1234.5678', '−1,234.5678'],
 ])('formatDecimal formats %s as %s', (decimal, expected) => {
   expect(formatDecimal(decimal)).toBe(expected);
+});
+
+describe('plotPoints', () => {
+  const area = { width: 110, height: 50, inset: 5 };
+
+  function createPoints(...amountsKrw: string[]) {
+    const dates = ['2027-01-01', '2027-01-02', '2027-01-05'];
+    return amountsKrw.map((netWorthKrw, index) => ({ date: dates[index], netWorthKrw }));
+  }
+
+  it('scales negative values between their extremes, spaced by date', () => {
+    expect(plotPoints(createPoints('-300', '-100', '100'), area)).toEqual([
+      { x: 5, y: 45 },
+      { x: 30, y: 25 },
+      { x: 105, y: 5 },
+    ]);
+  });
+
+  it('draws a flat history at half height', () => {
+    expect(plotPoints(createPoints('7', '7'), area).map(({ y }) => y)).toEqual([25, 25]);
+  });
 });

@@ -2,21 +2,25 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { Asset } from '../../src/assets/asset.entity.js';
+import { getToday } from '../../src/common/dates.js';
 import { Connection } from '../../src/connections/connection.entity.js';
 import { DeletionRequest } from '../../src/deletion-requests/deletion-request.entity.js';
 import { ScheduleItem } from '../../src/schedule/schedule-item.entity.js';
 import { User } from '../../src/users/user.entity.js';
 import type { FakeServer } from '../fake-server/create-fake-server.js';
 import { getRelativeDate } from '../fixtures/history.js';
+import { addNetWorthHistory } from '../fixtures/net-worth-history.js';
 import { addSampleAssets, linkInstitutions } from '../fixtures/sample-assets.js';
 import { getUserId } from './member-lookup.js';
 
 const linkSchema = z.object({ pin: z.string(), institutionCodes: z.array(z.string()) });
 const consentSchema = z.object({ institutionCode: z.string(), remainingDayCount: z.int() });
+const historySchema = z.object({ dayCount: z.int() });
+const contributionSchema = z.object({ ci: z.string(), amountKrw: z.string() });
 const birthDateSchema = z.object({ birthDate: z.iso.date() });
 
 /** Lets a test in another process arrange and inspect a member's assets. Each route takes the member's `ci`. */
-export function addAssetControlRoutes({ server }: FakeServer, getApp: () => INestApplicationContext): void {
+export function addAssetControlRoutes({ server, state }: FakeServer, getApp: () => INestApplicationContext): void {
   server.post('/test/connections', async ({ body }) => {
     const { pin, institutionCodes } = linkSchema.parse(body);
     await linkInstitutions(getApp(), { userId: await getUserId(getApp(), body), pin }, institutionCodes);
@@ -34,6 +38,20 @@ export function addAssetControlRoutes({ server }: FakeServer, getApp: () => INes
 
   server.post('/test/sample-assets', async ({ body }) => {
     await addSampleAssets(getApp(), await getUserId(getApp(), body));
+    return {};
+  });
+
+  server.post('/test/net-worth-history', async ({ body }) => {
+    await addNetWorthHistory(getApp(), await getUserId(getApp(), body), historySchema.parse(body).dayCount);
+    return {};
+  });
+
+  server.post('/test/yearly-contributions', ({ body }) => {
+    const { ci, amountKrw } = contributionSchema.parse(body);
+    const pensions = state.customersByCi[ci]?.contracts.filter(({ contract }) => contract.type === 'pension') ?? [];
+    for (const { contract } of pensions) {
+      contract.terms.yearlyContribution = { year: Number(getToday().slice(0, 4)), amountKrw };
+    }
     return {};
   });
 

@@ -6,14 +6,17 @@ import type { Contract } from './contract.entity.js';
 /** Statutory, per person and calendar year, across all pension contracts. */
 const YEARLY_CONTRIBUTION_LIMIT_KRW = new Big(18_000_000);
 
-export function calculateYearlyRemainderKrw(pensions: Contract[]): Big {
+export function sumYearlyContributionsKrw(pensions: Contract[]): Big {
   const currentYear = Number(getToday().slice(0, 4));
-  const contributedKrw = sumKrw(
+  return sumKrw(
     pensions.map(({ terms }) =>
       terms.yearlyContribution?.year === currentYear ? terms.yearlyContribution.amountKrw : '0',
     ),
   );
-  return YEARLY_CONTRIBUTION_LIMIT_KRW.minus(contributedKrw);
+}
+
+export function calculateYearlyRemainderKrw(pensions: Contract[]): Big {
+  return YEARLY_CONTRIBUTION_LIMIT_KRW.minus(sumYearlyContributionsKrw(pensions));
 }
 
 /** The monthly contribution of a further pension must fit beside the installments of `pensions`, and once into this year. */

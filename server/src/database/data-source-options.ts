@@ -20,6 +20,7 @@ import { DeletionRequest } from '../deletion-requests/deletion-request.entity.js
 import { ExchangeRate } from '../exchange-rates/exchange-rate.entity.js';
 import { StoredFile } from '../files/stored-file.entity.js';
 import { IrpApplication } from '../irp/irp-application.entity.js';
+import { NetWorthSnapshot } from '../net-worth/net-worth-snapshot.entity.js';
 import { Notification } from '../notifications/notification.entity.js';
 import { AccountVerification } from '../payment-accounts/account-verification.entity.js';
 import { PaymentAccount } from '../payment-accounts/payment-account.entity.js';
@@ -36,6 +37,7 @@ import { RefreshToken } from '../sessions/refresh-token.entity.js';
 import { Session } from '../sessions/session.entity.js';
 import { StaffAccount } from '../staff/staff-account.entity.js';
 import { StaffSession } from '../staff/staff-session.entity.js';
+import { TaxProfile } from '../tax-credit/tax-profile.entity.js';
 import { Transaction } from '../transactions/transaction.entity.js';
 import { User } from '../users/user.entity.js';
 import { VerificationCode } from '../verification-codes/verification-code.entity.js';
@@ -77,6 +79,7 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       ExchangeRate,
       IrpApplication,
       LoginRecord,
+      NetWorthSnapshot,
       Notification,
       NotificationPref,
       PaymentAccount,
@@ -92,6 +95,7 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       StaffAccount,
       StaffSession,
       StoredFile,
+      TaxProfile,
       Transaction,
       User,
       VerificationCode,

@@ -7,9 +7,11 @@ import { ContractsService } from '../contracts/contracts.service.js';
 import { BookmarksService } from '../culture/bookmarks.service.js';
 import { NotificationPrefsService } from '../culture/notification-prefs.service.js';
 import { IrpFilingService } from '../irp/irp-filing.service.js';
+import { SnapshotsService } from '../net-worth/snapshots.service.js';
 import { ProfilePhotosService } from '../profile-photos/profile-photos.service.js';
 import { RetirementService } from '../retirement/retirement.service.js';
 import { ScheduleItemsService } from '../schedule/schedule-items.service.js';
+import { TaxCreditService } from '../tax-credit/tax-credit.service.js';
 
 /** The one list of what a data deletion removes. */
 @Injectable()
@@ -19,6 +21,8 @@ export class PersonalDataService {
     private readonly connectionsService: ConnectionsService,
     private readonly assetsService: AssetsService,
     private readonly scheduleItemsService: ScheduleItemsService,
+    private readonly snapshotsService: SnapshotsService,
+    private readonly taxCreditService: TaxCreditService,
     private readonly retirementService: RetirementService,
     private readonly photosService: ProfilePhotosService,
     private readonly bookmarksService: BookmarksService,
@@ -31,6 +35,8 @@ export class PersonalDataService {
     await this.connectionsService.deleteConnections(manager, { userId });
     await this.assetsService.deleteAssets(manager, userId);
     await this.scheduleItemsService.deleteItems(manager, userId);
+    await this.snapshotsService.deleteSnapshots(manager, userId);
+    await this.taxCreditService.deleteProfile(manager, userId);
     await this.retirementService.deletePlan(manager, userId);
     await this.photosService.deletePhoto(userId, manager);
     await this.bookmarksService.deleteBookmarks(manager, userId);

@@ -1,7 +1,7 @@
-import { Controller, Get } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
-import { AssetOverviewDto } from './dto/net-worth.dto.js';
+import { AssetOverviewDto, HistoryQueryDto, NetWorthHistoryDto } from './dto/net-worth.dto.js';
 import { NetWorthService } from './net-worth.service.js';
 
 @Controller('assets')
@@ -12,5 +12,11 @@ export class NetWorthController {
   @ZodResponse({ status: 200, type: AssetOverviewDto })
   getOverview(@CurrentUserId() userId: string): Promise<AssetOverviewDto> {
     return this.netWorthService.getOverview(userId);
+  }
+
+  @Get('history')
+  @ZodResponse({ status: 200, type: NetWorthHistoryDto })
+  getHistory(@CurrentUserId() userId: string, @Query() { range }: HistoryQueryDto): Promise<NetWorthHistoryDto> {
+    return this.netWorthService.getHistory(userId, range);
   }
 }

@@ -2,12 +2,15 @@ import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
 import { AssetsService } from '../assets/assets.service.js';
 import type { AssetDto } from '../assets/dto/asset.dto.js';
+import { getToday } from '../common/dates.js';
 import { ConnectionsService } from '../connections/connections.service.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { ProfilePhotosService } from '../profile-photos/profile-photos.service.js';
 import { mapContractsToAssets } from './contract-assets.js';
-import type { AssetOverviewDto } from './dto/net-worth.dto.js';
+import type { AssetOverviewDto, HistoryRange, NetWorthHistory } from './dto/net-worth.dto.js';
+import { buildHistory } from './history.js';
 import { calculateTotals } from './net-worth.js';
+import { SnapshotsService } from './snapshots.service.js';
 
 @Injectable()
 export class NetWorthService {
@@ -16,17 +19,22 @@ export class NetWorthService {
     private readonly assetsService: AssetsService,
     private readonly connectionsService: ConnectionsService,
     private readonly photosService: ProfilePhotosService,
+    private readonly snapshotsService: SnapshotsService,
   ) {}
 
   async getOverview(userId: string): Promise<AssetOverviewDto> {
     // Read first, so that a connection which shows as synced has its assets among the items.
     const connections = await this.connectionsService.listConnections(userId);
-    const [{ items, areContractsIncluded }, photoId] = await Promise.all([
+    const today = getToday();
+    const [{ items, areContractsIncluded }, photoId, snapshots] = await Promise.all([
       this.listItems(userId),
       this.photosService.findPhotoId(userId),
+      this.snapshotsService.listSnapshots(userId, 'month', today),
     ]);
+    const totals = calculateTotals(items);
     return {
-      ...calculateTotals(items),
+      ...totals,
+      monthHistory: buildHistory('month', snapshots, { date: today, netWorthKrw: totals.netWorthKrw }),
       items,
       connections: connections.items.map((connection) => ({
         ...connection,
@@ -36,6 +44,15 @@ export class NetWorthService {
       photoId,
       calculatedAt: new Date().toISOString(),
     };
+  }
+
+  async getHistory(userId: string, range: HistoryRange): Promise<NetWorthHistory> {
+    const today = getToday();
+    const [{ items }, snapshots] = await Promise.all([
+      this.listItems(userId),
+      this.snapshotsService.listSnapshots(userId, range, today),
+    ]);
+    return buildHistory(range, snapshots, { date: today, netWorthKrw: calculateTotals(items).netWorthKrw });
   }
 
   async listItems(userId: string): Promise<Pick<AssetOverviewDto, 'items' | 'areContractsIncluded'>> {

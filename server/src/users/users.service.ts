@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, Repository } from 'typeorm';
+import { type EntityManager, MoreThan, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { isUniqueViolation } from '../database/unique-violation.js';
@@ -32,6 +32,17 @@ export class UsersService {
       phoneHash: this.cryptoService.computeHmac(phone),
       memberType: 'member',
     });
+  }
+
+  /** One page of the open accounts, in the order of their ids. */
+  async listMemberIds(afterId: string | undefined, limit: number): Promise<string[]> {
+    const users = await this.users.find({
+      select: { id: true },
+      where: { memberType: 'member', ...(afterId && { id: MoreThan(afterId) }) },
+      order: { id: 'ASC' },
+      take: limit,
+    });
+    return users.map(({ id }) => id);
   }
 
   async getCi(userId: string): Promise<string> {

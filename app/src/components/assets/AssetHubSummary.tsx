@@ -8,10 +8,10 @@ import { Card } from '../shared/Card';
 import { StatusView } from '../shared/StatusView';
 import { AssetActions } from './AssetActions';
 import { CategoryChartCard } from './CategoryChartCard';
+import { HistoryCard } from './HistoryCard';
 import { MissingContractsBanner } from './MissingContractsBanner';
 import { NetWorthCard } from './NetWorthCard';
 import { PlanningCard } from './PlanningCard';
-import { ProfilePhotoButton } from './ProfilePhotoButton';
 
 interface AssetHubSummaryProps {
   overview: AssetOverview;
@@ -30,12 +30,12 @@ export function AssetHubSummary({
   onAddAsset,
 }: AssetHubSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { items, connections, areContractsIncluded } = overview;
+  const { items, connections, monthHistory, areContractsIncluded } = overview;
   return (
     <>
       <OfflineBanner updatedAt={overview.calculatedAt} />
       {!areContractsIncluded && <MissingContractsBanner />}
-      <NetWorthCard overview={overview} trailing={<ProfilePhotoButton photoId={overview.photoId} />} />
+      <NetWorthCard overview={overview} />
       {slices.length > 0 && (
         <CategoryChartCard
           assetsKrw={overview.assetsKrw}
@@ -57,6 +57,7 @@ export function AssetHubSummary({
       {!selectedSlice && (
         <>
           <AssetActions onAddAsset={onAddAsset} />
+          {(items.length > 0 || monthHistory.change) && <HistoryCard monthHistory={monthHistory} />}
           {connections.length > 0 && <ConnectionsCard connections={connections} />}
           <PlanningCard />
         </>

@@ -5,39 +5,32 @@ import type { AssetOverview } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { calculateDebtRatio } from '../../lib/assets';
-import { groupDigits } from '../../lib/money';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
-import { DisplayAmount } from '../shared/DisplayAmount';
 import { HeaderCard } from '../shared/HeaderCard';
 import { SplitRow } from '../shared/SplitRow';
+import { HideAmountsButton } from './HideAmountsButton';
+import { NetWorthAmount } from './NetWorthAmount';
+import { ProfilePhotoButton } from './ProfilePhotoButton';
 
-interface NetWorthCardProps {
-  overview: AssetOverview;
-  /** Shown opposite the title. */
-  trailing: ReactNode;
-}
-
-export function NetWorthCard({ overview, trailing }: NetWorthCardProps): ReactNode {
+export function NetWorthCard({ overview }: { overview: AssetOverview }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
-  const { netWorthKrw, assetsKrw, debtsKrw, areContractsIncluded } = overview;
+  const { assetsKrw, debtsKrw, photoId } = overview;
   return (
     <HeaderCard>
       <SplitRow>
         <AppText variant="secondary" weight="semibold" color="onSurfaceVariant">
           {t('assets.netWorth')}
         </AppText>
-        {trailing}
+        <View style={styles.buttons}>
+          <HideAmountsButton />
+          <ProfilePhotoButton photoId={photoId} />
+        </View>
       </SplitRow>
-      <DisplayAmount groupedDigits={groupDigits(netWorthKrw)} />
-      {!areContractsIncluded && (
-        <AppText variant="caption" color="warning">
-          {t('assets.contractsMissing.caption')}
-        </AppText>
-      )}
+      <NetWorthAmount overview={overview} />
       <SplitRow style={styles.totals}>
         <Total label={t('assets.totalAssets')} amountKrw={assetsKrw} />
         <Total label={t('assets.totalDebts')} amountKrw={debtsKrw} align={isCompact ? undefined : 'right'} />
@@ -76,6 +69,7 @@ function DebtBar({ debtRatio }: { debtRatio: number | null }): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   totals: { marginTop: spacing.sm },
   total: { flexGrow: 1, flexShrink: 1 },
   bar: { flexDirection: 'row', gap: spacing.xxs, height: 8, overflow: 'hidden', borderRadius: radius.pill },

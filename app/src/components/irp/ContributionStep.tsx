@@ -9,6 +9,7 @@ import { AmountEntryStep } from '../payments/AmountEntryStep';
 import { AppText } from '../shared/AppText';
 import { ErrorText } from '../shared/ErrorText';
 import type { StepHeader } from '../shared/StepScreen';
+import { TaxCreditPreview } from '../tax-credit/TaxCreditPreview';
 
 const INCREMENTS_KRW = ['10000', '50000', '100000'];
 
@@ -67,11 +68,14 @@ function ContributionFeedback({
     return <ErrorText message={message} align="center" />;
   }
   return (
-    <AppText variant="secondary" color="onSurfaceVariant" align="center">
-      {t('irp.contribution.total', {
-        monthly: formatAmount(amountKrw),
-        yearly: formatAmount(calculateYearlyKrw(amountKrw)),
-      })}
-    </AppText>
+    <>
+      <AppText variant="secondary" color="onSurfaceVariant" align="center">
+        {t('irp.contribution.total', {
+          monthly: formatAmount(amountKrw),
+          yearly: formatAmount(calculateYearlyKrw(amountKrw)),
+        })}
+      </AppText>
+      <TaxCreditPreview monthlyKrw={amountKrw} />
+    </>
   );
 }

@@ -11,6 +11,7 @@ import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
 import { Screen } from '../shared/Screen';
 import { StatusView } from '../shared/StatusView';
+import { TaxCreditCard } from '../tax-credit/TaxCreditCard';
 
 const FACTS = [
   { name: 'taxCredit', icon: 'receipt' },
@@ -51,6 +52,7 @@ export function IrpIntroduction({ maxMonthlyKrw }: { maxMonthlyKrw: string }): R
           />
         ))}
       </Card>
+      <TaxCreditCard />
     </Screen>
   );
 }

@@ -12,15 +12,16 @@ const INCREMENTS_KRW = ['10000', '100000', '1000000'];
 interface AmountStepProps {
   contract: Contract;
   kind: Exclude<PaymentKind, 'premium'>;
+  initialAmountKrw?: string;
   /** Absent while it loads; the member can already type. */
   limit?: AmountLimit;
   onSubmit: (amountKrw: string) => void;
 }
 
-export function AmountStep({ contract, kind, limit, onSubmit }: AmountStepProps): ReactNode {
+export function AmountStep({ contract, kind, initialAmountKrw = '', limit, onSubmit }: AmountStepProps): ReactNode {
   const { t } = useTranslation();
   const { formatKrw, formatProductName } = useFormatters();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialAmountKrw);
   const maxAmountKrw = limit?.maxAmountKrw ?? null;
   const amount = parseAmount(text, maxAmountKrw);
 

@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
-  selectedValue: Value;
+  selectedValue: Value | null;
   onSelect: (value: Value) => void;
 }
 

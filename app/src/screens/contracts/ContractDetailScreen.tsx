@@ -8,6 +8,7 @@ import { ContractActions } from '../../components/contracts/ContractActions';
 import { ContractHeaderCard } from '../../components/contracts/ContractHeaderCard';
 import { ContractLoader } from '../../components/contracts/ContractLoader';
 import { ContractTerms } from '../../components/contracts/ContractTerms';
+import { PensionTaxCredit } from '../../components/contracts/PensionTaxCredit';
 import { Banner } from '../../components/shared/Banner';
 import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
@@ -47,6 +48,7 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
       {contract.isRetained && (
         <Banner icon="archive" title={t('deletion.keptUnderLaw')} message={t('deletion.retainedContract')} />
       )}
+      <PensionTaxCredit contract={contract} />
       <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
         {(detail) => (
           <>

@@ -9,7 +9,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 
 export function PaymentAmountScreen({ route, navigation }: RootScreenProps<'PaymentAmount'>): ReactNode {
   const { t } = useTranslation();
-  const { contractId, kind } = route.params;
+  const { contractId, kind, initialAmountKrw } = route.params;
   const { data: limit, error, refetch } = useAmountLimit(contractId, kind);
   return (
     <ContractLoader contractId={contractId}>
@@ -22,6 +22,7 @@ export function PaymentAmountScreen({ route, navigation }: RootScreenProps<'Paym
           <AmountStep
             contract={contract}
             kind={kind}
+            initialAmountKrw={initialAmountKrw}
             limit={limit}
             onSubmit={(amountKrw) => navigation.navigate('PaymentConfirm', { contractId, kind, amountKrw })}
           />

@@ -20,6 +20,14 @@ export const assets = {
     other: 'Other',
   },
   chart: { filter: 'Show one category', remainder: 'The rest', showAll: 'Show all assets' },
+  showAmounts: 'Show amounts',
+  history: {
+    title: 'Net worth over time',
+    empty: 'We record your net worth each night, and show how it changes from the next day.',
+    ranges: { month: '1 month', quarter: '3 months', year: '1 year', all: 'All' },
+    since: { month: 'since last month', quarter: 'in 3 months', year: 'in a year', date: 'since {{date}}' },
+    summary: 'Net worth chart, from {{startAmount}} on {{startDate}} to {{endAmount}} on {{endDate}}',
+  },
   planning: { schedule: 'Premiums, bills and your own dates', retirement: 'See how far your savings go' },
   empty: {
     title: 'See all you own in one place',

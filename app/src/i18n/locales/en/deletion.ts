@@ -18,7 +18,7 @@ export const deletion = {
   removedTitle: 'Removed',
   removed: {
     account: { title: 'Sign-in methods and devices', detail: 'Certificates, OTP and security card too' },
-    assets: { title: 'Assets and linked institutions', detail: 'Every consent is withdrawn at once' },
+    assets: { title: 'Assets, their history and linked institutions', detail: 'Every consent is withdrawn at once' },
     plans: { title: 'Schedule and retirement plan', detail: 'Everything you entered' },
     photos: { title: 'Photos and bookmarks', detail: 'Your profile photo and saved items' },
     drafts: { title: 'Drafts and their files', detail: 'Unsent claims and IRP applications' },

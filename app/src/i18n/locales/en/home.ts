@@ -3,6 +3,7 @@ export const home = {
   greetingWithoutName: 'Hello',
   netWorthFailed: 'We couldn’t load your net worth.',
   openAssets: 'Net worth {{amount}}. See your assets',
+  openAssetsWithChange: 'Net worth {{amount}}, {{change}} {{period}}. See your assets',
   addAsset: 'Add asset',
   groupCount: '{{group}}, {{contractCount}}',
   emptyMessage: 'When you take out an Ondam policy, pension, loan or fund, it appears here by itself.',

@@ -26,6 +26,7 @@ import { security } from './security';
 import { securityDevices } from './securityDevices';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { taxCredit } from './taxCredit';
 import { terms } from './terms';
 
 export const en = {
@@ -57,6 +58,7 @@ export const en = {
   securityDevices,
   settings,
   signIn,
+  taxCredit,
   terms,
 };
 

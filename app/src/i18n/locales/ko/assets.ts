@@ -22,6 +22,14 @@ export const assets: Translation['assets'] = {
     other: '기타',
   },
   chart: { filter: '종류별로 보기', remainder: '그 외', showAll: '전체 자산 보기' },
+  showAmounts: '금액 보기',
+  history: {
+    title: '순자산 변화',
+    empty: '매일 밤 기록해서 다음 날부터 변화를 보여 드려요.',
+    ranges: { month: '1개월', quarter: '3개월', year: '1년', all: '전체' },
+    since: { month: '지난달보다', quarter: '3개월 전보다', year: '1년 전보다', date: '{{date}}보다' },
+    summary: '순자산 그래프. {{startDate}} {{startAmount}}에서 {{endDate}} {{endAmount}}까지',
+  },
   planning: { schedule: '보험료부터 경조사까지 한눈에', retirement: '지금 모은 돈으로 충분할까요?' },
   empty: {
     title: '흩어진 자산을 한곳에 모아 보세요',

@@ -20,7 +20,7 @@ export const deletion: Translation['deletion'] = {
   removedTitle: '삭제하는 정보',
   removed: {
     account: { title: '로그인 수단과 기기', detail: '인증서, OTP, 보안카드 포함' },
-    assets: { title: '자산 정보와 기관 연결', detail: '모든 동의를 바로 철회해요' },
+    assets: { title: '자산 정보와 기록, 기관 연결', detail: '모든 동의를 바로 철회해요' },
     plans: { title: '금융 일정과 은퇴 계획', detail: '직접 입력한 내용 전부' },
     photos: { title: '사진과 북마크', detail: '프로필 사진과 저장한 콘텐츠' },
     drafts: { title: '작성 중인 신청과 첨부 파일', detail: '제출하지 않은 보험금 청구와 IRP 신청' },

@@ -5,6 +5,7 @@ export const home: Translation['home'] = {
   greetingWithoutName: '안녕하세요',
   netWorthFailed: '순자산을 불러오지 못했어요.',
   openAssets: '순자산 {{amount}}. 자산 보기',
+  openAssetsWithChange: '순자산 {{amount}}, {{period}} {{change}}. 자산 보기',
   addAsset: '자산 추가',
   groupCount: '{{group}} {{contractCount}}건',
   emptyMessage: '온담의 보험, 퇴직연금, 대출, 펀드에 가입하면 여기에 자동으로 나타나요.',

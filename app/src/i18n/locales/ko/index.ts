@@ -27,6 +27,7 @@ import { security } from './security';
 import { securityDevices } from './securityDevices';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { taxCredit } from './taxCredit';
 import { terms } from './terms';
 
 export const ko: Translation = {
@@ -58,5 +59,6 @@ export const ko: Translation = {
   securityDevices,
   settings,
   signIn,
+  taxCredit,
   terms,
 };

@@ -1,0 +1,36 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { CONTRACTS_KEY } from './contracts';
+import { readData } from './http/apiClient';
+import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
+import type { SalaryBand, TaxCredit, TaxCreditPreview } from './types';
+import { reloadAfterWrite } from './writes';
+
+const TAX_CREDIT_KEY = [...CONTRACTS_KEY, 'taxCredit'];
+
+export function useTaxCredit(): UseQueryResult<TaxCredit> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    ...OFFLINE_QUERY_OPTIONS,
+    queryKey: TAX_CREDIT_KEY,
+    queryFn: () => readData(memberApi.GET('/tax-credit')),
+  });
+}
+
+/** Null sends no request. */
+export function useTaxCreditPreview(monthlyKrw: string | null): UseQueryResult<TaxCreditPreview> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    ...UNCACHED_QUERY_OPTIONS,
+    queryKey: [...TAX_CREDIT_KEY, 'preview', monthlyKrw],
+    queryFn: monthlyKrw ? () => readData(memberApi.POST('/tax-credit/preview', { body: { monthlyKrw } })) : skipToken,
+  });
+}
+
+export function useSaveSalaryBand(): (salaryBand: SalaryBand) => Promise<void> {
+  const { memberApi, queryClient } = useRuntime();
+  return (salaryBand) =>
+    reloadAfterWrite(readData(memberApi.PUT('/tax-credit/salary-band', { body: { salaryBand } })), () =>
+      queryClient.invalidateQueries({ queryKey: TAX_CREDIT_KEY }),
+    );
+}

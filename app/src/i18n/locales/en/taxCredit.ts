@@ -1,0 +1,15 @@
+export const taxCredit = {
+  title: 'Estimated {{year}} tax credit',
+  progress: '{{contributed}} contributed · Limit {{limit}}',
+  additional: '{{amount}} more adds {{credit}}',
+  contribute: 'Contribute {{amount}}',
+  limitReached: 'You’ve reached this year’s limit. More adds no credit.',
+  salary: 'Your yearly salary',
+  salaryBands: { lower: 'Up to ₩55M', higher: 'Over ₩55M' },
+  rate: 'Estimated at {{ratePct}}%.',
+  defaultRate: 'Estimated at {{ratePct}}% until you choose.',
+  disclaimer: 'Only Ondam pensions are counted, and the credit can’t exceed the tax you owe.',
+  preview: 'From this month, that adds about {{credit}} to this year’s tax credit',
+  previewWithoutCredit: 'Your other pensions will use up this year’s tax credit',
+  failed: 'We couldn’t load your tax credit.',
+};

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import { setYearlyContribution } from '../../../dev/testing/assets';
+import { createCustomer, enrollCustomer } from '../../../dev/testing/backend';
+import { launchApp, pressButton, pressControl, storeSignIn } from '../support/app';
+import { createTestDevice } from '../support/testDevice';
+
+async function openPension(contributedKrw: string) {
+  const customer = await createCustomer('full');
+  await setYearlyContribution(customer, contributedKrw);
+  const device = createTestDevice();
+  await storeSignIn(device, await enrollCustomer(customer));
+  await launchApp(device, 'contracts/pension');
+  await pressButton(/Ondam Retirement Pension/);
+}
+
+it('estimates 990,000 on 6,000,000 in the lower band, with 495,000 for 3,000,000 more', async () => {
+  await openPension('6000000');
+
+  await pressControl('tab', 'Up to ₩55M');
+
+  expect(await screen.findByText('₩990,000')).toBeOnTheScreen();
+  expect(screen.getByText('₩3,000,000 more adds ₩495,000')).toBeOnTheScreen();
+});
+
+it('estimates 1,188,000 on 12,000,000 in the higher band, with nothing more to gain', async () => {
+  await openPension('12000000');
+
+  await pressControl('tab', 'Over ₩55M');
+
+  await screen.findByText(/^Estimated at 13\.2%\./);
+  expect(screen.getByText('₩1,188,000')).toBeOnTheScreen();
+  expect(screen.getByText('You’ve reached this year’s limit. More adds no credit.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Contribute ₩/ })).toBeNull();
+});
+
+it('opens Contribute with the amount that reaches the limit', async () => {
+  await openPension('6000000');
+
+  await pressButton('Contribute ₩3,000,000');
+
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('3000000');
+});

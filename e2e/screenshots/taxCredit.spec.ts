@@ -1,0 +1,33 @@
+import { setYearlyContribution } from '../../dev/testing/assets';
+import { createCustomer } from '../../dev/testing/backend';
+import type { AppDriver } from '../support/AppDriver';
+import { matchTemplate, test } from '../support/screenshotTest';
+
+async function openPension(app: AppDriver, contributedKrw: string): Promise<void> {
+  const customer = await createCustomer('full');
+  await setYearlyContribution(customer, contributedKrw);
+  await app.signInCustomer(customer);
+  await app.page.goto('/contracts/pension');
+  await app.getText(/온담 개인형 퇴직연금|Ondam Retirement Pension/).click();
+}
+
+test('tax credit below the limit', async ({ page, app, captureScreen }) => {
+  const { payments, taxCredit } = app.text;
+  await openPension(app, '6000000');
+  await captureScreen('tax-credit-no-band', taxCredit.salary);
+  await page.getByRole('tab', { name: taxCredit.salaryBands.lower }).click();
+  await captureScreen('tax-credit', /990,000/);
+  await app.pressButton(matchTemplate(taxCredit.contribute));
+  await captureScreen('tax-credit-contribute', payments.amount.question.contribution);
+});
+
+test('tax credit at the limit, and failed', async ({ page, app, captureScreen }) => {
+  const { taxCredit } = app.text;
+  await page.route('**/api/tax-credit', (route) => route.fulfill({ status: 500, json: {} }));
+  await openPension(app, '12000000');
+  await captureScreen('tax-credit-error', taxCredit.failed);
+  await page.unroute('**/api/tax-credit');
+  await app.pressButton(app.text.common.retry);
+  await app.scrollToCenter(app.getText(taxCredit.limitReached));
+  await captureScreen('tax-credit-limit-reached', taxCredit.limitReached);
+});

@@ -1,0 +1,19 @@
+import { Column, Entity, ManyToOne, PrimaryColumn } from 'typeorm';
+import { User } from '../users/user.entity.js';
+
+/** A member's net worth at the end of a day. */
+@Entity('net_worth_snapshots')
+export class NetWorthSnapshot {
+  @PrimaryColumn('uuid')
+  userId: string;
+
+  @ManyToOne(() => User)
+  user: User;
+
+  @PrimaryColumn('date')
+  date: string;
+
+  /** Without a precision, because a sum of converted assets can exceed that of `KRW_COLUMN`. */
+  @Column('numeric')
+  netWorthKrw: string;
+}
