@@ -1,4 +1,4 @@
-import { test } from '../support/screenshotTest';
+import { matchTemplate, test } from '../support/screenshotTest';
 
 test('settings', async ({ page, app, captureScreen }) => {
   const { common, settings } = app.text;
@@ -31,7 +31,7 @@ test('payment accounts', async ({ page, app, captureScreen }) => {
 });
 
 test('daily literature', async ({ page, app, captureScreen }) => {
-  const { dailyLiterature } = app.text;
+  const { dailyLiterature, notifications } = app.text;
   const toggle = page.getByRole('switch', { name: dailyLiterature.title });
   await page.goto('/settings?fakes=phone');
   await captureScreen('daily-literature-off', dailyLiterature.off);
@@ -41,5 +41,23 @@ test('daily literature', async ({ page, app, captureScreen }) => {
   await captureScreen('daily-literature-hour', dailyLiterature.timeTitle);
   // The fake's permission is not kept across a reload.
   await page.reload();
-  await captureScreen('daily-literature-blocked', dailyLiterature.blocked);
+  await captureScreen('daily-literature-blocked', notifications.blocked);
+});
+
+test('due-date reminders', async ({ page, app, captureScreen }) => {
+  const { dueReminders, notifications } = app.text;
+  await app.signInOnFakePhone('full');
+  await page.goto('/schedule');
+  await captureScreen('due-reminders-off', dueReminders.off);
+  await page.getByRole('switch', { name: dueReminders.title }).click();
+  await captureScreen('due-reminders-on', matchTemplate(dueReminders.on));
+  // The fake's permission is not kept across a page load.
+  await page.goto('/settings');
+  await captureScreen('due-reminders-blocked', notifications.blocked);
+});
+
+test('due-date reminders in a browser', async ({ page, app, captureScreen }) => {
+  await app.signInNewMember('full');
+  await page.goto('/schedule');
+  await captureScreen('due-reminders-web', app.text.notifications.appOnly);
 });

@@ -1,12 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useRuntime } from '../runtime/RuntimeContext';
+import type { ChannelScheduler } from '../runtime/ChannelScheduler';
 
-/** Whether the system lets the app show the daily literature. Read again on each return to the app. */
-export function useNotificationPermission(): UseQueryResult<boolean> {
-  const { dailyLiteratureScheduler } = useRuntime();
+export const NOTIFICATION_PERMISSION_KEY = ['notificationPermission'];
+
+/** Whether the system lets the app show the notifications of `channel`. Read again on each return to the app. */
+export function useNotificationPermission(channel: ChannelScheduler): UseQueryResult<boolean> {
   return useQuery({
-    queryKey: ['notificationPermission'],
-    queryFn: () => dailyLiteratureScheduler.isPermitted(),
+    queryKey: [...NOTIFICATION_PERMISSION_KEY, channel.channelId],
+    queryFn: () => channel.isPermitted(),
     staleTime: 0,
   });
 }

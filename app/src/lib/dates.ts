@@ -55,6 +55,10 @@ export function getDayOfMonth(date: string): number {
   return new Date(date).getUTCDate();
 }
 
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
 /** The `YYYY-MM` month of `date`. */
 export function getMonth(date: string): string {
   return date.slice(0, 7);

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeletionPolling } from '../api/deletionRequests';
 import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
 import { useDailyLiteratureRefill } from '../hooks/useDailyLiteratureRefill';
+import { useDueReminderSync } from '../hooks/useDueReminderSync';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useAuthState } from '../state/authStore';
 import { useTheme } from '../theme/ThemeContext';
@@ -27,6 +28,7 @@ export function AppNavigation(): ReactNode {
   useConnectionRecovery();
   useDeletionPolling();
   useDailyLiteratureRefill();
+  useDueReminderSync();
 
   useEffect(() => {
     function openPath(path: string): void {

@@ -1,10 +1,8 @@
 import { readData } from '../api/http/apiClient';
 import { getDeliveryTime, getLocalDate, getToday } from '../lib/dates';
 import { resolveLanguage } from '../lib/language';
-import type { NotificationChannel } from '../services/notifications';
+import { ChannelScheduler } from './ChannelScheduler';
 import type { Runtime } from './createRuntime';
-
-const SCHEDULED_DAY_COUNT = 30;
 
 type SchedulerDependencies = Pick<
   Runtime,
@@ -13,23 +11,20 @@ type SchedulerDependencies = Pick<
 
 /** Keeps the phone's scheduled notifications, and the server's NotificationPref, in step with the reader's choice. */
 export class DailyLiteratureScheduler {
+  readonly channel: ChannelScheduler;
   private lastSave: Promise<void> = Promise.resolve();
-  private lastScheduling: Promise<void> = Promise.resolve();
 
-  constructor(private readonly dependencies: SchedulerDependencies) {}
-
-  async isPermitted(): Promise<boolean> {
-    return (await this.dependencies.services.notifications?.isPermitted(this.getChannel())) ?? false;
-  }
-
-  async requestPermission(): Promise<void> {
-    await this.dependencies.services.notifications?.requestPermission(this.getChannel());
+  constructor(private readonly dependencies: SchedulerDependencies) {
+    const { services, i18n } = dependencies;
+    this.channel = new ChannelScheduler(services.notifications, 'daily-literature', () =>
+      i18n.t('dailyLiterature.title'),
+    );
   }
 
   /** Takes effect at once, also offline. */
   async changePref(change: { isEnabled: boolean } | { sendHour: number }): Promise<void> {
     void this.dependencies.dailyLiteratureStore.setState(change);
-    await this.scheduleInTurn();
+    await this.channel.runSerially(() => this.scheduleNotifications());
     await this.refill();
   }
 
@@ -39,12 +34,8 @@ export class DailyLiteratureScheduler {
     this.lastSave = this.lastSave.then(() => this.savePref()).catch(() => undefined);
     if (store.getState().isEnabled) {
       await this.loadPieces().catch(() => store.setState({ hasLoadFailed: true }));
-      await this.scheduleInTurn();
+      await this.channel.runSerially(() => this.scheduleNotifications());
     }
-  }
-
-  private getChannel(): NotificationChannel {
-    return { id: 'daily-literature', name: this.dependencies.i18n.t('dailyLiterature.title') };
   }
 
   private async loadPieces(): Promise<void> {
@@ -57,22 +48,14 @@ export class DailyLiteratureScheduler {
     void store.setState({ pieces: [...earlierPieces, ...items], hasLoadFailed: false });
   }
 
-  /** Overlapping runs could otherwise schedule again what a later one has canceled. */
-  private scheduleInTurn(): Promise<void> {
-    const scheduling = this.lastScheduling.then(() => this.scheduleNotifications());
-    this.lastScheduling = scheduling.catch(() => undefined);
-    return scheduling;
-  }
-
   private async scheduleNotifications(): Promise<void> {
-    const { services, i18n, dailyLiteratureStore: store } = this.dependencies;
-    const isPermitted = await this.isPermitted();
+    const { i18n, dailyLiteratureStore: store } = this.dependencies;
     const { isEnabled, sendHour, pieces, deliveryTimesByDate } = store.getState();
     // A day whose notification has arrived gets no second one when the hour moves later.
     const deliveredEntries = Object.entries(deliveryTimesByDate).filter(
       ([date, time]) => time <= Date.now() && pieces.some((piece) => piece.date === date),
     );
-    const notifications = (isEnabled && isPermitted ? pieces : [])
+    const candidates = (isEnabled ? pieces : [])
       .filter(({ date }) => !deliveredEntries.some(([deliveredDate]) => deliveredDate === date))
       .map(({ id, date, title, firstLine }) => ({
         key: date,
@@ -80,13 +63,10 @@ export class DailyLiteratureScheduler {
         body: firstLine,
         deliveryTime: getDeliveryTime(date, sendHour),
         path: `/culture/${id}`,
-      }))
-      .filter(({ deliveryTime }) => deliveryTime > Date.now())
-      .slice(0, SCHEDULED_DAY_COUNT);
+      }));
 
-    // Android's alarms are inexact, so one that is due may not have arrived yet.
     const dueDates = isEnabled ? deliveredEntries.map(([date]) => date) : [];
-    await services.notifications?.replaceScheduled(this.getChannel(), notifications, dueDates);
+    const notifications = await this.channel.replaceScheduled(candidates, dueDates);
     const scheduledEntries = notifications.map(({ key, deliveryTime }) => [key, deliveryTime] as const);
     void store.setState({ deliveryTimesByDate: Object.fromEntries([...deliveredEntries, ...scheduledEntries]) });
   }

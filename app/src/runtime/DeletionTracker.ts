@@ -7,7 +7,13 @@ export const DELETION_REQUESTS_KEY = ['deletionRequests'];
 
 type TrackerDependencies = Pick<
   Runtime,
-  'services' | 'queryClient' | 'credentials' | 'certificateStorage' | 'preferencesStore' | 'deletionStore'
+  | 'services'
+  | 'queryClient'
+  | 'credentials'
+  | 'certificateStorage'
+  | 'preferencesStore'
+  | 'deletionStore'
+  | 'dueRemindersStore'
 > & { offlineCache: OfflineCache };
 
 /** Repeats on this device what a deletion request does on the server. */
@@ -40,9 +46,10 @@ export class DeletionTracker {
 
   /** Erases what a sign-out keeps for the next sign-in. */
   async eraseCredentials(userId: string): Promise<void> {
-    const { services, credentials, certificateStorage, preferencesStore } = this.dependencies;
+    const { services, credentials, certificateStorage, preferencesStore, dueRemindersStore } = this.dependencies;
     await Promise.allSettled([
       preferencesStore.setState({ lastSignInMethod: null, isBiometricsEnabled: false }),
+      dueRemindersStore.setState({ enabledUserId: null }),
       credentials.eraseDeviceRegistration(),
       credentials.eraseDeviceToken(),
       credentials.eraseOtp(userId),

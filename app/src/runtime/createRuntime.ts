@@ -10,12 +10,14 @@ import { type AuthStore, createAuthStore } from '../state/authStore';
 import { type ConnectionStore, createConnectionStore } from '../state/connectionStore';
 import { createDailyLiteratureStore, type DailyLiteratureStore } from '../state/dailyLiteratureStore';
 import { createDeletionStore, type DeletionStore } from '../state/deletionStore';
+import { createDueRemindersStore, type DueRemindersStore } from '../state/dueRemindersStore';
 import { createLaunchStore, type LaunchStore } from '../state/launchStore';
 import { createPreferencesStore, type PreferencesStore } from '../state/preferencesStore';
 import { CertificateStorage } from './CertificateStorage';
 import { CredentialStorage } from './CredentialStorage';
 import { DailyLiteratureScheduler } from './DailyLiteratureScheduler';
 import { DeletionTracker } from './DeletionTracker';
+import { DueReminderScheduler } from './DueReminderScheduler';
 import { IdempotencyKeys } from './IdempotencyKeys';
 import { OfflineCache } from './OfflineCache';
 import { PickerRecovery } from './PickerRecovery';
@@ -52,6 +54,8 @@ export interface Runtime {
   deletionStore: DeletionStore;
   dailyLiteratureScheduler: DailyLiteratureScheduler;
   dailyLiteratureStore: DailyLiteratureStore;
+  dueReminderScheduler: DueReminderScheduler;
+  dueRemindersStore: DueRemindersStore;
   launchStore: LaunchStore;
   authStore: AuthStore;
   connectionStore: ConnectionStore;
@@ -71,6 +75,7 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
   const preferencesStore = createPreferencesStore(services.plainStorage);
   const deletionStore = createDeletionStore(services.plainStorage);
   const dailyLiteratureStore = createDailyLiteratureStore(services.plainStorage);
+  const dueRemindersStore = createDueRemindersStore(services.plainStorage);
   const i18n = createI18n(preferencesStore, services.deviceInfo);
   const queryClient = createQueryClient();
 
@@ -88,6 +93,7 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
     certificateStorage,
     preferencesStore,
     deletionStore,
+    dueRemindersStore,
   });
   const sessionManager = new SessionManager({
     transport,
@@ -113,6 +119,7 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
       preferencesStore.persist.rehydrate(),
       deletionStore.persist.rehydrate(),
       dailyLiteratureStore.persist.rehydrate(),
+      dueRemindersStore.persist.rehydrate(),
       new PublicCache(services, queryClient).openCache(),
       sessionManager.restoreSession(),
       runLaunchCheck({ services, publicApi, credentials, launchStore }),
@@ -149,6 +156,8 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
       i18n,
     }),
     dailyLiteratureStore,
+    dueReminderScheduler: new DueReminderScheduler({ services, i18n }),
+    dueRemindersStore,
     i18n,
     restoration: restoreState(),
   };

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addSampleAssets, getPersonalData } from '../../../dev/testing/assets';
 import { PIN, runJobs } from '../../../dev/testing/backend';
-import { pressButton, pressControl, pressDigits } from '../support/app';
+import { pressButton, pressControl, pressDigits, toggleSwitch } from '../support/app';
 import { acceptTerms, createPin, launchAsMember, verifyIdentity } from '../support/journeys';
 
 it('check 12: a deletion request removes the asset and the schedule item', async () => {
@@ -21,6 +21,23 @@ it('check 12: a deletion request removes the asset and the schedule item', async
     scheduleItemCount: 0,
     deletionStates: ['done'],
   });
+});
+
+it('cancels the reminders of deleted schedule items', async () => {
+  const { customer, device } = await launchAsMember('empty', 'settings');
+  await addSampleAssets(customer);
+  await toggleSwitch('Due-date reminders');
+  await waitFor(() => expect(device.notifications.scheduled).not.toEqual([]));
+  await pressButton(/^Security/);
+  await pressButton('Request data deletion');
+  await pressButton('Delete my data');
+
+  await pressDigits(PIN);
+  await screen.findByText('Request received');
+  await runJobs(customer);
+
+  await screen.findByText('Your data is deleted');
+  await waitFor(() => expect(device.notifications.scheduled).toEqual([]));
 });
 
 it('lets a person join again on the device where they closed their account', async () => {

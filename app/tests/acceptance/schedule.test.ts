@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { fillField, pressButton, pressControl } from '../support/app';
+import { screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl, toggleSwitch } from '../support/app';
 import { launchAsMember } from '../support/journeys';
 
 /** Adds "Rent" on the next January 31, and leaves the calendar on the February after it. */
@@ -40,4 +40,18 @@ it('changes every repeat and keeps the 31st when a later repeat is edited', asyn
   await pressButton('Next month');
   expect(await screen.findByLabelText(/Mar 31, .*Added by you$/)).toBeOnTheScreen();
   expect(screen.getByText('Total ₩750,000')).toBeOnTheScreen();
+});
+
+it('schedules the reminders of an item that is added', async () => {
+  const { device } = await launchAsMember('empty', 'schedule');
+  await toggleSwitch('Due-date reminders');
+  await pressButton('Next month');
+  await pressButton('Next month');
+  await pressButton('Add schedule');
+  await fillField('Title', 'Rent');
+  await fillField('Amount (optional)', '700000');
+
+  await pressButton('Save');
+
+  await waitFor(() => expect(device.notifications.scheduled).toMatchObject([{ title: 'Due tomorrow' }]));
 });

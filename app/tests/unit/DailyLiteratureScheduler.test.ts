@@ -23,7 +23,7 @@ async function turnOn(handlers = {}) {
     }),
   );
   const { dailyLiteratureScheduler: scheduler } = await startRuntime(device);
-  await scheduler.requestPermission();
+  await scheduler.channel.requestPermission();
   await scheduler.changePref({ isEnabled: true });
   return { device, scheduler, notifications: device.notifications };
 }

@@ -2,6 +2,7 @@ import type { LocalNotification, NotificationsService } from '@ondam/app/src/ser
 
 interface FakeNotifications extends NotificationsService {
   permission: 'undetermined' | 'granted' | 'denied';
+  /** Of every channel. */
   scheduled: LocalNotification[];
   /** Before the app watches, this is the tap that launches it. */
   tapNotification: (notification: LocalNotification) => void;
@@ -9,6 +10,7 @@ interface FakeNotifications extends NotificationsService {
 
 /** Records what is scheduled and delivers nothing. The first request for the permission receives `answer`. */
 export function createFakeNotifications(answer: 'granted' | 'denied' = 'granted'): FakeNotifications {
+  const scheduledByChannelId = new Map<string, LocalNotification[]>();
   let launchPath: string | null = null;
   let reportTap: ((path: string) => void) | null = null;
 
@@ -22,8 +24,9 @@ export function createFakeNotifications(answer: 'granted' | 'denied' = 'granted'
       return Promise.resolve();
     },
 
-    replaceScheduled(_channel, notifications) {
-      fake.scheduled = notifications;
+    replaceScheduled(channel, notifications) {
+      scheduledByChannelId.set(channel.id, notifications);
+      fake.scheduled = [...scheduledByChannelId.values()].flat();
       return Promise.resolve();
     },
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useReloadSchedule, useScheduleMonth } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { DueRemindersCard } from '../../components/due-reminders/DueRemindersCard';
 import { AddScheduleRow } from '../../components/schedule/AddScheduleRow';
 import { MonthCalendar } from '../../components/schedule/MonthCalendar';
 import { OccurrenceList } from '../../components/schedule/OccurrenceList';
@@ -60,6 +61,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
         onChangeMonth={showMonth}
         onSelectDate={setSelectedDate}
       />
+      <DueRemindersCard />
       <ScheduleHeading
         month={month}
         totalKrw={occurrences.length > 0 ? query.data?.totalKrw : undefined}

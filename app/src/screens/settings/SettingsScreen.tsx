@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FreezeRow } from '../../components/account-freeze/FreezeRow';
 import { TERMS_DOCUMENTS } from '../../components/auth/termsDocuments';
 import { DailyLiteratureCard } from '../../components/daily-literature/DailyLiteratureCard';
+import { DueRemindersCard } from '../../components/due-reminders/DueRemindersCard';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SignOutButton } from '../../components/settings/SignOutButton';
@@ -42,6 +43,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         </>
       )}
       <GroupTitle title={t('notifications.title')} />
+      {isMember && <DueRemindersCard />}
       <DailyLiteratureCard />
       <GroupTitle title={t('settings.sections.display')} />
       <DisplaySettings />

@@ -12,6 +12,7 @@ import { culture } from './culture';
 import { dailyLiterature } from './dailyLiterature';
 import { deletion } from './deletion';
 import { documents } from './documents';
+import { dueReminders } from './dueReminders';
 import { errors } from './errors';
 import { home } from './home';
 import { irp } from './irp';
@@ -44,6 +45,7 @@ export const en = {
   dailyLiterature,
   deletion,
   documents,
+  dueReminders,
   errors,
   home,
   irp,

@@ -4,6 +4,8 @@ export const notifications = {
   unread: 'New',
   markAllRead: 'Mark all as read',
   empty: { title: 'No notifications yet', message: 'Decisions, payment results and security changes appear here.' },
+  appOnly: 'Get this notification in the Ondam app',
+  blocked: 'Notifications are turned off for Ondam',
   kinds: {
     claim_more_info: 'Your claim needs another document',
     claim_approved: 'Your claim was approved',

@@ -13,6 +13,7 @@ import { culture } from './culture';
 import { dailyLiterature } from './dailyLiterature';
 import { deletion } from './deletion';
 import { documents } from './documents';
+import { dueReminders } from './dueReminders';
 import { errors } from './errors';
 import { home } from './home';
 import { irp } from './irp';
@@ -45,6 +46,7 @@ export const ko: Translation = {
   dailyLiterature,
   deletion,
   documents,
+  dueReminders,
   errors,
   home,
   irp,

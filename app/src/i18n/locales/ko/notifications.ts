@@ -6,6 +6,8 @@ export const notifications: Translation['notifications'] = {
   unread: '새 알림',
   markAllRead: '모두 읽음으로 표시',
   empty: { title: '아직 알림이 없어요', message: '심사 결과, 거래 결과, 보안 변경 내용을 여기서 알려 드려요.' },
+  appOnly: '알림은 온담 앱에서 받을 수 있어요',
+  blocked: '휴대폰에서 온담 알림이 꺼져 있어요',
   kinds: {
     claim_more_info: '청구 서류가 더 필요해요',
     claim_approved: '보험금 청구가 승인됐어요',
