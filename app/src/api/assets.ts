@@ -40,7 +40,8 @@ export function useAssetOverview(): UseQueryResult<AssetOverview> {
 
   async function fetchOverview(): Promise<AssetOverview> {
     const overview = await readData(memberApi.GET('/assets'));
-    if (countSyncs(overview) < countSyncs(queryClient.getQueryData(ASSETS_KEY))) {
+    const previousOverview = queryClient.getQueryData<AssetOverview>(ASSETS_KEY);
+    if (previousOverview && describeSyncs(previousOverview) !== describeSyncs(overview)) {
       reloadDerivedQueries(queryClient);
       void queryClient.invalidateQueries({ queryKey: HISTORY_KEY });
     }
@@ -51,7 +52,8 @@ export function useAssetOverview(): UseQueryResult<AssetOverview> {
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: ASSETS_KEY,
     queryFn: fetchOverview,
-    refetchInterval: ({ state }) => countSyncs(state.data) > 0 && SYNC_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      Boolean(state.data?.connections.some(({ isSyncing }) => isSyncing)) && SYNC_POLL_INTERVAL_MS,
   });
 }
 
@@ -85,6 +87,7 @@ export function useAssetApi(): AssetApi {
   };
 }
 
-function countSyncs(overview: AssetOverview | undefined): number {
-  return overview?.connections.filter(({ isSyncing }) => isSyncing).length ?? 0;
+/** Changes with each finished sync, also one that was too quick to be seen running. */
+function describeSyncs({ connections }: AssetOverview): string {
+  return connections.map(({ isSyncing, lastSyncAt }) => `${isSyncing}:${lastSyncAt}`).join();
 }
