@@ -53,8 +53,12 @@ export interface FakeState {
   exchangeRateResponse?: unknown;
 }
 
+/** Generating its RSA key is slow, so the test files of one process share it. */
+let sharedAuthority: Promise<AuthorityState> | undefined;
+
 export async function createEmptyState(): Promise<FakeState> {
-  return { messages: [], customersByCi: {}, receiptCount: 0, approvals: [], authority: await createAuthority() };
+  sharedAuthority ??= createAuthority();
+  return { messages: [], customersByCi: {}, receiptCount: 0, approvals: [], authority: await sharedAuthority };
 }
 
 /** The same name and birth date are the same person, whatever the phone number. */
