@@ -19,7 +19,7 @@ const SERVER_LAYERS = [
   ['certificates'],
   ['contracts'],
   ['transactions', 'schedule', 'connections', 'culture'],
-  ['net-worth', 'tax-credit'],
+  ['net-worth', 'tax-credit', 'coverage'],
   ['payment-accounts'],
   ['contract-sync'],
   ['security-devices'],

@@ -58,6 +58,10 @@ export async function createSubmittedClaim(tokens: Tokens): Promise<Claim> {
   const { id } = await createClaimDraft(tokens);
   const file = createBillImage();
   await uploadFile(tokens, `/claims/${id}/documents?uploadId=${randomUUID()}&fileName=${file.name}`, file);
+  return submitClaim(tokens, id);
+}
+
+export function submitClaim(tokens: Tokens, id: string): Promise<Claim> {
   return readData(
     createMemberApi(tokens).POST('/claims/{id}/submit', { params: { path: { id } }, body: { consentAccepted: true } }),
   );
@@ -65,6 +69,12 @@ export async function createSubmittedClaim(tokens: Tokens): Promise<Claim> {
 
 export function getClaim(tokens: Tokens, id: string): Promise<Claim> {
   return readData(createMemberApi(tokens).GET('/claims/{id}', { params: { path: { id } } }));
+}
+
+/** The member's claims in full, newest first. */
+export async function listClaims(tokens: Tokens): Promise<Claim[]> {
+  const { items } = await readData(createMemberApi(tokens).GET('/claims'));
+  return Promise.all(items.map(({ id }) => getClaim(tokens, id)));
 }
 
 export async function createIrpDraft(tokens: Tokens): Promise<IrpApplication> {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import type { TreatmentType } from '../../app/src/api/types';
 import { getToday } from '../../app/src/lib/dates';
 import { createBillImage, createIdCardImage, createPdf, type SampleFile } from '../../dev/testing/sampleDocuments';
 import type { AppDriver } from './AppDriver';
@@ -8,24 +9,22 @@ interface ClaimInput {
   photos?: SampleFile[];
 }
 
-export async function chooseMedicalPolicy(app: AppDriver): Promise<void> {
-  await app.page.getByRole('radio', { name: /Medical Expense Plus|실손/ }).click();
-}
-
-export async function enterAccident(app: AppDriver, description = app.text.claims.accident.placeholder): Promise<void> {
+export async function enterTreatment(app: AppDriver, type: TreatmentType, accidentDate = getToday()): Promise<void> {
   const { fields, treatments } = app.text.claims;
-  await app.page.getByLabel(fields.accidentDate).fill(getToday());
-  await app.page.getByRole('radio', { name: treatments.fracture_or_burn }).click();
-  await app.fillField(fields.description, description);
+  await app.page.getByLabel(fields.accidentDate).fill(accidentDate);
+  await app.page.getByRole('radio', { name: treatments[type] }).click();
 }
 
-/** Takes a member with the `full` portfolio to the documents step of a new claim. */
-export async function startClaim(app: AppDriver, description?: string): Promise<void> {
+/** Takes a member with the `full` portfolio to the documents step of a new claim on the medical policy. */
+export async function startClaim(app: AppDriver, description = app.text.claims.accident.placeholder): Promise<void> {
+  const { claims, common } = app.text;
   await app.page.goto('/claims/new');
-  await chooseMedicalPolicy(app);
-  await app.pressButton(app.text.common.next);
-  await enterAccident(app, description);
-  await app.pressButton(app.text.common.next);
+  await enterTreatment(app, 'fracture_or_burn');
+  await app.pressButton(common.next);
+  await app.page.getByRole('checkbox', { name: /Whole Life|종신/ }).click();
+  await app.pressButton(common.next);
+  await app.fillField(claims.fields.description, description);
+  await app.pressButton(common.next);
 }
 
 /** Files a claim for a member with the `full` portfolio. Ends on Claim Status, and returns the claim number. */

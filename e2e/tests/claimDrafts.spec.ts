@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createPdf } from '../../dev/testing/sampleDocuments';
-import { addDocuments, chooseMedicalPolicy, startClaim } from '../support/claimJourneys';
+import { addDocuments, startClaim } from '../support/claimJourneys';
 import { test } from '../support/test';
 
 test.beforeEach(({ app }) => app.signInNewMember('full'));
@@ -45,8 +45,7 @@ test('names the cause for HTML that is named .jpg', async ({ app }) => {
 
 test('refuses a typed date in the future @pc', async ({ app, page }) => {
   await page.goto('/claims/new');
-  await chooseMedicalPolicy(app);
-  await app.pressButton('Next');
+  await page.getByRole('radio', { name: 'Outpatient' }).click();
 
   await page.getByLabel('Accident date').pressSequentially('01012099');
 

@@ -16,6 +16,7 @@ import { ConfigModule } from './config/config.module.js';
 import { ConnectionsModule } from './connections/connections.module.js';
 import { ContractSyncModule } from './contract-sync/contract-sync.module.js';
 import { ContractsModule } from './contracts/contracts.module.js';
+import { CoverageModule } from './coverage/coverage.module.js';
 import { CredentialsModule } from './credentials/credentials.module.js';
 import { CultureEditingModule } from './culture/culture-editing.module.js';
 import { CultureModule } from './culture/culture.module.js';
@@ -64,6 +65,7 @@ export const MEMBER_API_MODULES = [
   NetWorthModule,
   ScheduleModule,
   RetirementModule,
+  CoverageModule,
   CultureModule,
   ActionItemsModule,
   DeletionRequestsModule,

@@ -59,16 +59,13 @@ describe('accident date', () => {
     expect((await postDraft(await createPolicyholder(), { accidentDate: '2027-03-02' })).status).toBe(201);
   });
 
-  it.each([
-    ['2026-07-01', '2026-07-01'],
-    ['2027-01-02', null],
-  ])('changes %s to %s when the draft moves to a lapsed policy', async (accidentDate, expectedDate) => {
+  it('refuses to move a draft to a policy that lapsed before the date', async () => {
     const member = await createPayer(createMedicalPolicy(), createLapsedAccidentPolicy());
-    const claimId = await createDraft(member, { accidentDate });
+    const claimId = await createDraft(member);
 
     const { body } = await member.patch(`/claims/${claimId}`, { contractId: member.contractIds[1] });
 
-    expect(body).toMatchObject({ contractId: member.contractIds[1], accidentDate: expectedDate });
+    expect(body.code).toBe('ACCIDENT_DATE_NOT_COVERED');
   });
 
   it('refuses tomorrow', async () => {

@@ -9,7 +9,7 @@ import { SCHEDULE_KEY } from './schedule';
 import type { AssetFields, AssetOverview, ExchangeRate, HistoryRange, NetWorthHistory } from './types';
 import { ignoreNotFound, reloadAfterWrite } from './writes';
 
-const SYNC_POLL_INTERVAL_MS = 1500;
+export const SYNC_POLL_INTERVAL_MS = 1500;
 
 export const ASSETS_KEY = ['assets'];
 const HISTORY_KEY = [...ASSETS_KEY, 'history'];

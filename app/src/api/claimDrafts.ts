@@ -1,9 +1,10 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { skipToken, useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { SendFile } from '../state/UploadQueue';
+import { ASSETS_KEY } from './assets';
 import { CLAIM_LIST_KEY, CLAIMS_KEY, getClaimKey } from './claims';
 import { readData } from './http/apiClient';
-import type { Claim, ClaimChanges } from './types';
+import type { Accident, Claim, ClaimChanges, NewClaim, PolicyOptions } from './types';
 
 interface ClaimDraftApi {
   updateClaim: (changes: ClaimChanges) => Promise<Claim>;
@@ -26,11 +27,22 @@ function useStoreClaim(): (claim: Claim) => void {
   };
 }
 
-/** Takes the id of the contract. */
-export function useCreateClaim(): UseMutationResult<Claim, Error, string> {
+/** The member's policies, each with its eligibility for `accident`. Null sends no request. */
+export function usePolicyOptions(accident: Accident | null): UseQueryResult<PolicyOptions> {
+  const { memberApi } = useRuntime();
+  return useQuery({
+    // Under the assets' prefix, which is reloaded whenever a contract or a connection changes.
+    queryKey: [...ASSETS_KEY, 'policyOptions', accident],
+    queryFn: accident
+      ? () => readData(memberApi.GET('/claims/policy-options', { params: { query: accident } }))
+      : skipToken,
+  });
+}
+
+export function useCreateClaim(): UseMutationResult<Claim, Error, NewClaim> {
   const { memberApi } = useRuntime();
   return useMutation({
-    mutationFn: (contractId) => readData(memberApi.POST('/claims', { body: { contractId } })),
+    mutationFn: (body) => readData(memberApi.POST('/claims', { body })),
     onSuccess: useStoreClaim(),
   });
 }

@@ -1,4 +1,4 @@
-import type { Claim, ClaimDocument } from '../api/types';
+import type { Accident, Claim, ClaimDocument, PolicyOption } from '../api/types';
 import type { StoredFile } from './storedFile';
 
 /** For the field's counter. The server enforces it. */
@@ -9,12 +9,14 @@ export function countCharacters(text: string): number {
   return [...text.normalize('NFC').trim()].length;
 }
 
-export function hasAccidentDetails({
-  accidentDate,
-  treatmentType,
-  description,
-}: Pick<Claim, 'accidentDate' | 'treatmentType' | 'description'>): boolean {
-  return accidentDate !== null && treatmentType !== null && description.trim() !== '';
+export type AccidentInput = Pick<Claim, 'accidentDate' | 'treatmentType'>;
+
+export function isAccidentComplete(accident: AccidentInput): accident is Accident {
+  return accident.accidentDate !== null && accident.treatmentType !== null;
+}
+
+export function isClaimable({ eligibility }: PolicyOption): boolean {
+  return eligibility === 'covered' || eligibility === 'conditional';
 }
 
 /** The documents that the next submission will send. */

@@ -23,6 +23,7 @@ import { LinkInstitutionsScreen } from '../screens/connections/LinkInstitutionsS
 import { ContractDetailScreen } from '../screens/contracts/ContractDetailScreen';
 import { ChangePinScreen } from '../screens/credentials/ChangePinScreen';
 import { EnableBiometricsScreen } from '../screens/credentials/EnableBiometricsScreen';
+import { CoverageScreen } from '../screens/coverage/CoverageScreen';
 import { CultureDetailScreen } from '../screens/culture/CultureDetailScreen';
 import { AccountClosedScreen } from '../screens/deletion-requests/AccountClosedScreen';
 import { DataDeletionScreen } from '../screens/deletion-requests/DataDeletionScreen';
@@ -97,6 +98,7 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
         <Stack.Screen name="Transaction" component={TransactionScreen} />
         <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
+        <Stack.Screen name="Coverage" component={CoverageScreen} />
         <Stack.Screen name="Claims" component={ClaimsScreen} />
         <Stack.Screen name="NewClaim" component={NewClaimScreen} />
         <Stack.Screen name="Claim" component={ClaimScreen} />

@@ -36,6 +36,7 @@ const screens: Required<PathConfigMap<RootStackParamList>> = {
   PaymentAccounts: 'accounts',
   AddAccount: 'accounts/add',
 
+  Coverage: 'coverage',
   Claims: 'claims',
   NewClaim: 'claims/new',
   Claim: 'claims/:claimId',

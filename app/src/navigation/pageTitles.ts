@@ -14,6 +14,7 @@ export const PAGE_TITLE_KEYS = {
   Transaction: 'payments.result.title',
   PaymentAccounts: 'paymentAccounts.title',
   AddAccount: 'paymentAccounts.add',
+  Coverage: 'coverage.title',
   Claims: 'claims.title',
   NewClaim: 'claims.file',
   Claim: 'claims.title',

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { PaymentKind, SecurityDeviceKind } from '../api/types';
+import type { Institution, PaymentKind, SecurityDeviceKind } from '../api/types';
 import type { TermsDocument } from '../components/auth/termsDocuments';
 import type { ChipFilter } from '../components/culture/FilterChips';
 import type { ContractGroup } from '../lib/contracts';
@@ -33,6 +33,7 @@ export type RootStackParamList = {
   PaymentAccounts: undefined;
   AddAccount: undefined;
 
+  Coverage: undefined;
   Claims: undefined;
   NewClaim: { contractId: string } | undefined;
   Claim: { claimId: string };
@@ -41,8 +42,8 @@ export type RootStackParamList = {
   IrpApplication: undefined;
   Notifications: undefined;
 
-  /** With `institutionCodes`, renews the consent of those institutions. */
-  LinkInstitutions: { institutionCodes: string[] } | undefined;
+  /** With `institutionCodes`, renews the consent of those institutions. `industry` is the first tab shown. */
+  LinkInstitutions: { institutionCodes?: string[]; industry?: Institution['industry'] } | undefined;
   Connection: { connectionId: string };
   Schedule: { action?: 'add'; month?: string } | undefined;
   Retirement: undefined;

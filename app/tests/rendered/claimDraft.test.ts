@@ -8,8 +8,9 @@ const DRAFT = {
   id: 'claim-1',
   claimNo: null,
   state: 'draft',
-  accidentDate: null,
-  treatmentType: null,
+  accidentDate: '2026-03-02',
+  treatmentType: 'outpatient',
+  additionalContractIds: [],
   description: '',
   checklist: [],
   documents: [],
@@ -20,7 +21,7 @@ const DRAFT = {
 const PDF = { id: 'document-1', fileName: 'bill.pdf', mime: 'application/pdf', sizeBytes: 900, isSubmitted: false };
 
 function openDraftWithPdf(getThumbnail) {
-  const claim = { ...DRAFT, accidentDate: '2026-03-02', treatmentType: 'outpatient', description: 'I fell' };
+  const claim = { ...DRAFT, description: 'I fell' };
   return launchStubbedMember('claims/claim-1/edit', {
     'GET /claims/claim-1': () => ({ ...claim, documents: [PDF] }),
     'GET /claims/claim-1/documents/document-1': getThumbnail,
@@ -40,6 +41,14 @@ it('replaces a saved field with an edit from another channel', async () => {
   await returnToForeground();
 
   expect(await screen.findByDisplayValue('Edited on the PC')).toBeOnTheScreen();
+});
+
+it('asks for the treatment of a draft that has only its policy', async () => {
+  await launchStubbedMember('claims/claim-1/edit', {
+    'GET /claims/claim-1': () => ({ ...DRAFT, accidentDate: null, treatmentType: null }),
+  });
+
+  expect(await screen.findByText('What treatment did you have?')).toBeOnTheScreen();
 });
 
 it("shows a PDF's thumbnail", async () => {

@@ -1,4 +1,4 @@
-import { Column, Entity, JoinColumn, ManyToOne, OneToOne, PrimaryGeneratedColumn, Unique } from 'typeorm';
+import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, Unique } from 'typeorm';
 import { StoredFile } from '../files/stored-file.entity.js';
 import { Claim } from './claim.entity.js';
 
@@ -22,11 +22,12 @@ export class ClaimDocument {
   @Column('uuid')
   uploadId: string;
 
+  /** Claims that were filed together share a file. Only unsubmitted files are ever deleted, and those are not shared. */
+  @Index()
   @Column('uuid')
   fileId: string;
 
-  @OneToOne(() => StoredFile, { nullable: false, onDelete: 'CASCADE' })
-  @JoinColumn()
+  @ManyToOne(() => StoredFile, { nullable: false, onDelete: 'CASCADE' })
   file: StoredFile;
 
   @Column('text')

@@ -2,14 +2,13 @@ import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager, IsNull } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { formatReferenceNumber } from '../common/reference-number.js';
-import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { FilesService } from '../files/files.service.js';
 import { PaymentAccountsService } from '../payment-accounts/payment-accounts.service.js';
 import { calculateDueDate } from '../staff/review-queue.js';
 import { UsersService } from '../users/users.service.js';
 import { ClaimDocument } from './claim-document.entity.js';
-import { isDateCovered, validateEligibility } from './claim-eligibility.js';
+import { validateEligibility } from './claim-eligibility.js';
 import { canTransition } from './claim-state.js';
 import { Claim } from './claim.entity.js';
 import { ClaimsService } from './claims.service.js';
@@ -17,6 +16,7 @@ import type { CreateClaimDto, UpdateClaimDto } from './dto/claim.dto.js';
 
 /** Bounds the storage that one member's unsubmitted documents can take. */
 const MAX_DRAFT_COUNT = 10;
+const ELIGIBILITY_FIELDS = ['contractId', 'additionalContractIds', 'accidentDate', 'treatmentType'] as const;
 const REQUIRED_FIELDS = ['accidentDate', 'treatmentType', 'description', 'payoutAccountId'] as const;
 
 /** The member's side of a claim: its draft and its submissions. */
@@ -39,17 +39,15 @@ export class ClaimFilingService {
         throw new DomainError('DRAFT_LIMIT_REACHED', `userId ${userId} has ${MAX_DRAFT_COUNT} draft claims`);
       }
       const claim = manager.create(Claim, {
+        additionalContractIds: [],
         ...fields,
         userId,
         state: 'draft',
         createdAt: new Date(),
         updatedAt: new Date(),
       });
-      await this.validateFields(
-        manager,
-        claim,
-        await this.contractsService.getContract(userId, claim.contractId, manager),
-      );
+      await this.validatePolicies(manager, claim);
+      await this.validateAccount(manager, claim);
       await manager.save(claim);
       return claim.id;
     });
@@ -57,18 +55,13 @@ export class ClaimFilingService {
 
   async updateDraft(userId: string, id: string, changes: UpdateClaimDto): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
-      const claim = manager.merge(Claim, await this.lockDraft(manager, userId, id), changes, { updatedAt: new Date() });
-      const policy = await this.contractsService.getContract(userId, claim.contractId, manager);
-      // A saved date that the new policy does not cover is asked again, so that it cannot block the change of policy.
-      if (
-        changes.contractId &&
-        !changes.accidentDate &&
-        claim.accidentDate &&
-        !isDateCovered(policy, claim.accidentDate)
-      ) {
-        claim.accidentDate = null;
+      const draft = await this.lockDraft(manager, userId, id);
+      const claim = manager.merge(Claim, draft, changes, { updatedAt: new Date() });
+      // A policy that stopped being eligible must not block saving the description or the account.
+      if (ELIGIBILITY_FIELDS.some((field) => field in changes)) {
+        await this.validatePolicies(manager, claim);
       }
-      await this.validateFields(manager, claim, policy);
+      await this.validateAccount(manager, claim);
       await manager.save(claim);
     });
   }
@@ -88,6 +81,7 @@ export class ClaimFilingService {
     }
   }
 
+  /** A draft becomes one claim per selected policy. A resubmission concerns its own claim only. */
   async submitClaim(userId: string, id: string): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
       await this.usersService.lockMember(manager, userId);
@@ -96,25 +90,41 @@ export class ClaimFilingService {
       if (!canTransition(claim.state, 'submitted')) {
         return;
       }
-      validateEligibility(
-        await this.contractsService.getContract(userId, claim.contractId, manager),
-        claim.accidentDate,
-      );
-      validateCompleteness(claim, await this.claimsService.listDocuments(id, manager));
-      // After the first submission the account cannot be edited, and a removed one ends in a refused payout.
-      if (claim.state === 'draft' && claim.payoutAccountId) {
-        await this.paymentAccountsService.getActiveAccount(userId, claim.payoutAccountId, manager);
+      const documents = await this.claimsService.listDocuments(id, manager);
+      validateCompleteness(claim, documents);
+      if (claim.state === 'draft') {
+        await this.submitDraft(manager, claim, documents);
+      } else {
+        await this.recordSubmission(manager, claim);
       }
-
-      claim.claimNo ??= formatReferenceNumber('C', claim.sequenceNumber);
-      claim.dueDate = await calculateDueDate();
-      await this.claimsService.changeState(manager, claim, { state: 'submitted' });
-      await manager.update(
-        ClaimDocument,
-        { claimId: id, submittedInVersion: IsNull() },
-        { submittedInVersion: claim.version },
-      );
     });
+  }
+
+  private async submitDraft(manager: EntityManager, draft: Claim, documents: ClaimDocument[]): Promise<void> {
+    await this.validatePolicies(manager, draft);
+    // After the first submission the account cannot be edited, and a removed one ends in a refused payout.
+    if (draft.payoutAccountId) {
+      await this.paymentAccountsService.getActiveAccount(draft.userId, draft.payoutAccountId, manager);
+    }
+
+    const siblingContractIds = draft.additionalContractIds;
+    draft.additionalContractIds = [];
+    draft.filingId = siblingContractIds.length > 0 ? draft.id : null;
+    await this.recordSubmission(manager, draft);
+    for (const contractId of siblingContractIds) {
+      await this.recordSubmission(manager, await copyClaim(manager, draft, documents, contractId));
+    }
+  }
+
+  private async recordSubmission(manager: EntityManager, claim: Claim): Promise<void> {
+    claim.claimNo ??= formatReferenceNumber('C', claim.sequenceNumber);
+    claim.dueDate = await calculateDueDate();
+    await this.claimsService.changeState(manager, claim, { state: 'submitted' });
+    await manager.update(
+      ClaimDocument,
+      { claimId: claim.id, submittedInVersion: IsNull() },
+      { submittedInVersion: claim.version },
+    );
   }
 
   private async removeDraft(manager: EntityManager, { id }: Claim): Promise<void> {
@@ -134,16 +144,49 @@ export class ClaimFilingService {
     return claim;
   }
 
-  private async validateFields(
-    manager: EntityManager,
-    { userId, accidentDate = null, payoutAccountId }: Claim,
-    policy: Contract,
-  ): Promise<void> {
-    validateEligibility(policy, accidentDate);
+  private async validatePolicies(manager: EntityManager, claim: Claim): Promise<void> {
+    const contractIds = [claim.contractId, ...claim.additionalContractIds];
+    if (new Set(contractIds.map((contractId) => contractId.toLowerCase())).size < contractIds.length) {
+      throw new DomainError('INVALID_REQUEST', 'contractId and additionalContractIds name a policy more than once');
+    }
+    for (const contractId of contractIds) {
+      validateEligibility(await this.contractsService.getContract(claim.userId, contractId, manager), claim);
+    }
+  }
+
+  private async validateAccount(manager: EntityManager, { userId, payoutAccountId }: Claim): Promise<void> {
     if (payoutAccountId) {
       await this.paymentAccountsService.getReferencedAccount(userId, payoutAccountId, manager);
     }
   }
+}
+
+/** Inserts a draft for the same accident on `contractId`, whose documents refer to the same files. */
+async function copyClaim(
+  manager: EntityManager,
+  { userId, filingId, accidentDate, treatmentType, description, payoutAccountId }: Claim,
+  documents: ClaimDocument[],
+  contractId: string,
+): Promise<Claim> {
+  const claim = await manager.save(
+    manager.create(Claim, {
+      userId,
+      contractId,
+      filingId,
+      accidentDate,
+      treatmentType,
+      description,
+      payoutAccountId,
+      state: 'draft',
+      createdAt: new Date(),
+      updatedAt: new Date(),
+    }),
+  );
+  await manager.insert(
+    ClaimDocument,
+    documents.map(({ uploadId, fileId, fileName }) => ({ claimId: claim.id, uploadId, fileId, fileName })),
+  );
+  return claim;
 }
 
 function validateCompleteness(claim: Claim, documents: ClaimDocument[]): void {

@@ -13,6 +13,7 @@ import { type ClaimFilter, ClaimsService, mapToClaimDto } from './claims.service
 import type { ClaimQueuePageDto, ClaimQueueQueryDto, ClaimReviewDto } from './dto/claim-review.dto.js';
 import { mapToClaimDocumentDto, mapToClaimSummary } from './dto/claim.dto.js';
 import { listRemainingCoverage } from './remaining-coverage.js';
+import { listTreatmentBenefits } from './treatment-benefits.js';
 
 const EARLIER_CLAIM_COUNT = 20;
 const CLOSED_CLAIM_STATES: ClaimState[] = ['approved', 'paid', 'rejected'];
@@ -68,25 +69,29 @@ export class ClaimQueueService {
 
   async describeClaim(id: string): Promise<ClaimReviewDto> {
     const claim = await this.claimsService.getClaim(createStaffClaimFilter(id));
-    const [member, allDocuments, events, benefits, earlierClaims, settledDocuments] = await Promise.all([
+    const [member, allDocuments, events, benefits, otherClaims, siblingClaims, settledDocuments] = await Promise.all([
       this.usersService.getUser(claim.userId),
       this.claimsService.listDocuments(id),
       this.claimsService.listEvents(id),
       listRemainingCoverage(this.claims.manager, claim.contract),
       this.listOtherClaims(claim),
+      this.claimsService.listSiblingClaims(claim),
       this.listSettledDocuments(claim),
     ]);
 
     const documents = allDocuments.filter(({ submittedInVersion }) => submittedInVersion !== null);
     const [, ...resubmissions] = events.filter(({ state }) => state === 'submitted');
+    const earlierClaims = otherClaims.filter(({ filingId }) => filingId === null || filingId !== claim.filingId);
+    const [suggestedBenefit] = claim.treatmentType ? listTreatmentBenefits(benefits, claim.treatmentType) : [];
     return {
-      ...mapToClaimDto(claim, documents, events),
+      ...mapToClaimDto(claim, { documents, events, siblingClaims }),
       version: claim.version,
       reviewerId: claim.reviewerId,
       reviewerName: claim.reviewer?.name ?? null,
       member,
       policy: claim.contract,
       benefits,
+      suggestedBenefitName: suggestedBenefit?.name ?? null,
       earlierClaims: earlierClaims.map(mapToClaimSummary),
       events: events.map((event) => ({ ...event, at: event.at.toISOString() })),
       documents: documents.map((document) => ({

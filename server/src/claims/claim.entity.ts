@@ -35,6 +35,14 @@ export class Claim {
   @ManyToOne(() => Contract, { nullable: false })
   contract: Contract;
 
+  /** The draft's other selected policies. Submission makes a claim of each and empties the list. */
+  @Column('uuid', { array: true, default: '{}' })
+  additionalContractIds: string[];
+
+  /** Shared by the claims that one draft became; null for a claim that was filed alone. */
+  @Column('uuid', { nullable: true })
+  filingId: string | null;
+
   @Column('enum', { enum: CLAIM_STATES })
   state: ClaimState;
 

@@ -6,12 +6,15 @@ import { PageQueryDto } from '../common/pagination.js';
 import { ClaimFilingService } from './claim-filing.service.js';
 import { ClaimsService } from './claims.service.js';
 import { ClaimDto, ClaimPageDto, CreateClaimDto, SubmitClaimDto, UpdateClaimDto } from './dto/claim.dto.js';
+import { AccidentQueryDto, PolicyOptionsDto } from './dto/policy-option.dto.js';
+import { PolicyOptionsService } from './policy-options.service.js';
 
 @Controller('claims')
 export class ClaimsController {
   constructor(
     private readonly claimsService: ClaimsService,
     private readonly filingService: ClaimFilingService,
+    private readonly optionsService: PolicyOptionsService,
   ) {}
 
   @Get()
@@ -24,6 +27,12 @@ export class ClaimsController {
   @ZodResponse({ status: 201, type: ClaimDto })
   async createDraft(@CurrentUserId() userId: string, @Body() body: CreateClaimDto): Promise<ClaimDto> {
     return this.claimsService.describeClaim(userId, await this.filingService.createDraft(userId, body));
+  }
+
+  @Get('policy-options')
+  @ZodResponse({ status: 200, type: PolicyOptionsDto })
+  listPolicyOptions(@CurrentUserId() userId: string, @Query() accident: AccidentQueryDto): Promise<PolicyOptionsDto> {
+    return this.optionsService.listOptions(userId, accident);
   }
 
   @Get(':id')

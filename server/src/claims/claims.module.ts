@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { ContractsModule } from '../contracts/contracts.module.js';
+import { CoverageModule } from '../coverage/coverage.module.js';
 import { FilesModule } from '../files/files.module.js';
 import { GatewaysModule } from '../gateways/gateways.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
@@ -16,12 +17,14 @@ import { ClaimPayoutsService } from './claim-payouts.service.js';
 import { Claim } from './claim.entity.js';
 import { ClaimsController } from './claims.controller.js';
 import { ClaimsService } from './claims.service.js';
+import { PolicyOptionsService } from './policy-options.service.js';
 import { WaitingClaimsService } from './waiting-claims.service.js';
 
 @Module({
   imports: [
     TypeOrmModule.forFeature([Claim]),
     ContractsModule,
+    CoverageModule,
     FilesModule,
     GatewaysModule,
     JobsModule,
@@ -31,7 +34,14 @@ import { WaitingClaimsService } from './waiting-claims.service.js';
     UsersModule,
   ],
   controllers: [ClaimDocumentsController, ClaimPayoutsController, ClaimsController],
-  providers: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService, WaitingClaimsService],
+  providers: [
+    ClaimDocumentsService,
+    ClaimFilingService,
+    ClaimPayoutsService,
+    ClaimsService,
+    PolicyOptionsService,
+    WaitingClaimsService,
+  ],
   exports: [ClaimDocumentsService, ClaimFilingService, ClaimPayoutsService, ClaimsService, WaitingClaimsService],
 })
 export class ClaimsModule {}

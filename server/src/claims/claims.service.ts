@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, type FindOptionsWhere, In, Repository } from 'typeorm';
+import { type EntityManager, type FindOptionsWhere, In, Not, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { fetchPage } from '../common/pagination.js';
 import { ClaimDocument } from './claim-document.entity.js';
@@ -17,6 +17,12 @@ const MAX_DOCUMENTS_PER_SUBMISSION = 10;
 export type ClaimFilter = FindOptionsWhere<Claim> & { id: string };
 
 type StateChange = Pick<ClaimEvent, 'state'> & Partial<Pick<ClaimEvent, 'message' | 'staffName'>>;
+
+interface ClaimRecords {
+  documents: ClaimDocument[];
+  events: ClaimEvent[];
+  siblingClaims: Claim[];
+}
 
 export function countRemainingDocuments({ state }: Claim, documents: ClaimDocument[]): number {
   const unsubmittedDocuments = documents.filter(({ submittedInVersion }) => submittedInVersion === null);
@@ -73,10 +79,25 @@ export class ClaimsService {
     return this.claims.manager.find(ClaimEvent, { where: { claimId }, order: { version: 'ASC' } });
   }
 
+  async listSiblingClaims({ id, userId, filingId }: Claim): Promise<Claim[]> {
+    if (filingId === null) {
+      return [];
+    }
+    return this.claims.find({
+      where: { userId, filingId, id: Not(id) },
+      relations: { contract: true },
+      order: { sequenceNumber: 'ASC' },
+    });
+  }
+
   async describeClaim(userId: string, id: string): Promise<ClaimDto> {
     const claim = await this.getClaim({ id, userId });
-    const [documents, events] = await Promise.all([this.listDocuments(id), this.listEvents(id)]);
-    return mapToClaimDto(claim, documents, events);
+    const [documents, events, siblingClaims] = await Promise.all([
+      this.listDocuments(id),
+      this.listEvents(id),
+      this.listSiblingClaims(claim),
+    ]);
+    return mapToClaimDto(claim, { documents, events, siblingClaims });
   }
 
   /** Saves the locked `claim`, with any fields that the caller has set, in its new state. */
@@ -95,7 +116,7 @@ export class ClaimsService {
   }
 }
 
-export function mapToClaimDto(claim: Claim, documents: ClaimDocument[], events: ClaimEvent[]): ClaimDto {
+export function mapToClaimDto(claim: Claim, { documents, events, siblingClaims }: ClaimRecords): ClaimDto {
   const { description, payoutAccountId, payoutAccount, accidentDate, treatmentType } = claim;
   return {
     ...mapToClaimSummary(claim),
@@ -107,6 +128,7 @@ export function mapToClaimDto(claim: Claim, documents: ClaimDocument[], events: 
     documents: documents.map(mapToClaimDocumentDto),
     remainingDocumentCount: countRemainingDocuments(claim, documents),
     events: events.map((event) => ({ ...event, at: event.at.toISOString() })),
+    siblingClaims: siblingClaims.map(mapToClaimSummary),
   };
 }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CoverageRow } from '../coverage/CoverageRow';
 import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
@@ -24,6 +25,7 @@ export function PlanningCard(): ReactNode {
         trailingIcon="chevron-forward"
         onPress={() => navigation.navigate('Retirement')}
       />
+      <CoverageRow />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useContracts } from '../../api/contracts';
 import type { Claim } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacing } from '../../theme/tokens';
@@ -12,10 +13,20 @@ export function ClaimDetails({ claim }: { claim: Claim }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatProductName } = useFormatters();
   const { accidentDate, treatmentType, description } = claim;
+  const contracts = useContracts().data?.items ?? [];
+  const policies = [claim, ...contracts.filter(({ id }) => claim.additionalContractIds.includes(id))];
   const fileCount = claim.documents.length;
   return (
     <Card>
-      <DetailRow label={t('claims.fields.policy')} value={formatProductName(claim)} />
+      {policies.map((policy, index) => (
+        <DetailRow
+          key={policy.id}
+          label={
+            policies.length > 1 ? t('claims.fields.numberedPolicy', { number: index + 1 }) : t('claims.fields.policy')
+          }
+          value={formatProductName(policy)}
+        />
+      ))}
       {accidentDate && <DetailRow label={t('claims.fields.accidentDate')} value={formatDate(accidentDate, 'full')} />}
       {treatmentType && (
         <DetailRow label={t('claims.fields.treatment')} value={t(`claims.treatments.${treatmentType}`)} />

@@ -3,20 +3,21 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaimDraftApi } from '../../api/claimDrafts';
-import type { Claim } from '../../api/types';
-import { useAccidentForm } from '../../hooks/useAccidentForm';
+import type { Claim, NewClaim, PolicyOption } from '../../api/types';
+import { useAutosavedField } from '../../hooks/useAutosavedField';
 import { useClaimUploads } from '../../hooks/useClaimUploads';
-import { hasAccidentDetails } from '../../lib/claims';
+import { type AccidentInput, isAccidentComplete } from '../../lib/claims';
 import { AccountLoader } from '../payment-accounts/AccountLoader';
 import { BackGuard } from '../shared/BackGuard';
 import { DeleteDraftButton } from '../shared/DeleteDraftButton';
 import type { StepHeader } from '../shared/StepScreen';
 import { useToast } from '../shared/Toast';
-import { AccidentStep } from './AccidentStep';
-import { type ClaimStep, getPreviousStep, getStepProgress } from './claimSteps';
+import { getInitialStep, getPreviousStep, getStepProgress } from './claimSteps';
+import { DescriptionStep } from './DescriptionStep';
 import { DocumentsStep } from './DocumentsStep';
 import { PolicyStep } from './PolicyStep';
 import { ReviewStep } from './ReviewStep';
+import { TreatmentStep } from './TreatmentStep';
 
 /** Holds the form and the uploads, so that neither is lost between steps. */
 export function ClaimDraftSteps({ claim }: { claim: Claim }): ReactNode {
@@ -24,21 +25,27 @@ export function ClaimDraftSteps({ claim }: { claim: Claim }): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
   const { updateClaim, deleteClaim } = useClaimDraftApi(claim.id);
-  const form = useAccidentForm(claim);
+  const description = useAutosavedField(claim.description, (value) =>
+    updateClaim({ description: value }).then((savedClaim) => savedClaim.description),
+  );
+  // The date and the treatment decide which policies are eligible, so they are saved together with the policies.
+  const [editedAccident, setEditedAccident] = useState<AccidentInput | null>(null);
+  const accident = editedAccident ?? { accidentDate: claim.accidentDate, treatmentType: claim.treatmentType };
   const uploadQueue = useClaimUploads(claim);
-  const [step, setStep] = useState<ClaimStep>(hasAccidentDetails(claim) ? 'documents' : 'accident');
+  const [step, setStep] = useState(getInitialStep(claim));
   const previousStep = getPreviousStep(step);
   const hasUploads = uploadQueue.uploads.length > 0;
+  const canSave = step !== 'treatment' && step !== 'policy';
   const exitToList = (): void => navigation.dispatch(StackActions.popTo('Claims'));
 
   const save = useMutation({
-    mutationFn: form.flushFields,
+    mutationFn: description.flushValue,
     onSuccess() {
       showToast(t('common.draft.saved'));
       exitToList();
     },
     // That step shows the error at its field.
-    onError: () => setStep('accident'),
+    onError: () => setStep('description'),
   });
 
   function saveDraft(): void {
@@ -49,32 +56,44 @@ export function ClaimDraftSteps({ claim }: { claim: Claim }): ReactNode {
     }
   }
 
-  async function changePolicy(contractId: string): Promise<void> {
-    const { accidentDate } = await updateClaim({ contractId });
-    // The server drops a date that the new policy does not cover. Saving it again shows the cause at its field.
-    if (accidentDate === null && form.accidentDate.value !== null) {
-      form.accidentDate.setValue(form.accidentDate.value);
-    }
-    setStep('accident');
+  function isPreselected({ id, eligibility }: PolicyOption): boolean {
+    const isStored = id === claim.contractId || claim.additionalContractIds.includes(id);
+    return isStored || (editedAccident !== null && eligibility === 'covered');
+  }
+
+  async function savePolicies(fields: NewClaim): Promise<void> {
+    await updateClaim(fields);
+    setEditedAccident(null);
+    setStep('description');
   }
 
   const header: StepHeader = {
     title: t('claims.file'),
     progress: getStepProgress(step),
-    action: { label: t('common.draft.save'), isBusy: save.isPending, onPress: saveDraft },
+    action: canSave ? { label: t('common.draft.save'), isBusy: save.isPending, onPress: saveDraft } : undefined,
   };
   const deleteButton = <DeleteDraftButton onDelete={() => deleteClaim().then(exitToList)} />;
   return (
     <>
-      {step === 'policy' && (
-        <PolicyStep header={header} initialContractId={claim.contractId} onSubmit={changePolicy}>
+      {step === 'treatment' && (
+        <TreatmentStep
+          header={header}
+          accident={accident}
+          onChange={setEditedAccident}
+          onNext={() => setStep('policy')}
+        >
+          {deleteButton}
+        </TreatmentStep>
+      )}
+      {step === 'policy' && isAccidentComplete(accident) && (
+        <PolicyStep header={header} accident={accident} isPreselected={isPreselected} onSubmit={savePolicies}>
           {deleteButton}
         </PolicyStep>
       )}
-      {step === 'accident' && (
-        <AccidentStep header={header} claim={claim} form={form} onNext={() => setStep('documents')}>
+      {step === 'description' && (
+        <DescriptionStep header={header} description={description} onNext={() => setStep('documents')}>
           {deleteButton}
-        </AccidentStep>
+        </DescriptionStep>
       )}
       {step === 'documents' && (
         <DocumentsStep header={header} claim={claim} uploadQueue={uploadQueue} onNext={() => setStep('review')}>
@@ -88,7 +107,7 @@ export function ClaimDraftSteps({ claim }: { claim: Claim }): ReactNode {
       )}
       <BackGuard
         onStepBack={previousStep && (() => setStep(previousStep))}
-        hasUnsavedInput={!form.isSaved || hasUploads}
+        hasUnsavedInput={!description.isSaved || editedAccident !== null || hasUploads}
       />
     </>
   );

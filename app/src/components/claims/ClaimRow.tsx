@@ -16,6 +16,8 @@ export function ClaimRow({ claim }: { claim: ClaimSummary }): ReactNode {
   const { formatDate, formatKrw, formatProductName } = useFormatters();
   const navigation = useNavigation();
   const { id, state, claimNo, accidentDate, paidAmountKrw } = claim;
+  const productName = formatProductName(claim);
+  const otherCount = claim.additionalContractIds.length;
   return (
     <Touchable
       onPress={() => navigation.navigate(state === 'draft' ? 'EditClaim' : 'Claim', { claimId: id })}
@@ -29,7 +31,9 @@ export function ClaimRow({ claim }: { claim: ClaimSummary }): ReactNode {
           </AppText>
         </SplitRow>
         <SplitRow>
-          <AppText variant="cardTitle">{formatProductName(claim)}</AppText>
+          <AppText variant="cardTitle">
+            {otherCount > 0 ? t('claims.policyAndOthers', { productName, otherCount }) : productName}
+          </AppText>
           {paidAmountKrw !== null && (
             <AppText weight="semibold" color="success">{`+${formatKrw(paidAmountKrw)}`}</AppText>
           )}

@@ -1,81 +1,61 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useContracts } from '../../api/contracts';
+import { usePolicyOptions } from '../../api/claimDrafts';
+import type { Accident, NewClaim, PolicyOption } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import { filterByGroup } from '../../lib/contracts';
+import { isClaimable } from '../../lib/claims';
 import { useIsOffline } from '../../state/connectionStore';
 import { OfflineNotice } from '../connection/OfflineNotice';
-import { getContractAppearance, GROUP_APPEARANCES } from '../contracts/contractAppearance';
-import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
-import { ContractStatusBadge } from '../contracts/ContractStatusBadge';
-import { NoContracts } from '../contracts/NoContracts';
-import { Card } from '../shared/Card';
-import { IconTile } from '../shared/IconTile';
-import { RadioRow } from '../shared/RadioRow';
-import { Screen } from '../shared/Screen';
+import { QueryView } from '../shared/QueryView';
 import { Skeleton } from '../shared/Skeleton';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';
 import { SubmitButton } from '../shared/SubmitButton';
+import { PolicyOptionList } from './PolicyOptionList';
 
 interface PolicyStepProps {
   header: StepHeader;
-  initialContractId?: string;
-  onSubmit: (contractId: string) => Promise<void>;
+  accident: Accident;
+  isPreselected: (policy: PolicyOption) => boolean;
+  onSubmit: (fields: NewClaim) => Promise<void>;
   children?: ReactNode;
 }
 
-export function PolicyStep({ header, initialContractId, onSubmit, children }: PolicyStepProps): ReactNode {
+export function PolicyStep({ header, accident, isPreselected, onSubmit, children }: PolicyStepProps): ReactNode {
   const { t } = useTranslation();
-  const { formatProductName } = useFormatters();
-  const { data, error } = useContracts();
+  const { formatDate } = useFormatters();
   const isOffline = useIsOffline();
-  const isCompact = useIsCompactLayout();
-  const [selectedId, setSelectedId] = useState(initialContractId ?? '');
-  const policies = filterByGroup(data?.items ?? [], 'insurance');
-  const hasSelection = policies.some(({ id }) => id === selectedId);
+  const query = usePolicyOptions(accident);
+  const [choicesById, setChoicesById] = useState<Record<string, boolean>>({});
+  const selectedIds = (query.data?.policies ?? [])
+    .filter((policy) => isClaimable(policy) && (choicesById[policy.id] ?? isPreselected(policy)))
+    .map(({ id }) => id);
+  const [contractId = '', ...additionalContractIds] = selectedIds;
 
-  if (policies.length === 0) {
-    return (
-      <Screen title={header.title}>
-        {data ? (
-          <NoContracts {...GROUP_APPEARANCES.insurance} message={t('claims.policy.none')} />
-        ) : (
-          <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[3]} />} />
-        )}
-      </Screen>
-    );
-  }
   return (
     <StepScreen
       header={header}
       question={t('claims.policy.question')}
-      description={t('claims.policy.description')}
+      description={`${formatDate(accident.accidentDate, 'full')} · ${t(`claims.treatments.${accident.treatmentType}`)}`}
       footer={
         <SubmitButton
-          label={t('common.next')}
-          isDisabled={!hasSelection || isOffline}
-          onSubmit={() => onSubmit(selectedId)}
+          label={
+            selectedIds.length > 1 ? t('claims.policy.next', { policyCount: selectedIds.length }) : t('common.next')
+          }
+          isDisabled={selectedIds.length === 0 || isOffline}
+          onSubmit={() => onSubmit({ ...accident, contractId, additionalContractIds })}
         />
       }
     >
       <OfflineNotice />
-      <View role="radiogroup" aria-label={t('claims.fields.policy')}>
-        <Card>
-          {policies.map((policy) => (
-            <RadioRow
-              key={policy.id}
-              leading={!isCompact && <IconTile {...getContractAppearance(policy)} />}
-              title={formatProductName(policy)}
-              subtitle={policy.contractNo}
-              trailing={policy.status !== 'active' && <ContractStatusBadge status={policy.status} />}
-              isSelected={policy.id === selectedId}
-              onPress={() => setSelectedId(policy.id)}
-            />
-          ))}
-        </Card>
-      </View>
+      <QueryView query={query} skeleton={<Skeleton rowCounts={[3]} />}>
+        {(options) => (
+          <PolicyOptionList
+            options={options}
+            selectedIds={selectedIds}
+            onToggle={(id) => setChoicesById({ ...choicesById, [id]: !selectedIds.includes(id) })}
+          />
+        )}
+      </QueryView>
       {children}
     </StepScreen>
   );

@@ -29,6 +29,7 @@ export function ReviewStep({ header, claim, account, onChangeAccount }: ReviewSt
   const isOffline = useIsOffline();
   const [hasConsent, setHasConsent] = useState(false);
   const hasDocument = claim.documents.length > 0;
+  const claimCount = 1 + claim.additionalContractIds.length;
 
   // A failure is not shown here, because the submission saves the account again.
   const autosaveAccount = useEffectEvent((payoutAccountId: string) =>
@@ -49,7 +50,7 @@ export function ReviewStep({ header, claim, account, onChangeAccount }: ReviewSt
       description={t('claims.review.description')}
       footer={
         <SubmitButton
-          label={t('claims.review.submit')}
+          label={claimCount > 1 ? t('claims.review.submitSeveral', { claimCount }) : t('claims.review.submit')}
           isDisabled={!hasDocument || !hasConsent || isOffline}
           onSubmit={submitDraft}
         />

@@ -22,6 +22,7 @@ interface SelectionStepProps {
   institutionList: InstitutionList;
   connections: Connection[];
   selectedCodes: string[];
+  initialIndustry?: Institution['industry'];
   onChange: (selectedCodes: string[]) => void;
   onSubmit: () => void;
 }
@@ -30,13 +31,14 @@ export function SelectionStep({
   institutionList: { items, scope },
   connections,
   selectedCodes,
+  initialIndustry = 'bank',
   onChange,
   onSubmit,
 }: SelectionStepProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [searchText, setSearchText] = useState('');
-  const [industry, setIndustry] = useState<Institution['industry']>('bank');
+  const [industry, setIndustry] = useState(initialIndustry);
 
   const industries = listIndustries(items);
   const isSearching = searchText.trim() !== '';

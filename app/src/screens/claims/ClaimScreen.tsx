@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReloadNotifiedData } from '../../api/notifications';
 import type { Claim, ClaimState } from '../../api/types';
 import { ClaimDetails } from '../../components/claims/ClaimDetails';
+import { ClaimLinksCard } from '../../components/claims/ClaimLinksCard';
 import { ClaimLoader } from '../../components/claims/ClaimLoader';
 import { ClaimStatusCard } from '../../components/claims/ClaimStatusCard';
 import { ClaimTimeline } from '../../components/claims/ClaimTimeline';
@@ -56,6 +57,15 @@ function ClaimStatus({ claim }: { claim: Claim }): ReactNode {
       <ClaimStatusCard claim={claim} showsClaimNo={isCompact} />
       <ClaimTimeline claim={claim} />
       <ClaimDetails claim={claim} />
+      {claim.siblingClaims.length > 0 && (
+        <>
+          <SectionTitle title={t('claims.siblingClaims')} />
+          <ClaimLinksCard
+            claims={claim.siblingClaims}
+            onOpen={(claimId) => navigation.dispatch(StackActions.replace('Claim', { claimId }))}
+          />
+        </>
+      )}
       {submittedDocuments.length > 0 && <SectionTitle title={t('claims.submittedDocuments')} />}
       <DocumentGrid claimId={id} documents={submittedDocuments} />
     </Screen>

@@ -1,8 +1,9 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import type { Claim } from '../../api/types';
 import { ClaimDraftSteps } from '../../components/claims/ClaimDraftSteps';
 import { ClaimLoader } from '../../components/claims/ClaimLoader';
+import { FiledClaims } from '../../components/claims/FiledClaims';
 import { PayoutAccountStep } from '../../components/claims/PayoutAccountStep';
 import { RequestedDocumentsStep } from '../../components/claims/RequestedDocumentsStep';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -14,8 +15,12 @@ export function EditClaimScreen({ route }: RootScreenProps<'EditClaim'>): ReactN
 }
 
 function ClaimEditor({ claim }: { claim: Claim }): ReactNode {
+  const [isOpenedAsDraft] = useState(claim.state === 'draft');
   if (claim.state === 'draft') {
     return <ClaimDraftSteps claim={claim} />;
+  }
+  if (isOpenedAsDraft && claim.siblingClaims.length > 0) {
+    return <FiledClaims claim={claim} />;
   }
   if (claim.isPayoutRefused) {
     return <PayoutAccountStep claim={claim} />;

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetOverview } from '../../api/assets';
 import { useInstitutions } from '../../api/connections';
-import type { AssetOverview, InstitutionList } from '../../api/types';
+import type { AssetOverview, Institution, InstitutionList } from '../../api/types';
 import { ConsentSteps } from '../../components/connections/ConsentSteps';
 import { ProgressStep } from '../../components/connections/ProgressStep';
 import { SelectionStep } from '../../components/connections/SelectionStep';
@@ -24,6 +24,7 @@ export function LinkInstitutionsScreen({ route }: RootScreenProps<'LinkInstituti
         institutionList={institutionsQuery.data}
         overview={overviewQuery.data}
         requestedCodes={requestedCodes}
+        initialIndustry={route.params?.industry}
       />
     );
   }
@@ -41,9 +42,10 @@ interface LinkStepsProps {
   institutionList: InstitutionList;
   overview: AssetOverview;
   requestedCodes: string[];
+  initialIndustry?: Institution['industry'];
 }
 
-function LinkSteps({ institutionList, overview, requestedCodes }: LinkStepsProps): ReactNode {
+function LinkSteps({ institutionList, overview, requestedCodes, initialIndustry }: LinkStepsProps): ReactNode {
   const renewedCodes = institutionList.items.map(({ code }) => code).filter((code) => requestedCodes.includes(code));
   const isRenewal = renewedCodes.length > 0;
   const [selectedCodes, setSelectedCodes] = useState(renewedCodes);
@@ -53,6 +55,7 @@ function LinkSteps({ institutionList, overview, requestedCodes }: LinkStepsProps
     case 'selection':
       return (
         <SelectionStep
+          initialIndustry={initialIndustry}
           institutionList={institutionList}
           connections={overview.connections}
           selectedCodes={selectedCodes}

@@ -2,15 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContracts } from '../../api/contracts';
 import { SignInPrompt } from '../../components/auth/SignInPrompt';
-import { ClaimsCard } from '../../components/claims/ClaimsCard';
+import { ClaimsRow } from '../../components/claims/ClaimsRow';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
 import { GROUP_APPEARANCES } from '../../components/contracts/contractAppearance';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { ContractsPlaceholder } from '../../components/contracts/ContractsPlaceholder';
 import { NoContracts } from '../../components/contracts/NoContracts';
+import { CoverageRow } from '../../components/coverage/CoverageRow';
 import { IrpButton } from '../../components/irp/IrpButton';
 import { IrpCard } from '../../components/irp/IrpCard';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { Card } from '../../components/shared/Card';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { TabHeader } from '../../components/shared/TabHeader';
@@ -63,7 +65,12 @@ function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): Re
         selectedValue={group}
         onSelect={(value) => navigation.setParams({ group: value })}
       />
-      {group === 'insurance' && groupContracts.length > 0 && <ClaimsCard />}
+      {group === 'insurance' && data && (
+        <Card>
+          <CoverageRow />
+          {groupContracts.length > 0 && <ClaimsRow />}
+        </Card>
+      )}
       {group === 'pension' && groupContracts.length > 0 && <IrpCard />}
     </TabScreen>
   );

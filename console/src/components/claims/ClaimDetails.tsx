@@ -26,6 +26,11 @@ export function ClaimDetails({ claim }: { claim: Claim }): ReactElement {
           {claim.description}
         </Text>
       </div>
+      {claim.siblingClaims.length > 0 && (
+        <DetailSection title={t('claims.siblingClaims')}>
+          <EarlierClaims claims={claim.siblingClaims} />
+        </DetailSection>
+      )}
       <ReviewTimeline events={events} />
       <Divider color={getColor('border')} />
       <DetailSection title={t('claims.checklist')}>

@@ -75,7 +75,7 @@ export const DETAIL_RESOURCES: Record<string, (holding: FakeHolding) => object> 
   'bank/accounts/invest/detail': describeValuation,
   'invest/accounts/basic': ({ cash = '0', currency }) => ({ withholdings_amt: cash, currency_code: currency }),
   'invest/accounts/products': (holding) => ({ prod_list: [describeValuation(holding)] }),
-  'insu/insurances/basic': ({ amount }) => ({ face_amt: amount }),
+  'insu/insurances/basic': ({ amount, currency }) => ({ face_amt: amount, currency_code: currency }),
   'insu/insurances/payment': ({ premium = '0' }) => ({ pay_amt: premium, pay_cycle: '1M' }),
   'bank/irps/basic': describeValuation,
   'invest/irps/basic': describeValuation,

@@ -60,7 +60,10 @@ export class ClaimReviewDto extends createZodDto(
     member: reviewedMemberSchema,
     policy: z.object({ contractNo: z.string(), status: contractStatusSchema, terms: contractTermsSchema }),
     benefits: z.array(benefitSchema.extend({ remainingKrw: krwSchema })),
-    earlierClaims: z.array(claimSummarySchema).describe("The member's other claims, newest first"),
+    suggestedBenefitName: z.string().nullable().describe('The benefit that best fits the treatment'),
+    earlierClaims: z
+      .array(claimSummarySchema)
+      .describe("The member's other claims, newest first, without siblingClaims"),
     events: z.array(claimEventSchema.extend({ staffName: z.string().nullable() })),
     documents: z.array(
       claimDocumentSchema.extend({

@@ -12,9 +12,15 @@ import { DOCUMENT_KINDS, TREATMENT_TYPES } from '../treatment-types.js';
 
 const MAX_DESCRIPTION_LENGTH = 1000;
 const MAX_FILE_NAME_LENGTH = 255;
+const MAX_ADDITIONAL_POLICY_COUNT = 50;
 
 const claimFieldsSchema = z.object({
   contractId: z.uuid(),
+  additionalContractIds: z
+    .array(z.uuid())
+    .max(MAX_ADDITIONAL_POLICY_COUNT)
+    .optional()
+    .describe('Other policies, each of which gets its own claim at submission'),
   accidentDate: z.iso.date().optional(),
   treatmentType: z.enum(TREATMENT_TYPES).optional(),
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).optional(),
@@ -25,6 +31,7 @@ export const claimSummarySchema = z.object({
   id: z.string(),
   claimNo: z.string().nullable(),
   contractId: z.string(),
+  additionalContractIds: z.array(z.string()).describe('Empty after submission'),
   productName: z.string(),
   productNameEn: z.string(),
   state: z.enum(CLAIM_STATES),
@@ -61,6 +68,7 @@ export const claimSchema = claimSummarySchema.extend({
   documents: z.array(claimDocumentSchema),
   remainingDocumentCount: z.int(),
   events: z.array(claimEventSchema).describe('Oldest first'),
+  siblingClaims: z.array(claimSummarySchema).describe('Filed with this claim, for the same accident on other policies'),
 });
 
 export class CreateClaimDto extends createZodDto(claimFieldsSchema) {}

@@ -4,6 +4,7 @@ import { UserPhoneIndex1799433600000 } from './1799433600000-user-phone-index.js
 import { ClaimsIrpAndStaff1799434800000 } from './1799434800000-claims-irp-and-staff.js';
 import { AssetsScheduleAndDeletion1799611200000 } from './1799611200000-assets-schedule-and-deletion.js';
 import { Culture1799614800000 } from './1799614800000-culture.js';
+import { ClaimFilings1799700000000 } from './1799700000000-claim-filings.js';
 import { NetWorthHistoryAndTaxProfiles1799703600000 } from './1799703600000-net-worth-history-and-tax-profiles.js';
 import { AccountFreeze1799707200000 } from './1799707200000-account-freeze.js';
 
@@ -14,7 +15,8 @@ export const MIGRATIONS = [
   UserPhoneIndex1799433600000,
   ClaimsIrpAndStaff1799434800000,
   AssetsScheduleAndDeletion1799611200000,
-  AccountFreeze1799707200000,
   Culture1799614800000,
+  ClaimFilings1799700000000,
   NetWorthHistoryAndTaxProfiles1799703600000,
+  AccountFreeze1799707200000,
 ];

@@ -11,6 +11,8 @@ export const claims = {
   oneFile: '1 file',
   fileCount: '{{fileCount}} files',
   submittedDocuments: 'Submitted documents',
+  siblingClaims: 'Filed for the same accident',
+  policyAndOthers: '{{productName}} and {{otherCount}} more',
   pastClaimPeriod: 'This was more than 3 years ago, so your right to claim may have lapsed. You can still submit.',
   empty: { title: 'No claims yet', message: 'Photograph your hospital documents and claim in a few minutes.' },
   notFound: { title: 'We can’t find this claim', message: 'It was deleted, or it isn’t one of your claims.' },
@@ -25,6 +27,7 @@ export const claims = {
   },
   fields: {
     policy: 'Policy',
+    numberedPolicy: 'Policy {{number}}',
     accidentDate: 'Accident date',
     treatment: 'Treatment',
     description: 'What happened',
@@ -39,9 +42,23 @@ export const claims = {
     cancer: 'Cancer',
     disability: 'Disability',
   },
+  treatment: {
+    question: 'What treatment did you have?',
+    description: 'We’ll find the policies that cover it.',
+  },
   policy: {
-    question: 'Which policy is this for?',
-    description: 'A lapsed policy still covers an accident from before it lapsed.',
+    question: 'Choose your policies',
+    eligibilities: {
+      covered: 'Covered · {{benefitNames}}',
+      conditional: 'Depends on the cause · {{benefitNames}}',
+      treatment_not_covered: 'Doesn’t cover this treatment',
+      date_not_covered: 'Not in force on the accident date',
+    },
+    uploadOnce: 'Upload your documents once. We’ll file a claim on each policy.',
+    noneEligible: 'None of your Ondam policies covers this. Go back to check the date and the treatment.',
+    linkedTitle: 'Other insurers may pay too',
+    claimWithInsurer: 'Claim with {{insurerName}}',
+    next: 'Continue with {{policyCount}} policies',
     none: 'You need an Ondam insurance policy to file a claim.',
   },
   accident: {
@@ -87,6 +104,11 @@ export const claims = {
     description: 'We usually decide within 3 business days.',
     needsDocument: 'Add at least one document to submit. Your draft is saved.',
     submit: 'Submit claim',
+    submitSeveral: 'Submit {{claimCount}} claims',
+  },
+  filed: {
+    title: 'We received {{claimCount}} claims',
+    message: 'Each has your documents, and is reviewed and paid separately.',
   },
   consent: {
     label: 'I agree to the use of my health data',

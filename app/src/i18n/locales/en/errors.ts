@@ -108,6 +108,7 @@ export const errors: Record<ErrorCode, string> = {
   ACCIDENT_DATE_IN_FUTURE: 'The accident date can’t be in the future.',
   ACCIDENT_DATE_NOT_COVERED:
     'This policy wasn’t in force on the accident date. Check the date or choose another policy.',
+  TREATMENT_NOT_COVERED: 'A policy you chose doesn’t cover this treatment. Go back and choose your policies again.',
   CLAIM_INCOMPLETE: 'Some details are missing. Go back and fill them in.',
   DRAFT_LIMIT_REACHED: 'You have too many drafts. Finish or delete one first.',
   DOCUMENT_REQUIRED: 'Add at least one document to submit.',

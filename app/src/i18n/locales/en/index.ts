@@ -8,6 +8,7 @@ import { claims } from './claims';
 import { common } from './common';
 import { connections } from './connections';
 import { contracts } from './contracts';
+import { coverage } from './coverage';
 import { culture } from './culture';
 import { dailyLiterature } from './dailyLiterature';
 import { deletion } from './deletion';
@@ -41,6 +42,7 @@ export const en = {
   common,
   connections,
   contracts,
+  coverage,
   culture,
   dailyLiterature,
   deletion,

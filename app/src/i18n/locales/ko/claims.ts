@@ -13,6 +13,8 @@ export const claims: Translation['claims'] = {
   oneFile: '1개',
   fileCount: '{{fileCount}}개',
   submittedDocuments: '제출한 서류',
+  siblingClaims: '같은 사고로 함께 낸 청구',
+  policyAndOthers: '{{productName}} 외 {{otherCount}}건',
   pastClaimPeriod: '사고일로부터 3년이 지나 청구권이 소멸됐을 수 있어요. 청구는 계속할 수 있어요.',
   empty: { title: '아직 청구 내역이 없어요', message: '병원 서류를 사진으로 찍어 간편하게 청구해 보세요.' },
   notFound: { title: '청구 내역을 찾을 수 없어요', message: '삭제됐거나 내 청구가 아니에요.' },
@@ -27,6 +29,7 @@ export const claims: Translation['claims'] = {
   },
   fields: {
     policy: '보험',
+    numberedPolicy: '보험 {{number}}',
     accidentDate: '사고일',
     treatment: '치료 유형',
     description: '사고 내용',
@@ -41,9 +44,23 @@ export const claims: Translation['claims'] = {
     cancer: '암',
     disability: '후유장해',
   },
+  treatment: {
+    question: '어떤 치료를 받았나요?',
+    description: '청구할 수 있는 보험을 찾아 드릴게요.',
+  },
   policy: {
     question: '어떤 보험으로 청구할까요?',
-    description: '실효된 보험도 실효 전에 난 사고는 청구할 수 있어요.',
+    eligibilities: {
+      covered: '청구 가능 · {{benefitNames}}',
+      conditional: '원인에 따라 보장 · {{benefitNames}}',
+      treatment_not_covered: '이 치료는 보장하지 않아요',
+      date_not_covered: '사고일이 보장 기간이 아니에요',
+    },
+    uploadOnce: '서류는 한 번만 올리면 보험마다 접수돼요.',
+    noneEligible: '청구할 수 있는 온담 보험이 없어요. 이전 단계에서 사고일과 치료 유형을 확인해 주세요.',
+    linkedTitle: '다른 보험사에서도 보장할 수 있어요',
+    claimWithInsurer: '{{insurerName}}에 직접 청구해 주세요',
+    next: '보험 {{policyCount}}건으로 계속하기',
     none: '온담 보험에 가입되어 있어야 보험금을 청구할 수 있어요.',
   },
   accident: {
@@ -83,6 +100,11 @@ export const claims: Translation['claims'] = {
     description: '보통 3영업일 안에 결과를 알려 드려요.',
     needsDocument: '서류를 1개 이상 올려야 청구할 수 있어요. 작성한 내용은 저장됐어요.',
     submit: '청구하기',
+    submitSeveral: '{{claimCount}}건 한 번에 청구하기',
+  },
+  filed: {
+    title: '청구 {{claimCount}}건이 접수됐어요',
+    message: '올린 서류는 모든 청구에 첨부했어요. 심사와 지급은 보험마다 따로 진행돼요.',
   },
   consent: {
     label: '건강정보 수집·이용에 동의해요',

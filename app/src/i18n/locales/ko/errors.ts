@@ -107,6 +107,7 @@ export const errors: Translation['errors'] = {
   CONTRACT_NOT_CLAIMABLE: '보험 계약으로만 청구할 수 있어요.',
   ACCIDENT_DATE_IN_FUTURE: '사고일은 오늘까지만 고를 수 있어요.',
   ACCIDENT_DATE_NOT_COVERED: '사고일이 이 보험의 보장 기간이 아니에요. 날짜를 확인하거나 다른 보험을 골라 주세요.',
+  TREATMENT_NOT_COVERED: '이 치료를 보장하지 않는 보험이 있어요. 청구할 보험을 다시 골라 주세요.',
   CLAIM_INCOMPLETE: '빠진 내용이 있어요. 이전 단계에서 입력해 주세요.',
   DRAFT_LIMIT_REACHED: '작성 중인 청구가 너무 많아요. 먼저 마치거나 삭제해 주세요.',
   DOCUMENT_REQUIRED: '서류를 1개 이상 올려 주세요.',

@@ -9,6 +9,7 @@ import { claims } from './claims';
 import { common } from './common';
 import { connections } from './connections';
 import { contracts } from './contracts';
+import { coverage } from './coverage';
 import { culture } from './culture';
 import { dailyLiterature } from './dailyLiterature';
 import { deletion } from './deletion';
@@ -42,6 +43,7 @@ export const ko: Translation = {
   common,
   connections,
   contracts,
+  coverage,
   culture,
   dailyLiterature,
   deletion,

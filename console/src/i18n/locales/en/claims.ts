@@ -42,7 +42,8 @@ export const claims = {
     remaining: '{{amount}} left',
     coverage: 'of {{amount}}',
   },
-  earlierClaims: { title: 'Other claims by this member', empty: 'This is the member’s first claim.' },
+  siblingClaims: 'Same accident, filed on other policies',
+  earlierClaims: { title: 'Other claims by this member', empty: 'The member has no other filing.' },
   warnings: {
     duplicate: 'A file here was already used in an approved claim on this policy.',
     refusedPayout: 'The payout was refused. We asked the member to choose an account again.',

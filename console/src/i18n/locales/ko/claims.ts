@@ -47,7 +47,8 @@ export const claims: Translation['claims'] = {
     remaining: '{{amount}} 남음',
     coverage: '한도 {{amount}}',
   },
-  earlierClaims: { title: '이 고객의 다른 청구', empty: '첫 번째 청구예요.' },
+  siblingClaims: '같은 사고로 함께 접수된 청구',
+  earlierClaims: { title: '이 고객의 다른 청구', empty: '따로 접수한 청구가 없어요.' },
   warnings: {
     duplicate: '이 계약의 승인된 청구에 이미 쓰인 파일이 있어요.',
     refusedPayout: '입금이 거절됐어요. 고객에게 받을 계좌를 다시 고르도록 안내했어요.',

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCoverage } from '../../api/coverage';
+import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { ContractsPlaceholder } from '../../components/contracts/ContractsPlaceholder';
+import { CoverageOverview } from '../../components/coverage/CoverageOverview';
+import { NoCoverage } from '../../components/coverage/NoCoverage';
+import { Banner } from '../../components/shared/Banner';
+import { Screen } from '../../components/shared/Screen';
+import { Skeleton } from '../../components/shared/Skeleton';
+import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
+
+export function CoverageScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { data: coverage, error, dataUpdatedAt } = useCoverage();
+  const refreshControl = useContractsRefreshControl();
+  return (
+    <Screen title={t('coverage.title')} refreshControl={refreshControl}>
+      {coverage ? (
+        <>
+          <OfflineBanner updatedAt={dataUpdatedAt} />
+          {coverage.isSyncing && <Banner icon="sync" tone="primary" message={t('coverage.syncing')} />}
+          {coverage.policies.length > 0 ? <CoverageOverview coverage={coverage} /> : <NoCoverage />}
+        </>
+      ) : (
+        <ContractsPlaceholder error={error} skeleton={<Skeleton hasHeaderCard rowCounts={[2, 3, 2]} />} />
+      )}
+    </Screen>
+  );
+}
