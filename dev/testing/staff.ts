@@ -12,6 +12,7 @@ interface ClaimContent {
   description?: string;
   /** A name that ends in `.pdf` gives a PDF. Equal names give equal content. */
   fileNames?: string[];
+  usesAllPolicies?: boolean;
 }
 
 export interface QueuedClaim {

@@ -47,6 +47,12 @@ test('claim review', async ({ page, staff, captureScreen }) => {
   await captureScreen('claim-9-confirm-rejection', review.rejection.title);
 });
 
+test('claim filed on two policies', async ({ staff, captureScreen }) => {
+  const { id } = await enqueueClaim({ usesAllPolicies: true });
+  await staff.signInNewReviewer(`claims/${id}`);
+  await captureScreen('claim-siblings', staff.text.claims.siblingClaims);
+});
+
 test('claim conflicts and warnings', async ({ page, context, staff, captureScreen }) => {
   const { auth, claims, errors, queue, review } = staff.text;
   const { id, member } = await enqueueClaim();

@@ -16,7 +16,11 @@ import { createTestStaff } from '../fixtures/test-accounts.js';
 import { getUserId } from './member-lookup.js';
 
 const staffSchema = z.object({ roles: z.array(z.enum(STAFF_ROLES)) });
-const claimSchema = z.object({ description: z.string().optional(), fileNames: z.array(z.string()).optional() });
+const claimSchema = z.object({
+  description: z.string().optional(),
+  fileNames: z.array(z.string()).optional(),
+  usesAllPolicies: z.boolean().optional(),
+});
 const documentSchema = z.object({ fileName: z.string() });
 const irpDecisionSchema = z.object({ decision: z.enum(['approved', 'rejected']), message: z.string().default('') });
 const claimDecisionSchema = irpDecisionSchema.extend({
