@@ -16,18 +16,22 @@ test('tax credit below the limit', async ({ page, app, captureScreen }) => {
   await openPension(app, '6000000');
   await captureScreen('tax-credit-no-band', taxCredit.salary);
   await page.getByRole('tab', { name: taxCredit.salaryBands.lower }).click();
+  await app.scrollToCenter(app.getText(/990,000/));
   await captureScreen('tax-credit', /990,000/);
   await app.pressButton(matchTemplate(taxCredit.contribute));
   await captureScreen('tax-credit-contribute', payments.amount.question.contribution);
 });
 
-test('tax credit at the limit, and failed', async ({ page, app, captureScreen }) => {
-  const { taxCredit } = app.text;
+test('tax credit failed, at the limit and offline', async ({ page, context, app, captureScreen }) => {
+  const { common, taxCredit } = app.text;
   await page.route('**/api/tax-credit', (route) => route.fulfill({ status: 500, json: {} }));
   await openPension(app, '12000000');
   await captureScreen('tax-credit-error', taxCredit.failed);
   await page.unroute('**/api/tax-credit');
-  await app.pressButton(app.text.common.retry);
+  await app.pressButton(common.retry);
   await app.scrollToCenter(app.getText(taxCredit.limitReached));
   await captureScreen('tax-credit-limit-reached', taxCredit.limitReached);
+  await context.setOffline(true);
+  await page.getByRole('tab', { name: taxCredit.salaryBands.lower }).click();
+  await captureScreen('tax-credit-offline', common.offline.disconnected);
 });

@@ -157,6 +157,17 @@ describe('the snapshot job', () => {
     expect(await listSnapshots(member)).toEqual([]);
   });
 
+  it('continues after a member whose calculation fails', async () => {
+    const members = [await createMember(), await createMember()];
+    const [, laterMember] = members.toSorted((left, right) => left.userId.localeCompare(right.userId));
+    const spy = vi.spyOn(app.get(NetWorthService), 'listItems').mockRejectedValueOnce(new Error('Query timeout'));
+    onTestFinished(() => spy.mockRestore());
+
+    await runJob(RECORD_SNAPSHOTS_JOB);
+
+    expect(await listSnapshots(laterMember)).toHaveLength(1);
+  });
+
   it('reaches a member after the first batch', async () => {
     const member = await createMemberWorth('1000');
     const user = await database.findOneByOrFail(User, { id: member.userId });

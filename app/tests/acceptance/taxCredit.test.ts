@@ -1,15 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { setYearlyContribution } from '../../../dev/testing/assets';
-import { createCustomer, enrollCustomer } from '../../../dev/testing/backend';
-import { launchApp, pressButton, pressControl, storeSignIn } from '../support/app';
-import { createTestDevice } from '../support/testDevice';
+import { createCustomer } from '../../../dev/testing/backend';
+import { pressButton, pressControl } from '../support/app';
+import { launchAsCustomer } from '../support/journeys';
 
 async function openPension(contributedKrw: string) {
   const customer = await createCustomer('full');
   await setYearlyContribution(customer, contributedKrw);
-  const device = createTestDevice();
-  await storeSignIn(device, await enrollCustomer(customer));
-  await launchApp(device, 'contracts/pension');
+  await launchAsCustomer(customer, 'contracts/pension');
   await pressButton(/Ondam Retirement Pension/);
 }
 

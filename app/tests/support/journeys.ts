@@ -6,10 +6,15 @@ import { createTestDevice } from './testDevice';
 /** Starts the app on the phone of a new, signed-in member. */
 export async function launchAsMember(portfolio: PortfolioName, path?: string) {
   const customer = await createCustomer(portfolio);
+  return { customer, device: await launchAsCustomer(customer, path) };
+}
+
+/** Like `launchAsMember`, for a customer whose records a test has changed before they join. */
+export async function launchAsCustomer(customer, path?: string) {
   const device = createTestDevice();
   await storeSignIn(device, await enrollCustomer(customer));
   await launchApp(device, path);
-  return { customer, device };
+  return device;
 }
 
 export async function enterReceivedCode(label: string, { phone }) {

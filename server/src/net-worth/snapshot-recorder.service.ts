@@ -1,7 +1,8 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { getToday } from '../common/dates.js';
+import { describeError } from '../common/logging/describe-error.js';
 import { enqueueJob } from '../jobs/enqueue-job.js';
 import type { JobDefinition } from '../jobs/job-definition.js';
 import { JobRunner } from '../jobs/job-runner.service.js';
@@ -12,7 +13,7 @@ import { SnapshotsService } from './snapshots.service.js';
 
 export const SNAPSHOT_BATCH_SIZE = 200;
 
-/** Runs at 22:00 and 23:00 in Seoul. The second run also covers the members after a batch whose worker crashed. */
+/** Runs at 22:00 and 23:00 in Seoul. The second run also covers the members that a failure or a crash left out. */
 export const RECORD_SNAPSHOTS_JOB: JobDefinition<{ afterUserId?: string }> = {
   name: 'record_net_worth_snapshots',
   payloadSchema: z.object({ afterUserId: z.uuid().optional() }),
@@ -22,6 +23,8 @@ export const RECORD_SNAPSHOTS_JOB: JobDefinition<{ afterUserId?: string }> = {
 /** Records every member's snapshot of the day. Each job handles one batch and enqueues the next. */
 @Injectable()
 export class SnapshotRecorderService implements OnModuleInit {
+  private readonly logger = new Logger(SnapshotRecorderService.name);
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly jobRunner: JobRunner,
@@ -36,14 +39,13 @@ export class SnapshotRecorderService implements OnModuleInit {
 
   private async recordBatch(afterUserId: string | undefined): Promise<void> {
     const userIds = await this.usersService.listMemberIds(afterUserId, SNAPSHOT_BATCH_SIZE);
-    try {
-      for (const userId of userIds) {
-        await this.recordSnapshot(userId);
-      }
-    } finally {
-      // A failing batch is retried, and must not hold up the batches after it.
-      await this.enqueueNextBatch(userIds);
+    for (const userId of userIds) {
+      // One member's failure must not hold up the others. The next run tries again.
+      await this.recordSnapshot(userId).catch((error: unknown) =>
+        this.logger.error(`The snapshot of userId ${userId} failed: ${describeError(error)}`),
+      );
     }
+    await this.enqueueNextBatch(userIds);
   }
 
   private async enqueueNextBatch(userIds: string[]): Promise<void> {

@@ -11,6 +11,8 @@ import { LineChart } from './LineChart';
 import { NetWorthChange } from './NetWorthChange';
 
 const CHART_HEIGHT = 132;
+/** Of the readout and the dates together, so that the range control stays in position while a range loads. */
+const LABELS_HEIGHT = 39;
 
 /** The line of one range, with a readout of the selected point, which is at first the latest. */
 export function HistoryChart({ history, range }: { history: NetWorthHistory; range: HistoryRange }): ReactNode {
@@ -74,7 +76,7 @@ export function HistoryChartSkeleton(): ReactNode {
   return (
     <SkeletonFrame>
       <Placeholder width="60%" height={14} />
-      <Placeholder width="100%" height={CHART_HEIGHT + spacing.huge} />
+      <Placeholder width="100%" height={CHART_HEIGHT + LABELS_HEIGHT} />
     </SkeletonFrame>
   );
 }

@@ -2,9 +2,9 @@ import type { Translation } from '../en';
 
 export const taxCredit: Translation['taxCredit'] = {
   title: '{{year}}년 예상 세액공제',
-  progress: '올해 {{contributed}} 납입 · 공제 한도 {{limit}}',
+  progress: '올해 {{contributed}} 입금 · 공제 한도 {{limit}}',
   additional: '{{amount}} 더 넣으면 {{credit}} 더 공제받아요',
-  contribute: '{{amount}} 납입하기',
+  contribute: '{{amount}} 입금하기',
   limitReached: '올해 공제 한도를 모두 채웠어요. 더 넣어도 공제액은 같아요.',
   salary: '내 연간 총급여',
   salaryBands: { lower: '5,500만 원 이하', higher: '5,500만 원 초과' },
