@@ -8,7 +8,7 @@ async function openPension(contributedKrw: string) {
   const customer = await createCustomer('full');
   await setYearlyContribution(customer, contributedKrw);
   await launchAsCustomer(customer, 'contracts/pension');
-  await pressButton(/Ondam Retirement Pension/);
+  await pressButton(/^Ondam Retirement Pension/);
 }
 
 it('estimates 990,000 on 6,000,000 in the lower band, with 495,000 for 3,000,000 more', async () => {

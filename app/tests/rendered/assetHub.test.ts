@@ -171,7 +171,7 @@ describe('the net worth history', () => {
   it('has no line on Home for a new member', async () => {
     await launchStubbedMember('');
 
-    expect(await screen.findByText(/^We record your net worth each night/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^We record it each night/)).toBeOnTheScreen();
     expect(screen.UNSAFE_queryByType(Polyline)).toBeNull();
   });
 

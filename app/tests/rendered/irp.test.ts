@@ -77,5 +77,5 @@ it('shows the tax credit that the typed contribution would add', async () => {
 
   await fillField('Amount', '300000');
 
-  expect(await screen.findByText(/adds about ₩594,000 to this year’s tax credit/)).toBeOnTheScreen();
+  expect(await screen.findByText('Adds about ₩594,000 to this year’s tax credit')).toBeOnTheScreen();
 });

@@ -63,7 +63,7 @@ export function HistoryChart({ history, range }: { history: NetWorthHistory; ran
           <AppText variant="caption" color="caption">
             {startDate}
           </AppText>
-          <AppText variant="caption" color="caption">
+          <AppText variant="caption" color="caption" style={styles.endDate}>
             {endDate}
           </AppText>
         </SplitRow>
@@ -83,5 +83,6 @@ export function HistoryChartSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
+  endDate: { marginLeft: 'auto' },
   readout: { marginTop: spacing.sm },
 });
