@@ -47,7 +47,7 @@ test('daily literature', async ({ page, app, captureScreen }) => {
 test('due-date reminders', async ({ page, app, captureScreen }) => {
   const { dueReminders, notifications } = app.text;
   await app.signInOnFakePhone('full');
-  await page.goto('/schedule');
+  await page.goto('/schedule', { waitUntil: 'networkidle' });
   await captureScreen('due-reminders-off', dueReminders.off);
   await page.getByRole('switch', { name: dueReminders.title }).click();
   await captureScreen('due-reminders-on', matchTemplate(dueReminders.on));
@@ -58,6 +58,6 @@ test('due-date reminders', async ({ page, app, captureScreen }) => {
 
 test('due-date reminders in a browser', async ({ page, app, captureScreen }) => {
   await app.signInNewMember('full');
-  await page.goto('/schedule');
+  await page.goto('/schedule', { waitUntil: 'networkidle' });
   await captureScreen('due-reminders-web', app.text.notifications.appOnly);
 });

@@ -44,8 +44,6 @@ it('resumes a payment after a freeze from its confirmation is lifted', async () 
   await verifyIdentity(customer);
   await pressDigits(PIN);
 
-  await screen.findByRole('button', { name: 'Freeze my account' });
-  await pressButton('Back');
   expect(await screen.findByRole('button', { name: 'Repay ₩200,000' })).toBeOnTheScreen();
 });
 

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFreezeApi } from '../../api/accountFreeze';
@@ -14,9 +15,12 @@ export function LiftFreezeScreen({ navigation }: RootScreenProps<'LiftFreeze'>):
   const getErrorMessage = useErrorMessage();
   const { liftFreeze } = useFreezeApi();
 
-  function exitWithMessage(message: string): void {
-    showToast(message);
-    navigation.goBack();
+  /** Skips the freeze screen, which would now offer a new freeze. */
+  function returnToOrigin(): void {
+    navigation.dispatch((state) => {
+      const routes = state.routes.filter(({ name }) => name !== 'AccountFreeze' && name !== 'LiftFreeze');
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+    });
   }
 
   async function submitLift(
@@ -26,12 +30,14 @@ export function LiftFreezeScreen({ navigation }: RootScreenProps<'LiftFreeze'>):
   ): Promise<void> {
     try {
       await liftFreeze({ verificationToken, pin });
-      exitWithMessage(t('accountFreeze.lift.done'));
+      showToast(t('accountFreeze.lift.done'));
+      returnToOrigin();
     } catch (error) {
       if (hasErrorCode(error, 'REVERIFICATION_REQUIRED', 'VERIFIED_PERSON_MISMATCH')) {
         onVerificationRejected(error);
       } else if (hasErrorCode(error, 'FREEZE_LIFT_ON_HOLD')) {
-        exitWithMessage(getErrorMessage(error));
+        showToast(getErrorMessage(error));
+        navigation.goBack();
       }
       throw error;
     }
