@@ -77,6 +77,8 @@ const ALLOWED_ROUTES = [
   'post /schedule',
   'put /schedule/{id}',
   'delete /schedule/{id}',
+  'post /tax-credit/preview',
+  'put /tax-credit/salary-band',
   // Last, because it ends the session that calls the others.
   'post /auth/sign-out',
 ];

@@ -19,7 +19,7 @@ describe('POST /join/complete', () => {
 
     const { body: profile } = await createClient(tokens.accessToken).get('/me');
 
-    expect(profile).toEqual({ id: tokens.userId, name: '이지우', birthDate: '1985-03-01' });
+    expect(profile).toEqual({ id: tokens.userId, name: '이지우', birthDate: '1985-03-01', frozenAt: null });
   });
 
   it('refuses a weak PIN', async () => {
