@@ -64,7 +64,7 @@ export class DueDateListDto extends createZodDto(
   z.object({ items: z.array(z.object({ date: z.iso.date(), paymentCount: z.int() })) }),
 ) {}
 
-export const shortfallSchema = z.object({
+const shortfallSchema = z.object({
   date: z.iso.date().describe('The first date whose payments the deposits do not cover'),
   amountKrw: signedKrwSchema.describe('paymentsKrw minus depositsKrw'),
   paymentsKrw: signedKrwSchema.describe('Due within 7 days, or overdue'),
