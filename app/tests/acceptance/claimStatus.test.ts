@@ -42,7 +42,7 @@ it('sends a refused payout to another account', async () => {
   await closeDefaultAccount(customer);
   await runJobs(customer);
   await launchApp(device);
-  await pressButton('We couldn’t deposit your payout');
+  await pressButton('Choose an account for your payout');
   await pressButton('Choose an account');
 
   await pressButton('Send to this account');

@@ -87,3 +87,25 @@ it("says that a linked contract is not the member's", async () => {
 
   expect(await screen.findByText('We can’t find this contract')).toBeOnTheScreen();
 });
+
+it('shows coverage before the first sync as an error, not as no policies', async () => {
+  await launchStubbedMember('coverage', { 'GET /coverage': () => createProblem(503, 'CONTRACTS_NOT_SYNCED') });
+
+  expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+});
+
+it('says that a linked policy has no reported amount', async () => {
+  const insurer = { code: 'INSU000001', name: '늘봄생명', nameEn: 'Neulbom Life' };
+  const policy = { id: 'asset-1', productName: '달러 암보험', productNameEn: 'Dollar Cancer', insurer };
+  await launchStubbedMember('coverage', {
+    'GET /coverage': () => ({
+      monthlyPremiumKrw: '42000',
+      kinds: [{ kind: 'cancer', totalKrw: null, isOverlapping: false, policies: [{ ...policy, coverageKrw: null }] }],
+      policies: [{ ...policy, monthlyPremiumKrw: '42000' }],
+      hasLinkedInsurer: true,
+      isSyncing: false,
+    }),
+  });
+
+  expect(await screen.findByText('Amount not reported')).toBeOnTheScreen();
+});

@@ -26,13 +26,13 @@ export function ClaimDetails({ claim }: { claim: Claim }): ReactElement {
           {claim.description}
         </Text>
       </div>
+      <ReviewTimeline events={events} />
+      <Divider color={getColor('border')} />
       {claim.siblingClaims.length > 0 && (
         <DetailSection title={t('claims.siblingClaims')}>
           <EarlierClaims claims={claim.siblingClaims} />
         </DetailSection>
       )}
-      <ReviewTimeline events={events} />
-      <Divider color={getColor('border')} />
       <DetailSection title={t('claims.checklist')}>
         <Text size="sm" c="dimmed">
           {claim.checklist.map((kind) => t(`claims.documentKinds.${kind}`)).join(' · ')}
