@@ -1,4 +1,5 @@
-import { assert, integer, property } from 'fast-check';
+import { assert, integer, property, record } from 'fast-check';
+import { DateTime } from 'luxon';
 import { describe, expect, it, vi } from 'vitest';
 import { addToDate, calculateAge, countDaysBetween, getToday } from './dates.js';
 
@@ -16,6 +17,17 @@ describe('getToday', () => {
 describe('addToDate', () => {
   it('clamps to the end of a shorter month', () => {
     expect(addToDate('2027-01-31', { months: 1 })).toBe('2027-02-28');
+  });
+
+  it('agrees with Luxon', () => {
+    const count = integer({ min: -100, max: 100 });
+    const durations = record({ years: count, months: count, days: count });
+    const isEqual = property(integer({ min: 0, max: 1500 }), durations, (dayOffset, duration) => {
+      const start = DateTime.utc(2024, 1, 1).plus({ days: dayOffset });
+      expect(addToDate(start.toISODate(), duration)).toBe(start.plus(duration).toISODate());
+    });
+
+    assert(isEqual, { seed: 1, numRuns: 2000 });
   });
 
   it('is the inverse of countDaysBetween', () => {

@@ -1,11 +1,22 @@
-import { DateTime } from 'luxon';
+// Calendar dates are computed on UTC midnights. With Luxon this took a quarter of the CPU time of the schedule's reads.
+import { z } from 'zod';
 
-const BUSINESS_TIME_ZONE = 'Asia/Seoul';
-const SATURDAY = 6;
-const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+/** Korea has no daylight saving time. */
+const SEOUL_OFFSET_MS = 9 * 3_600_000;
+const MS_PER_DAY = 86_400_000;
+/** Sunday and Saturday. */
+const WEEKEND_DAYS = [0, 6];
+
+const calendarDateSchema = z.iso.date();
 
 export const MONTHS_PER_YEAR = 12;
 export const SECONDS_PER_DAY = 86_400;
+
+interface Duration {
+  years?: number;
+  months?: number;
+  days?: number;
+}
 
 /** Returns the instant `seconds` from now; a negative value gives a past instant. */
 export function getInstantAfter(seconds: number): Date {
@@ -13,28 +24,33 @@ export function getInstantAfter(seconds: number): Date {
 }
 
 export function getToday(): string {
-  return formatCalendarDate(DateTime.now().setZone(BUSINESS_TIME_ZONE));
+  return formatCalendarDate(new Date(Date.now() + SEOUL_OFFSET_MS));
 }
 
 export function getCurrentHour(): number {
-  return DateTime.now().setZone(BUSINESS_TIME_ZONE).hour;
+  return new Date(Date.now() + SEOUL_OFFSET_MS).getUTCHours();
 }
 
 export function isCalendarDate(text: string): boolean {
-  return CALENDAR_DATE_PATTERN.test(text) && parseCalendarDate(text).isValid;
+  return calendarDateSchema.safeParse(text).success;
 }
 
 export function isWeekend(date: string): boolean {
-  return parseCalendarDate(date).weekday >= SATURDAY;
+  return WEEKEND_DAYS.includes(new Date(date).getUTCDay());
 }
 
 /** Month and year arithmetic clamps to the end of a shorter month. */
-export function addToDate(date: string, duration: { years?: number; months?: number; days?: number }): string {
-  return formatCalendarDate(parseCalendarDate(date).plus(duration));
+export function addToDate(date: string, { years = 0, months = 0, days = 0 }: Duration): string {
+  const result = new Date(date);
+  const dayOfMonth = result.getUTCDate();
+  // Day 0 is the last day of the month before.
+  result.setUTCMonth(result.getUTCMonth() + years * MONTHS_PER_YEAR + months + 1, 0);
+  result.setUTCDate(Math.min(dayOfMonth, result.getUTCDate()) + days);
+  return formatCalendarDate(result);
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return parseCalendarDate(endDate).diff(parseCalendarDate(startDate), 'days').days;
+  return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
 /** Counts calendar months and ignores the days: January 31 to February 1 is 1. */
@@ -51,10 +67,6 @@ export function calculateAge(birthDate: string, onDate: string): number {
   return isBeforeBirthday ? yearCount - 1 : yearCount;
 }
 
-function parseCalendarDate(date: string): DateTime {
-  return DateTime.fromISO(date, { zone: 'utc' });
-}
-
-function formatCalendarDate(dateTime: DateTime): string {
-  return dateTime.toFormat('yyyy-MM-dd');
+function formatCalendarDate(date: Date): string {
+  return date.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
