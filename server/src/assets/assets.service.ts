@@ -3,6 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, In, IsNull, Not, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { DomainError } from '../common/errors/domain-error.js';
+import { createMemberRowLoader } from '../database/row-loader.js';
 import { saveOwnedRow } from '../database/save-owned-row.js';
 import { ExchangeRatesService } from '../exchange-rates/exchange-rates.service.js';
 import type { Holding } from '../gateways/my-data/my-data.types.js';
@@ -15,6 +16,9 @@ const MAX_MANUAL_ASSET_COUNT = 1000;
 
 @Injectable()
 export class AssetsService {
+  private readonly loadAssets = createMemberRowLoader(this.assets);
+  private readonly loadLinkedAssets = createMemberRowLoader(this.assets, { where: { connectionId: Not(IsNull()) } });
+
   constructor(
     @InjectRepository(Asset) private readonly assets: Repository<Asset>,
     private readonly cryptoService: CryptoService,
@@ -23,11 +27,11 @@ export class AssetsService {
   ) {}
 
   async listAssets(userId: string): Promise<AssetDto[]> {
-    return this.valueAssets(await this.assets.findBy({ userId }));
+    return this.valueAssets(await this.loadAssets(userId));
   }
 
   async listLinkedAssets(userId: string): Promise<AssetDto[]> {
-    return this.valueAssets(await this.assets.findBy({ userId, connectionId: Not(IsNull()) }));
+    return this.valueAssets(await this.loadLinkedAssets(userId));
   }
 
   async createAsset(userId: string, fields: CreateAssetDto): Promise<AssetDto> {

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, IsNull, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
+import { createMemberRowLoader } from '../database/row-loader.js';
 import type { TransferType } from '../gateways/my-data/my-data.types.js';
 import { canSync } from './connection-state.js';
 import { Connection } from './connection.entity.js';
@@ -10,13 +11,14 @@ import { type ConnectionListDto, mapToConnectionDto } from './dto/connection.dto
 
 @Injectable()
 export class ConnectionsService {
+  private readonly loadConnections = createMemberRowLoader(this.connections, {
+    order: { industry: 'ASC', institutionCode: 'ASC' },
+  });
+
   constructor(@InjectRepository(Connection) private readonly connections: Repository<Connection>) {}
 
   async listConnections(userId: string): Promise<ConnectionListDto> {
-    const connections = await this.connections.find({
-      where: { userId },
-      order: { industry: 'ASC', institutionCode: 'ASC' },
-    });
+    const connections = await this.loadConnections(userId);
     return { items: connections.map(mapToConnectionDto) };
   }
 

@@ -2,15 +2,16 @@ import type { PreparedQuery } from '../database/prepared-query.js';
 import type { ContractListDto } from './dto/contract.dto.js';
 
 export interface ContractListRow {
+  userId: string;
   syncedAt: Date;
   contracts: Omit<ContractListDto['items'][number], 'availableKinds'>[];
 }
 
-/** Returns no row before the member's first sync. Amounts are cast to text, because JSON numbers are doubles. */
+/** One row per member in `$1` who has synced. Amounts are cast to text, because JSON numbers are doubles. */
 export const CONTRACT_LIST_QUERY: PreparedQuery = {
   name: 'contract_list',
   text: `
-    SELECT synced_at AS "syncedAt", (
+    SELECT user_id AS "userId", synced_at AS "syncedAt", (
       SELECT coalesce(json_agg(contract ORDER BY status, "contractNo"), '[]')
       FROM (
         SELECT id, type, status,
@@ -24,9 +25,9 @@ export const CONTRACT_LIST_QUERY: PreparedQuery = {
                next_due_amount::text AS "nextDueAmount",
                is_retained AS "isRetained"
         FROM contracts
-        WHERE user_id = $1
+        WHERE user_id = contract_sync_states.user_id
       ) contract
     ) AS contracts
     FROM contract_sync_states
-    WHERE user_id = $1`,
+    WHERE user_id = ANY($1)`,
 };

@@ -3,6 +3,7 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { DataSource, type EntityManager, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { runPreparedQuery } from '../database/prepared-query.js';
+import { createMemberRowLoader, createRowLoader } from '../database/row-loader.js';
 import type { ContractType, CoreContract } from '../gateways/core-system/core-contract.schema.js';
 import { listAvailableKinds } from './available-kinds.js';
 import { CONTRACT_LIST_QUERY, type ContractListRow } from './contract-list.query.js';
@@ -14,6 +15,13 @@ const UNSYNCED_COLUMNS = ['id', 'user_id', 'contract_no', 'is_retained'];
 
 @Injectable()
 export class ContractsService {
+  private readonly loadContractList = createRowLoader(
+    (userIds) => runPreparedQuery<ContractListRow>(this.dataSource, CONTRACT_LIST_QUERY, [userIds]),
+    ({ userId }) => userId,
+  );
+  private readonly loadActiveContracts = createMemberRowLoader(this.contracts, { where: { status: 'active' } });
+  private readonly loadSyncState = createMemberRowLoader(this.dataSource.getRepository(ContractSyncState));
+
   constructor(
     @InjectRepository(Contract) private readonly contracts: Repository<Contract>,
     private readonly dataSource: DataSource,
@@ -29,7 +37,7 @@ export class ContractsService {
 
   /** Null before the member's first sync. */
   async findContractList(userId: string): Promise<ContractListDto | null> {
-    const [list] = await runPreparedQuery<ContractListRow>(this.dataSource, CONTRACT_LIST_QUERY, [userId]);
+    const [list] = await this.loadContractList(userId);
     if (!list) {
       return null;
     }
@@ -40,7 +48,7 @@ export class ContractsService {
   }
 
   listActiveContracts(userId: string): Promise<Contract[]> {
-    return this.contracts.findBy({ userId, status: 'active' });
+    return this.loadActiveContracts(userId);
   }
 
   listContractsOfType(userId: string, type: ContractType): Promise<Contract[]> {
@@ -84,8 +92,8 @@ export class ContractsService {
     return id;
   }
 
-  hasSynced(userId: string): Promise<boolean> {
-    return this.dataSource.manager.existsBy(ContractSyncState, { userId });
+  async hasSynced(userId: string): Promise<boolean> {
+    return (await this.loadSyncState(userId)).length > 0;
   }
 
   async markRetained(manager: EntityManager, userId: string): Promise<void> {

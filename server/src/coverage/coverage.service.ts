@@ -43,7 +43,7 @@ export class CoverageService {
     // Connections are read first, so that a sync that is reported as finished has its assets in the result.
     const { items: connections } = await this.connectionsService.listConnections(userId);
     const insurers = connections.filter(({ industry }) => industry === 'insu');
-    const assets = insurers.length > 0 ? await this.assetsService.listAssets(userId) : [];
+    const assets = insurers.length > 0 ? await this.assetsService.listLinkedAssets(userId) : [];
     return {
       policies: sortByProductName(mapAssetsToPolicies(assets, insurers)),
       hasLinkedInsurer: insurers.length > 0,

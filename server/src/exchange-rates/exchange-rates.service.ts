@@ -5,6 +5,7 @@ import { Repository } from 'typeorm';
 import { z } from 'zod';
 import { findLatestBusinessDay } from '../common/business-days.js';
 import { addToDate, getCurrentHour, getToday } from '../common/dates.js';
+import { createRowLoader } from '../database/row-loader.js';
 import { ExchangeRateGateway } from '../gateways/exchange-rates/exchange-rate.gateway.js';
 import type { JobDefinition } from '../jobs/job-definition.js';
 import { JobRunner } from '../jobs/job-runner.service.js';
@@ -16,6 +17,9 @@ const RATE_DUE_HOUR = 12;
 /** Longer than the longest run of holidays. */
 const MAX_LOOKBACK_DAY_COUNT = 14;
 
+/** Every caller loads the whole table. */
+const ALL_RATES_KEY = 'all';
+
 /** Runs hourly, so a late or failed publication is picked up on the same day. */
 const REFRESH_RATES_JOB: JobDefinition<unknown> = {
   name: 'refresh_exchange_rates',
@@ -26,6 +30,11 @@ const REFRESH_RATES_JOB: JobDefinition<unknown> = {
 
 @Injectable()
 export class ExchangeRatesService implements OnModuleInit {
+  private readonly loadRates = createRowLoader(
+    () => this.findRates(),
+    () => ALL_RATES_KEY,
+  );
+
   constructor(
     @InjectRepository(ExchangeRate) private readonly rates: Repository<ExchangeRate>,
     private readonly jobRunner: JobRunner,
@@ -36,7 +45,11 @@ export class ExchangeRatesService implements OnModuleInit {
     this.jobRunner.registerHandler(REFRESH_RATES_JOB, () => this.refreshRates());
   }
 
-  async listRates(): Promise<KnownRate[]> {
+  listRates(): Promise<KnownRate[]> {
+    return this.loadRates(ALL_RATES_KEY);
+  }
+
+  private async findRates(): Promise<KnownRate[]> {
     const today = getToday();
     const expectedDate = await findLatestBusinessDay(
       getCurrentHour() >= RATE_DUE_HOUR ? today : addToDate(today, { days: -1 }),

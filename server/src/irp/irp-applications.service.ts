@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, type FindOptionsWhere, IsNull, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
+import { createMemberRowLoader } from '../database/row-loader.js';
 import type { FileVariant } from '../files/dto/file.dto.js';
 import { type FileContent, FilesService } from '../files/files.service.js';
 import { IrpApplication } from './irp-application.entity.js';
@@ -11,6 +12,8 @@ export type ApplicationFilter = FindOptionsWhere<IrpApplication> & { id: string 
 
 @Injectable()
 export class IrpApplicationsService {
+  private readonly loadDrafts = createMemberRowLoader(this.applications, { where: { state: 'draft' } });
+
   constructor(
     @InjectRepository(IrpApplication) private readonly applications: Repository<IrpApplication>,
     private readonly filesService: FilesService,
@@ -25,7 +28,7 @@ export class IrpApplicationsService {
   }
 
   listDrafts(userId: string): Promise<IrpApplication[]> {
-    return this.applications.findBy({ userId, state: 'draft' });
+    return this.loadDrafts(userId);
   }
 
   async getApplication(where: ApplicationFilter): Promise<IrpApplication> {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { DataSource, type EntityManager } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
+import { createMemberRowLoader } from '../database/row-loader.js';
 import { decodePhoto } from '../files/decode-file.js';
 import { type FileContent, FilesService } from '../files/files.service.js';
 import { UsersService } from '../users/users.service.js';
@@ -8,14 +9,16 @@ import { ProfilePhoto } from './profile-photo.entity.js';
 
 @Injectable()
 export class ProfilePhotosService {
+  private readonly loadPhoto = createMemberRowLoader(this.dataSource.getRepository(ProfilePhoto));
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly usersService: UsersService,
     private readonly filesService: FilesService,
   ) {}
 
-  async findPhotoId(userId: string, manager: EntityManager = this.dataSource.manager): Promise<string | null> {
-    const photo = await manager.findOneBy(ProfilePhoto, { userId });
+  async findPhotoId(userId: string): Promise<string | null> {
+    const [photo] = await this.loadPhoto(userId);
     return photo?.fileId ?? null;
   }
 
@@ -40,9 +43,9 @@ export class ProfilePhotosService {
   }
 
   async deletePhoto(userId: string, manager: EntityManager = this.dataSource.manager): Promise<void> {
-    const photoId = await this.findPhotoId(userId, manager);
-    if (photoId) {
-      await this.filesService.deleteFiles(manager, [photoId]);
+    const photo = await manager.findOneBy(ProfilePhoto, { userId });
+    if (photo) {
+      await this.filesService.deleteFiles(manager, [photo.fileId]);
     }
   }
 }

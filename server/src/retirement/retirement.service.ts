@@ -4,6 +4,7 @@ import { type EntityManager, Repository } from 'typeorm';
 import type { AssetDto } from '../assets/dto/asset.dto.js';
 import { calculateAge, getToday } from '../common/dates.js';
 import { sumKrw } from '../common/money.js';
+import { createMemberRowLoader } from '../database/row-loader.js';
 import { sumCategory } from '../net-worth/net-worth.js';
 import { NetWorthService } from '../net-worth/net-worth.service.js';
 import { UsersService } from '../users/users.service.js';
@@ -15,6 +16,8 @@ const SUGGESTED_GOAL: RetirementGoalDto = { targetAge: 60, targetMonthlyKrw: '25
 
 @Injectable()
 export class RetirementService {
+  private readonly loadPlan = createMemberRowLoader(this.plans);
+
   constructor(
     @InjectRepository(RetirementPlan) private readonly plans: Repository<RetirementPlan>,
     private readonly usersService: UsersService,
@@ -22,10 +25,10 @@ export class RetirementService {
   ) {}
 
   async getOverview(userId: string): Promise<RetirementOverviewDto> {
-    const [{ birthDate }, { items, areContractsIncluded }, savedGoal] = await Promise.all([
+    const [{ birthDate }, { items, areContractsIncluded }, [savedGoal]] = await Promise.all([
       this.usersService.getUser(userId),
       this.netWorthService.listItems(userId),
-      this.plans.findOneBy({ userId }),
+      this.loadPlan(userId),
     ]);
     const currentAge = calculateAge(birthDate, getToday());
     const minTargetAge = getMinTargetAge(currentAge);

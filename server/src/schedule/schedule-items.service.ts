@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
+import { createMemberRowLoader } from '../database/row-loader.js';
 import { saveOwnedRow } from '../database/save-owned-row.js';
 import { UsersService } from '../users/users.service.js';
 import type { CreateScheduleItemDto, OccurrenceDto, UpdateScheduleItemDto } from './dto/schedule.dto.js';
@@ -13,13 +14,15 @@ const MAX_ITEM_COUNT = 1000;
 /** The items that members add themselves. */
 @Injectable()
 export class ScheduleItemsService {
+  private readonly loadItems = createMemberRowLoader(this.items);
+
   constructor(
     @InjectRepository(ScheduleItem) private readonly items: Repository<ScheduleItem>,
     private readonly usersService: UsersService,
   ) {}
 
   listItems(userId: string): Promise<ScheduleItem[]> {
-    return this.items.findBy({ userId });
+    return this.loadItems(userId);
   }
 
   async createItem(userId: string, { amountKrw = null, ...fields }: CreateScheduleItemDto): Promise<OccurrenceDto> {

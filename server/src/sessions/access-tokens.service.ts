@@ -4,10 +4,11 @@ import { DataSource } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { Principal } from '../common/http/principal.decorator.js';
 import { type PreparedQuery, runPreparedQuery } from '../database/prepared-query.js';
+import { createRowLoader } from '../database/row-loader.js';
 
 const ACCESS_TOKEN_TTL_SECONDS = 600;
 
-const SESSION_QUERY: PreparedQuery = { name: 'session_by_id', text: 'SELECT FROM sessions WHERE id = $1' };
+const SESSION_QUERY: PreparedQuery = { name: 'sessions_by_id', text: 'SELECT id FROM sessions WHERE id = ANY($1)' };
 
 interface AccessTokenClaims {
   sub: string;
@@ -16,6 +17,11 @@ interface AccessTokenClaims {
 
 @Injectable()
 export class AccessTokensService {
+  private readonly loadSessions = createRowLoader(
+    (ids) => runPreparedQuery<{ id: string }>(this.dataSource, SESSION_QUERY, [ids]),
+    ({ id }) => id,
+  );
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly jwtService: JwtService,
@@ -29,7 +35,7 @@ export class AccessTokensService {
   /** Looks the session up on every call, so a sign-out takes effect at once on all instances. */
   async verifyAccessToken(accessToken: string): Promise<Principal> {
     const { sub: userId, sid: sessionId } = this.readClaims(accessToken);
-    const sessions = await runPreparedQuery(this.dataSource, SESSION_QUERY, [sessionId]);
+    const sessions = await this.loadSessions(sessionId);
     if (sessions.length === 0) {
       throw new DomainError('TOKEN_INVALID', `Session ${sessionId} is revoked`);
     }

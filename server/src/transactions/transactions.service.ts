@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, In, LessThan, Not, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
+import { createMemberRowLoader } from '../database/row-loader.js';
 import { isUniqueViolation } from '../database/unique-violation.js';
 import type { CoreHistoryEntry } from '../gateways/core-system/core-contract.schema.js';
 import { listSourceStates } from './transaction-state.js';
@@ -29,6 +30,10 @@ type StateChange = Pick<Transaction, 'state'> &
 
 @Injectable()
 export class TransactionsService {
+  private readonly loadPendingTransactions = createMemberRowLoader(this.transactions, {
+    where: { state: 'pending', kind: Not('payout') },
+  });
+
   constructor(@InjectRepository(Transaction) private readonly transactions: Repository<Transaction>) {}
 
   async getTransaction(userId: string, id: string): Promise<Transaction> {
@@ -53,7 +58,7 @@ export class TransactionsService {
 
   /** Payouts are excluded here and below: they block no payment, and their claim settles them. */
   listPendingTransactions(userId: string): Promise<Transaction[]> {
-    return this.transactions.findBy({ userId, state: 'pending', kind: Not('payout') });
+    return this.loadPendingTransactions(userId);
   }
 
   hasPendingTransaction(manager: EntityManager, userId: string): Promise<boolean> {

@@ -1,0 +1,38 @@
+import { expect, it, vi } from 'vitest';
+import { createRowLoader } from './row-loader.js';
+
+const ROWS = [
+  { owner: 'a', name: 'first' },
+  { owner: 'b', name: 'second' },
+  { owner: 'a', name: 'third' },
+];
+
+function createLoader() {
+  const findRows = vi.fn(async (owners) => ROWS.filter(({ owner }) => owners.includes(owner)));
+  return { findRows, loadRows: createRowLoader(findRows, ({ owner }) => owner) };
+}
+
+it('gives each caller only the rows of its key, in order', async () => {
+  const { loadRows } = createLoader();
+
+  const results = await Promise.all(['b', 'none', 'a'].map(loadRows));
+
+  expect(results.map((rows) => rows.map(({ name }) => name))).toEqual([['second'], [], ['first', 'third']]);
+});
+
+it('runs one query for concurrent calls', async () => {
+  const { findRows, loadRows } = createLoader();
+
+  await Promise.all(['a', 'b', 'a'].map(loadRows));
+
+  expect(findRows.mock.calls).toEqual([[['a', 'b']]]);
+});
+
+it('queries again for a later call', async () => {
+  const { findRows, loadRows } = createLoader();
+  await loadRows('a');
+
+  await loadRows('a');
+
+  expect(findRows).toHaveBeenCalledTimes(2);
+});
