@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaims } from '../../api/claims';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Banner } from '../shared/Banner';
-import { Icon } from '../shared/Icon';
-import { Touchable } from '../shared/Touchable';
+import { LinkBanner } from '../shared/LinkBanner';
 
 /** Offers the member's newest draft in place of a new claim. */
 export function DraftReminder(): ReactNode {
@@ -17,14 +15,12 @@ export function DraftReminder(): ReactNode {
     return null;
   }
   return (
-    <Touchable onPress={() => navigation.dispatch(StackActions.replace('EditClaim', { claimId: draft.id }))}>
-      <Banner
-        icon="create"
-        tone="primary"
-        title={t('common.draft.continue')}
-        message={formatProductName(draft)}
-        trailing={<Icon name="chevron-forward" color="primary" />}
-      />
-    </Touchable>
+    <LinkBanner
+      icon="create"
+      tone="primary"
+      title={t('common.draft.continue')}
+      message={formatProductName(draft)}
+      onPress={() => navigation.dispatch(StackActions.replace('EditClaim', { claimId: draft.id }))}
+    />
   );
 }

@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingTransactions } from '../../api/transactions';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Banner } from '../shared/Banner';
-import { Icon } from '../shared/Icon';
-import { Touchable } from '../shared/Touchable';
+import { LinkBanner } from '../shared/LinkBanner';
 
 /** One banner for each pending transaction of a contract. */
 export function PendingTransactionBanners({ contractId }: { contractId: string }): ReactNode {
@@ -15,13 +13,12 @@ export function PendingTransactionBanners({ contractId }: { contractId: string }
   return usePendingTransactions()
     .filter((transaction) => transaction.contractId === contractId)
     .map(({ id, amountKrw }) => (
-      <Touchable key={id} onPress={() => navigation.navigate('Transaction', { transactionId: id })}>
-        <Banner
-          tone="warning"
-          icon="time"
-          title={t('payments.pendingNotice', { amount: formatKrw(amountKrw) })}
-          trailing={<Icon name="chevron-forward" color="warning" />}
-        />
-      </Touchable>
+      <LinkBanner
+        key={id}
+        tone="warning"
+        icon="time"
+        title={t('payments.pendingNotice', { amount: formatKrw(amountKrw) })}
+        onPress={() => navigation.navigate('Transaction', { transactionId: id })}
+      />
     ));
 }
