@@ -127,6 +127,15 @@ describe('account freeze', () => {
     expect(await screen.findByRole('button', { name: 'Lift the freeze' })).toBeOnTheScreen();
   });
 
+  it('blocks the account choice of a refused payout', async () => {
+    await launchStubbedMember('claims/claim-1/edit', {
+      ...FROZEN_HANDLERS,
+      'GET /claims/claim-1': () => ({ id: 'claim-1', state: 'approved', isPayoutRefused: true, siblingClaims: [] }),
+    });
+
+    expect(await screen.findByText('Not available while frozen')).toBeOnTheScreen();
+  });
+
   it.each(['security/password', 'accounts/add', 'connections/new', 'security/deletion'])(
     'leads from %s to the frozen state',
     async (path) => {

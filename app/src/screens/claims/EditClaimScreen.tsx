@@ -1,6 +1,7 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import type { Claim } from '../../api/types';
+import { FreezeGuard } from '../../components/account-freeze/FreezeGuard';
 import { ClaimDraftSteps } from '../../components/claims/ClaimDraftSteps';
 import { ClaimLoader } from '../../components/claims/ClaimLoader';
 import { FiledClaims } from '../../components/claims/FiledClaims';
@@ -23,7 +24,11 @@ function ClaimEditor({ claim }: { claim: Claim }): ReactNode {
     return <FiledClaims claim={claim} />;
   }
   if (claim.isPayoutRefused) {
-    return <PayoutAccountStep claim={claim} />;
+    return (
+      <FreezeGuard>
+        <PayoutAccountStep claim={claim} />
+      </FreezeGuard>
+    );
   }
   return claim.state === 'more_info' ? <RequestedDocumentsStep claim={claim} /> : <StatusRedirect claimId={claim.id} />;
 }
