@@ -98,6 +98,14 @@ describe('the shortfall', () => {
     expect(await getShortfall(member)).toBeNull();
   });
 
+  it('is absent when no linked deposit has a value in won', async () => {
+    const member = await createPayer(createWholeLifePolicy('2027-01-10'));
+
+    await linkHoldings(member, [createDeposit('1', '42000000', { currency: 'VND' })]);
+
+    expect(await getShortfall(member)).toBeNull();
+  });
+
   it('is absent when the deposits equal the payments', async () => {
     const member = await createPayer(createWholeLifePolicy('2027-01-10'));
 

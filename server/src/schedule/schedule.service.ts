@@ -78,7 +78,7 @@ export class ScheduleService {
   async forecastPayments(userId: string): Promise<PaymentForecast> {
     const { series, linkedAssets } = await this.loadSchedule(userId);
     const payments = listUnpaidPayments(series, addToDate(getToday(), FORECAST_PERIOD));
-    const deposits = linkedAssets.filter(({ category }) => category === 'deposit');
+    const deposits = linkedAssets.filter(({ category, amountKrw }) => category === 'deposit' && amountKrw !== null);
     return { payments, shortfall: findShortfall(payments, deposits) };
   }
 
