@@ -44,6 +44,18 @@ function openSchedule(handlers = {}, path = 'schedule') {
   });
 }
 
+it('moves an open schedule to the month of a tapped reminder', async () => {
+  const tuition = { ...RENT, title: 'Tuition', date: '2099-02-01' };
+  const device = await openSchedule({
+    'GET /schedule': (_, query) => ({ items: [query.get('month') === '2099-02' ? tuition : RENT], totalKrw: '700000' }),
+  });
+  await screen.findByText('Rent');
+
+  act(() => device.notifications.tapNotification({ path: '/schedule?month=2099-02' }));
+
+  expect(await screen.findByText('Tuition')).toBeOnTheScreen();
+});
+
 it('narrows the list to the pressed day', async () => {
   await openSchedule();
 

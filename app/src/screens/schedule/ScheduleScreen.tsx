@@ -24,8 +24,10 @@ import type { RootScreenProps } from '../../navigation/routes';
 
 export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'>): ReactNode {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(route.params?.month ?? getMonth(getToday()));
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  // A route parameter, because a tapped reminder changes it while this screen is open.
+  const month = route.params?.month ?? getMonth(getToday());
+  const [pressedDate, setPressedDate] = useState<string | null>(null);
+  const selectedDate = pressedDate?.startsWith(month) ? pressedDate : null;
   const [sheet, setSheet] = useState<{ item?: Occurrence } | null>(null);
   const query = useScheduleMonth(month);
   const refreshControl = useRefreshControl(useReloadSchedule());
@@ -39,8 +41,8 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   });
 
   function showMonth(nextMonth: string): void {
-    setMonth(nextMonth);
-    setSelectedDate(null);
+    navigation.setParams({ month: nextMonth });
+    setPressedDate(null);
   }
 
   const header = (
@@ -59,14 +61,14 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
         occurrences={occurrences}
         selectedDate={selectedDate}
         onChangeMonth={showMonth}
-        onSelectDate={setSelectedDate}
+        onSelectDate={setPressedDate}
       />
       <DueRemindersCard />
       <ScheduleHeading
         month={month}
         totalKrw={occurrences.length > 0 ? query.data?.totalKrw : undefined}
         selectedDate={selectedDate}
-        onClearDate={() => setSelectedDate(null)}
+        onClearDate={() => setPressedDate(null)}
       />
     </>
   );
