@@ -37,6 +37,15 @@ it('reaches the PIN for a due premium in three taps from Home', async () => {
   expect(await screen.findByRole('button', { name: '0' })).toBeOnTheScreen();
 });
 
+it('starts a claim in two taps from Home', async () => {
+  await launchAsMember('due-soon');
+
+  await pressButton('Open quick actions');
+  await pressButton('File a claim');
+
+  expect(await screen.findByText('What treatment did you have?')).toBeOnTheScreen();
+});
+
 it('explains a shortfall on the schedule', async () => {
   await openShortfall();
 
