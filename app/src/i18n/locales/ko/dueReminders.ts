@@ -7,6 +7,6 @@ export const dueReminders: Translation['dueReminders'] = {
   notScheduled: '납부일을 불러오지 못했어요. 다음에 온담을 열 때 다시 시도할게요.',
   notification: {
     title: '내일은 납부일이에요',
-    body: '내일 낼 돈이 {{paymentCount}}건 있어요. 일정에서 확인해 보세요.',
+    body: '납부할 항목이 {{paymentCount}}건 있어요. 일정에서 확인해 보세요.',
   },
 };
