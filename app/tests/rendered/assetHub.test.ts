@@ -181,17 +181,42 @@ describe('the net worth history', () => {
     expect(await screen.findByText('−₩500,000 since Jan 5, 2020')).toBeOnTheScreen();
   });
 
-  it('reads out the touched point', async () => {
+  /** Puts a finger on the chart, nearest to its first point. */
+  async function touchChart() {
     await launchHub(overview);
     const chart = await screen.findByRole('img', {
       name: 'Net worth chart, from ₩18,500,000 on Jan 5, 2020 to ₩18,000,000 on Jan 8, 2020',
     });
-    const surface = chart.find(({ props }) => 'onResponderMove' in props);
-    await act(async () => fireEvent(surface, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+    const tapArea = chart.find(({ props }) => 'onResponderRelease' in props);
+    const dragArea = chart.find(({ props }) => 'onResponderMove' in props);
+    await act(async () => fireEvent(tapArea, 'layout', { nativeEvent: { layout: { width: 300 } } }));
+    await act(async () =>
+      fireEvent(tapArea, 'responderGrant', { nativeEvent: { pageX: 100, pageY: 400, locationX: 100 } }),
+    );
+    return { tapArea, dragArea };
+  }
 
-    await act(async () => fireEvent(surface, 'responderGrant', { nativeEvent: { locationX: 100 } }));
+  it('reads out the tapped point', async () => {
+    const { tapArea } = await touchChart();
+
+    await act(async () => fireEvent(tapArea, 'responderRelease', { nativeEvent: { locationX: 100 } }));
 
     expect(screen.getByText('₩18,500,000')).toBeOnTheScreen();
+  });
+
+  it('keeps the readout during a touch that may become a scroll', async () => {
+    await touchChart();
+
+    expect(screen.queryByText('₩18,500,000')).toBeNull();
+  });
+
+  it.each([
+    ['takes a horizontal drag', { pageX: 120, pageY: 405 }, true],
+    ['leaves a vertical drag to the page', { pageX: 110, pageY: 430 }, false],
+  ])('%s', async (_, nativeEvent, isTaken) => {
+    const { dragArea } = await touchChart();
+
+    expect(dragArea.props.onMoveShouldSetResponder({ nativeEvent })).toBe(isTaken);
   });
 
   it('retries a range that failed to load', async () => {
@@ -221,6 +246,15 @@ describe('hidden amounts', () => {
     expect(screen.getByText(/USD\s•••••/)).toBeOnTheScreen();
   });
 
+  it('are read as words by a screen reader', async () => {
+    await launchStubbedMember('asset-hub', handlers);
+
+    await pressButton('Hide amounts');
+
+    expect(screen.getAllByText('₩•••••')[0]).toHaveAccessibleName('hidden amount');
+    expect(screen.queryAllByLabelText(/•/)).toEqual([]);
+  });
+
   it('stay hidden on Home after a restart', async () => {
     const device = await launchStubbedMember('settings', handlers);
     await toggleSwitch('Hide amounts');
@@ -228,6 +262,6 @@ describe('hidden amounts', () => {
 
     await launchApp(device);
 
-    expect(await screen.findByRole('button', { name: 'Net worth ₩•••••. See your assets' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Net worth hidden amount. See your assets' })).toBeOnTheScreen();
   });
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { HistoryRange, NetWorthHistory } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useMaskLabel } from '../../hooks/useMaskLabel';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Placeholder, SkeletonFrame } from '../shared/Skeleton';
@@ -18,6 +19,7 @@ const LABELS_HEIGHT = 39;
 export function HistoryChart({ history, range }: { history: NetWorthHistory; range: HistoryRange }): ReactNode {
   const { t } = useTranslation();
   const { formatKrw, formatDate } = useFormatters();
+  const getMaskLabel = useMaskLabel();
   const [selectedDate, setSelectedDate] = useState<string>();
   const { points, change } = history;
   const firstPoint = points.at(0);
@@ -50,7 +52,7 @@ export function HistoryChart({ history, range }: { history: NetWorthHistory; ran
           {formatKrw(selectedPoint.netWorthKrw)}
         </AppText>
       </SplitRow>
-      <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <View accessible role="img" aria-label={getMaskLabel(summary) ?? summary} style={styles.chart}>
         <LineChart
           points={points}
           height={CHART_HEIGHT}

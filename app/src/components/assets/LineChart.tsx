@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect, useId, useState } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 import type { HistoryPoint } from '../../api/types';
 import { findNearestIndex, plotPoints, type Position } from '../../lib/lineChart';
 import { useTheme } from '../../theme/ThemeContext';
 import { motion } from '../../theme/tokens';
+import { ChartTouchArea } from './ChartTouchArea';
 
 const STROKE_WIDTH = 2.5;
 const MARKER_RADIUS = 5;
@@ -28,23 +29,14 @@ export function LineChart({ points, height, selection }: LineChartProps): ReactN
     progress.set(withTiming(1, { duration: motion.chartMs }));
   }, [progress]);
 
-  function selectPoint({ nativeEvent }: GestureResponderEvent): void {
-    selection?.onSelect(findNearestIndex(positions, nativeEvent.locationX));
-  }
-
   return (
-    <View
-      style={{ height }}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => selection !== undefined}
-      onResponderGrant={selectPoint}
-      onResponderMove={selectPoint}
-    >
+    <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <Animated.View style={[styles.viewport, drawStyle]}>
         <View style={{ width }}>
           <Plot width={width} height={height} positions={positions} marker={selection && positions[selection.index]} />
         </View>
       </Animated.View>
+      {selection && <ChartTouchArea onTouch={(x) => selection.onSelect(findNearestIndex(positions, x))} />}
     </View>
   );
 }
@@ -97,6 +89,5 @@ function Plot({ width, height, positions, marker }: PlotProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Without pointer events, `locationX` is always relative to the chart.
-  viewport: { overflow: 'hidden', pointerEvents: 'none' },
+  viewport: { overflow: 'hidden' },
 });

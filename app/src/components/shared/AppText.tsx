@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { Children, isValidElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useMaskLabel } from '../../hooks/useMaskLabel';
 import type { Language } from '../../lib/language';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
@@ -28,10 +29,12 @@ export function AppText({
   const { colors } = useTheme();
   const textRole = TEXT_VARIANTS[variant];
   const appLanguage = useLanguage();
+  const getMaskLabel = useMaskLabel();
   const fontFamily = getFontFamily(language ?? appLanguage, weight ?? textRole.weight);
   return (
     <Text
       maxFontSizeMultiplier={textRole.maxScale}
+      aria-label={getMaskLabel(getText(props.children))}
       accessibilityLanguage={language}
       {...Platform.select({ web: { lang: language } })}
       lineBreakStrategyIOS="hangul-word"
@@ -39,6 +42,18 @@ export function AppText({
       {...props}
     />
   );
+}
+
+/** Includes nested texts, which a screen reader reads as part of the outer one. */
+function getText(children: ReactNode): string {
+  return Children.toArray(children)
+    .map((child) => {
+      if (isValidElement<{ children?: ReactNode }>(child)) {
+        return getText(child.props.children);
+      }
+      return typeof child === 'object' ? '' : child;
+    })
+    .join('');
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useMaskLabel } from '../../hooks/useMaskLabel';
 import { motion } from '../../theme/tokens';
 
 const PRESSED_OPACITY = 0.75;
@@ -13,7 +14,14 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'on
 }
 
 /** The base of every control: a button role and press feedback. */
-export function Touchable({ role = 'button', onPress, style, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  role = 'button',
+  'aria-label': label,
+  onPress,
+  style,
+  ...props
+}: TouchableProps): ReactNode {
+  const getMaskLabel = useMaskLabel();
   const [isPressed, setIsPressed] = useState(false);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: isPressed ? PRESSED_OPACITY : 1,
@@ -22,6 +30,7 @@ export function Touchable({ role = 'button', onPress, style, ...props }: Touchab
   return (
     <AnimatedPressable
       role={role}
+      aria-label={getMaskLabel(label) ?? label}
       onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}

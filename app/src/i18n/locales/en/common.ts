@@ -6,6 +6,7 @@ export const common = {
   next: 'Next',
   done: 'Done',
   retry: 'Try again',
+  hiddenAmount: 'hidden amount',
   loading: 'Loading',
   clearSearch: 'Clear search',
   deleteDigit: 'Delete last digit',

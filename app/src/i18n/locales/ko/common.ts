@@ -8,6 +8,7 @@ export const common: Translation['common'] = {
   next: '다음',
   done: '완료',
   retry: '다시 시도',
+  hiddenAmount: '숨긴 금액',
   loading: '불러오는 중',
   clearSearch: '검색어 지우기',
   deleteDigit: '한 자리 지우기',
