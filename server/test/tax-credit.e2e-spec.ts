@@ -90,6 +90,18 @@ describe('the preview of a monthly contribution', () => {
     expect(await previewCreditKrw(await createSaver('lower'), '300000')).toBe('148500');
   });
 
+  it.each([
+    ['reports the limit when other pensions reach it', '9000000', true],
+    ['does not report the limit for a credit that rounds to zero', '0', false],
+  ])('%s', async (_, contributedKrw, isLimitReached) => {
+    vi.setSystemTime('2027-12-01T10:00:00+09:00');
+    const member = await createSaver('lower', createContributedPension(contributedKrw));
+
+    const { body } = await member.post('/tax-credit/preview', { monthlyKrw: '3' }).expect(200);
+
+    expect(body).toEqual({ additionalCreditKrw: '0', isLimitReached });
+  });
+
   it('leaves room for the installments of other pensions', async () => {
     const pension = createContributedPension('500000', { nextDueDate: '2027-02-05', nextDueAmount: '500000' });
 

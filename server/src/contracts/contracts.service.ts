@@ -92,6 +92,12 @@ export class ContractsService {
     return id;
   }
 
+  async assertSynced(userId: string): Promise<void> {
+    if (!(await this.hasSynced(userId))) {
+      throw new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
+    }
+  }
+
   async hasSynced(userId: string): Promise<boolean> {
     return (await this.loadSyncState(userId)).length > 0;
   }

@@ -23,6 +23,11 @@ interface TaxCredit {
   additionalCreditKrw: string;
 }
 
+interface TaxCreditPreview {
+  additionalCreditKrw: string;
+  isLimitReached: boolean;
+}
+
 export function estimateTaxCredit(pensions: Contract[], salaryBand: SalaryBand): TaxCredit {
   const contributedKrw = sumYearlyContributionsKrw(pensions);
   const creditKrw = calculateCreditKrw(contributedKrw, salaryBand);
@@ -40,12 +45,18 @@ export function estimateTaxCredit(pensions: Contract[], salaryBand: SalaryBand):
  * The credit that a further pension adds this year with `monthlyKrw` from this month on.
  * The installments that `pensions` still have due this year count toward the limit first.
  */
-export function estimateAdditionalCreditKrw(pensions: Contract[], salaryBand: SalaryBand, monthlyKrw: string): string {
+export function estimateAdditionalCredit(
+  pensions: Contract[],
+  salaryBand: SalaryBand,
+  monthlyKrw: string,
+): TaxCreditPreview {
   const expectedKrw = sumYearlyContributionsKrw(pensions).plus(sumKrw(pensions.map(calculateScheduledKrw)));
   const additionalKrw = new Big(monthlyKrw).times(countInstallmentsThisYear(getToday()));
-  return calculateCreditKrw(expectedKrw.plus(additionalKrw), salaryBand)
-    .minus(calculateCreditKrw(expectedKrw, salaryBand))
-    .toFixed();
+  const totalCreditKrw = calculateCreditKrw(expectedKrw.plus(additionalKrw), salaryBand);
+  return {
+    additionalCreditKrw: totalCreditKrw.minus(calculateCreditKrw(expectedKrw, salaryBand)).toFixed(),
+    isLimitReached: expectedKrw.gte(CREDITABLE_LIMIT_KRW),
+  };
 }
 
 function calculateScheduledKrw({ status, nextDueDate, nextDueAmount }: Contract): string {

@@ -2,10 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, Repository } from 'typeorm';
 import { getToday } from '../common/dates.js';
-import { DomainError } from '../common/errors/domain-error.js';
 import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
-import { estimateAdditionalCreditKrw, estimateTaxCredit, type SalaryBand } from '../contracts/tax-credit.js';
+import { estimateAdditionalCredit, estimateTaxCredit, type SalaryBand } from '../contracts/tax-credit.js';
 import { UsersService } from '../users/users.service.js';
 import type { TaxCreditDto, TaxCreditPreviewDto } from './dto/tax-credit.dto.js';
 import { TaxProfile } from './tax-profile.entity.js';
@@ -32,9 +31,7 @@ export class TaxCreditService {
 
   async previewContribution(userId: string, monthlyKrw: string): Promise<TaxCreditPreviewDto> {
     const [pensions, salaryBand] = await Promise.all([this.listPensions(userId), this.findSalaryBand(userId)]);
-    return {
-      additionalCreditKrw: estimateAdditionalCreditKrw(pensions, salaryBand ?? DEFAULT_SALARY_BAND, monthlyKrw),
-    };
+    return estimateAdditionalCredit(pensions, salaryBand ?? DEFAULT_SALARY_BAND, monthlyKrw);
   }
 
   saveSalaryBand(userId: string, salaryBand: SalaryBand): Promise<void> {
@@ -54,9 +51,7 @@ export class TaxCreditService {
   }
 
   private async listPensions(userId: string): Promise<Contract[]> {
-    if (!(await this.contractsService.hasSynced(userId))) {
-      throw new DomainError('CONTRACTS_NOT_SYNCED', `The contributions of userId ${userId} are unknown before a sync`);
-    }
+    await this.contractsService.assertSynced(userId);
     return this.contractsService.listContractsOfType(userId, 'pension');
   }
 }

@@ -16,12 +16,17 @@ export function TaxCreditPreview({ monthlyKrw }: { monthlyKrw: string }): ReactN
   if (!preview) {
     return null;
   }
-  const hasCredit = preview.additionalCreditKrw !== '0';
+  const { additionalCreditKrw, isLimitReached } = preview;
   return (
-    <AppText variant="secondary" weight="semibold" color={hasCredit ? 'pension' : 'onSurfaceVariant'} align="center">
-      {hasCredit
-        ? t('taxCredit.preview', { credit: formatKrw(preview.additionalCreditKrw) })
-        : t('taxCredit.previewWithoutCredit')}
+    <AppText
+      variant="secondary"
+      weight="semibold"
+      color={isLimitReached ? 'onSurfaceVariant' : 'pension'}
+      align="center"
+    >
+      {isLimitReached
+        ? t('taxCredit.previewWithoutCredit')
+        : t('taxCredit.preview', { credit: formatKrw(additionalCreditKrw) })}
     </AppText>
   );
 }

@@ -25,5 +25,6 @@ export class MonthlyContributionDto extends createZodDto(z.object({ monthlyKrw: 
 export class TaxCreditPreviewDto extends createZodDto(
   z.object({
     additionalCreditKrw: krwSchema.describe("From this month to December, after the other pensions' installments"),
+    isLimitReached: z.boolean().describe('The other pensions alone reach the limit by December'),
   }),
 ) {}
