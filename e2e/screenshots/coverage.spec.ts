@@ -1,4 +1,4 @@
-import { linkInstitutions } from '../../dev/testing/assets';
+import { linkInstitutions, setInstitutionFailure } from '../../dev/testing/assets';
 import { test } from '../support/screenshotTest';
 
 test('coverage of own and linked policies', async ({ page, context, app, captureScreen }) => {
@@ -36,4 +36,8 @@ test('coverage loading, failed, empty and with gaps', async ({ page, app, captur
   await linkInstitutions(customer, ['INSU000001']);
   await page.reload();
   await captureScreen('coverage-gaps', coverage.monthlyPremium);
+  await setInstitutionFailure(customer, 'INSU000002', '40106');
+  await linkInstitutions(customer, ['INSU000002']);
+  await page.reload();
+  await captureScreen('coverage-outdated-insurer', coverage.outdated.message);
 });

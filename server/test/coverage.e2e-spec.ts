@@ -4,7 +4,7 @@ import {
   createMedicalPolicy,
   createWholeLifePolicy,
 } from '../dev/fixtures/insurance-contracts.js';
-import { getInstitutionAccount, linkInstitutions, postConsent } from './support/assets.js';
+import { finishSyncs, getInstitutionAccount, linkInstitutions, postConsent } from './support/assets.js';
 import { createBorrower, createPayer } from './support/payments.js';
 
 const CANCER_INSURER = 'INSU000001';
@@ -77,6 +77,19 @@ describe('coverage', () => {
 
   it('does not count a linked bank as an insurer', async () => {
     expect((await getCoverage(await createLinkedMember(['BANK000901']))).hasLinkedInsurer).toBe(false);
+  });
+
+  it.each([
+    ['whose sync failed', '50001'],
+    ['whose consent has ended', '40106'],
+  ])('names only the insurer %s as outdated', async (_, rspCode) => {
+    const member = await createPayer(createMedicalPolicy());
+    getInstitutionAccount(member, CANCER_INSURER).failure = { rspCode, pageNumber: 1 };
+    await postConsent(member, [CANCER_INSURER, MEDICAL_INSURER]).expect(201);
+
+    await finishSyncs();
+
+    expect((await getCoverage(member)).outdatedConnections).toMatchObject([{ institutionName: '늘봄생명' }]);
   });
 
   it('reports an insurer whose first sync has not finished', async () => {

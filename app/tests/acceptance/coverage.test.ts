@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { linkInstitutions } from '../../../dev/testing/assets';
+import { linkInstitutions, setInstitutionFailure } from '../../../dev/testing/assets';
 import { launchApp, pressButton } from '../support/app';
 import { createMember } from '../support/claimJourneys';
 import { launchAsMember } from '../support/journeys';
@@ -30,6 +30,16 @@ it('marks the kinds that have no coverage', async () => {
   await launchApp(device, 'coverage');
 
   expect(await screen.findAllByText('No coverage')).toHaveLength(3);
+});
+
+it('warns of an insurer whose policies could not be read', async () => {
+  const { customer, device } = await createMember();
+  await setInstitutionFailure(customer, 'INSU000002', '40106');
+  await linkInstitutions(customer, ['INSU000002']);
+
+  await launchApp(device, 'coverage');
+
+  expect(await screen.findByRole('button', { name: /^Check your link to Haedeun Insurance/ })).toBeOnTheScreen();
 });
 
 it('leads a member without policies to the insurers', async () => {

@@ -103,6 +103,7 @@ it('says that a linked policy has no reported amount', async () => {
       kinds: [{ kind: 'cancer', totalKrw: null, isOverlapping: false, policies: [{ ...policy, coverageKrw: null }] }],
       policies: [{ ...policy, monthlyPremiumKrw: '42000' }],
       hasLinkedInsurer: true,
+      outdatedConnections: [],
       isSyncing: false,
     }),
   });

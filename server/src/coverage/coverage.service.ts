@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
 import { AssetsService } from '../assets/assets.service.js';
-import { DomainError } from '../common/errors/domain-error.js';
 import { ConnectionsService } from '../connections/connections.service.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { COVERAGE_KINDS, type CoverageDto } from './dto/coverage.dto.js';
@@ -13,7 +12,7 @@ import {
   sortByProductName,
 } from './policy.js';
 
-interface LinkedCoverage extends Pick<CoverageDto, 'hasLinkedInsurer' | 'isSyncing'> {
+interface LinkedCoverage extends Pick<CoverageDto, 'hasLinkedInsurer' | 'isSyncing' | 'outdatedConnections'> {
   policies: LinkedPolicy[];
 }
 
@@ -48,14 +47,15 @@ export class CoverageService {
       policies: sortByProductName(mapAssetsToPolicies(assets, insurers)),
       hasLinkedInsurer: insurers.length > 0,
       isSyncing: insurers.some(({ isSyncing }) => isSyncing),
+      outdatedConnections: insurers.filter(
+        ({ state, isSyncing }) => !isSyncing && (state === 'error' || state === 'expired'),
+      ),
     };
   }
 
   private async listOwnPolicies(userId: string): Promise<Policy[]> {
     // Before the first sync, an empty list would report that nothing is covered.
-    if (!(await this.contractsService.hasSynced(userId))) {
-      throw new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
-    }
+    await this.contractsService.assertSynced(userId);
     const contracts = await this.contractsService.listActiveContracts(userId);
     return sortByProductName(contracts.filter(({ type }) => type === 'insurance').map(mapContractToPolicy));
   }

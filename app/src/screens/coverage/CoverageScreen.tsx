@@ -5,6 +5,7 @@ import { OfflineBanner } from '../../components/connection/OfflineBanner';
 import { ContractsPlaceholder } from '../../components/contracts/ContractsPlaceholder';
 import { CoverageOverview } from '../../components/coverage/CoverageOverview';
 import { NoCoverage } from '../../components/coverage/NoCoverage';
+import { OutdatedInsurerBanner } from '../../components/coverage/OutdatedInsurerBanner';
 import { Banner } from '../../components/shared/Banner';
 import { Screen } from '../../components/shared/Screen';
 import { Skeleton } from '../../components/shared/Skeleton';
@@ -20,6 +21,9 @@ export function CoverageScreen(): ReactNode {
         <>
           <OfflineBanner updatedAt={dataUpdatedAt} />
           {coverage.isSyncing && <Banner icon="sync" tone="primary" message={t('coverage.syncing')} />}
+          {coverage.outdatedConnections.map((connection) => (
+            <OutdatedInsurerBanner key={connection.id} connection={connection} />
+          ))}
           {coverage.policies.length > 0 ? <CoverageOverview coverage={coverage} /> : <NoCoverage />}
         </>
       ) : (

@@ -1,6 +1,7 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { signedKrwSchema } from '../../common/money.js';
+import { connectionSchema } from '../../connections/dto/connection.dto.js';
 
 export const COVERAGE_KINDS = ['death', 'medical_expense', 'cancer', 'accident'] as const;
 
@@ -32,5 +33,8 @@ export class CoverageDto extends createZodDto(
     policies: z.array(policyLabelSchema.extend({ monthlyPremiumKrw: reportedKrwSchema })),
     hasLinkedInsurer: z.boolean(),
     isSyncing: z.boolean().describe('A linked insurer is being read'),
+    outdatedConnections: z
+      .array(connectionSchema.pick({ id: true, institutionName: true, institutionNameEn: true }))
+      .describe('Insurers whose last sync failed or whose consent has ended; their policies may be missing or stale'),
   }),
 ) {}

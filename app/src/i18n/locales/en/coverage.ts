@@ -23,6 +23,7 @@ export const coverage = {
     title: '{{policyCount}} policies overlap',
     message: 'Medical-expense policies split one bill between them, so two don’t pay twice.',
   },
+  outdated: { title: 'Check your link to {{insurerName}}', message: 'Its policies may be missing or out of date.' },
   link: { title: 'Link your other insurers', message: 'Policies held elsewhere aren’t counted yet' },
   empty: { title: 'No policies in force', message: 'Link your insurers to see all of your coverage in one view.' },
 };

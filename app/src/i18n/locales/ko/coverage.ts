@@ -25,6 +25,10 @@ export const coverage: Translation['coverage'] = {
     title: '실손보험 {{policyCount}}건이 겹쳐요',
     message: '실손보험은 실제 낸 병원비를 나눠서 보상해서, 여러 개 가입해도 중복으로 받지 못해요.',
   },
+  outdated: {
+    title: '{{insurerName}} 연결을 확인해 주세요',
+    message: '이 보험사의 보장이 빠졌거나 최신이 아닐 수 있어요.',
+  },
   link: { title: '다른 보험사 연결하기', message: '다른 곳에서 가입한 보험은 아직 빠져 있어요' },
   empty: { title: '유지 중인 보험이 없어요', message: '보험사를 연결하면 흩어진 보장을 한눈에 볼 수 있어요.' },
 };

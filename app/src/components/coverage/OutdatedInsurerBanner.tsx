@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Coverage } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { Banner } from '../shared/Banner';
+import { Icon } from '../shared/Icon';
+import { Touchable } from '../shared/Touchable';
+
+/** Opens the connection, where the member retries it or renews its consent. */
+export function OutdatedInsurerBanner({
+  connection,
+}: {
+  connection: Coverage['outdatedConnections'][number];
+}): ReactNode {
+  const { t } = useTranslation();
+  const { selectTranslation } = useFormatters();
+  const navigation = useNavigation();
+  const insurerName = selectTranslation(connection.institutionName, connection.institutionNameEn);
+  return (
+    <Touchable onPress={() => navigation.navigate('Connection', { connectionId: connection.id })}>
+      <Banner
+        icon="alert-circle"
+        tone="warning"
+        title={t('coverage.outdated.title', { insurerName })}
+        message={t('coverage.outdated.message')}
+        trailing={<Icon name="chevron-forward" color="warning" />}
+      />
+    </Touchable>
+  );
+}
