@@ -3,9 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Coverage } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Banner } from '../shared/Banner';
-import { Icon } from '../shared/Icon';
-import { Touchable } from '../shared/Touchable';
+import { LinkBanner } from '../shared/LinkBanner';
 
 /** Opens the connection, where the member retries it or renews its consent. */
 export function OutdatedInsurerBanner({
@@ -18,14 +16,12 @@ export function OutdatedInsurerBanner({
   const navigation = useNavigation();
   const insurerName = selectTranslation(connection.institutionName, connection.institutionNameEn);
   return (
-    <Touchable onPress={() => navigation.navigate('Connection', { connectionId: connection.id })}>
-      <Banner
-        icon="alert-circle"
-        tone="warning"
-        title={t('coverage.outdated.title', { insurerName })}
-        message={t('coverage.outdated.message')}
-        trailing={<Icon name="chevron-forward" color="warning" />}
-      />
-    </Touchable>
+    <LinkBanner
+      icon="alert-circle"
+      tone="warning"
+      title={t('coverage.outdated.title', { insurerName })}
+      message={t('coverage.outdated.message')}
+      onPress={() => navigation.navigate('Connection', { connectionId: connection.id })}
+    />
   );
 }
