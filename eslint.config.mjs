@@ -6,8 +6,8 @@ import { configs as typescriptConfigs } from 'typescript-eslint';
 
 /** Each layer may import only the layers before it. */
 const SERVER_LAYERS = [
-  ['common', 'config', 'jobs'],
-  ['gateways'],
+  ['common', 'config', 'jobs', 'metrics'],
+  ['gateways', 'health'],
   ['rate-limits', 'challenges', 'launch-checks'],
   ['verification-codes'],
   ['users'],

@@ -23,9 +23,11 @@ import { CultureModule } from './culture/culture.module.js';
 import { createDataSourceOptions } from './database/data-source-options.js';
 import { DeletionRequestsModule } from './deletion-requests/deletion-requests.module.js';
 import { ExchangeRatesModule } from './exchange-rates/exchange-rates.module.js';
+import { HealthModule } from './health/health.module.js';
 import { IrpReviewsModule } from './irp/irp-reviews.module.js';
 import { IrpModule } from './irp/irp.module.js';
 import { LaunchChecksModule } from './launch-checks/launch-checks.module.js';
+import { MetricsModule } from './metrics/metrics.module.js';
 import { NetWorthModule } from './net-worth/net-worth.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentAccountsModule } from './payment-accounts/payment-accounts.module.js';
@@ -74,7 +76,7 @@ export const MEMBER_API_MODULES = [
 export const STAFF_API_MODULES = [StaffModule, ClaimReviewsModule, IrpReviewsModule, CultureEditingModule];
 
 @Module({
-  imports: [CryptoModule, ...MEMBER_API_MODULES, ...STAFF_API_MODULES],
+  imports: [CryptoModule, HealthModule, MetricsModule, ...MEMBER_API_MODULES, ...STAFF_API_MODULES],
   providers: [
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_INTERCEPTOR, useClass: ZodSerializerInterceptor },

@@ -9,6 +9,7 @@ import { serveWebApp } from './common/http/serve-web-app.js';
 import { PinoLogger } from './common/logging/pino-logger.js';
 import type { Config } from './config/config.js';
 import { registerUploadParser } from './files/file-http.js';
+import { MetricsService } from './metrics/metrics.service.js';
 
 const MAX_JSON_BODY_SIZE_BYTES = 65_536;
 
@@ -21,7 +22,11 @@ const CSP_DIRECTIVES = {
 
 export async function createApp(config: Config): Promise<NestFastifyApplication> {
   const logger = new PinoLogger(config.LOG_LEVEL);
-  const adapter = new FastifyAdapter({ bodyLimit: MAX_JSON_BODY_SIZE_BYTES, genReqId: () => randomUUID() });
+  const adapter = new FastifyAdapter({
+    bodyLimit: MAX_JSON_BODY_SIZE_BYTES,
+    genReqId: () => randomUUID(),
+    trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+  });
   const app = await NestFactory.create<NestFastifyApplication>(AppModule.forRoot(config), adapter, {
     logger,
     abortOnError: false,
@@ -51,8 +56,10 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
     }
     done();
   });
+  const metricsService = app.get(MetricsService);
   fastify.addHook('onResponse', (request, reply, done) => {
     logger.logResponse(request, reply);
+    metricsService.recordResponse(request, reply);
     done();
   });
   if (config.WEB_APP_DIRECTORY) {

@@ -7,6 +7,7 @@ import { StartupError } from '../common/errors/startup-error.js';
 const secretSchema = z.string().min(32);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const limitSchema = z.coerce.number().int().positive();
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
 
 const encryptionKeySchema = z
@@ -20,7 +21,12 @@ const databaseSettingsSchema = z.object({
 
 const configSchema = databaseSettingsSchema.extend({
   HOST: z.string().min(1).default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: z.string().min(1).default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  TRUSTED_PROXIES: listSchema.pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]))).default([]),
+  SHUTDOWN_DELAY_MS: z.coerce.number().int().min(0).default(0),
+  SHUTDOWN_TIMEOUT_MS: limitSchema.default(25_000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
   JWT_SECRET: secretSchema,
@@ -62,6 +68,8 @@ const configSchema = databaseSettingsSchema.extend({
   CORS_ORIGINS: listSchema.pipe(z.array(httpUrlSchema)).default([]),
   SECURE_COOKIES: z.stringbool().default(true),
 
+  PUBLIC_READ_LIMIT_PER_MINUTE: limitSchema.default(6000),
+  PUBLIC_WRITE_LIMIT_PER_MINUTE: limitSchema.default(600),
   SMS_LIMIT_PER_MINUTE: limitSchema.default(1),
   SMS_LIMIT_PER_DAY: limitSchema.default(10),
   ACCOUNT_CHECK_LIMIT_PER_DAY: limitSchema.default(20),
