@@ -67,6 +67,7 @@ function renderPaymentLayout({ children }: { children: ReactElement }): ReactEle
   return renderAmountEntryLayout({ children: <FreezeGuard>{children}</FreezeGuard> });
 }
 
+/** With Metro's inline requires, `getComponent` defers a screen's code until the screen is opened. */
 export function StackNavigator(): ReactNode {
   const { t } = useTranslation();
   const { userId, signInCount, isAccountClosed } = useAuthState();
@@ -80,44 +81,52 @@ export function StackNavigator(): ReactNode {
       screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Terms" component={TermsScreen} />
-      <Stack.Screen name="Permissions" component={PermissionsScreen} />
-      <Stack.Screen name="CultureDetail" component={CultureDetailScreen} />
-      <Stack.Screen name="NotFound" component={NotFoundScreen} />
-      {isAccountClosed && <Stack.Screen name="AccountClosed" component={AccountClosedScreen} />}
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Terms" getComponent={() => TermsScreen} />
+      <Stack.Screen name="Permissions" getComponent={() => PermissionsScreen} />
+      <Stack.Screen name="CultureDetail" getComponent={() => CultureDetailScreen} />
+      <Stack.Screen name="NotFound" getComponent={() => NotFoundScreen} />
+      {isAccountClosed && <Stack.Screen name="AccountClosed" getComponent={() => AccountClosedScreen} />}
 
       {/* A new key removes these screens, which returns the member to where the sign-in began. */}
       <Stack.Group navigationKey={`sign-in-${signInCount}`}>
-        {userId === null && <Stack.Screen name="Join" component={JoinScreen} />}
-        {userId === null && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        <Stack.Screen name="ResetPin" component={ResetPinScreen} />
+        {userId === null && <Stack.Screen name="Join" getComponent={() => JoinScreen} />}
+        {userId === null && <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />}
+        <Stack.Screen name="ResetPin" getComponent={() => ResetPinScreen} />
       </Stack.Group>
 
       <Stack.Group screenLayout={({ children }) => <MemberGuard>{children}</MemberGuard>}>
-        <Stack.Screen name="ContractDetail" component={ContractDetailScreen} />
-        <Stack.Screen name="Transaction" component={TransactionScreen} />
-        <Stack.Screen name="PaymentAccounts" component={PaymentAccountsScreen} />
-        <Stack.Screen name="Coverage" component={CoverageScreen} />
-        <Stack.Screen name="Claims" component={ClaimsScreen} />
-        <Stack.Screen name="NewClaim" component={NewClaimScreen} />
-        <Stack.Screen name="Claim" component={ClaimScreen} />
-        <Stack.Screen name="EditClaim" component={EditClaimScreen} />
-        <Stack.Screen name="Irp" component={IrpScreen} />
-        <Stack.Screen name="IrpApplication" component={IrpApplicationScreen} layout={renderAmountEntryLayout} />
-        <Stack.Screen name="Notifications" component={NotificationsScreen} />
-        <Stack.Screen name="Connection" component={ConnectionScreen} />
-        <Stack.Screen name="Schedule" component={ScheduleScreen} />
-        <Stack.Screen name="Retirement" component={RetirementScreen} />
-        <Stack.Screen name="DataDeletion" component={DataDeletionScreen} />
-        <Stack.Screen name="Security" component={SecurityScreen} />
-        <Stack.Screen name="Devices" component={DevicesScreen} />
-        <Stack.Screen name="LoginHistory" component={LoginHistoryScreen} />
-        <Stack.Screen name="Certificates" component={CertificatesScreen} />
-        <Stack.Screen name="SecurityDevice" component={SecurityDeviceScreen} />
-        <Stack.Screen name="AccountFreeze" component={AccountFreezeScreen} />
+        <Stack.Screen name="ContractDetail" getComponent={() => ContractDetailScreen} />
+        <Stack.Screen name="Transaction" getComponent={() => TransactionScreen} />
+        <Stack.Screen name="PaymentAccounts" getComponent={() => PaymentAccountsScreen} />
+        <Stack.Screen name="Coverage" getComponent={() => CoverageScreen} />
+        <Stack.Screen name="Claims" getComponent={() => ClaimsScreen} />
+        <Stack.Screen name="NewClaim" getComponent={() => NewClaimScreen} />
+        <Stack.Screen name="Claim" getComponent={() => ClaimScreen} />
+        <Stack.Screen name="EditClaim" getComponent={() => EditClaimScreen} />
+        <Stack.Screen name="Irp" getComponent={() => IrpScreen} />
+        <Stack.Screen
+          name="IrpApplication"
+          getComponent={() => IrpApplicationScreen}
+          layout={renderAmountEntryLayout}
+        />
+        <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
+        <Stack.Screen name="Connection" getComponent={() => ConnectionScreen} />
+        <Stack.Screen name="Schedule" getComponent={() => ScheduleScreen} />
+        <Stack.Screen name="Retirement" getComponent={() => RetirementScreen} />
+        <Stack.Screen name="DataDeletion" getComponent={() => DataDeletionScreen} />
+        <Stack.Screen name="Security" getComponent={() => SecurityScreen} />
+        <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
+        <Stack.Screen name="LoginHistory" getComponent={() => LoginHistoryScreen} />
+        <Stack.Screen name="Certificates" getComponent={() => CertificatesScreen} />
+        <Stack.Screen name="SecurityDevice" getComponent={() => SecurityDeviceScreen} />
+        <Stack.Screen name="AccountFreeze" getComponent={() => AccountFreezeScreen} />
         {/* A PIN reset that starts here puts the lift on hold. */}
-        <Stack.Screen name="LiftFreeze" component={LiftFreezeScreen} navigationKey={`sign-in-${signInCount}`} />
+        <Stack.Screen
+          name="LiftFreeze"
+          getComponent={() => LiftFreezeScreen}
+          navigationKey={`sign-in-${signInCount}`}
+        />
       </Stack.Group>
 
       <Stack.Group
@@ -127,16 +136,16 @@ export function StackNavigator(): ReactNode {
           </MemberGuard>
         )}
       >
-        <Stack.Screen name="PaymentAmount" component={PaymentAmountScreen} layout={renderPaymentLayout} />
-        <Stack.Screen name="PaymentConfirm" component={PaymentConfirmScreen} layout={renderPaymentLayout} />
-        <Stack.Screen name="AddAccount" component={AddAccountScreen} />
-        <Stack.Screen name="LinkInstitutions" component={LinkInstitutionsScreen} />
-        <Stack.Screen name="EnableBiometrics" component={EnableBiometricsScreen} />
-        <Stack.Screen name="ImportCertificate" component={ImportCertificateScreen} />
-        <Stack.Screen name="TransferCertificate" component={TransferCertificateScreen} />
-        <Stack.Screen name="RegisterSecurityDevice" component={RegisterSecurityDeviceScreen} />
+        <Stack.Screen name="PaymentAmount" getComponent={() => PaymentAmountScreen} layout={renderPaymentLayout} />
+        <Stack.Screen name="PaymentConfirm" getComponent={() => PaymentConfirmScreen} layout={renderPaymentLayout} />
+        <Stack.Screen name="AddAccount" getComponent={() => AddAccountScreen} />
+        <Stack.Screen name="LinkInstitutions" getComponent={() => LinkInstitutionsScreen} />
+        <Stack.Screen name="EnableBiometrics" getComponent={() => EnableBiometricsScreen} />
+        <Stack.Screen name="ImportCertificate" getComponent={() => ImportCertificateScreen} />
+        <Stack.Screen name="TransferCertificate" getComponent={() => TransferCertificateScreen} />
+        <Stack.Screen name="RegisterSecurityDevice" getComponent={() => RegisterSecurityDeviceScreen} />
         {/* A PIN reset that starts here makes the change needless. */}
-        <Stack.Screen name="ChangePin" component={ChangePinScreen} navigationKey={`sign-in-${signInCount}`} />
+        <Stack.Screen name="ChangePin" getComponent={() => ChangePinScreen} navigationKey={`sign-in-${signInCount}`} />
       </Stack.Group>
     </Stack.Navigator>
   );

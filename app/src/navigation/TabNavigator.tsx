@@ -29,10 +29,10 @@ export function TabNavigator(): ReactNode {
       screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}
       tabBar={(props) => <TabBar {...props} />}
     >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Contracts" component={ContractsScreen} />
-      <Tab.Screen name="Assets" component={AssetsScreen} />
-      <Tab.Screen name="Culture" component={CultureScreen} />
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Contracts" getComponent={() => ContractsScreen} />
+      <Tab.Screen name="Assets" getComponent={() => AssetsScreen} />
+      <Tab.Screen name="Culture" getComponent={() => CultureScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { useAnimationStyles } from '../../hooks/useMotion';
 import type { ChartSlice } from '../../lib/assets';
 import { CHART_COLORS } from '../../theme/colors';
+import { AnimatedView, createKeyframeStyle } from '../../theme/motion';
 import { motion } from '../../theme/tokens';
 
 /** The unit of the drawing; `size` scales it. */
@@ -12,6 +13,7 @@ const STROKE_WIDTH = 22;
 const RING_RADIUS = (VIEW_BOX_SIZE - STROKE_WIDTH) / 2;
 const GAP_PCT = 0.6;
 const UNSELECTED_OPACITY = 0.25;
+const ENTER_KEYFRAMES = createKeyframeStyle({ opacity: 0, transform: 'rotate(-60deg)' });
 
 interface DonutChartProps {
   size: number;
@@ -24,18 +26,11 @@ interface DonutChartProps {
 
 /** The ring is hidden from screen readers, because the legend has the same figures and actions. */
 export function DonutChart({ size, slices, selectedSlice, onSelect, children }: DonutChartProps): ReactNode {
-  const progress = useSharedValue(0);
-  const enterStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ rotate: `${interpolate(progress.get(), [0, 1], [-60, 0])}deg` }],
-  }));
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: motion.chartMs }));
-  }, [progress]);
+  const enterStyles = useAnimationStyles(ENTER_KEYFRAMES, motion.chartMs);
 
   return (
     <View style={[styles.chart, { width: size, height: size }]}>
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, enterStyle]}>
+      <AnimatedView aria-hidden style={[StyleSheet.absoluteFill, enterStyles]}>
         <Svg width={size} height={size} viewBox={`0 0 ${VIEW_BOX_SIZE} ${VIEW_BOX_SIZE}`}>
           {slices.map((slice, index) => (
             <Path
@@ -49,7 +44,7 @@ export function DonutChart({ size, slices, selectedSlice, onSelect, children }: 
             />
           ))}
         </Svg>
-      </Animated.View>
+      </AnimatedView>
       <View accessible style={styles.center}>
         {children}
       </View>

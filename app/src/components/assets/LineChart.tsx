@@ -1,16 +1,18 @@
-import { type ReactNode, useEffect, useId, useState } from 'react';
+import { type ReactNode, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Polyline, Stop } from 'react-native-svg';
 import type { HistoryPoint } from '../../api/types';
+import { useAnimationStyles } from '../../hooks/useMotion';
 import { findNearestIndex, plotPoints, type Position } from '../../lib/lineChart';
 import { useTheme } from '../../theme/ThemeContext';
+import { AnimatedView, createKeyframeStyle } from '../../theme/motion';
 import { motion } from '../../theme/tokens';
 import { ChartTouchArea } from './ChartTouchArea';
 
 const STROKE_WIDTH = 2.5;
 const MARKER_RADIUS = 5;
 const AREA_OPACITY = 0.2;
+const DRAW_KEYFRAMES = createKeyframeStyle({ width: '0%' });
 
 interface LineChartProps {
   points: HistoryPoint[];
@@ -23,19 +25,15 @@ interface LineChartProps {
 export function LineChart({ points, height, selection }: LineChartProps): ReactNode {
   const [width, setWidth] = useState(0);
   const positions = plotPoints(points, { width, height, inset: selection ? MARKER_RADIUS + 2 : STROKE_WIDTH });
-  const progress = useSharedValue(0);
-  const drawStyle = useAnimatedStyle(() => ({ width: progress.get() * width }));
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: motion.chartMs }));
-  }, [progress]);
+  const drawStyles = useAnimationStyles(DRAW_KEYFRAMES, motion.chartMs);
 
   return (
     <View style={{ height }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <Animated.View style={[styles.viewport, drawStyle]}>
+      <AnimatedView style={[styles.viewport, drawStyles]}>
         <View style={{ width }}>
           <Plot width={width} height={height} positions={positions} marker={selection && positions[selection.index]} />
         </View>
-      </Animated.View>
+      </AnimatedView>
       {selection && <ChartTouchArea onTouch={(x) => selection.onSelect(findNearestIndex(positions, x))} />}
     </View>
   );
@@ -89,5 +87,5 @@ function Plot({ width, height, positions, marker }: PlotProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  viewport: { overflow: 'hidden' },
+  viewport: { width: '100%', overflow: 'hidden' },
 });

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useTransitionStyle } from '../../hooks/useMotion';
 import { createThemedStyles } from '../../theme/ThemeContext';
+import { AnimatedView } from '../../theme/motion';
 import { motion, radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Icon, type IconName } from '../shared/Icon';
@@ -17,13 +18,17 @@ interface Tab {
 export function TabPill({ tabs, selectedIndex }: { tabs: Tab[]; selectedIndex: number }): ReactNode {
   const styles = useStyles();
   const tabWidthPct = 100 / tabs.length;
-  const indicatorStyle = useAnimatedStyle(() => ({
-    left: withTiming(`${selectedIndex * tabWidthPct}%`, { duration: motion.tabIndicatorMs }),
-  }));
+  const transitionStyle = useTransitionStyle('left', motion.tabIndicatorMs);
   return (
     <View style={styles.pill}>
       <View role="tablist" style={styles.tabs}>
-        <Animated.View style={[styles.indicator, { width: `${tabWidthPct}%` }, indicatorStyle]} />
+        <AnimatedView
+          style={[
+            styles.indicator,
+            { left: `${selectedIndex * tabWidthPct}%`, width: `${tabWidthPct}%` },
+            transitionStyle,
+          ]}
+        />
         {tabs.map(({ label, icon, selectedIcon, onPress }, index) => {
           const isSelected = index === selectedIndex;
           const color = isSelected ? 'primary' : 'onSurfaceVariant';

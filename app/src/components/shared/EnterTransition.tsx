@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import type { ViewProps } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useAnimationStyles } from '../../hooks/useMotion';
+import { AnimatedView, createKeyframeStyle } from '../../theme/motion';
 
 interface EnterTransitionProps extends ViewProps {
   durationMs: number;
@@ -9,14 +10,9 @@ interface EnterTransitionProps extends ViewProps {
 
 /** Fades in and slides up from `offsetY` on mount. */
 export function EnterTransition({ durationMs, offsetY, style, ...props }: EnterTransitionProps): ReactNode {
-  const progress = useSharedValue(0);
-  useEffect(() => {
-    progress.set(withTiming(1, { duration: durationMs, easing: Easing.out(Easing.cubic) }));
-  }, [progress, durationMs]);
-
-  const transitionStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * offsetY }],
-  }));
-  return <Animated.View style={[style, transitionStyle]} {...props} />;
+  const keyframes = useMemo(
+    () => createKeyframeStyle({ opacity: 0, transform: `translateY(${offsetY}px)` }),
+    [offsetY],
+  );
+  return <AnimatedView style={[style, useAnimationStyles(keyframes, durationMs)]} {...props} />;
 }

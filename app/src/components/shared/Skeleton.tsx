@@ -1,14 +1,16 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type DimensionValue, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { useAnimationStyles } from '../../hooks/useMotion';
 import { createThemedStyles } from '../../theme/ThemeContext';
+import { AnimatedView, createKeyframeStyle, type MotionStyle } from '../../theme/motion';
 import { radius, spacing } from '../../theme/tokens';
 import { Card } from './Card';
 import { HeaderCard } from './HeaderCard';
 
 const PULSE_DURATION_MS = 800;
-const PULSE_MIN_OPACITY = 0.55;
+const PULSE_KEYFRAMES = createKeyframeStyle({ opacity: 0.55 });
+const PULSE_REPETITION: MotionStyle = { animationIterationCount: 'infinite', animationDirection: 'alternate' };
 
 interface SkeletonProps {
   hasHeaderCard?: boolean;
@@ -48,16 +50,17 @@ export function Skeleton({ hasHeaderCard = false, rowCounts }: SkeletonProps): R
 export function SkeletonFrame({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(PULSE_MIN_OPACITY, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
+  const pulseStyles = useAnimationStyles(PULSE_KEYFRAMES, PULSE_DURATION_MS);
 
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={[styles.skeleton, pulseStyle]}>
+    <AnimatedView
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.skeleton, pulseStyles, PULSE_REPETITION]}
+    >
       {children}
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

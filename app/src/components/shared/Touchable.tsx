@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useMaskLabel } from '../../hooks/useMaskLabel';
+import { useTransitionStyle } from '../../hooks/useMotion';
+import { AnimatedPressable } from '../../theme/motion';
 import { motion } from '../../theme/tokens';
 
 const PRESSED_OPACITY = 0.75;
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
@@ -23,10 +23,7 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const getMaskLabel = useMaskLabel();
   const [isPressed, setIsPressed] = useState(false);
-  const pressStyle = useAnimatedStyle(() => ({
-    opacity: isPressed ? PRESSED_OPACITY : 1,
-    transform: [{ scale: withTiming(isPressed ? motion.pressScale : 1, { duration: motion.pressMs }) }],
-  }));
+  const transitionStyle = useTransitionStyle('transform', motion.pressMs);
   return (
     <AnimatedPressable
       role={role}
@@ -34,8 +31,13 @@ export function Touchable({
       onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[style, pressStyle]}
+      style={[style, isPressed ? styles.pressed : styles.released, transitionStyle]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  released: { transform: [{ scale: 1 }] },
+  pressed: { opacity: PRESSED_OPACITY, transform: [{ scale: motion.pressScale }] },
+});
