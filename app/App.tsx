@@ -1,6 +1,7 @@
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { LaunchGuard } from './src/components/launch-checks/LaunchGuard';
 import { AppProviders } from './src/navigation/AppProviders';
@@ -10,10 +11,18 @@ import { FONT_SOURCES } from './src/theme/fontSources';
 
 void SplashScreen.preventAutoHideAsync();
 
+/** The system font stands in for one that fails to load. */
+const fontLoading = loadAsync(FONT_SOURCES).catch(() => undefined);
+
 export function App({ runtime }: { runtime: Runtime }): ReactNode {
   const isRestored = useStore(runtime.authStore, (state) => state.isRestored);
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isReady = isRestored && (areFontsLoaded || fontError !== null);
+  // A browser redraws a text when its font arrives; a phone does not.
+  const [canDrawText, setCanDrawText] = useState(Platform.OS === 'web');
+  const isReady = isRestored && canDrawText;
+
+  useEffect(() => {
+    void fontLoading.then(() => setCanDrawText(true));
+  }, []);
 
   useEffect(() => {
     if (isReady) {

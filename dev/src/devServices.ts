@@ -25,7 +25,7 @@ export function createDevServices(): DeviceServices {
   }
   if (isFakeRequested('phone')) {
     services.secureStorage = plainStorage;
-    services.deviceInfo = { ...services.deviceInfo, platform: 'android', deviceName: 'Galaxy S26' };
+    services.deviceInfo = { ...services.deviceInfo, platform: 'android', getDeviceName: () => 'Galaxy S26' };
     services.notifications = createFakeNotifications(isFakeRequested('permissions-denied') ? 'denied' : 'granted');
   }
   if (isFakeRequested('outdated')) {

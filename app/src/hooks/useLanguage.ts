@@ -1,6 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { type Language, resolveLanguage } from '../lib/language';
+import { createContext, use } from 'react';
+import type { Language } from '../lib/language';
+
+/** Every text reads the language, and a context costs far less than `useTranslation`. */
+export const LanguageContext = createContext<Language>('ko');
 
 export function useLanguage(): Language {
-  return resolveLanguage(useTranslation().i18n.language);
+  return use(LanguageContext);
 }

@@ -1,4 +1,5 @@
 import type { DeviceDescription, Tokens } from '../api/types';
+import { hasTokenExpired } from '../lib/accessToken';
 import type { DeviceServices } from '../services/deviceServices';
 
 const USER_ID_KEY = 'ondam.userId';
@@ -28,11 +29,13 @@ export class CredentialStorage {
   }
 
   async readSession(): Promise<StoredSession | null> {
-    const [userId, accessToken, refreshToken] = await Promise.all([
+    const [userId, storedAccessToken, refreshToken] = await Promise.all([
       this.readMarker(USER_ID_KEY),
       this.readToken('accessToken'),
       this.readToken('refreshToken'),
     ]);
+    // Without a token the session refreshes first, which saves the launch a round of refused requests.
+    const accessToken = storedAccessToken && hasTokenExpired(storedAccessToken) ? undefined : storedAccessToken;
     return userId && (refreshToken || this.usesCookies) ? { userId, accessToken, refreshToken } : null;
   }
 
@@ -110,8 +113,12 @@ export class CredentialStorage {
   }
 
   async describeDevice(): Promise<DeviceDescription> {
-    const { platform, deviceName, getVendorId } = this.services.deviceInfo;
-    return { platform, deviceName, deviceId: (await getVendorId()) ?? (await this.getOrCreateDeviceId()) };
+    const { platform, getDeviceName, getVendorId } = this.services.deviceInfo;
+    return {
+      platform,
+      deviceName: getDeviceName(),
+      deviceId: (await getVendorId()) ?? (await this.getOrCreateDeviceId()),
+    };
   }
 
   private async getOrCreateDeviceId(): Promise<string> {

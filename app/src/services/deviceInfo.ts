@@ -6,23 +6,17 @@ import { Platform } from 'react-native';
 
 export interface DeviceInfoService {
   platform: 'ios' | 'android' | 'web';
-  deviceName: string;
   appVersion: string;
+  getDeviceName: () => string;
   getLanguageCode: () => string | null;
   /** The id that the operating system gives this app; null in browsers. */
   getVendorId: () => Promise<string | null>;
 }
 
 export const deviceInfo: DeviceInfoService = {
-  platform: Platform.select({ ios: 'ios', android: 'android', default: 'web' }),
-  deviceName: modelName ?? osName ?? Platform.OS,
+  platform: Platform.OS === 'android' ? 'android' : 'ios',
   appVersion: Constants.expoConfig?.version ?? '',
+  getDeviceName: () => modelName ?? osName ?? Platform.OS,
   getLanguageCode: () => getLocales()[0].languageCode,
-
-  async getVendorId() {
-    if (Platform.OS === 'android') {
-      return getAndroidId();
-    }
-    return Platform.OS === 'ios' ? getIosIdForVendorAsync() : null;
-  },
+  getVendorId: async () => (Platform.OS === 'android' ? getAndroidId() : getIosIdForVendorAsync()),
 };

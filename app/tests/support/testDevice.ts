@@ -103,7 +103,7 @@ export function createTestDevice(fetchResponse = fetch) {
     haptics: { signalKeyPress: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },
     deviceInfo: {
       platform: Platform.OS,
-      deviceName: 'Test phone',
+      getDeviceName: () => 'Test phone',
       appVersion: '1.0.0',
       getLanguageCode: () => 'en',
       getVendorId: async () => vendorId,

@@ -20,6 +20,26 @@ it('shares one refresh between parallel 401s', async () => {
   expect(refreshHandler).toHaveBeenCalledTimes(1);
 });
 
+it.each([
+  ['expired', -1, ['Bearer access-2']],
+  ['valid', 60, [expect.stringContaining('header.')]],
+])(
+  'sends one request after a launch with a stored token that is %s',
+  async (_state, remainingSeconds, expectedHeaders) => {
+    const claims = Buffer.from(JSON.stringify({ exp: Math.floor(Date.now() / 1000) + remainingSeconds }));
+    const contractsHandler = jest.fn(() => createContractList());
+    const { services, credentials } = await startSignedInRuntime({
+      'GET /contracts': contractsHandler,
+      'POST /auth/refresh': () => ROTATED_TOKENS,
+    });
+    await credentials.saveTokens({ ...TOKENS, accessToken: `header.${claims.toString('base64url')}.signature` });
+
+    await requestContracts(await startRuntime(services));
+
+    expect(contractsHandler.mock.calls.map(([{ headers }]) => headers.authorization)).toEqual(expectedHeaders);
+  },
+);
+
 it('keeps the rotated refresh token in the secure store', async () => {
   const runtime = await startWithExpiredToken(() => ROTATED_TOKENS);
 

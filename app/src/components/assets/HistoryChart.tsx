@@ -52,7 +52,7 @@ export function HistoryChart({ history, range }: { history: NetWorthHistory; ran
           {formatKrw(selectedPoint.netWorthKrw)}
         </AppText>
       </SplitRow>
-      <View accessible role="img" aria-label={getMaskLabel(summary) ?? summary} style={styles.chart}>
+      <View accessible role="img" aria-label={getMaskLabel?.(summary) ?? summary} style={styles.chart}>
         <LineChart
           points={points}
           height={CHART_HEIGHT}

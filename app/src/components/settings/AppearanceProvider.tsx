@@ -1,8 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Appearance, Platform, StyleSheet, useColorScheme, View } from 'react-native';
 import { HiddenAmountsContext } from '../../hooks/useAreAmountsHidden';
-import { useLanguage } from '../../hooks/useLanguage';
+import { LanguageContext } from '../../hooks/useLanguage';
+import { resolveLanguage } from '../../lib/language';
 import { usePreferences } from '../../state/preferencesStore';
 import { COLORS } from '../../theme/colors';
 import { ColorSchemeContext } from '../../theme/ThemeContext';
@@ -10,7 +12,7 @@ import { ColorSchemeContext } from '../../theme/ThemeContext';
 /** Applies the display preferences to the app and to the surfaces that the platform draws. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
   const { appearance, areAmountsHidden } = usePreferences();
-  const language = useLanguage();
+  const language = resolveLanguage(useTranslation().i18n.language);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
 
@@ -26,7 +28,9 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   return (
     <ColorSchemeContext value={scheme}>
       <View role="main" style={[styles.root, { backgroundColor: COLORS[scheme].background }]}>
-        <HiddenAmountsContext value={areAmountsHidden}>{children}</HiddenAmountsContext>
+        <LanguageContext value={language}>
+          <HiddenAmountsContext value={areAmountsHidden}>{children}</HiddenAmountsContext>
+        </LanguageContext>
       </View>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
     </ColorSchemeContext>

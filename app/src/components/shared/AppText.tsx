@@ -34,7 +34,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={textRole.maxScale}
-      aria-label={getMaskLabel(getText(props.children))}
+      aria-label={getMaskLabel?.(getText(props.children))}
       accessibilityLanguage={language}
       {...Platform.select({ web: { lang: language } })}
       lineBreakStrategyIOS="hangul-word"

@@ -27,7 +27,7 @@ export function Touchable({
   return (
     <AnimatedPressable
       role={role}
-      aria-label={getMaskLabel(label) ?? label}
+      aria-label={getMaskLabel?.(label) ?? label}
       onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
