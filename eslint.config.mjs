@@ -28,6 +28,7 @@ const SERVER_LAYERS = [
   ['account-freeze'],
   ['claims', 'irp', 'retirement'],
   ['action-items', 'deletion-requests'],
+  ['operations', 'purge', 'key-rotation'],
 ];
 const APP_LAYERS = [
   ['lib', 'theme'],

@@ -6,10 +6,23 @@ import { AppDriver } from './AppDriver';
 export const test = base.extend<{ app: AppDriver }>({
   baseURL: process.env.TEST_SERVER_URL,
 
-  app: async ({ page, locale }, runTest) => {
-    const uncaughtErrors: string[] = [];
-    page.on('pageerror', (error) => uncaughtErrors.push(error.message));
-    await runTest(new AppDriver(page, locale === 'ko-KR' ? ko : en));
-    expect(uncaughtErrors).toEqual([]);
+  // Fails a test whose pages throw or violate the Content Security Policy, even where a script catches the refusal.
+  context: async ({ context }, runTest) => {
+    const pageErrors: string[] = [];
+    context.on('weberror', (webError) => pageErrors.push(webError.error().message));
+    context.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) {
+        pageErrors.push(message.text());
+      }
+    });
+    await context.addInitScript(() => {
+      document.addEventListener('securitypolicyviolation', ({ effectiveDirective, blockedURI, sourceFile }) =>
+        console.error(`Content Security Policy: ${effectiveDirective} blocked ${blockedURI} in ${sourceFile}`),
+      );
+    });
+    await runTest(context);
+    expect(pageErrors).toEqual([]);
   },
+
+  app: ({ page, locale }, runTest) => runTest(new AppDriver(page, locale === 'ko-KR' ? ko : en)),
 });

@@ -33,6 +33,8 @@ import { NotificationsModule } from './notifications/notifications.module.js';
 import { PaymentAccountsModule } from './payment-accounts/payment-accounts.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { ProfilePhotosModule } from './profile-photos/profile-photos.module.js';
+import { PurgeModule } from './purge/purge.module.js';
+import { ClientLimitsModule } from './rate-limits/client-limits.module.js';
 import { RetirementModule } from './retirement/retirement.module.js';
 import { ScheduleModule } from './schedule/schedule.module.js';
 import { SecurityDevicesModule } from './security-devices/security-devices.module.js';
@@ -76,7 +78,15 @@ export const MEMBER_API_MODULES = [
 export const STAFF_API_MODULES = [StaffModule, ClaimReviewsModule, IrpReviewsModule, CultureEditingModule];
 
 @Module({
-  imports: [CryptoModule, HealthModule, MetricsModule, ...MEMBER_API_MODULES, ...STAFF_API_MODULES],
+  imports: [
+    CryptoModule,
+    HealthModule,
+    MetricsModule,
+    ClientLimitsModule,
+    PurgeModule,
+    ...MEMBER_API_MODULES,
+    ...STAFF_API_MODULES,
+  ],
   providers: [
     { provide: APP_PIPE, useClass: ZodValidationPipe },
     { provide: APP_INTERCEPTOR, useClass: ZodSerializerInterceptor },

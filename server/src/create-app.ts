@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
-import helmet from 'helmet';
 import { AppModule } from './app.module.js';
 import { API_PREFIX } from './common/http/api-prefix.js';
+import { findOriginError } from './common/http/check-origin.js';
+import { setSecurityHeaders } from './common/http/security-headers.js';
 import { serveWebApp } from './common/http/serve-web-app.js';
 import { PinoLogger } from './common/logging/pino-logger.js';
 import type { Config } from './config/config.js';
@@ -12,13 +13,6 @@ import { registerUploadParser } from './files/file-http.js';
 import { MetricsService } from './metrics/metrics.service.js';
 
 const MAX_JSON_BODY_SIZE_BYTES = 65_536;
-
-/** Beside helmet's defaults: documents are shown and read through blob URLs, and pdf.js decodes scans in WebAssembly. */
-const CSP_DIRECTIVES = {
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  connectSrc: ["'self'", 'blob:'],
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-};
 
 export async function createApp(config: Config): Promise<NestFastifyApplication> {
   const logger = new PinoLogger(config.LOG_LEVEL);
@@ -36,9 +30,12 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
 
   app.setGlobalPrefix(API_PREFIX);
   const fastify = app.getHttpAdapter().getInstance();
-  // @fastify/helmet would parse these options again for every request.
-  const setSecurityHeaders = helmet({ contentSecurityPolicy: { directives: CSP_DIRECTIVES } });
-  fastify.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
+  fastify.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    // Without it, browsers and the phones' HTTP clients write member data to their disk caches. Public files replace it.
+    reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done(findOriginError(request, config.CORS_ORIGINS)));
+  });
   await app.register(cookie);
   if (config.CORS_ORIGINS.length > 0) {
     app.enableCors({
@@ -49,13 +46,6 @@ export async function createApp(config: Config): Promise<NestFastifyApplication>
   }
 
   registerUploadParser(fastify);
-  fastify.addHook('onRequest', (request, reply, done) => {
-    // Without it, browsers and the phones' HTTP clients write member data to their disk caches.
-    if (request.url.startsWith(`${API_PREFIX}/`)) {
-      reply.header('cache-control', 'no-store');
-    }
-    done();
-  });
   const metricsService = app.get(MetricsService);
   fastify.addHook('onResponse', (request, reply, done) => {
     logger.logResponse(request, reply);

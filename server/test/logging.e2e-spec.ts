@@ -33,6 +33,15 @@ describe('the log of a failed request', () => {
     expect(await logFailingRequest()).not.toMatch(/김서연|%EA%B9%80|\b135790\b|\b1500000\b/);
   });
 
+  it('has the request id in the error entry', async () => {
+    const entries = (await logFailingRequest())
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line));
+
+    expect(entries.find(({ context }) => context === 'ProblemFilter').requestId).toBe('req-1');
+  });
+
   it('has the error class, the failing function and the route pattern', async () => {
     expect(await logFailingRequest()).toMatch(/RangeError.+FailingController\.throwError.+\/members\/:name/s);
   });

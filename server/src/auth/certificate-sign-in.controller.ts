@@ -3,7 +3,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { ZodResponse } from 'nestjs-zod';
 import { ApprovalRequestsService } from '../certificates/approval-requests.service.js';
 import { ApprovalRequestDto, ProviderListDto } from '../certificates/dto/approval.dto.js';
-import { Public } from '../common/http/public.decorator.js';
+import { Public } from '../rate-limits/public.decorator.js';
 import { TokensDto } from '../sessions/dto/tokens.dto.js';
 import { TokenTransportService } from '../sessions/token-transport.service.js';
 import {

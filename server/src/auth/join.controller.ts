@@ -1,7 +1,7 @@
 import { Body, Controller, HttpCode, Post, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { ZodResponse } from 'nestjs-zod';
-import { Public } from '../common/http/public.decorator.js';
+import { Public } from '../rate-limits/public.decorator.js';
 import { TokensDto } from '../sessions/dto/tokens.dto.js';
 import { TokenTransportService } from '../sessions/token-transport.service.js';
 import { VerifyCodeDto } from '../verification-codes/dto/verification.dto.js';

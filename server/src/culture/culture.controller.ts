@@ -2,10 +2,10 @@ import { Controller, Get, Param, Query, Res, type StreamableFile } from '@nestjs
 import type { FastifyReply } from 'fastify';
 import { ZodResponse } from 'nestjs-zod';
 import { getToday, SECONDS_PER_DAY } from '../common/dates.js';
-import { Public } from '../common/http/public.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { FileQueryDto } from '../files/dto/file.dto.js';
 import { ApiFileResponse, createFileResponse } from '../files/file-http.js';
+import { Public } from '../rate-limits/public.decorator.js';
 import { createPublishedFilter, CultureService } from './culture.service.js';
 import { DailyLiteratureService, PLANNED_DAY_COUNT } from './daily-literature.service.js';
 import {

@@ -1,6 +1,6 @@
 import { Body, Controller, HttpCode, Put } from '@nestjs/common';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
-import { Public } from '../common/http/public.decorator.js';
+import { Public } from '../rate-limits/public.decorator.js';
 import { NotificationPrefDto } from './dto/culture.dto.js';
 import { NotificationPrefsService } from './notification-prefs.service.js';
 

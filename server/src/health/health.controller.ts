@@ -1,13 +1,13 @@
 import { Controller, Get, HttpStatus, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { Public } from '../common/http/public.decorator.js';
+import { SkipSessionGuard } from '../common/http/skip-session-guard.decorator.js';
 import { HealthService } from './health.service.js';
 
 interface HealthStatus {
   status: 'up' | 'down';
 }
 
-@Public()
+@SkipSessionGuard()
 @Controller('health')
 export class HealthController {
   constructor(private readonly healthService: HealthService) {}

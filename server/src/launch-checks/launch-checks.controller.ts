@@ -1,6 +1,6 @@
 import { Body, Controller, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
-import { Public } from '../common/http/public.decorator.js';
+import { Public } from '../rate-limits/public.decorator.js';
 import { LaunchSignalsDto, LaunchVerdictDto } from './dto/launch-check.dto.js';
 import { LaunchChecksService } from './launch-checks.service.js';
 

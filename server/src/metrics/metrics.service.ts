@@ -1,6 +1,7 @@
 import { Injectable, type OnApplicationShutdown } from '@nestjs/common';
 import { fastify, type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { collectDefaultMetrics, Histogram, Registry } from 'prom-client';
+import { API_PREFIX } from '../common/http/api-prefix.js';
 
 @Injectable()
 export class MetricsService implements OnApplicationShutdown {
@@ -15,7 +16,8 @@ export class MetricsService implements OnApplicationShutdown {
 
   recordResponse(request: FastifyRequest, reply: FastifyReply): void {
     // A URL as the label would expose ids and create a series for each.
-    const route = request.routeOptions.url ?? 'unmatched';
+    const pattern = request.routeOptions.url;
+    const route = pattern?.startsWith(API_PREFIX) ? pattern : 'other';
     this.requestDuration.observe({ method: request.method, route, status: reply.statusCode }, reply.elapsedTime / 1000);
   }
 

@@ -2,7 +2,7 @@ import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/com
 import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { DomainError } from '../common/errors/domain-error.js';
-import { IS_PUBLIC_KEY } from '../common/http/public.decorator.js';
+import { SKIPS_SESSION_GUARD_KEY } from '../common/http/skip-session-guard.decorator.js';
 import { AccessTokensService } from './access-tokens.service.js';
 
 @Injectable()
@@ -13,7 +13,9 @@ export class SessionGuard implements CanActivate {
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
-    if (this.reflector.getAllAndOverride<boolean>(IS_PUBLIC_KEY, [context.getHandler(), context.getClass()])) {
+    if (
+      this.reflector.getAllAndOverride<boolean>(SKIPS_SESSION_GUARD_KEY, [context.getHandler(), context.getClass()])
+    ) {
       return true;
     }
 

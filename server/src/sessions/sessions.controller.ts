@@ -2,7 +2,7 @@ import { Body, Controller, HttpCode, Post, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentSessionId } from '../common/http/principal.decorator.js';
-import { Public } from '../common/http/public.decorator.js';
+import { Public } from '../rate-limits/public.decorator.js';
 import { RefreshSessionDto, TokensDto } from './dto/tokens.dto.js';
 import { SessionsService } from './sessions.service.js';
 import { TokenTransportService } from './token-transport.service.js';

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { LessThan, MoreThan, Repository } from 'typeorm';
+import { MoreThan, Repository } from 'typeorm';
 import { generateToken, hashToken } from '../common/crypto/opaque-token.js';
 import { getInstantAfter } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
@@ -10,7 +10,7 @@ import { StaffSession } from './staff-session.entity.js';
 export const STAFF_SESSION_COOKIE = 'ondam_staff_session';
 
 const IDLE_TTL_SECONDS = 1800;
-const MAX_AGE_SECONDS = 12 * 3600;
+export const STAFF_SESSION_MAX_AGE_SECONDS = 12 * 3600;
 
 @Injectable()
 export class StaffSessionsService {
@@ -18,7 +18,6 @@ export class StaffSessionsService {
 
   /** Returns the session token. */
   async createSession(accountId: string): Promise<string> {
-    await this.sessions.delete({ accountId, createdAt: LessThan(getInstantAfter(-MAX_AGE_SECONDS)) });
     const token = generateToken();
     await this.sessions.insert({
       tokenHash: hashToken(token),
@@ -35,7 +34,7 @@ export class StaffSessionsService {
     const [session] = await this.sessions.find({
       where: {
         tokenHash,
-        createdAt: MoreThan(getInstantAfter(-MAX_AGE_SECONDS)),
+        createdAt: MoreThan(getInstantAfter(-STAFF_SESSION_MAX_AGE_SECONDS)),
         lastUsedAt: MoreThan(getInstantAfter(-IDLE_TTL_SECONDS)),
         account: { isActive: true },
       },

@@ -3,8 +3,8 @@ import { Body, Controller, Delete, Get, HttpCode, Inject, Post, Res } from '@nes
 import type { FastifyReply } from 'fastify';
 import { ZodResponse } from 'nestjs-zod';
 import { API_PREFIX } from '../common/http/api-prefix.js';
-import { Public } from '../common/http/public.decorator.js';
 import { CONFIG, type Config } from '../config/config.js';
+import { Public } from '../rate-limits/public.decorator.js';
 import {
   CompleteSetupDto,
   mapToStaffAccountDto,

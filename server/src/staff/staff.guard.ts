@@ -10,7 +10,7 @@ import {
 import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { DomainError } from '../common/errors/domain-error.js';
-import { IS_PUBLIC_KEY } from '../common/http/public.decorator.js';
+import { SkipSessionGuard } from '../common/http/skip-session-guard.decorator.js';
 import type { StaffAccount, StaffRole } from './staff-account.entity.js';
 import { STAFF_SESSION_COOKIE, StaffSessionsService } from './staff-sessions.service.js';
 
@@ -47,7 +47,7 @@ class StaffGuard implements CanActivate {
 
 /** Replaces the member guard with the staff guard. Without `role`, any staff account passes. */
 export function StaffOnly(role?: StaffRole): ClassDecorator & MethodDecorator {
-  return applyDecorators(SetMetadata(IS_PUBLIC_KEY, true), SetMetadata(REQUIRED_ROLE_KEY, role), UseGuards(StaffGuard));
+  return applyDecorators(SkipSessionGuard(), SetMetadata(REQUIRED_ROLE_KEY, role), UseGuards(StaffGuard));
 }
 
 export const CurrentStaff = createParamDecorator((_data, context): StaffAccount => {

@@ -1,9 +1,11 @@
 import supertest from 'supertest';
 import { DataSource, type EntityManager } from 'typeorm';
-import { vi } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import type { Fault } from '../../dev/fake-server/faults.js';
 import type { FakeState } from '../../dev/fake-server/state.js';
 import { startTestStack, type TestStack } from '../../dev/test-stack/start-test-stack.js';
+import { CONFIG, type Config } from '../../src/config/config.js';
+import { createApp } from '../../src/create-app.js';
 import { enqueueJob } from '../../src/jobs/enqueue-job.js';
 import type { JobDefinition } from '../../src/jobs/job-definition.js';
 import { JobRunner } from '../../src/jobs/job-runner.service.js';
@@ -25,6 +27,15 @@ export async function startStack() {
   database = app.get(DataSource).manager;
   fakeState = stack.fakeServer.state;
   return stack;
+}
+
+/** Starts another instance on the same database, for the running test. */
+export async function startInstance(settings: Partial<Config> = {}) {
+  const instance = await createApp({ ...app.get(CONFIG), ...settings });
+  await instance.listen(0, '127.0.0.1');
+  const url = await instance.getUrl();
+  onTestFinished(() => (instance.getHttpServer().listening ? instance.close() : undefined));
+  return { app: instance, url, api: supertest(`${url}/api`) };
 }
 
 export function advanceClock(seconds: number) {

@@ -3,6 +3,7 @@ import { type ArgumentsHost, Catch, type ExceptionFilter, HttpException, Logger 
 import type { FastifyReply } from 'fastify';
 import { ZodValidationException } from 'nestjs-zod';
 import { ZodError } from 'zod';
+import { RequestFailure } from '../logging/request-failure.js';
 import { DomainError } from './domain-error.js';
 import { type ErrorCode, HTTP_STATUS_BY_ERROR_CODE } from './error-code.js';
 import type { ProblemDto } from './problem.dto.js';
@@ -16,12 +17,16 @@ export class ProblemFilter implements ExceptionFilter {
   catch(exception: unknown, host: ArgumentsHost): void {
     const { code, message, extensions } = convertToDomainError(exception);
     const status = HTTP_STATUS_BY_ERROR_CODE[code];
+    const reply = host.switchToHttp().getResponse<FastifyReply>();
     if (status >= 500) {
-      this.logger.error(exception);
+      this.logger.error(new RequestFailure(reply.request.id, exception));
+    }
+    if (status === 429 && extensions.retryAfterSeconds !== undefined) {
+      reply.header('retry-after', extensions.retryAfterSeconds);
     }
 
     const problem: ProblemDto = { title: STATUS_CODES[status], status, code, detail: message, ...extensions };
-    host.switchToHttp().getResponse<FastifyReply>().status(status).type('application/problem+json').send(problem);
+    reply.status(status).type('application/problem+json').send(problem);
   }
 }
 

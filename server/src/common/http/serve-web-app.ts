@@ -1,9 +1,15 @@
 import { existsSync } from 'node:fs';
-import { resolve } from 'node:path';
+import { relative, resolve, sep } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { StartupError } from '../errors/startup-error.js';
 import { API_PREFIX } from './api-prefix.js';
+
+/** Expo and Vite put a content hash in the name of every file in these directories. */
+const HASHED_DIRECTORIES = ['_expo', 'assets'];
+
+/** Build records, and the compressed copies, which are served under the name of their source. */
+const UNLISTED_FILES = ['metadata.json', '**/*.{map,br,gz}'];
 
 /** Serves a single-page app under `pathPrefix`. Every page's URL receives index.html, where the client routes it. */
 export async function serveWebApp(fastify: FastifyInstance, directory: string, pathPrefix = ''): Promise<void> {
@@ -22,10 +28,27 @@ export async function serveWebApp(fastify: FastifyInstance, directory: string, p
   }
 
   await fastify.register(async (scope) => {
-    await scope.register(fastifyStatic, { root, prefix: `${pathPrefix}/`, wildcard: false, index: false });
+    await scope.register(fastifyStatic, {
+      root,
+      prefix: `${pathPrefix}/`,
+      wildcard: false,
+      index: false,
+      globIgnore: UNLISTED_FILES,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders: (reply, path) => reply.header('cache-control', getCacheControl(relative(root, path))),
+    });
     scope.get(`${pathPrefix}/*`, sendPage);
     if (pathPrefix) {
       scope.get(pathPrefix, (_request, reply) => reply.redirect(`${pathPrefix}/`));
     }
   });
+}
+
+function getCacheControl(relativePath: string): string {
+  if (relativePath.startsWith('index.html')) {
+    return 'no-store';
+  }
+  const isHashed = HASHED_DIRECTORIES.some((directory) => relativePath.startsWith(`${directory}${sep}`));
+  return isHashed ? 'public, max-age=31536000, immutable' : 'no-cache';
 }

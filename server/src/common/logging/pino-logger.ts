@@ -2,6 +2,7 @@ import type { LoggerService } from '@nestjs/common';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { type DestinationStream, type LevelWithSilent, type Logger, pino } from 'pino';
 import { describeError } from './describe-error.js';
+import { RequestFailure } from './request-failure.js';
 
 /** Writes JSON lines. Bodies, headers, query strings and error messages may hold member data and are omitted. */
 export class PinoLogger implements LoggerService {
@@ -20,7 +21,11 @@ export class PinoLogger implements LoggerService {
   }
 
   error(message: unknown, _stack?: string, context?: string): void {
-    this.logger.error({ context }, typeof message === 'string' ? message : describeError(message));
+    if (message instanceof RequestFailure) {
+      this.logger.error({ context, requestId: message.requestId }, describeError(message.error));
+    } else {
+      this.logger.error({ context }, typeof message === 'string' ? message : describeError(message));
+    }
   }
 
   logResponse(request: FastifyRequest, reply: FastifyReply): void {

@@ -9,6 +9,8 @@ export const errors: Record<ErrorCode, string> = {
   NOT_FOUND: 'We can’t find this in your account.',
   PAYLOAD_TOO_LARGE: 'This is too large to send.',
   STATE_CONFLICT: 'This has changed in the meantime. Check its current status.',
+  ORIGIN_NOT_ALLOWED: 'This can’t be done from this address. Open Ondam at its official address.',
+  RATE_LIMITED: 'Too many requests are coming from your network. Try again in a minute.',
   INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
 
   NAME_INVALID: 'Enter your full name as it appears on your ID.',

@@ -8,6 +8,8 @@ export const errors: Record<ErrorCode, string> = {
   NOT_FOUND: 'This no longer exists.',
   PAYLOAD_TOO_LARGE: 'This is too large to send.',
   STATE_CONFLICT: 'This isn’t possible in the current status.',
+  ORIGIN_NOT_ALLOWED: 'This can’t be done from this address. Open Ondam at its official address.',
+  RATE_LIMITED: 'Too many requests are coming from your network. Try again in a minute.',
   INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
   STAFF_CREDENTIALS_INCORRECT: 'The email, password or code is incorrect. Each code works only once.',
   STAFF_TOTP_INCORRECT: 'The code is incorrect. Enter the one your app shows now.',
