@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 import { generateOtpCode } from '../../app/src/lib/otp';
+import { runJobs } from '../../dev/testing/backend';
+import { closeDefaultAccount, decideClaim } from '../../dev/testing/claims';
 import { createStaffLogin, enqueueClaim } from '../../dev/testing/staff';
 import { test } from '../support/consoleTest';
 
@@ -99,4 +101,16 @@ test('lists a document view and a decision in the audit log', async ({ page, sta
 
   await expect(page.getByRole('row', { name: `Approved a claim ${claimNo} ₩148,500` })).toBeVisible();
   await expect(page.getByRole('row', { name: `Viewed a claim document ${claimNo}` }).first()).toBeVisible();
+});
+
+test('reminds a member of a refused payout from the operations page', async ({ staff }) => {
+  const { member, claimNo } = await enqueueClaim();
+  await closeDefaultAccount(member);
+  await decideClaim(member, { decision: 'approved' });
+  await runJobs(member);
+  await staff.signInNewStaff(['admin'], 'operations');
+
+  await staff.pressButton(`Remind member: ${claimNo}`);
+
+  await expect(staff.getText('We asked the member again to choose an account.')).toBeVisible();
 });

@@ -30,6 +30,7 @@ import { LaunchChecksModule } from './launch-checks/launch-checks.module.js';
 import { MetricsModule } from './metrics/metrics.module.js';
 import { NetWorthModule } from './net-worth/net-worth.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { OperationsModule } from './operations/operations.module.js';
 import { PaymentAccountsModule } from './payment-accounts/payment-accounts.module.js';
 import { PaymentsModule } from './payments/payments.module.js';
 import { ProfilePhotosModule } from './profile-photos/profile-photos.module.js';
@@ -75,7 +76,13 @@ export const MEMBER_API_MODULES = [
   DeletionRequestsModule,
 ];
 
-export const STAFF_API_MODULES = [StaffModule, ClaimReviewsModule, IrpReviewsModule, CultureEditingModule];
+export const STAFF_API_MODULES = [
+  StaffModule,
+  ClaimReviewsModule,
+  IrpReviewsModule,
+  CultureEditingModule,
+  OperationsModule,
+];
 
 @Module({
   imports: [

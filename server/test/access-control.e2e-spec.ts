@@ -109,7 +109,7 @@ describe('staff roles', () => {
   it.each([
     ['reviewer', /^\/staff\/(claims|irp)/, ['editor', 'admin']],
     ['editor', /^\/staff\/culture/, ['reviewer', 'admin']],
-    ['admin', /^\/staff\/(accounts|audit-log)/, ['editor', 'reviewer']],
+    ['admin', /^\/staff\/(accounts|audit-log|operations)/, ['editor', 'reviewer']],
   ])('refuses the routes of the %s role to the other roles', async (_role, pathPattern, otherRoles) => {
     const staff = await createSignedInStaff(otherRoles);
     const routes = STAFF_ROUTES.filter(({ path }) => pathPattern.test(path));

@@ -44,3 +44,7 @@ export type PlannedDay = Schemas['DailyPlanDto_Output']['items'][number];
 export type ImportState = Exclude<PublicationState, 'scheduled'>;
 export type ImportedRow = Schemas['ImportResultDto_Output']['items'][number];
 export type FieldProblem = ImportedRow['problems'][number];
+
+export type Operations = Schemas['OperationsDto_Output'];
+export type StuckWorkGroup = Operations['groups'][number];
+export type RetryTarget = { kind: StuckWorkGroup['kind']; id: string } | { kind: 'exchange_rates' };

@@ -16,6 +16,12 @@ export const AUDIT_ACTIONS = [
   'staff_reset',
   'culture_published',
   'culture_unpublished',
+  'transaction_retried',
+  'payout_retried',
+  'refused_payout_retried',
+  'message_retried',
+  'deletion_retried',
+  'exchange_rates_retried',
 ] as const;
 type AuditAction = (typeof AUDIT_ACTIONS)[number];
 
@@ -35,11 +41,11 @@ export class AuditEntry {
   @Column('enum', { enum: AUDIT_ACTIONS })
   action: AuditAction;
 
-  /** The claim, document, application, staff account or culture item. */
-  @Column('uuid')
-  targetId: string;
+  /** The claim, document, application, staff account, culture item or stuck work; null for the exchange rates. */
+  @Column('uuid', { nullable: true })
+  targetId: string | null;
 
-  /** A claim number, an application number, an email address or a title. */
+  /** A claim number, an application number, an email address, a title, an id or a date. */
   @Column('text')
   targetLabel: string;
 

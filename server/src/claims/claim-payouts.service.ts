@@ -70,7 +70,7 @@ export class ClaimPayoutsService implements OnModuleInit {
     });
   }
 
-  private async schedulePayout(manager: EntityManager, { id, userId }: Transaction): Promise<void> {
+  async schedulePayout(manager: EntityManager, { id, userId }: Pick<Transaction, 'id' | 'userId'>): Promise<void> {
     await enqueueJob(manager, PAY_CLAIM_JOB, { payload: { userId, transactionId: id }, key: `${userId}:${id}` });
   }
 

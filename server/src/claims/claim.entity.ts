@@ -86,6 +86,7 @@ export class Claim {
   paidAmountKrw: string | null;
 
   /** The core system refused the latest payout, and the member has yet to choose an account for the next. */
+  @Index({ where: 'is_payout_refused' })
   @Column('boolean', { default: false })
   isPayoutRefused: boolean;
 

@@ -31,6 +31,7 @@ const configSchema = databaseSettingsSchema.extend({
 
   JWT_SECRET: secretSchema,
   PIN_PEPPER: secretSchema,
+  SECONDARY_PIN_PEPPER: secretSchema.optional(),
   HMAC_SECRET: secretSchema,
   ENCRYPTION_KEYS: listSchema.pipe(z.tuple([encryptionKeySchema], encryptionKeySchema)),
 

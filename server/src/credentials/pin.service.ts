@@ -1,6 +1,6 @@
 import { Inject, Injectable } from '@nestjs/common';
-import { hash, verify } from '@node-rs/argon2';
 import { DataSource, type EntityManager, Not } from 'typeorm';
+import { PasswordHasher } from '../common/crypto/password-hasher.service.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { NotificationsService } from '../notifications/notifications.service.js';
@@ -16,8 +16,6 @@ const MAX_PIN_FAIL_COUNT = 5;
 
 @Injectable()
 export class PinService {
-  private readonly pepper: Buffer;
-
   constructor(
     @Inject(CONFIG) private readonly config: Config,
     private readonly dataSource: DataSource,
@@ -25,14 +23,13 @@ export class PinService {
     private readonly sessionsService: SessionsService,
     private readonly authMethodsService: AuthMethodsService,
     private readonly notificationsService: NotificationsService,
-  ) {
-    this.pepper = Buffer.from(config.PIN_PEPPER);
-  }
+    private readonly passwordHasher: PasswordHasher,
+  ) {}
 
   /** Refuses a weak PIN; otherwise returns its argon2id hash. */
   async hashNewPin(pin: string, birthDate: string): Promise<string> {
     validatePinStrength(pin, birthDate);
-    return hash(pin, { secret: this.pepper });
+    return this.passwordHasher.hashPassword(pin);
   }
 
   /** Lists a PIN that was just chosen among the member's sign-in methods. */
@@ -71,7 +68,7 @@ export class PinService {
   async changePin(device: Device, request: ChangePinDto): Promise<void> {
     const { userId } = device;
     await this.validatePinChange(userId, request);
-    const simplePinHash = await hash(request.newPin, { secret: this.pepper });
+    const simplePinHash = await this.passwordHasher.hashPassword(request.newPin);
     await this.verifyPin(userId, request.currentPin);
     await this.dataSource.transaction(async (manager) => {
       await this.usersService.updatePinState(manager, userId, { simplePinHash });
@@ -104,10 +101,11 @@ export class PinService {
       return MAX_PIN_FAIL_COUNT;
     }
 
-    const isCorrect = await verify(user.simplePinHash, pin, { secret: this.pepper });
-    const pinFailCount = isCorrect ? 0 : user.pinFailCount + 1;
+    const verifiedHash = await this.passwordHasher.verifyPassword(user.simplePinHash, pin);
+    const pinFailCount = verifiedHash ? 0 : user.pinFailCount + 1;
     const pinLocked = pinFailCount >= MAX_PIN_FAIL_COUNT;
-    await this.usersService.updatePinState(manager, userId, { pinFailCount, pinLocked });
+    const simplePinHash = verifiedHash ?? user.simplePinHash;
+    await this.usersService.updatePinState(manager, userId, { simplePinHash, pinFailCount, pinLocked });
     if (pinLocked) {
       await this.authMethodsService.deactivateMethods({ userId, kind: 'pin' }, manager);
       await this.authMethodsService.deactivateMethods({ userId, kind: 'biometric' }, manager);

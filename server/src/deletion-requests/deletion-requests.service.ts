@@ -48,7 +48,7 @@ export class DeletionRequestsService implements OnModuleInit {
     );
     this.jobRunner.registerHandler(RECONCILE_DELETIONS_JOB, async () => {
       for (const { userId } of await this.requests.findBy({ state: 'received' })) {
-        await scheduleProcessing(this.requests.manager, userId);
+        await scheduleDeletion(this.requests.manager, userId);
       }
     });
   }
@@ -75,7 +75,7 @@ export class DeletionRequestsService implements OnModuleInit {
       await this.usersService.lockMember(manager, userId);
       const openRequest = await manager.findOneBy(DeletionRequest, { userId, state: 'received' });
       await this.connectionsService.deleteConnections(manager, { userId });
-      await scheduleProcessing(manager, userId);
+      await scheduleDeletion(manager, userId);
       return manager.save(DeletionRequest, {
         id: openRequest?.id,
         userId,
@@ -130,6 +130,6 @@ export class DeletionRequestsService implements OnModuleInit {
   }
 }
 
-function scheduleProcessing(manager: EntityManager, userId: string): Promise<void> {
+export function scheduleDeletion(manager: EntityManager, userId: string): Promise<void> {
   return enqueueJob(manager, PROCESS_DELETION_JOB, { payload: { userId }, key: userId });
 }

@@ -21,7 +21,7 @@ const MAX_LOOKBACK_DAY_COUNT = 14;
 const ALL_RATES_KEY = 'all';
 
 /** Runs hourly, so a late or failed publication is picked up on the same day. */
-const REFRESH_RATES_JOB: JobDefinition<unknown> = {
+export const REFRESH_RATES_JOB: JobDefinition<unknown> = {
   name: 'refresh_exchange_rates',
   payloadSchema: z.unknown(),
   cronExpression: '30 * * * *',

@@ -13,7 +13,7 @@ import type { NotificationPageDto } from './dto/notification.dto.js';
 import { Notification, type NotificationKind } from './notification.entity.js';
 import { SMS_TEXTS } from './sms-texts.js';
 
-const SEND_SMS_JOB: JobDefinition<{ userId: string; text: string }> = {
+export const SEND_SMS_JOB: JobDefinition<{ userId: string; text: string }> = {
   name: 'send_notification_sms',
   payloadSchema: z.object({ userId: z.uuid(), text: z.string() }),
 };
@@ -41,6 +41,14 @@ export class NotificationsService implements OnModuleInit {
     if (text) {
       await enqueueJob(manager, SEND_SMS_JOB, { payload: { userId, text }, key: `${userId}:${id}` });
     }
+  }
+
+  /** Makes the SMS of notification `id` due now, with a new set of attempts. */
+  async retrySms(manager: EntityManager, userId: string, id: string): Promise<void> {
+    await manager.query(
+      'SELECT graphile_worker.reschedule_jobs(array_agg(id), run_at => $1, attempts => 0) FROM graphile_worker.jobs WHERE key = $2',
+      [new Date(), `${SEND_SMS_JOB.name}:${userId}:${id}`],
+    );
   }
 
   listNotifications(userId: string, cursor: string | undefined): Promise<NotificationPageDto> {

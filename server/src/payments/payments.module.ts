@@ -43,5 +43,6 @@ import { SettlementService } from './settlement.service.js';
     QuotesService,
     SettlementService,
   ],
+  exports: [SettlementService],
 })
 export class PaymentsModule {}

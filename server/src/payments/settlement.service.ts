@@ -116,9 +116,9 @@ export class SettlementService implements OnModuleInit {
     return this.transactionsService.changeState(manager, id, { state: 'done', receiptNo, balanceAfterKrw });
   }
 
-  private async scheduleRecheck(
+  async scheduleRecheck(
     manager: EntityManager,
-    { id, userId }: Transaction,
+    { id, userId }: Pick<Transaction, 'id' | 'userId'>,
     delaySeconds: number,
   ): Promise<void> {
     await enqueueJob(manager, RECHECK_TRANSACTION_JOB, {

@@ -1,12 +1,11 @@
-import { Inject, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { hash, verify } from '@node-rs/argon2';
 import { LessThan, MoreThan, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { hashToken } from '../common/crypto/opaque-token.js';
+import { PasswordHasher } from '../common/crypto/password-hasher.service.js';
 import { createTotpUri, findTotpCounter } from '../common/crypto/totp.js';
 import { DomainError } from '../common/errors/domain-error.js';
-import { CONFIG, type Config } from '../config/config.js';
 import { type RateLimit, RateLimitsService } from '../rate-limits/rate-limits.service.js';
 import type { CompleteSetupDto, SetupDetailsDto, StaffSignInDto } from './dto/staff.dto.js';
 import { StaffAccount } from './staff-account.entity.js';
@@ -16,16 +15,12 @@ const LOCKOUT_WINDOW_SECONDS = 900;
 
 @Injectable()
 export class StaffCredentialsService {
-  private readonly pepper: Buffer;
-
   constructor(
-    @Inject(CONFIG) config: Config,
     @InjectRepository(StaffAccount) private readonly accounts: Repository<StaffAccount>,
     private readonly cryptoService: CryptoService,
     private readonly rateLimitsService: RateLimitsService,
-  ) {
-    this.pepper = Buffer.from(config.PIN_PEPPER);
-  }
+    private readonly passwordHasher: PasswordHasher,
+  ) {}
 
   async getSetupDetails(setupToken: string): Promise<SetupDetailsDto> {
     const { email, name, encryptedTotpSecret } = await this.getAccountInSetup(setupToken);
@@ -38,7 +33,7 @@ export class StaffCredentialsService {
     if (this.findCounter(account, totpCode) === null) {
       throw new DomainError('STAFF_TOTP_INCORRECT', 'totpCode is incorrect');
     }
-    const passwordHash = await hash(password, { secret: this.pepper });
+    const passwordHash = await this.passwordHasher.hashPassword(password);
     await this.accounts.update({ setupTokenHash: hashToken(setupToken) }, { passwordHash, setupTokenHash: null });
     await this.rateLimitsService.resetQuota(this.createLockout(account.email));
   }
@@ -49,7 +44,7 @@ export class StaffCredentialsService {
     await this.rateLimitsService.consumeQuota(lockout);
 
     const account = await this.accounts.findOneBy({ email, isActive: true });
-    const isPasswordCorrect = await this.checkPassword(account?.passwordHash ?? null, password);
+    const isPasswordCorrect = await this.checkPassword(account, password);
     if (!account || !isPasswordCorrect || !(await this.consumeTotpCode(account, totpCode))) {
       throw new DomainError('STAFF_CREDENTIALS_INCORRECT', 'email, password or totpCode is incorrect');
     }
@@ -67,13 +62,17 @@ export class StaffCredentialsService {
     };
   }
 
-  private async checkPassword(passwordHash: string | null, password: string): Promise<boolean> {
-    if (passwordHash) {
-      return verify(passwordHash, password, { secret: this.pepper });
+  private async checkPassword(account: StaffAccount | null, password: string): Promise<boolean> {
+    if (!account?.passwordHash) {
+      await this.passwordHasher.simulateVerification(password);
+      return false;
     }
-    // Takes as long as a verification.
-    await hash(password);
-    return false;
+    const { id, passwordHash } = account;
+    const verifiedHash = await this.passwordHasher.verifyPassword(passwordHash, password);
+    if (verifiedHash && verifiedHash !== passwordHash) {
+      await this.accounts.update({ id, passwordHash }, { passwordHash: verifiedHash });
+    }
+    return verifiedHash !== null;
   }
 
   private async consumeTotpCode(account: StaffAccount, totpCode: string): Promise<boolean> {

@@ -16,6 +16,10 @@ interface EncryptedBytes {
 export class CryptoService {
   constructor(@Inject(CONFIG) private readonly config: Config) {}
 
+  get currentKeyId(): string {
+    return this.config.ENCRYPTION_KEYS[0].id;
+  }
+
   /** Uses the first configured key. */
   encryptBytes(plaintext: Buffer): EncryptedBytes {
     const [{ id: keyId, key }] = this.config.ENCRYPTION_KEYS;

@@ -14,7 +14,7 @@ export const accounts = {
   roleDescriptions: {
     reviewer: 'Reads documents and decides claims and IRP applications',
     editor: 'Publishes culture content; sees no member data',
-    admin: 'Manages staff and reads the audit log',
+    admin: 'Manages staff, retries stuck work and reads the audit log',
   },
   statuses: { active: 'Active', pending: 'Setup pending', inactive: 'Deactivated' },
   invitation: {
@@ -63,6 +63,12 @@ export const auditLog = {
     irp_photo_viewed: 'Viewed an ID photo',
     culture_published: 'Published or scheduled a culture item',
     culture_unpublished: 'Unpublished a culture item',
+    transaction_retried: 'Checked a transaction again',
+    payout_retried: 'Requested a payout again',
+    refused_payout_retried: 'Reminded a member of a refused payout',
+    message_retried: 'Sent a message again',
+    deletion_retried: 'Ran a deletion again',
+    exchange_rates_retried: 'Fetched the exchange rates again',
     staff_created: 'Added a staff member',
     staff_updated: 'Changed a staff account',
     staff_reset: 'Reset a staff sign-in',

@@ -18,6 +18,8 @@ export const errors: Record<ErrorCode, string> = {
   STAFF_EMAIL_IN_USE: 'An account with this email already exists.',
   SETUP_TOKEN_INVALID: 'The link has expired or was already used. Ask an admin for a new one.',
   LAST_ADMIN: 'At least one admin must be able to sign in.',
+  WORK_NOT_STUCK: 'This is no longer stuck, so there was nothing to retry.',
+  REMINDER_ALREADY_SENT: 'This member was already reminded in the last 24 hours.',
   VERSION_CONFLICT: 'This changed while you had it open, so your action wasn’t applied. Check the latest timeline.',
   AMOUNT_EXCEEDS_COVERAGE: 'The remaining coverage has changed. Check the amount.',
   FILE_EMPTY: 'This file is empty. Choose another one.',

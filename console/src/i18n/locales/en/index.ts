@@ -5,6 +5,7 @@ import { common, navigation, settings } from './common';
 import { culture } from './culture';
 import { errors } from './errors';
 import { irp } from './irp';
+import { operations } from './operations';
 import { documents, queue, review, shortcuts } from './review';
 
 export const en = {
@@ -18,6 +19,7 @@ export const en = {
   errors,
   irp,
   navigation,
+  operations,
   queue,
   review,
   settings,

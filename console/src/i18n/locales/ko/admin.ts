@@ -16,7 +16,7 @@ export const accounts: Translation['accounts'] = {
   roleDescriptions: {
     reviewer: '서류를 열람하고 청구와 IRP 신청을 심사해요',
     editor: '문화 콘텐츠를 게시해요. 고객 정보는 볼 수 없어요',
-    admin: '직원을 관리하고 감사 로그를 봐요',
+    admin: '직원과 밀린 작업을 관리하고 감사 로그를 봐요',
   },
   statuses: { active: '사용 중', pending: '설정 대기', inactive: '사용 중지' },
   invitation: {
@@ -64,6 +64,12 @@ export const auditLog: Translation['auditLog'] = {
     irp_photo_viewed: '신분증 사진 열람',
     culture_published: '문화 콘텐츠 게시·예약',
     culture_unpublished: '문화 콘텐츠 게시 중단',
+    transaction_retried: '거래 다시 확인',
+    payout_retried: '지급 다시 요청',
+    refused_payout_retried: '지급 계좌 다시 안내',
+    message_retried: '문자 다시 발송',
+    deletion_retried: '삭제 다시 실행',
+    exchange_rates_retried: '환율 다시 받기',
     staff_created: '직원 추가',
     staff_updated: '직원 계정 변경',
     staff_reset: '직원 로그인 초기화',

@@ -18,6 +18,8 @@ export const errors: Translation['errors'] = {
   STAFF_EMAIL_IN_USE: '이미 등록된 이메일이에요.',
   SETUP_TOKEN_INVALID: '만료됐거나 이미 사용한 링크예요. 관리자에게 새 링크를 요청해 주세요.',
   LAST_ADMIN: '로그인할 수 있는 관리자가 한 명은 있어야 해요.',
+  WORK_NOT_STUCK: '그사이 처리되어 다시 시도하지 않았어요.',
+  REMINDER_ALREADY_SENT: '24시간 안에 이미 안내한 고객이에요.',
   VERSION_CONFLICT: '보는 동안 내용이 바뀌어 처리하지 않았어요. 최신 진행 내역을 확인해 주세요.',
   AMOUNT_EXCEEDS_COVERAGE: '남은 보장 금액이 바뀌었어요. 금액을 다시 확인해 주세요.',
   FILE_EMPTY: '빈 파일이에요. 다른 파일을 골라 주세요.',

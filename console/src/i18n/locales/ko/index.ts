@@ -6,6 +6,7 @@ import { common, navigation, settings } from './common';
 import { culture } from './culture';
 import { errors } from './errors';
 import { irp } from './irp';
+import { operations } from './operations';
 import { documents, queue, review, shortcuts } from './review';
 
 export const ko: Translation = {
@@ -19,6 +20,7 @@ export const ko: Translation = {
   errors,
   irp,
   navigation,
+  operations,
   queue,
   review,
   settings,

@@ -1,0 +1,51 @@
+export const operations = {
+  title: 'Operations',
+  description: 'Work that should have finished. Retrying never pays twice.',
+  refresh: 'Refresh',
+  checkedAt: 'As of {{time}}',
+  reference: 'Reference',
+  since: 'Since (Seoul)',
+  waiting: 'Waiting',
+  attempts: 'Attempts: {{attemptCount}}',
+  age: { minutes: '{{minutes}} min', hours: '{{hours}} h', days: '{{days}} d' },
+  oldestOnly: 'Showing the oldest {{listedCount}} of {{totalCount}}.',
+  retried: 'Retry started. If nothing changes, refresh in a moment.',
+  reminded: 'We asked the member again to choose an account.',
+  empty: { title: 'Nothing is stuck', message: 'Transactions, payouts, messages and deletions are all on time.' },
+  rates: {
+    current: 'Up to date',
+    stale: 'Out of date',
+    asOf: 'Rates of {{date}}.',
+    someStale: 'Rates of {{date}}. Older than that: {{currencies}}.',
+    allStale: 'Members still see the rates of {{date}}.',
+    missing: 'No rates yet, so foreign assets have no value in won.',
+  },
+  kinds: {
+    transaction: {
+      title: 'Pending transactions',
+      hint: 'No answer from the core system for over 5 minutes. The member can’t start another on that contract.',
+      action: 'Check again',
+    },
+    payout: {
+      title: 'Pending payouts',
+      hint: 'Approved over 5 minutes ago, and the core system hasn’t confirmed the payment.',
+      action: 'Request again',
+    },
+    refused_payout: {
+      title: 'Refused payouts',
+      hint: 'Only the member can choose another account. You can remind them by text once in 24 hours.',
+      action: 'Remind member',
+    },
+    message: {
+      title: 'Failed messages',
+      hint: 'Texts that the SMS gateway didn’t accept. Automatic attempts stop after 25.',
+      action: 'Send again',
+    },
+    deletion: {
+      title: 'Overdue deletions',
+      hint: 'Requested over 5 minutes ago, and the member’s data is still stored.',
+      action: 'Run again',
+    },
+    exchange_rates: { title: 'Exchange rates', action: 'Fetch again' },
+  },
+};
