@@ -26,6 +26,7 @@ export function createDevServices(): DeviceServices {
   if (isFakeRequested('phone')) {
     services.secureStorage = plainStorage;
     services.deviceInfo = { ...services.deviceInfo, platform: 'android', getDeviceName: () => 'Galaxy S26' };
+    services.userActivity = null;
     services.notifications = createFakeNotifications(isFakeRequested('permissions-denied') ? 'denied' : 'granted');
   }
   if (isFakeRequested('outdated')) {

@@ -32,7 +32,7 @@ test('scripts can read no token and no member data from storage', async ({ page,
     keys: Object.keys({ ...localStorage, ...sessionStorage }).sort(),
   }));
 
-  expect(storage).toEqual({ cookie: '', keys: ['ondam.isDeviceRegistered', 'ondam.userId'] });
+  expect(storage).toEqual({ cookie: '', keys: ['ondam.isDeviceRegistered', 'ondam.lastActivityTime', 'ondam.userId'] });
 });
 
 test('an offline sign-out revokes the refresh cookie on reconnection', async ({ page, context, app }) => {

@@ -6,6 +6,7 @@ import type { UploadOptions } from './http/FileClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
 import { RETIREMENT_KEY } from './retirement';
 import { SCHEDULE_KEY } from './schedule';
+import { useScreenQuery } from './screenQueries';
 import type { AssetFields, AssetOverview, ExchangeRate, HistoryRange, NetWorthHistory } from './types';
 import { ignoreNotFound, reloadAfterWrite } from './writes';
 
@@ -48,7 +49,7 @@ export function useAssetOverview(): UseQueryResult<AssetOverview> {
     return overview;
   }
 
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: ASSETS_KEY,
     queryFn: fetchOverview,
@@ -59,7 +60,7 @@ export function useAssetOverview(): UseQueryResult<AssetOverview> {
 
 export function useNetWorthHistory(range: HistoryRange): UseQueryResult<NetWorthHistory> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...HISTORY_KEY, range],
     queryFn: () => readData(memberApi.GET('/assets/history', { params: { query: { range } } })),

@@ -1,6 +1,7 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
+import { useScreenQuery } from './screenQueries';
 import type { AuthMethodList, PinChange } from './types';
 
 export const AUTH_METHODS_KEY = ['authMethods'];
@@ -13,7 +14,7 @@ interface PinApi {
 
 export function useAuthMethods(): UseQueryResult<AuthMethodList> {
   const { memberApi } = useRuntime();
-  return useQuery({ queryKey: AUTH_METHODS_KEY, queryFn: () => readData(memberApi.GET('/auth-methods')) });
+  return useScreenQuery({ queryKey: AUTH_METHODS_KEY, queryFn: () => readData(memberApi.GET('/auth-methods')) });
 }
 
 export function usePinApi(): PinApi {

@@ -1,8 +1,9 @@
-import { useMutation, type UseMutationResult, useMutationState, useQuery } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useMutationState } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useIsMember } from '../state/authStore';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 
 export const BOOKMARKS_KEY = ['bookmarks'];
 export const BOOKMARK_LIST_KEY = [...BOOKMARKS_KEY, 'list'];
@@ -17,7 +18,7 @@ export interface BookmarkChange {
 export function useIsBookmarked(itemId: string): boolean {
   const { memberApi } = useRuntime();
   const isMember = useIsMember();
-  const { data: savedIds = [] } = useQuery({
+  const { data: savedIds = [] } = useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: BOOKMARK_IDS_KEY,
     queryFn: async () => (await readData(memberApi.GET('/bookmarks/ids'))).items,

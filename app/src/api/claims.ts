@@ -1,7 +1,8 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useReloadContractsFor } from './contracts';
 import { readData } from './http/apiClient';
+import { useRefetchOnFocus, useScreenQuery } from './screenQueries';
 import type { Claim, ClaimSummary } from './types';
 
 const PAYOUT_POLL_INTERVAL_MS = 5000;
@@ -21,6 +22,7 @@ function isAwaitingPayout(claim: ClaimSummary | undefined): boolean {
 /** Polls while a claim awaits its payout, and reloads the contracts when it is paid. */
 export function useClaims(): UseInfiniteQueryResult<ClaimSummary[]> {
   const { memberApi } = useRuntime();
+  useRefetchOnFocus(CLAIM_LIST_KEY);
   const query = useInfiniteQuery({
     queryKey: CLAIM_LIST_KEY,
     queryFn: ({ pageParam }) =>
@@ -40,7 +42,7 @@ export function useClaims(): UseInfiniteQueryResult<ClaimSummary[]> {
 /** Polls while the claim awaits its payout, and reloads the contracts when it is paid. */
 export function useClaim(id: string): UseQueryResult<Claim> {
   const { memberApi } = useRuntime();
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: getClaimKey(id),
     queryFn: () => readData(memberApi.GET('/claims/{id}', { params: { path: { id } } })),
     refetchInterval: ({ state }) => isAwaitingPayout(state.data) && PAYOUT_POLL_INTERVAL_MS,

@@ -1,10 +1,4 @@
-import {
-  type QueryClient,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type QueryClient, useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { ACTION_ITEMS_KEY } from './actionItems';
@@ -14,6 +8,7 @@ import { PAYMENT_ACCOUNTS_KEY } from './paymentAccounts';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
 import { RETIREMENT_KEY } from './retirement';
 import { SCHEDULE_KEY } from './schedule';
+import { useScreenQuery } from './screenQueries';
 import type { ContractDetail, ContractList } from './types';
 
 /** The prefix of every query that a sync or a transaction changes. */
@@ -27,7 +22,7 @@ export async function reloadContracts(queryClient: QueryClient): Promise<void> {
 
 export function useContracts(): UseQueryResult<ContractList> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: CONTRACTS_KEY,
     queryFn: () => readData(memberApi.GET('/contracts')),
@@ -36,7 +31,7 @@ export function useContracts(): UseQueryResult<ContractList> {
 
 export function useContractDetail(id: string): UseQueryResult<ContractDetail> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...CONTRACTS_KEY, id],
     queryFn: () => readData(memberApi.GET('/contracts/{id}', { params: { path: { id } } })),

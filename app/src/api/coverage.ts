@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { ASSETS_KEY, SYNC_POLL_INTERVAL_MS } from './assets';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 import type { Coverage } from './types';
 
 /** Under the assets' prefix, which is reloaded whenever a contract or a connection changes. */
@@ -11,7 +12,7 @@ const COVERAGE_KEY = [...ASSETS_KEY, 'coverage'];
 /** Polls while a linked insurer is syncing. */
 export function useCoverage(): UseQueryResult<Coverage> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: COVERAGE_KEY,
     queryFn: () => readData(memberApi.GET('/coverage')),

@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -6,16 +5,15 @@ import {
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { hasErrorCode } from '../lib/apiError';
 import type { Language } from '../lib/language';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { BOOKMARK_LIST_KEY, BOOKMARKS_KEY } from './bookmarks';
 import { readData } from './http/apiClient';
-import { OFFLINE_QUERY_OPTIONS, PUBLIC_KEY, STALE_TIME_MS, TRANSIENT_QUERY_OPTIONS } from './queryClient';
+import { OFFLINE_QUERY_OPTIONS, PUBLIC_KEY, TRANSIENT_QUERY_OPTIONS } from './queryClient';
+import { useRefetchOnFocus, useScreenQuery } from './screenQueries';
 import type { CultureItem, CultureKind, CulturePage, TodayLiterature } from './types';
 
 const CULTURE_KEY = [...PUBLIC_KEY, 'culture'];
@@ -54,6 +52,7 @@ export function useCultureItems({ language, filter, search = '' }: ListOptions):
       ? { ...OFFLINE_QUERY_OPTIONS, queryKey: BOOKMARK_LIST_KEY }
       : { ...(search !== '' && TRANSIENT_QUERY_OPTIONS), queryKey: [...LIST_KEY, language, filter, search] };
 
+  useRefetchOnFocus(cacheOptions.queryKey);
   return useInfiniteQuery({
     ...cacheOptions,
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
@@ -66,7 +65,7 @@ export function useCultureItems({ language, filter, search = '' }: ListOptions):
 
 export function useTodayLiterature(language: Language): UseQueryResult<TodayLiterature> {
   const { publicApi, queryClient } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...TODAY_KEY, language],
     async queryFn() {
       const today = await readData(publicApi.GET('/culture/today', { params: { query: { language } } }));
@@ -93,7 +92,7 @@ export function useCultureItem(id: string): UseQueryResult<CultureItem | null> {
     }
   }
 
-  return useQuery({
+  return useScreenQuery({
     queryKey: [...ITEM_KEY, id],
     queryFn: fetchItem,
     initialData: () => listCachedItems(queryClient).find((item) => item.id === id),
@@ -110,19 +109,6 @@ export function useReloadCulture(): () => Promise<unknown> {
         queryClient.invalidateQueries({ queryKey }, { throwOnError: true }),
       ),
     );
-}
-
-/** Tabs stay mounted, so returning to one would not reload its queries. */
-export function useReloadCultureOnFocus(): void {
-  const { queryClient } = useRuntime();
-  useFocusEffect(
-    useCallback(() => {
-      void queryClient.refetchQueries(
-        { queryKey: CULTURE_KEY, type: 'active', predicate: (query) => query.isStaleByTime(STALE_TIME_MS) },
-        { cancelRefetch: false },
-      );
-    }, [queryClient]),
-  );
 }
 
 function listPageItems(list: InfiniteData<CulturePage> | undefined): CultureItem[] {

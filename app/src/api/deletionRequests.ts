@@ -5,6 +5,7 @@ import { DELETION_REQUESTS_KEY } from '../runtime/DeletionTracker';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useAuthState } from '../state/authStore';
 import { readData } from './http/apiClient';
+import { useScreenQuery } from './screenQueries';
 import type { DeletionRequest, DeletionRequestList } from './types';
 
 const PROCESSING_POLL_INTERVAL_MS = 1500;
@@ -17,7 +18,7 @@ interface DeletionApi {
 
 export function useDeletionRequests(): UseQueryResult<DeletionRequestList> {
   const runtime = useRuntime();
-  return useQuery({ queryKey: DELETION_REQUESTS_KEY, queryFn: () => fetchRequests(runtime), staleTime: 0 });
+  return useScreenQuery({ queryKey: DELETION_REQUESTS_KEY, queryFn: () => fetchRequests(runtime), staleTime: 0 });
 }
 
 /** Polls an open request whichever screen is shown. After a sign-in, it checks once whether there is one. */

@@ -1,14 +1,16 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
+import { useRefetchOnFocus, useScreenQuery } from './screenQueries';
 import { SECURITY_DEVICES_KEY } from './securityDevices';
 import type { Device, LoginRecord } from './types';
 
 const DEVICES_KEY = ['devices'];
+const LOGIN_RECORDS_KEY = ['loginRecords'];
 
 export function useDevices(): UseQueryResult<{ items: Device[] }> {
   const { memberApi } = useRuntime();
-  return useQuery({ queryKey: DEVICES_KEY, queryFn: () => readData(memberApi.GET('/devices')) });
+  return useScreenQuery({ queryKey: DEVICES_KEY, queryFn: () => readData(memberApi.GET('/devices')) });
 }
 
 export function useRemoveDevice(): (id: string) => Promise<void> {
@@ -25,8 +27,9 @@ export function useRemoveDevice(): (id: string) => Promise<void> {
 
 export function useLoginRecords(): UseInfiniteQueryResult<LoginRecord[]> {
   const { memberApi } = useRuntime();
+  useRefetchOnFocus(LOGIN_RECORDS_KEY);
   return useInfiniteQuery({
-    queryKey: ['loginRecords'],
+    queryKey: LOGIN_RECORDS_KEY,
     queryFn: ({ pageParam }) =>
       readData(memberApi.GET('/login-records', { params: { query: { cursor: pageParam || undefined } } })),
     initialPageParam: '',

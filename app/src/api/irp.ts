@@ -1,10 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { ApiError } from '../lib/apiError';
 import { isOpeningContract } from '../lib/irp';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useReloadContractsFor } from './contracts';
 import { readData } from './http/apiClient';
 import type { UploadOptions } from './http/FileClient';
+import { useScreenQuery } from './screenQueries';
 import type { IrpApplication, IrpDetails, IrpOverview } from './types';
 
 const OPENING_POLL_INTERVAL_MS = 5000;
@@ -21,7 +22,7 @@ interface IrpDraftApi {
 /** Polls while an approved application awaits its contract, and reloads the contracts when it has one. */
 export function useIrpOverview(): UseQueryResult<IrpOverview> {
   const { memberApi } = useRuntime();
-  const query = useQuery({
+  const query = useScreenQuery({
     queryKey: IRP_KEY,
     queryFn: () => readData(memberApi.GET('/irp')),
     refetchInterval: ({ state }) => Boolean(state.data?.items.some(isOpeningContract)) && OPENING_POLL_INTERVAL_MS,

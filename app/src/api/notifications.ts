@@ -3,12 +3,12 @@ import {
   type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
 } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { CLAIMS_KEY } from './claims';
 import { readData } from './http/apiClient';
 import { IRP_KEY } from './irp';
+import { useRefetchOnFocus, useScreenQuery } from './screenQueries';
 import type { MemberNotification } from './types';
 
 const UNREAD_POLL_INTERVAL_MS = 30_000;
@@ -19,6 +19,7 @@ const UNREAD_COUNT_KEY = [...NOTIFICATIONS_KEY, 'unreadCount'];
 
 export function useNotifications(): UseInfiniteQueryResult<MemberNotification[]> {
   const { memberApi } = useRuntime();
+  useRefetchOnFocus(NOTIFICATION_LIST_KEY);
   return useInfiniteQuery({
     queryKey: NOTIFICATION_LIST_KEY,
     queryFn: ({ pageParam }) =>
@@ -45,7 +46,7 @@ export function useUnreadCount(): number {
     return unreadCount;
   }
 
-  const { data = 0 } = useQuery({
+  const { data = 0 } = useScreenQuery({
     queryKey: UNREAD_COUNT_KEY,
     queryFn: fetchUnreadCount,
     refetchInterval: UNREAD_POLL_INTERVAL_MS,

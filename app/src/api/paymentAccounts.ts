@@ -2,6 +2,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 import type { Bank, BankAccount, CodeSubmission, PaymentAccount, Verification } from './types';
 
 export const PAYMENT_ACCOUNTS_KEY = ['paymentAccounts'];
@@ -13,7 +14,7 @@ interface AccountVerificationApi {
 
 export function usePaymentAccounts(): UseQueryResult<{ items: PaymentAccount[] }> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: PAYMENT_ACCOUNTS_KEY,
     queryFn: () => readData(memberApi.GET('/payment-accounts')),

@@ -2,13 +2,14 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 import type { RetirementGoal, RetirementOverview, RetirementPlan } from './types';
 
 export const RETIREMENT_KEY = ['retirement'];
 
 export function useRetirementOverview(): UseQueryResult<RetirementOverview> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: RETIREMENT_KEY,
     queryFn: () => readData(memberApi.GET('/retirement')),

@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 import type { OccurrenceList, ScheduleItemFields, ScheduleMonth, ShortfallResult } from './types';
 import { ignoreNotFound, reloadAfterWrite } from './writes';
 
@@ -16,7 +17,7 @@ interface ScheduleItemApi {
 
 export function useScheduleMonth(month: string): UseQueryResult<ScheduleMonth> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...SCHEDULE_KEY, month],
     queryFn: () => readData(memberApi.GET('/schedule', { params: { query: { month } } })),
@@ -25,7 +26,7 @@ export function useScheduleMonth(month: string): UseQueryResult<ScheduleMonth> {
 
 export function useUpcomingSchedule(): UseQueryResult<OccurrenceList> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...SCHEDULE_KEY, 'upcoming'],
     queryFn: () => readData(memberApi.GET('/schedule/upcoming')),
@@ -34,7 +35,7 @@ export function useUpcomingSchedule(): UseQueryResult<OccurrenceList> {
 
 export function useShortfall(): UseQueryResult<ShortfallResult> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...SCHEDULE_KEY, 'shortfall'],
     queryFn: () => readData(memberApi.GET('/schedule/shortfall')),

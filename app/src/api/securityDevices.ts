@@ -4,6 +4,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { useAuthState } from '../state/authStore';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 import type { CodeSubmission, OtpSecret, SecurityDevice, SecurityDeviceList, Verification } from './types';
 
 export const SECURITY_DEVICES_KEY = ['securityDevices'];
@@ -20,7 +21,7 @@ interface RegistrationApi {
 
 export function useSecurityDevices(): UseQueryResult<SecurityDeviceList> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     // Offline too, so that a phone without a connection can display its OTP code.
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: SECURITY_DEVICES_KEY,

@@ -3,6 +3,7 @@ import { useRuntime } from '../runtime/RuntimeContext';
 import { CONTRACTS_KEY } from './contracts';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 import type { SalaryBand, TaxCredit, TaxCreditPreview } from './types';
 import { reloadAfterWrite } from './writes';
 
@@ -10,7 +11,7 @@ const TAX_CREDIT_KEY = [...CONTRACTS_KEY, 'taxCredit'];
 
 export function useTaxCredit(): UseQueryResult<TaxCredit> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: TAX_CREDIT_KEY,
     queryFn: () => readData(memberApi.GET('/tax-credit')),

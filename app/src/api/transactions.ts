@@ -1,8 +1,9 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { CONTRACTS_KEY, reloadContracts } from './contracts';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
+import { useScreenQuery } from './screenQueries';
 import type { Transaction } from './types';
 
 const PENDING_POLL_INTERVAL_MS = 3000;
@@ -16,7 +17,7 @@ export function getTransactionKey(id: string): string[] {
 /** Polls while the transaction is pending. */
 export function useTransaction(id: string): UseQueryResult<Transaction> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     queryKey: getTransactionKey(id),
     queryFn: () => readData(memberApi.GET('/transactions/{id}', { params: { path: { id } } })),
     refetchInterval: ({ state }) => state.data?.state === 'pending' && PENDING_POLL_INTERVAL_MS,
@@ -25,7 +26,7 @@ export function useTransaction(id: string): UseQueryResult<Transaction> {
 
 export function useRecentTransactions(contractId: string): UseQueryResult<{ items: Transaction[] }> {
   const { memberApi } = useRuntime();
-  return useQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: [...CONTRACTS_KEY, contractId, 'transactions'],
     queryFn: () => readData(memberApi.GET('/contracts/{id}/transactions', { params: { path: { id: contractId } } })),
@@ -46,7 +47,7 @@ export function usePendingTransactions(): Transaction[] {
     return items;
   }
 
-  const { data = [] } = useQuery({
+  const { data = [] } = useScreenQuery({
     queryKey: PENDING_TRANSACTIONS_KEY,
     queryFn: fetchPendingTransactions,
     refetchInterval: ({ state }) => Boolean(state.data?.length) && PENDING_POLL_INTERVAL_MS,

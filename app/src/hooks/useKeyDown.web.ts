@@ -4,7 +4,9 @@ import { useEffect, useEffectEvent } from 'react';
 export function useKeyDown(onKeyDown: (key: string) => void): void {
   const navigation = useNavigation();
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
-    if (navigation.isFocused() && !event.ctrlKey && !event.metaKey && !event.altKey && !event.repeat) {
+    const isInDialog = event.target instanceof Element && event.target.closest('[aria-modal]') !== null;
+    const hasModifier = event.ctrlKey || event.metaKey || event.altKey;
+    if (navigation.isFocused() && !isInDialog && !hasModifier && !event.repeat) {
       onKeyDown(event.key);
     }
   });

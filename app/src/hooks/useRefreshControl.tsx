@@ -5,7 +5,7 @@ import { useToast } from '../components/shared/Toast';
 import { useTheme } from '../theme/ThemeContext';
 import { useErrorMessage } from './useErrorMessage';
 
-/** Pull to refresh. A rejection of `refreshData` is shown as a toast. */
+/** Pull to refresh; in browsers the screen's header draws it as a button. A rejection of `refreshData` is shown as a toast. */
 export function useRefreshControl(refreshData: () => Promise<unknown>): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
   const showToast = useToast();

@@ -36,18 +36,6 @@ export function getWebHost(text: string): string | null {
   return /^https?:\/\/([\w.-]+)(?:[/?#]\S*)?$/i.exec(text)?.[1] ?? null;
 }
 
-export interface GridRow {
-  id: string;
-  items: CultureItem[];
-}
-
-export function splitIntoRows(items: CultureItem[], columnCount: number): GridRow[] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) => ({
-    id: String(rowIndex),
-    items: items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  }));
-}
-
 /** A non-negative integer that is always the same for `text`. */
 export function calculateSeed(text: string): number {
   return [...text].reduce((seed, character) => (seed * 131 + character.charCodeAt(0)) % 1_000_003, 0);

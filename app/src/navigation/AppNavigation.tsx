@@ -8,14 +8,19 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDeletionPolling } from '../api/deletionRequests';
+import { IdleDialogs } from '../components/auth/IdleDialogs';
+import { BrowserIntegration } from '../components/browser/BrowserIntegration';
 import { useConnectionRecovery } from '../hooks/useConnectionRecovery';
 import { useDailyLiteratureRefill } from '../hooks/useDailyLiteratureRefill';
 import { useDueReminderSync } from '../hooks/useDueReminderSync';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useAuthState } from '../state/authStore';
 import { useTheme } from '../theme/ThemeContext';
 import { linking } from './linking';
+import { Sidebar } from './Sidebar';
 import { StackNavigator } from './StackNavigator';
 
 export function AppNavigation(): ReactNode {
@@ -25,6 +30,7 @@ export function AppNavigation(): ReactNode {
   const { crashReporter, notifications } = useRuntime().services;
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
+  const isWide = useIsWideLayout();
   useConnectionRecovery();
   useDeletionPolling();
   useDailyLiteratureRefill();
@@ -79,7 +85,19 @@ export function AppNavigation(): ReactNode {
       linking={linking}
       documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · ') }}
     >
-      <StackNavigator />
+      <View style={styles.window}>
+        {isWide && <Sidebar navigationRef={navigationRef} />}
+        <View style={styles.stack}>
+          <StackNavigator />
+        </View>
+      </View>
+      <BrowserIntegration />
+      <IdleDialogs />
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  window: { flex: 1, flexDirection: 'row' },
+  stack: { flex: 1 },
+});

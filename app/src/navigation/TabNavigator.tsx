@@ -1,9 +1,11 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { BottomBar } from '../components/navigation/BottomBar';
 import { QuickActions } from '../components/navigation/QuickActions';
 import { TabPill } from '../components/navigation/TabPill';
+import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { AssetsScreen } from '../screens/assets/AssetsScreen';
 import { ContractsScreen } from '../screens/contracts/ContractsScreen';
 import { CultureScreen } from '../screens/culture/CultureScreen';
@@ -24,10 +26,13 @@ const TABS = [
 
 export function TabNavigator(): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   return (
     <Tab.Navigator
+      // A browser's back button returns to the previous tab; Android's returns to Home.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => !isWide && <TabBar {...props} />}
     >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />
       <Tab.Screen name="Contracts" getComponent={() => ContractsScreen} />

@@ -65,6 +65,12 @@ export class SessionManager {
     await this.endSession();
   }
 
+  /** Removes the member's data before it contacts the server, so that a slow connection leaves none on screen. */
+  async signOutImmediately(): Promise<void> {
+    await Promise.all([this.endSession(), this.dependencies.credentials.markCookieForRevocation()]);
+    await this.revokeMarkedCookie();
+  }
+
   /** Completes a browser's offline sign-out: only the server can clear its HttpOnly cookie. */
   async revokeMarkedCookie(): Promise<void> {
     const { publicApi, credentials } = this.dependencies;

@@ -11,6 +11,7 @@ import { type ConnectionStore, createConnectionStore } from '../state/connection
 import { createDailyLiteratureStore, type DailyLiteratureStore } from '../state/dailyLiteratureStore';
 import { createDeletionStore, type DeletionStore } from '../state/deletionStore';
 import { createDueRemindersStore, type DueRemindersStore } from '../state/dueRemindersStore';
+import { createIdleStore, type IdleStore } from '../state/idleStore';
 import { createLaunchStore, type LaunchStore } from '../state/launchStore';
 import { createPreferencesStore, type PreferencesStore } from '../state/preferencesStore';
 import { CertificateStorage } from './CertificateStorage';
@@ -19,6 +20,7 @@ import { DailyLiteratureScheduler } from './DailyLiteratureScheduler';
 import { DeletionTracker } from './DeletionTracker';
 import { DueReminderScheduler } from './DueReminderScheduler';
 import { IdempotencyKeys } from './IdempotencyKeys';
+import { IdleMonitor } from './IdleMonitor';
 import { OfflineCache } from './OfflineCache';
 import { PickerRecovery } from './PickerRecovery';
 import { PublicCache } from './PublicCache';
@@ -56,6 +58,9 @@ export interface Runtime {
   dailyLiteratureStore: DailyLiteratureStore;
   dueReminderScheduler: DueReminderScheduler;
   dueRemindersStore: DueRemindersStore;
+  /** Null where the device has no idle sign-out. */
+  idleMonitor: IdleMonitor | null;
+  idleStore: IdleStore;
   launchStore: LaunchStore;
   authStore: AuthStore;
   connectionStore: ConnectionStore;
@@ -71,6 +76,7 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
 
   const launchStore = createLaunchStore();
   const authStore = createAuthStore();
+  const idleStore = createIdleStore();
   const connectionStore = createConnectionStore();
   const preferencesStore = createPreferencesStore(services.plainStorage);
   const deletionStore = createDeletionStore(services.plainStorage);
@@ -106,6 +112,9 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
     authStore,
   });
 
+  const { userActivity } = services;
+  const idleMonitor = userActivity && new IdleMonitor({ userActivity, sessionManager, authStore, idleStore });
+
   services.pdfViewer.deleteCopy();
   authStore.subscribe((state, previousState) => {
     const hasSignedOut = previousState.userId !== null && state.userId === null;
@@ -124,6 +133,7 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
       sessionManager.restoreSession(),
       runLaunchCheck({ services, publicApi, credentials, launchStore }),
     ]);
+    idleMonitor?.start();
     authStore.setState({ isRestored: true });
   }
 
@@ -142,6 +152,8 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
     pickerRecovery: new PickerRecovery(services, authStore),
     deletionTracker,
     deletionStore,
+    idleMonitor,
+    idleStore,
     launchStore,
     authStore,
     connectionStore,

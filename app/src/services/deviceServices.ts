@@ -15,6 +15,7 @@ import { permissions } from './permissions';
 import { plainStorage } from './plainStorage';
 import { screenCapture } from './screenCapture';
 import { secureStorage } from './secureStorage';
+import { userActivity } from './userActivity';
 
 /** The real device capabilities. Only entry points import this value; other code uses `useRuntime().services`. */
 export const deviceServices = {
@@ -35,6 +36,7 @@ export const deviceServices = {
   plainStorage,
   screenCapture,
   secureStorage,
+  userActivity,
 };
 
 export type DeviceServices = typeof deviceServices;

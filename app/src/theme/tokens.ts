@@ -11,6 +11,10 @@ export const sizes = {
   tabBar: 64,
   contentMaxWidth: 640,
   dialogMaxWidth: 380,
+  wideLayoutMinWidth: 1024,
+  sidebarWidth: 232,
+  pageMaxWidth: 1120,
+  panelMaxWidth: 520,
 } as const;
 
 export const motion = {
@@ -24,3 +28,6 @@ export const motion = {
 
 /** Full width on phones, a centered column on wider screens. */
 export const contentColumn: ViewStyle = { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' };
+
+/** The content of a page beside the sidebar. Follows `contentColumn` in a style array. */
+export const pageColumn: ViewStyle = { maxWidth: sizes.pageMaxWidth, paddingHorizontal: spacing.xxxl };

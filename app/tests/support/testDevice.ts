@@ -98,6 +98,7 @@ export function createTestDevice(fetchResponse = fetch) {
     crashReporter: { start: jest.fn(), recordScreen: jest.fn(), reportError: jest.fn() },
     notifications: createFakeNotifications(),
     linkSharing: { shareLink: jest.fn(async () => 'offered') },
+    userActivity: null,
     network,
     ...createFileServices(network),
     haptics: { signalKeyPress: jest.fn(), signalSuccess: jest.fn(), signalError: jest.fn() },

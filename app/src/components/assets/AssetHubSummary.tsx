@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssetOverview } from '../../api/types';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { ChartSlice } from '../../lib/assets';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { ConnectionsCard } from '../connections/ConnectionsCard';
@@ -21,7 +22,7 @@ interface AssetHubSummaryProps {
   onAddAsset: () => void;
 }
 
-/** Everything above the list of assets. With a selected slice it ends at the chart, so the filtered list is in view. */
+/** Everything but the list of assets. Above a filtered list it ends at the chart, so that the list is in view. */
 export function AssetHubSummary({
   overview,
   slices,
@@ -30,6 +31,7 @@ export function AssetHubSummary({
   onAddAsset,
 }: AssetHubSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWideLayout();
   const { items, connections, monthHistory, areContractsIncluded } = overview;
   return (
     <>
@@ -54,7 +56,7 @@ export function AssetHubSummary({
           />
         </Card>
       )}
-      {!selectedSlice && (
+      {(isWide || !selectedSlice) && (
         <>
           <AssetActions onAddAsset={onAddAsset} />
           {(items.length > 0 || monthHistory.change) && <HistoryCard monthHistory={monthHistory} />}

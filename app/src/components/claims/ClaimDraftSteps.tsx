@@ -106,6 +106,7 @@ export function ClaimDraftSteps({ claim }: { claim: Claim }): ReactNode {
         </AccountLoader>
       )}
       <BackGuard
+        isDraftSaved
         onStepBack={previousStep && (() => setStep(previousStep))}
         hasUnsavedInput={!description.isSaved || editedAccident !== null || hasUploads}
       />

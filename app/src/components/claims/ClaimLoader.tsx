@@ -24,7 +24,7 @@ export function ClaimLoader({ claimId, children }: ClaimLoaderProps): ReactNode 
   // Checked before the cached claim, because a draft can be deleted on another channel.
   if (hasErrorCode(error, 'NOT_FOUND', 'INVALID_REQUEST')) {
     return (
-      <Screen title={t('claims.title')}>
+      <Screen title={t('claims.title')} wideLayout="page">
         <StatusView
           icon="search"
           tone="neutral"
@@ -40,7 +40,7 @@ export function ClaimLoader({ claimId, children }: ClaimLoaderProps): ReactNode 
     return children(claim);
   }
   return (
-    <Screen title={t('claims.title')}>
+    <Screen title={t('claims.title')} wideLayout="page">
       {error ? (
         <ErrorState error={error} onRetry={() => void refetch()} />
       ) : (

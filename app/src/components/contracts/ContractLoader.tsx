@@ -25,7 +25,7 @@ export function ContractLoader({ contractId, children }: ContractLoaderProps): R
   }
 
   return (
-    <Screen title={t('contracts.detailTitle')}>
+    <Screen title={t('contracts.detailTitle')} wideLayout="page">
       {data ? (
         <StatusView
           icon="search"

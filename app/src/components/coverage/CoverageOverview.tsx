@@ -9,6 +9,7 @@ import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
 import { SectionTitle } from '../shared/SectionTitle';
+import { TwoColumns } from '../shared/TwoColumns';
 import { CoverageHeaderCard } from './CoverageHeaderCard';
 import { KindCard } from './KindCard';
 import { PolicyAmountRow } from './PolicyAmountRow';
@@ -17,7 +18,22 @@ export function CoverageOverview({ coverage }: { coverage: Coverage }): ReactNod
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <>
+    <TwoColumns
+      aside={
+        <>
+          {' '}
+          <SectionTitle title={t('coverage.byPolicy')} />
+          <Card>
+            {coverage.policies.map((policy) => (
+              <PolicyAmountRow key={policy.id} policy={policy} amountKrw={policy.monthlyPremiumKrw} />
+            ))}
+          </Card>
+          <AppText variant="caption" color="caption" style={styles.footnote}>
+            {t('coverage.footnote')}
+          </AppText>
+        </>
+      }
+    >
       <CoverageHeaderCard coverage={coverage} />
       {!coverage.hasLinkedInsurer && (
         <Card>
@@ -34,16 +50,7 @@ export function CoverageOverview({ coverage }: { coverage: Coverage }): ReactNod
       {coverage.kinds.map((kindCoverage) => (
         <KindCard key={kindCoverage.kind} coverage={kindCoverage} />
       ))}
-      <SectionTitle title={t('coverage.byPolicy')} />
-      <Card>
-        {coverage.policies.map((policy) => (
-          <PolicyAmountRow key={policy.id} policy={policy} amountKrw={policy.monthlyPremiumKrw} />
-        ))}
-      </Card>
-      <AppText variant="caption" color="caption" style={styles.footnote}>
-        {t('coverage.footnote')}
-      </AppText>
-    </>
+    </TwoColumns>
   );
 }
 

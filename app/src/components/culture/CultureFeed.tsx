@@ -1,26 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCultureItems, useReloadCulture, useReloadCultureOnFocus } from '../../api/culture';
+import { useCultureItems, useReloadCulture } from '../../api/culture';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useLanguage } from '../../hooks/useLanguage';
-import { splitIntoRows } from '../../lib/culture';
+import { splitIntoRows } from '../../lib/grid';
 import { Banner } from '../shared/Banner';
 import { IconButton } from '../shared/IconButton';
 import { SectionHeader } from '../shared/SectionHeader';
 import { CultureGridRow, CultureGridSkeleton } from './CultureGrid';
 import { NoCulture } from './NoCulture';
-import { TodayLiteratureCard } from './TodayLiteratureCard';
 
 /** Fills whole rows at every column count. */
 const FEED_ITEM_COUNT = 6;
 
-/** The part of Home that guests and members share. */
-export function CultureFeed(): ReactNode {
+/** The listings on Home, for guests and members. */
+export function CultureFeed({ wideColumnCount }: { wideColumnCount: number }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useLanguage();
-  const columnCount = useColumnCount();
+  const columnCount = useColumnCount(wideColumnCount);
   const reloadCulture = useReloadCulture();
   const listings = useCultureItems({ language, filter: 'except_literature' });
   const hasListings = listings.data?.length !== 0;
@@ -29,14 +28,12 @@ export function CultureFeed(): ReactNode {
     isPending,
     isLoadingError,
   } = useCultureItems({ language, filter: hasListings ? 'except_literature' : 'literature' });
-  useReloadCultureOnFocus();
 
   if (items?.length === 0) {
     return <NoCulture />;
   }
   return (
     <>
-      <TodayLiteratureCard />
       <SectionHeader
         title={t(hasListings ? 'culture.onNow' : 'culture.kinds.literature')}
         link={{
@@ -45,7 +42,7 @@ export function CultureFeed(): ReactNode {
           onPress: () => navigation.navigate('Tabs', { screen: 'Culture', params: { filter: 'all' } }),
         }}
       />
-      {isPending && <CultureGridSkeleton rowCount={1} />}
+      {isPending && <CultureGridSkeleton rowCount={1} columnCount={columnCount} />}
       {isLoadingError && (
         <Banner
           icon="alert-circle-outline"
@@ -61,7 +58,7 @@ export function CultureFeed(): ReactNode {
         />
       )}
       {splitIntoRows(items?.slice(0, FEED_ITEM_COUNT) ?? [], columnCount).map((row) => (
-        <CultureGridRow key={row.id} items={row.items} />
+        <CultureGridRow key={row.id} items={row.items} columnCount={columnCount} />
       ))}
     </>
   );

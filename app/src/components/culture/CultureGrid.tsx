@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CultureItem } from '../../api/types';
-import { useColumnCount } from '../../hooks/useColumnCount';
 import { useCultureLabels } from '../../hooks/useCultureLabels';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
+import { GridRow } from '../shared/GridRow';
 import { Placeholder, SkeletonFrame } from '../shared/Skeleton';
 import { Touchable } from '../shared/Touchable';
 import { CultureCover } from './CultureCover';
 
-export function CultureGridRow({ items }: { items: CultureItem[] }): ReactNode {
+export function CultureGridRow({ items, columnCount }: { items: CultureItem[]; columnCount: number }): ReactNode {
   return (
-    <Columns
+    <GridRow
+      columnCount={columnCount}
       cells={items.map((item) => (
         <CultureTile key={item.id} item={item} />
       ))}
@@ -20,8 +21,8 @@ export function CultureGridRow({ items }: { items: CultureItem[] }): ReactNode {
   );
 }
 
-export function CultureGridSkeleton({ rowCount }: { rowCount: number }): ReactNode {
-  const cells = Array.from({ length: useColumnCount() }, (_, columnIndex) => (
+export function CultureGridSkeleton({ rowCount, columnCount }: { rowCount: number; columnCount: number }): ReactNode {
+  const cells = Array.from({ length: columnCount }, (_, columnIndex) => (
     <View key={columnIndex}>
       <CultureCover variant="thumbnail" />
       <View style={styles.labels}>
@@ -33,22 +34,9 @@ export function CultureGridSkeleton({ rowCount }: { rowCount: number }): ReactNo
   return (
     <SkeletonFrame>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
-        <Columns key={rowIndex} cells={cells} />
+        <GridRow key={rowIndex} columnCount={columnCount} cells={cells} />
       ))}
     </SkeletonFrame>
-  );
-}
-
-/** Keeps the column width in a row that is not full. */
-function Columns({ cells }: { cells: ReactNode[] }): ReactNode {
-  return (
-    <View style={styles.row}>
-      {Array.from({ length: useColumnCount() }, (_, columnIndex) => (
-        <View key={columnIndex} style={styles.cell}>
-          {cells[columnIndex]}
-        </View>
-      ))}
-    </View>
   );
 }
 
@@ -79,7 +67,5 @@ function CultureTile({ item }: { item: CultureItem }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
   labels: { paddingTop: spacing.sm, paddingBottom: spacing.xs, paddingHorizontal: spacing.xxs },
 });

@@ -13,7 +13,6 @@ import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
 import { SectionTitle } from '../shared/SectionTitle';
-import { CultureCover } from './CultureCover';
 import { Overline } from './Overline';
 
 const STATUS_TONES = {
@@ -36,7 +35,6 @@ export function ListingView({
   const { category, summary } = useCultureLabels(item);
   return (
     <>
-      <CultureCover item={item} variant="full" />
       <View style={styles.heading}>
         <Overline label={category} color="primary" />
         <AppText role="heading" variant="question" color="heading" language={item.language}>

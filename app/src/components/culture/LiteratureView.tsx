@@ -6,7 +6,6 @@ import { useSerifStyle } from '../../hooks/useSerifStyle';
 import { isProse, splitStanzas } from '../../lib/culture';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
-import { CultureCover } from './CultureCover';
 import { Overline } from './Overline';
 
 export function LiteratureView({ item }: { item: CultureItem }): ReactNode {
@@ -15,31 +14,28 @@ export function LiteratureView({ item }: { item: CultureItem }): ReactNode {
   const { language } = item;
   const stanzaStyle = isProse(item.body) ? styles.paragraphs : styles.stanza;
   return (
-    <>
-      <CultureCover item={item} variant="wide" />
-      <View style={styles.page}>
-        <View style={styles.heading}>
-          <Overline label={category} color="warning" />
-          <AppText role="heading" variant="literatureTitle" language={language} style={serifStyle}>
-            {item.title}
+    <View style={styles.page}>
+      <View style={styles.heading}>
+        <Overline label={category} color="warning" />
+        <AppText role="heading" variant="literatureTitle" language={language} style={serifStyle}>
+          {item.title}
+        </AppText>
+        {item.author !== null && (
+          <AppText variant="secondary" color="caption" language={language}>
+            {item.author}
           </AppText>
-          {item.author !== null && (
-            <AppText variant="secondary" color="caption" language={language}>
-              {item.author}
-            </AppText>
-          )}
-        </View>
-        {splitStanzas(item.body).map((lines, stanzaIndex) => (
-          <View key={stanzaIndex} accessible style={stanzaStyle}>
-            {lines.map((line, lineIndex) => (
-              <AppText key={lineIndex} variant="literature" language={language} style={serifStyle}>
-                {line}
-              </AppText>
-            ))}
-          </View>
-        ))}
+        )}
       </View>
-    </>
+      {splitStanzas(item.body).map((lines, stanzaIndex) => (
+        <View key={stanzaIndex} accessible style={stanzaStyle}>
+          {lines.map((line, lineIndex) => (
+            <AppText key={lineIndex} variant="literature" language={language} style={serifStyle}>
+              {line}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 

@@ -12,12 +12,14 @@ import { spacing } from '../../theme/tokens';
 import { WifiWarning } from '../connection/WifiWarning';
 import { CultureFeed } from '../culture/CultureFeed';
 import { CultureOfflineBanner } from '../culture/CultureOfflineBanner';
+import { TodayLiteratureCard } from '../culture/TodayLiteratureCard';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { HeaderCard } from '../shared/HeaderCard';
 import { SplitRow } from '../shared/SplitRow';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
+import { TwoColumns } from '../shared/TwoColumns';
 
 export function GuestHome(): ReactNode {
   const { t } = useTranslation();
@@ -28,32 +30,38 @@ export function GuestHome(): ReactNode {
   const refreshControl = useRefreshControl(useReloadCulture());
   return (
     <TabScreen hasGradient refreshControl={refreshControl}>
-      <TabHeader overline={formatDate(getToday(), 'weekday')} title={t('common.appName')} />
+      <TabHeader
+        overline={formatDate(getToday(), 'weekday')}
+        title={t('common.appName')}
+        refreshControl={refreshControl}
+      />
       <WifiWarning isDismissible />
       {todayLiterature && <CultureOfflineBanner />}
-      <HeaderCard>
-        <AppText role="heading" variant="section" color="heading">
-          {t('home.guest.title')}
-        </AppText>
-        <AppText variant="secondary" color="onSurfaceVariant">
-          {t('home.guest.message')}
-        </AppText>
-        <SplitRow style={styles.actions}>
-          <Button
-            label={t('auth.join')}
-            variant={isDeviceRegistered ? 'tonal' : 'filled'}
-            onPress={() => navigation.navigate('Join')}
-            style={styles.action}
-          />
-          <Button
-            label={t('auth.signIn')}
-            variant={isDeviceRegistered ? 'filled' : 'tonal'}
-            onPress={() => navigation.navigate('SignIn')}
-            style={styles.action}
-          />
-        </SplitRow>
-      </HeaderCard>
-      <CultureFeed />
+      <TwoColumns aside={<TodayLiteratureCard />}>
+        <HeaderCard>
+          <AppText role="heading" variant="section" color="heading">
+            {t('home.guest.title')}
+          </AppText>
+          <AppText variant="secondary" color="onSurfaceVariant">
+            {t('home.guest.message')}
+          </AppText>
+          <SplitRow style={styles.actions}>
+            <Button
+              label={t('auth.join')}
+              variant={isDeviceRegistered ? 'tonal' : 'filled'}
+              onPress={() => navigation.navigate('Join')}
+              style={styles.action}
+            />
+            <Button
+              label={t('auth.signIn')}
+              variant={isDeviceRegistered ? 'filled' : 'tonal'}
+              onPress={() => navigation.navigate('SignIn')}
+              style={styles.action}
+            />
+          </SplitRow>
+        </HeaderCard>
+      </TwoColumns>
+      <CultureFeed wideColumnCount={3} />
     </TabScreen>
   );
 }

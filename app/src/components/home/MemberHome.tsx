@@ -17,11 +17,13 @@ import { OfflineBanner } from '../connection/OfflineBanner';
 import { WifiWarning } from '../connection/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
 import { CultureFeed } from '../culture/CultureFeed';
+import { TodayLiteratureCard } from '../culture/TodayLiteratureCard';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { UpcomingSchedule } from '../schedule/UpcomingSchedule';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
+import { TwoColumns } from '../shared/TwoColumns';
 import { ContractSummary } from './ContractSummary';
 import { NetWorthSummary } from './NetWorthSummary';
 
@@ -44,20 +46,30 @@ export function MemberHome(): ReactNode {
         overline={formatDate(getToday(), 'weekday')}
         title={profile ? t('home.greeting', { name: getGreetingName(profile.name) }) : t('home.greetingWithoutName')}
         action={<NotificationBell />}
+        refreshControl={refreshControl}
       />
-      <FreezeBanner />
-      <WifiWarning isDismissible />
-      {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
-      <ActionItemList />
-      <NetWorthSummary />
-      {contracts ? (
-        <ContractSummary contracts={contracts.items} />
-      ) : (
-        <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[1]} />} />
-      )}
-      <UpcomingSchedule />
-      {contracts?.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
-      <CultureFeed />
+      <TwoColumns
+        widthRatio={1.5}
+        aside={
+          <>
+            <TodayLiteratureCard />
+            <CultureFeed wideColumnCount={2} />
+          </>
+        }
+      >
+        <FreezeBanner />
+        <WifiWarning isDismissible />
+        {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
+        <ActionItemList />
+        <NetWorthSummary />
+        {contracts ? (
+          <ContractSummary contracts={contracts.items} />
+        ) : (
+          <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[1]} />} />
+        )}
+        <UpcomingSchedule />
+        {contracts?.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
+      </TwoColumns>
     </TabScreen>
   );
 }

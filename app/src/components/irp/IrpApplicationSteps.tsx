@@ -92,6 +92,7 @@ export function IrpApplicationSteps({ draft, initialValues, maxMonthlyKrw }: Irp
         />
       )}
       <BackGuard
+        isDraftSaved={draft !== undefined}
         onStepBack={previousStep && (() => setStep(previousStep))}
         hasUnsavedInput={
           uploadQueue.uploads.length > 0 ||

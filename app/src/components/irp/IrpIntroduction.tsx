@@ -27,6 +27,7 @@ export function IrpIntroduction({ maxMonthlyKrw }: { maxMonthlyKrw: string }): R
   return (
     <Screen
       title={t('irp.open')}
+      aside={<TaxCreditCard />}
       footer={
         <Button
           label={t('irp.start')}
@@ -52,7 +53,6 @@ export function IrpIntroduction({ maxMonthlyKrw }: { maxMonthlyKrw: string }): R
           />
         ))}
       </Card>
-      <TaxCreditCard />
     </Screen>
   );
 }

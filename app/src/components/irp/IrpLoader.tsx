@@ -14,7 +14,7 @@ export function IrpLoader({ children }: { children: (overview: IrpOverview) => R
     return children(data);
   }
   return (
-    <Screen title={t('irp.title')}>
+    <Screen title={t('irp.title')} wideLayout="page">
       {error ? (
         <ErrorState error={error} onRetry={() => void refetch()} />
       ) : (

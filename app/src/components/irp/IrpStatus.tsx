@@ -51,7 +51,20 @@ export function IrpStatus({
 
   const mainAction = getMainAction();
   return (
-    <Screen title={t('irp.title')} refreshControl={refreshControl} footer={mainAction && <Button {...mainAction} />}>
+    <Screen
+      title={t('irp.title')}
+      refreshControl={refreshControl}
+      footer={mainAction && <Button {...mainAction} />}
+      aside={
+        <>
+          <IrpDetailsCard application={application} />
+          {stage === 'draft' && <DeleteDraftButton onDelete={() => deleteDraft(id)} />}
+          {stage === 'opened' && maxMonthlyKrw !== '0' && (
+            <Button {...formAction} label={t('irp.openAnother')} variant="text" size="small" />
+          )}
+        </>
+      }
+    >
       <OfflineNotice />
       <StatusCard
         badge={<Badge label={t(`irp.states.${state}`)} tone={STATE_TONES[state]} />}
@@ -59,11 +72,6 @@ export function IrpStatus({
         message={rejectionReason ?? t(`irp.status.${stage}.message`)}
       />
       <IrpTimeline application={application} />
-      <IrpDetailsCard application={application} />
-      {stage === 'draft' && <DeleteDraftButton onDelete={() => deleteDraft(id)} />}
-      {stage === 'opened' && maxMonthlyKrw !== '0' && (
-        <Button {...formAction} label={t('irp.openAnother')} variant="text" size="small" />
-      )}
     </Screen>
   );
 }

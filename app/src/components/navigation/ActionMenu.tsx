@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { motion, radius, spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Banner } from '../shared/Banner';
 import { EnterTransition } from '../shared/EnterTransition';
 import type { IconAppearance } from '../shared/IconTile';
+import { SheetPanel } from '../shared/Sheet';
 import { ShortcutTile } from '../shared/ShortcutTile';
 import { ActionButton } from './ActionButton';
 import { BottomBar } from './BottomBar';
@@ -27,18 +29,28 @@ export function ActionMenu({ actions, unavailableReason, onClose }: ActionMenuPr
   const { t } = useTranslation();
   const styles = useStyles();
   const isDisabled = unavailableReason !== undefined;
+  const tiles = actions.map((action) => (
+    <ShortcutTile key={action.label} {...action} width="33%" isDisabled={isDisabled}>
+      <AppText variant="caption" weight="semibold" color={isDisabled ? 'disabled' : 'onSurface'}>
+        {action.label}
+      </AppText>
+    </ShortcutTile>
+  ));
+
+  if (useIsWideLayout()) {
+    return (
+      <SheetPanel title={t('common.actionMenu')} onClose={onClose}>
+        {isDisabled && <Banner message={unavailableReason} />}
+        <View style={styles.tiles}>{tiles}</View>
+      </SheetPanel>
+    );
+  }
   return (
     <BottomBar direction="column">
       <EnterTransition durationMs={motion.menuMs} offsetY={spacing.xxl} style={styles.menu}>
         {isDisabled && <Banner message={unavailableReason} />}
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.tiles}>
-          {actions.map((action) => (
-            <ShortcutTile key={action.label} {...action} width="33%" isDisabled={isDisabled}>
-              <AppText variant="caption" weight="semibold" color={isDisabled ? 'disabled' : 'onSurface'}>
-                {action.label}
-              </AppText>
-            </ShortcutTile>
-          ))}
+          {tiles}
         </ScrollView>
       </EnterTransition>
       <ActionButton icon="close" label={t('common.closeActionMenu')} onPress={onClose} />

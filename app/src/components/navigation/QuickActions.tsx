@@ -4,24 +4,38 @@ import { useTranslation } from 'react-i18next';
 import { useContracts } from '../../api/contracts';
 import type { Contract, PaymentKind } from '../../api/types';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useStartPayment } from '../../hooks/useStartPayment';
 import { useIsOffline } from '../../state/connectionStore';
 import { CLAIM_APPEARANCE } from '../claims/claimAppearance';
 import { GROUP_APPEARANCES } from '../contracts/contractAppearance';
 import { ContractPicker } from '../payments/ContractPicker';
+import { Button } from '../shared/Button';
 import { ModalOverlay } from '../shared/ModalOverlay';
 import { useToast } from '../shared/Toast';
 import { ActionButton } from './ActionButton';
 import { ActionMenu, type MenuAction } from './ActionMenu';
 
-/** The round button beside the tab bar, with its menu. */
+/** The round button beside the tab bar, or the sidebar's button, with its menu. */
 export function QuickActions(): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  const isWide = useIsWideLayout();
+  const openMenu = (): void => setIsOpen(true);
   const closeMenu = (): void => setIsOpen(false);
   return (
     <>
-      <ActionButton icon="add" label={t('common.openActionMenu')} onPress={() => setIsOpen(true)} />
+      {isWide ? (
+        <Button
+          icon="add"
+          label={t('common.actionMenu')}
+          accessibilityLabel={t('common.openActionMenu')}
+          size="small"
+          onPress={openMenu}
+        />
+      ) : (
+        <ActionButton icon="add" label={t('common.openActionMenu')} onPress={openMenu} />
+      )}
       {isOpen && (
         // The menu and its picker share one modal, because iOS cannot present one while it dismisses another.
         <ModalOverlay label={t('common.actionMenu')} position="flex-end" onClose={closeMenu}>

@@ -71,7 +71,7 @@ export function AmountEntryStep({
       }
     >
       <View style={styles.entry}>
-        <AmountField text={text} onChangeText={onChangeText} />
+        <AmountField text={text} onChangeText={onChangeText} onSubmit={submitAmount} />
         <View style={styles.feedback}>{feedback}</View>
         <View style={styles.chips}>
           {incrementsKrw.map((incrementKrw) => (

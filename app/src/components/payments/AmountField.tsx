@@ -10,10 +10,12 @@ const MAX_TEXT_LENGTH = 30;
 interface AmountFieldProps {
   text: string;
   onChangeText: (text: string) => void;
+  /** Called by the Enter key. */
+  onSubmit: () => void;
 }
 
 /** Displays the amount under a transparent input, which takes pasted text and a physical keyboard. */
-export function AmountField({ text, onChangeText }: AmountFieldProps): ReactNode {
+export function AmountField({ text, onChangeText, onSubmit }: AmountFieldProps): ReactNode {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
   useKeyDown((key) => {
@@ -38,6 +40,8 @@ export function AmountField({ text, onChangeText }: AmountFieldProps): ReactNode
         maxLength={MAX_TEXT_LENGTH}
         value={text}
         onChangeText={onChangeText}
+        submitBehavior="submit"
+        onSubmitEditing={onSubmit}
         style={styles.input}
       />
     </View>

@@ -68,6 +68,7 @@ export function RetirementPlanner({
     <Screen
       title={t('retirement.title')}
       refreshControl={refreshControl}
+      aside={<PlanInsights plan={plan} overview={overview} />}
       footer={
         <SubmitButton
           label={isSaved ? t('retirement.saved') : t('retirement.save')}
@@ -91,7 +92,6 @@ export function RetirementPlanner({
       {!overview.areContractsIncluded && <Banner tone="warning" message={t('retirement.contractsMissing')} />}
       {overview.areContractsIncluded && overview.countedItems.length === 0 && <NothingCounted />}
       <GoalCard control={control} ageRange={overview} />
-      <PlanInsights plan={plan} overview={overview} />
     </Screen>
   );
 }

@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import { type FlatListProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Occurrence } from '../../api/types';
 import { contentColumn, spacing } from '../../theme/tokens';
 import { CardCell } from '../shared/CardCell';
+import { SummaryList } from '../shared/SummaryList';
 import { OccurrenceRow } from './OccurrenceRow';
 
 const SOURCE_TONES = { contract: 'primary', linked: 'investment', user: 'warning' } as const;
 
 interface OccurrenceListProps extends Pick<FlatListProps<Occurrence>, 'refreshControl'> {
   occurrences: Occurrence[];
-  header: ReactElement;
+  summary: ReactNode;
+  heading: ReactNode;
   /** Shown instead of the rows when there are none. */
   placeholder: ReactElement;
   onEdit: (occurrence: Occurrence) => void;
@@ -19,21 +21,23 @@ interface OccurrenceListProps extends Pick<FlatListProps<Occurrence>, 'refreshCo
 /** A virtualized list whose rows together draw one card. */
 export function OccurrenceList({
   occurrences,
-  header,
+  summary,
+  heading,
   placeholder,
   refreshControl,
   onEdit,
 }: OccurrenceListProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <FlatList
+    <SummaryList
       data={occurrences}
       renderItem={({ item, index }) => (
         <CardCell isFirst={index === 0} isLast={index === occurrences.length - 1}>
           <OccurrenceRow occurrence={item} tone={SOURCE_TONES[item.source]} onEdit={() => onEdit(item)} />
         </CardCell>
       )}
-      ListHeaderComponent={header}
+      summary={summary}
+      heading={heading}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={placeholder}
       refreshControl={refreshControl}
@@ -44,5 +48,5 @@ export function OccurrenceList({
 
 const styles = StyleSheet.create({
   content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
-  header: { gap: spacing.md, marginBottom: spacing.xs },
+  header: { marginBottom: spacing.xs },
 });

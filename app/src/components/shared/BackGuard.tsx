@@ -5,21 +5,28 @@ import { Dialog } from './Dialog';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+/** The `source` of an action that leaves the whole flow at the member's request, as the sidebar does. */
+export const LEAVE_ACTION_SOURCE = 'leave';
+
 interface BackGuardProps {
   /** Shows the flow's previous step instead of leaving. */
   onStepBack?: () => void;
   /** Without a previous step, asks before leaving. */
   hasUnsavedInput?: boolean;
+  /** Whether the answers of previous steps are saved, so that leaving from a later step loses none. */
+  isDraftSaved?: boolean;
 }
 
 /** Handles the header's back button, Android back and the iOS swipe for a flow with several steps in one route. */
-export function BackGuard({ onStepBack, hasUnsavedInput = false }: BackGuardProps): ReactNode {
+export function BackGuard({ onStepBack, hasUnsavedInput = false, isDraftSaved = false }: BackGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(onStepBack !== undefined || hasUnsavedInput, ({ data: { action } }) => {
-    if (!BACK_ACTION_TYPES.includes(action.type)) {
+    if (action.source === LEAVE_ACTION_SOURCE && (hasUnsavedInput || !isDraftSaved)) {
+      setBlockedAction(action);
+    } else if (!BACK_ACTION_TYPES.includes(action.type)) {
       navigation.dispatch(action);
     } else if (onStepBack) {
       onStepBack();

@@ -15,10 +15,10 @@ interface DialogProps {
   dismissAction: ButtonProps;
 }
 
-/** Open for as long as it is rendered. */
-export function Dialog(props: DialogProps): ReactNode {
+/** Open for as long as it is rendered. Escape and a tap outside call `onClose`, by default the dismiss action. */
+export function Dialog({ onClose, ...props }: DialogProps & { onClose?: () => void }): ReactNode {
   return (
-    <ModalOverlay label={props.title} position="center" onClose={props.dismissAction.onPress}>
+    <ModalOverlay label={props.title} position="center" onClose={onClose ?? props.dismissAction.onPress}>
       <DialogPanel {...props} />
     </ModalOverlay>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAreAmountsHidden } from '../../hooks/useAreAmountsHidden';
+import { useColumnWidth } from '../../hooks/useColumnWidth';
 import { useLanguage } from '../../hooks/useLanguage';
 import { AMOUNT_MASK } from '../../lib/money';
 import type { ColorName } from '../../theme/colors';
@@ -8,8 +9,8 @@ import { getFontFamily } from '../../theme/fontFamilies';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import { AppText } from './AppText';
 
-/** Screen margins and header card padding on both sides. */
-const HORIZONTAL_INSET = 76;
+/** The header card's padding on both sides. */
+const HORIZONTAL_INSET = 44;
 const DIGIT_WIDTH_EM = 0.58;
 const UNIT_SCALE = 0.66;
 
@@ -22,10 +23,10 @@ interface DisplayAmountProps {
 /** A screen's main amount. It shrinks to fit and is never truncated. */
 export function DisplayAmount({ groupedDigits, color = 'amount' }: DisplayAmountProps): ReactNode {
   const isKorean = useLanguage() === 'ko';
-  const { width } = useWindowDimensions();
+  const columnWidth = useColumnWidth();
   const text = useAreAmountsHidden() ? AMOUNT_MASK : groupedDigits;
   const isNegative = text.startsWith('-');
-  const fittingFontSize = (width - HORIZONTAL_INSET) / ((text.length + 1) * DIGIT_WIDTH_EM);
+  const fittingFontSize = (columnWidth - HORIZONTAL_INSET) / ((text.length + 1) * DIGIT_WIDTH_EM);
   const fontSize = Math.min(TEXT_VARIANTS.display.style.fontSize, fittingFontSize);
 
   const unit = (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import type { ColorName } from '../../theme/colors';
-import { createThemedStyles } from '../../theme/ThemeContext';
+import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
 import { radius, sizes } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -11,6 +12,8 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   variant?: 'plain' | 'outlined';
+  /** Ignores presses, but keeps the keyboard focus that disabling would drop. */
+  isBusy?: boolean;
 }
 
 export function IconButton({
@@ -19,12 +22,23 @@ export function IconButton({
   onPress,
   color = 'onSurface',
   variant = 'plain',
+  isBusy = false,
 }: IconButtonProps): ReactNode {
+  const { colors } = useTheme();
   const styles = useStyles();
   const isOutlined = variant === 'outlined';
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.button, isOutlined && styles.outlined]}>
-      <Icon name={icon} size={isOutlined ? 20 : 24} color={isOutlined ? 'primary' : color} />
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={() => !isBusy && onPress()}
+      style={[styles.button, isOutlined && styles.outlined]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={colors.primary} aria-hidden />
+      ) : (
+        <Icon name={icon} size={isOutlined ? 20 : 24} color={isOutlined ? 'primary' : color} />
+      )}
     </Touchable>
   );
 }

@@ -61,7 +61,7 @@ export function ListRow({
     );
   }
   return (
-    <Touchable onPress={onPress} style={styles.row} {...accessibilityProps}>
+    <Touchable onPress={onPress} style={[styles.row, styles.pressableRow]} {...accessibilityProps}>
       {content}
     </Touchable>
   );
@@ -75,6 +75,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingVertical: spacing.md,
   },
+  // Keeps the hover background and the focus ring clear of the content.
+  pressableRow: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   labels: { flexShrink: 1, maxWidth: '100%' },

@@ -1,75 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '../../theme/ThemeContext';
-import { contentColumn, sizes, spacing } from '../../theme/tokens';
-import { AppText } from './AppText';
-import { Button, type ButtonProps } from './Button';
-import { IconButton } from './IconButton';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
+import { radius, sizes, spacing } from '../../theme/tokens';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-export interface ScreenFrameProps {
-  title?: string;
-  exitIcon?: 'back' | 'close';
+export interface ScreenFrameProps extends Omit<ScreenHeaderProps, 'isPageHeader'> {
   background?: 'background' | 'surface' | 'literatureSurface';
-  /** A text button at the end of the header. */
-  headerAction?: ButtonProps;
-  /** Icon buttons at the end of the header. */
-  headerIcons?: ReactNode;
+  /** Beside the sidebar, a page fills the window, and a panel is a centered card as high as its content. */
+  wideLayout?: 'page' | 'panel';
   children: ReactNode;
 }
 
 /** The background and header of a stack screen. */
 export function ScreenFrame({
-  title,
-  exitIcon = 'back',
   background = 'background',
-  headerAction,
-  headerIcons,
+  wideLayout = 'page',
   children,
+  ...headerProps
 }: ScreenFrameProps): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useNavigation();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const isPanel = isWide && wideLayout === 'panel';
+  const backgroundColor = colors[isWide && background === 'surface' ? 'background' : background];
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors[background] }]}>
-      <View style={styles.header}>
-        <IconButton
-          icon={exitIcon === 'back' ? 'chevron-back' : 'close'}
-          label={t(`common.${exitIcon}`)}
-          onPress={() => navigation.goBack()}
-        />
-        {title !== undefined && (
-          <AppText
-            role="heading"
-            variant="cardTitle"
-            align="center"
-            style={[styles.title, !headerAction && !headerIcons && styles.centeredTitle]}
-          >
-            {title}
-          </AppText>
-        )}
-        {headerAction && <Button {...headerAction} variant="text" size="small" style={styles.action} />}
-        {headerIcons ? <View style={styles.icons}>{headerIcons}</View> : null}
+    <View style={[styles.fill, { paddingTop: insets.top, backgroundColor }]}>
+      <View style={isPanel ? styles.panel : styles.fill}>
+        <ScreenHeader {...headerProps} isPageHeader={isWide && !isPanel} />
+        {children}
       </View>
-      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  header: {
-    ...contentColumn,
-    flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: sizes.button,
-    paddingHorizontal: spacing.xs,
+const useStyles = createThemedStyles((colors) => ({
+  fill: { flex: 1 },
+  panel: {
+    flexShrink: 1,
+    minHeight: '50%',
+    alignSelf: 'center',
+    width: sizes.panelMaxWidth,
+    marginVertical: spacing.xxxl,
+    padding: spacing.md,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
   },
-  title: { flex: 1 },
-  centeredTitle: { marginRight: sizes.touchTarget },
-  icons: { flexDirection: 'row', marginLeft: 'auto' },
-  action: { paddingRight: spacing.md },
-});
+}));

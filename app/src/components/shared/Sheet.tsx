@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../theme/ThemeContext';
-import { contentColumn, motion, radius, spacing } from '../../theme/tokens';
+import { contentColumn, motion, radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { EnterTransition } from './EnterTransition';
 import { IconButton } from './IconButton';
@@ -17,7 +18,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet, open for as long as it is rendered. */
+/** A bottom sheet, or a dialog in the wide layout, open for as long as it is rendered. */
 export function Sheet(props: SheetProps): ReactNode {
   return (
     <ModalOverlay label={props.title} position="flex-end" onClose={props.onClose}>
@@ -31,8 +32,13 @@ export function SheetPanel({ title, footer, onClose, children }: SheetProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomInset = { paddingBottom: useSafeAreaInsets().bottom + spacing.xl };
+  const isWide = useIsWideLayout();
   return (
-    <EnterTransition durationMs={motion.sheetMs} offsetY={160} style={styles.sheet}>
+    <EnterTransition
+      durationMs={motion.sheetMs}
+      offsetY={isWide ? spacing.lg : 160}
+      style={[styles.sheet, isWide && styles.dialog]}
+    >
       <View style={styles.header}>
         <AppText role="heading" variant="section" color="heading">
           {title}
@@ -59,6 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
+  dialog: { maxWidth: sizes.panelMaxWidth, marginVertical: 'auto', borderRadius: radius.sheet },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTheme } from '../../theme/ThemeContext';
-import { radius, sizes } from '../../theme/tokens';
+import { radius, sizes, spacing } from '../../theme/tokens';
 import type { SliderProps } from './Slider';
 
 /** The browser's own control, because the package's web slider cannot be operated with a keyboard. */
@@ -20,6 +20,8 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
         margin: 0,
         borderRadius: radius.control,
         outlineColor: colors.primary,
+        // The control is taller than its track and touches the field above, so its ring is drawn inside.
+        outlineOffset: -spacing.xs,
         accentColor: colors.primary,
         colorScheme: scheme,
       }}

@@ -1,23 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { RefreshButton } from './RefreshButton';
 
-interface TabHeaderProps {
+interface TabHeaderProps extends Pick<ScrollViewProps, 'refreshControl'> {
   title: string;
   overline?: string;
   /** A button before the one that opens Settings. */
   action?: ReactNode;
 }
 
-export function TabHeader({ title, overline, action }: TabHeaderProps): ReactNode {
+export function TabHeader({ title, overline, action, refreshControl }: TabHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWideLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isWide && styles.wideHeader]}>
       <View style={styles.titles}>
         {overline !== undefined && (
           <AppText variant="caption" weight="semibold" color="caption" style={styles.overline}>
@@ -28,6 +31,13 @@ export function TabHeader({ title, overline, action }: TabHeaderProps): ReactNod
           {title}
         </AppText>
       </View>
+      {refreshControl && (
+        <RefreshButton
+          refreshControl={refreshControl}
+          variant={isWide ? 'outlined' : 'plain'}
+          style={!isWide && styles.narrowRefreshButton}
+        />
+      )}
       {action}
       <IconButton
         icon="settings-outline"
@@ -47,6 +57,9 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  wideHeader: { paddingTop: spacing.xxxl, paddingBottom: spacing.sm },
   titles: { flex: 1, marginLeft: spacing.xs },
+  // Takes no more width from the title than its icon needs.
+  narrowRefreshButton: { marginLeft: -spacing.lg, marginRight: -spacing.sm },
   overline: { textTransform: 'uppercase' },
 });

@@ -1,12 +1,16 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { FlatList, type FlatListProps, Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useTheme } from '../../theme/ThemeContext';
-import { contentColumn, sizes, spacing } from '../../theme/tokens';
+import { contentColumn, pageColumn, sizes, spacing } from '../../theme/tokens';
+import { SummaryList } from './SummaryList';
 
 interface TabScreenProps<Item> extends Pick<ScrollViewProps, 'refreshControl'> {
   hasGradient?: boolean;
+  /** Follows `children`. In the wide layout it is a column beside the items. */
+  summary?: ReactNode;
   /** Virtualized below `children`. */
   items?: Item[];
   renderItem?: (item: Item) => ReactElement;
@@ -24,6 +28,7 @@ interface TabScreenProps<Item> extends Pick<ScrollViewProps, 'refreshControl'> {
 export function TabScreen<Item extends { id: string }>({
   hasGradient = false,
   refreshControl,
+  summary,
   items = [],
   renderItem,
   itemGap = spacing.md,
@@ -34,24 +39,41 @@ export function TabScreen<Item extends { id: string }>({
 }: TabScreenProps<Item>): ReactNode {
   const { gradients } = useTheme();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWideLayout();
+  const listProps: FlatListProps<Item> = {
+    data: items,
+    renderItem: ({ item }) => renderItem?.(item) ?? null,
+    ListEmptyComponent: <View style={styles.emptyContent}>{emptyContent}</View>,
+    ListFooterComponent: footer,
+    onEndReached,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: Platform.select({ native: 'on-drag' }),
+    refreshControl,
+    contentContainerStyle: [
+      styles.content,
+      { gap: itemGap, paddingBottom: insets.bottom + spacing.xxl + (isWide ? 0 : sizes.tabBar) },
+      isWide && pageColumn,
+    ],
+  };
   return (
     <View style={[styles.fill, { paddingTop: insets.top }]}>
       {hasGradient && <LinearGradient colors={gradients.homeHeader} style={styles.gradient} />}
-      <FlatList
-        data={items}
-        renderItem={({ item }) => renderItem?.(item) ?? null}
-        ListHeaderComponent={<View style={styles.header}>{children}</View>}
-        ListEmptyComponent={<View style={styles.emptyContent}>{emptyContent}</View>}
-        ListFooterComponent={footer}
-        onEndReached={onEndReached}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-        refreshControl={refreshControl}
-        contentContainerStyle={[
-          styles.content,
-          { gap: itemGap, paddingBottom: insets.bottom + sizes.tabBar + spacing.xxl },
-        ]}
-      />
+      {isWide && summary ? (
+        <>
+          <View style={[contentColumn, pageColumn, styles.fixedHeader]}>{children}</View>
+          <SummaryList {...listProps} summary={summary} />
+        </>
+      ) : (
+        <FlatList
+          {...listProps}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {children}
+              {summary}
+            </View>
+          }
+        />
+      )}
     </View>
   );
 }
@@ -61,5 +83,6 @@ const styles = StyleSheet.create({
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
   content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg },
   header: { gap: spacing.md },
+  fixedHeader: { paddingBottom: spacing.xs },
   emptyContent: { flexGrow: 1 },
 });

@@ -3,7 +3,7 @@ import { type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 
 import { useMaskLabel } from '../../hooks/useMaskLabel';
 import { useTransitionStyle } from '../../hooks/useMotion';
 import { AnimatedPressable } from '../../theme/motion';
-import { motion } from '../../theme/tokens';
+import { motion, radius } from '../../theme/tokens';
 
 const PRESSED_OPACITY = 0.75;
 
@@ -31,13 +31,15 @@ export function Touchable({
       onPress={() => onPress()}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
-      style={[style, isPressed ? styles.pressed : styles.released, transitionStyle]}
+      style={[styles.control, style, isPressed ? styles.pressed : styles.released, transitionStyle]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Shapes the hover background and the focus ring of a control without a radius of its own.
+  control: { borderRadius: radius.card },
   released: { transform: [{ scale: 1 }] },
   pressed: { opacity: PRESSED_OPACITY, transform: [{ scale: motion.pressScale }] },
 });

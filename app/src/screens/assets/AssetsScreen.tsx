@@ -80,22 +80,24 @@ function AssetHub({ route, navigation }: TabScreenProps<'Assets'>): ReactNode {
     <>
       <TabScreen
         refreshControl={refreshControl}
+        summary={
+          overview && (
+            <AssetHubSummary
+              overview={overview}
+              slices={slices}
+              selectedSlice={selectedSlice}
+              onSelectSlice={setSelectedSliceId}
+              onAddAsset={() => setFormTarget('new')}
+            />
+          )
+        }
         items={overview && listAssetItems(overview, selectedSlice)}
         renderItem={renderItem}
         itemGap={0}
         emptyContent={!overview && error && <ErrorState error={error} onRetry={() => void refetch()} />}
       >
-        <TabHeader title={t('assets.title')} action={<NotificationBell />} />
+        <TabHeader title={t('assets.title')} action={<NotificationBell />} refreshControl={refreshControl} />
         {!overview && !error && <Skeleton hasHeaderCard rowCounts={[3, 2]} />}
-        {overview && (
-          <AssetHubSummary
-            overview={overview}
-            slices={slices}
-            selectedSlice={selectedSlice}
-            onSelectSlice={setSelectedSliceId}
-            onAddAsset={() => setFormTarget('new')}
-          />
-        )}
       </TabScreen>
       {formTarget !== null && (
         <AssetFormSheet asset={formTarget === 'new' ? null : formTarget} onClose={() => setFormTarget(null)} />

@@ -52,22 +52,26 @@ function ClaimStatus({ claim }: { claim: Claim }): ReactNode {
       title={claimNo && !isCompact ? t('claims.numberedTitle', { claimNo }) : t('claims.title')}
       refreshControl={refreshControl}
       footer={action && <Button {...action} />}
+      aside={
+        <>
+          <ClaimDetails claim={claim} />
+          {claim.siblingClaims.length > 0 && (
+            <>
+              <SectionTitle title={t('claims.siblingClaims')} />
+              <ClaimLinksCard
+                claims={claim.siblingClaims}
+                onOpen={(claimId) => navigation.dispatch(StackActions.replace('Claim', { claimId }))}
+              />
+            </>
+          )}
+          {submittedDocuments.length > 0 && <SectionTitle title={t('claims.submittedDocuments')} />}
+          <DocumentGrid claimId={id} documents={submittedDocuments} />
+        </>
+      }
     >
       <OfflineNotice />
       <ClaimStatusCard claim={claim} showsClaimNo={isCompact} />
       <ClaimTimeline claim={claim} />
-      <ClaimDetails claim={claim} />
-      {claim.siblingClaims.length > 0 && (
-        <>
-          <SectionTitle title={t('claims.siblingClaims')} />
-          <ClaimLinksCard
-            claims={claim.siblingClaims}
-            onOpen={(claimId) => navigation.dispatch(StackActions.replace('Claim', { claimId }))}
-          />
-        </>
-      )}
-      {submittedDocuments.length > 0 && <SectionTitle title={t('claims.submittedDocuments')} />}
-      <DocumentGrid claimId={id} documents={submittedDocuments} />
     </Screen>
   );
 }

@@ -4,10 +4,10 @@ import { useClaims } from '../../api/claims';
 import { CLAIM_APPEARANCE } from '../../components/claims/claimAppearance';
 import { ClaimRow } from '../../components/claims/ClaimRow';
 import { OfflineNotice } from '../../components/connection/OfflineNotice';
+import { CoverageRow } from '../../components/coverage/CoverageRow';
 import { Button } from '../../components/shared/Button';
-import { PagedList } from '../../components/shared/PagedList';
-import { ScreenFooter } from '../../components/shared/ScreenFooter';
-import { ScreenFrame } from '../../components/shared/ScreenFrame';
+import { Card } from '../../components/shared/Card';
+import { PagedListScreen } from '../../components/shared/PagedListScreen';
 import { StatusView } from '../../components/shared/StatusView';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useIsOffline } from '../../state/connectionStore';
@@ -17,18 +17,22 @@ export function ClaimsScreen({ navigation }: RootScreenProps<'Claims'>): ReactNo
   const query = useClaims();
   const isOffline = useIsOffline();
   return (
-    <ScreenFrame title={t('claims.title')} background="surface">
-      <PagedList
-        query={query}
-        header={<OfflineNotice />}
-        emptyContent={
-          <StatusView {...CLAIM_APPEARANCE} title={t('claims.empty.title')} message={t('claims.empty.message')} />
-        }
-        renderItem={(claim) => <ClaimRow claim={claim} />}
-      />
-      <ScreenFooter>
+    <PagedListScreen
+      title={t('claims.title')}
+      query={query}
+      header={<OfflineNotice />}
+      emptyContent={
+        <StatusView {...CLAIM_APPEARANCE} title={t('claims.empty.title')} message={t('claims.empty.message')} />
+      }
+      renderItem={(claim) => <ClaimRow claim={claim} />}
+      wideAside={
+        <Card>
+          <CoverageRow />
+        </Card>
+      }
+      footer={
         <Button label={t('claims.file')} isDisabled={isOffline} onPress={() => navigation.navigate('NewClaim')} />
-      </ScreenFooter>
-    </ScreenFrame>
+      }
+    />
   );
 }

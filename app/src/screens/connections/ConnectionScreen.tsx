@@ -23,7 +23,7 @@ export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connect
 
   if (!overview || !connection) {
     return (
-      <Screen title={t('connections.title')}>
+      <Screen title={t('connections.title')} wideLayout="page">
         <QueryView query={overviewQuery} skeleton={<Skeleton hasHeaderCard rowCounts={[3]} />}>
           {() => (
             <StatusView
@@ -46,11 +46,18 @@ export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connect
   const name = selectTranslation(connection.institutionName, connection.institutionNameEn);
   const assets = overview.items.filter(({ connectionId }) => connectionId === connection.id);
   return (
-    <Screen title={name} footer={<ConnectionButtons connection={connection} />}>
+    <Screen
+      title={name}
+      footer={<ConnectionButtons connection={connection} />}
+      aside={
+        <>
+          <ConnectionAssets assets={assets} categories={overview.categories} connection={connection} />
+          <UnlinkButton connectionId={connection.id} name={name} />
+        </>
+      }
+    >
       <OfflineBanner updatedAt={overview.calculatedAt} />
       <ConnectionSummary connection={connection} assetCount={assets.length} />
-      <ConnectionAssets assets={assets} categories={overview.categories} connection={connection} />
-      <UnlinkButton connectionId={connection.id} name={name} />
     </Screen>
   );
 }

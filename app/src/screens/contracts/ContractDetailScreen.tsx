@@ -40,6 +40,19 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
       title={formatProductName(contract)}
       refreshControl={refreshControl}
       footer={hasActions && <ContractActions contract={contract} />}
+      aside={
+        <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
+          {(detail) => (
+            <>
+              <ContractTerms contract={detail} />
+              <SectionTitle title={t('contracts.recentTransactions')} />
+              <QueryView query={transactionsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
+                {({ items }) => <TransactionList transactions={items} />}
+              </QueryView>
+            </>
+          )}
+        </QueryView>
+      }
     >
       <OfflineBanner updatedAt={syncedAt} />
       <PendingTransactionBanners contractId={contract.id} />
@@ -49,17 +62,6 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
         <Banner icon="archive" title={t('deletion.keptUnderLaw')} message={t('deletion.retainedContract')} />
       )}
       <PensionTaxCredit contract={contract} />
-      <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
-        {(detail) => (
-          <>
-            <ContractTerms contract={detail} />
-            <SectionTitle title={t('contracts.recentTransactions')} />
-            <QueryView query={transactionsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
-              {({ items }) => <TransactionList transactions={items} />}
-            </QueryView>
-          </>
-        )}
-      </QueryView>
     </Screen>
   );
 }

@@ -13,12 +13,15 @@ import { IrpButton } from '../../components/irp/IrpButton';
 import { IrpCard } from '../../components/irp/IrpCard';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { Card } from '../../components/shared/Card';
+import { GridRow } from '../../components/shared/GridRow';
 import { SegmentedControl } from '../../components/shared/SegmentedControl';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScreen } from '../../components/shared/TabScreen';
 import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { CONTRACT_GROUPS, filterByGroup, getDefaultGroup } from '../../lib/contracts';
+import { splitIntoRows } from '../../lib/grid';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useIsMember } from '../../state/authStore';
 
@@ -38,14 +41,22 @@ function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): Re
   const { t } = useTranslation();
   const { data, error } = useContracts();
   const refreshControl = useContractsRefreshControl();
+  const columnCount = useIsWideLayout() ? 2 : 1;
   const contracts = data?.items ?? [];
   const group = route.params?.group ?? getDefaultGroup(contracts);
   const groupContracts = filterByGroup(contracts, group);
   return (
     <TabScreen
       refreshControl={refreshControl}
-      items={groupContracts}
-      renderItem={(contract) => <ContractCard contract={contract} />}
+      items={splitIntoRows(groupContracts, columnCount)}
+      renderItem={(row) => (
+        <GridRow
+          columnCount={columnCount}
+          cells={row.items.map((contract) => (
+            <ContractCard key={contract.id} contract={contract} />
+          ))}
+        />
+      )}
       emptyContent={
         data ? (
           <NoContracts
@@ -58,7 +69,7 @@ function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): Re
         )
       }
     >
-      <TabHeader title={t('contracts.title')} action={<NotificationBell />} />
+      <TabHeader title={t('contracts.title')} action={<NotificationBell />} refreshControl={refreshControl} />
       {data && <OfflineBanner updatedAt={data.syncedAt} />}
       <SegmentedControl
         options={CONTRACT_GROUPS.map((value) => ({ value, label: t(`contracts.groups.${value}`) }))}

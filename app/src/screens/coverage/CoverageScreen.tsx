@@ -16,7 +16,7 @@ export function CoverageScreen(): ReactNode {
   const { data: coverage, error, dataUpdatedAt } = useCoverage();
   const refreshControl = useContractsRefreshControl();
   return (
-    <Screen title={t('coverage.title')} refreshControl={refreshControl}>
+    <Screen title={t('coverage.title')} wideLayout="page" refreshControl={refreshControl}>
       {coverage ? (
         <>
           <OfflineBanner updatedAt={dataUpdatedAt} />

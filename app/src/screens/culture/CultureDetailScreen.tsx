@@ -13,6 +13,8 @@ import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
 import { Placeholder, SkeletonFrame } from '../../components/shared/Skeleton';
 import { StatusView } from '../../components/shared/StatusView';
+import { TwoColumns } from '../../components/shared/TwoColumns';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { RootScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { spacing } from '../../theme/tokens';
@@ -20,6 +22,7 @@ import { spacing } from '../../theme/tokens';
 export function CultureDetailScreen({ navigation, route }: RootScreenProps<'CultureDetail'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useIsWideLayout();
   const query = useCultureItem(route.params.itemId);
   const item = query.data;
   useEffect(() => navigation.setOptions({ title: item?.title ?? t('culture.title') }), [navigation, item, t]);
@@ -34,7 +37,7 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
 
   if (!item) {
     return (
-      <Screen>
+      <Screen wideLayout="page">
         <QueryView query={query} skeleton={<DetailSkeleton />}>
           {() => (
             <StatusView
@@ -54,6 +57,15 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
     <Screen
       key={item.id}
       background={item.kind === 'literature' ? 'literatureSurface' : 'background'}
+      aside={
+        <>
+          {item.kind === 'literature' ? <LiteratureView item={item} /> : <ListingView item={item} kind={item.kind} />}{' '}
+          <View style={[styles.footer, item.kind === 'literature' && styles.literatureFooter]}>
+            {item.source !== null && <SourceCredit source={item.source} />}
+            {browseButton}
+          </View>
+        </>
+      }
       headerIcons={
         <>
           <ShareButton item={item} />
@@ -61,11 +73,7 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
         </>
       }
     >
-      {item.kind === 'literature' ? <LiteratureView item={item} /> : <ListingView item={item} kind={item.kind} />}
-      <View style={[styles.footer, item.kind === 'literature' && styles.literatureFooter]}>
-        {item.source !== null && <SourceCredit source={item.source} />}
-        {browseButton}
-      </View>
+      <CultureCover item={item} variant={item.kind === 'literature' && !isWide ? 'wide' : 'full'} />
     </Screen>
   );
 }
@@ -73,12 +81,20 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
 function DetailSkeleton(): ReactNode {
   return (
     <SkeletonFrame>
-      <CultureCover variant="wide" />
-      <Placeholder width="25%" height={12} />
-      <Placeholder width="60%" height={28} />
-      <Placeholder width="90%" height={16} />
-      <Placeholder width="80%" height={16} />
-      <Placeholder width="65%" height={16} />
+      <TwoColumns
+        aside={
+          <>
+            {' '}
+            <Placeholder width="25%" height={12} />
+            <Placeholder width="60%" height={28} />
+            <Placeholder width="90%" height={16} />
+            <Placeholder width="80%" height={16} />
+            <Placeholder width="65%" height={16} />
+          </>
+        }
+      >
+        <CultureCover variant="wide" />
+      </TwoColumns>
     </SkeletonFrame>
   );
 }

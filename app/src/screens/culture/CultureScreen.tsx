@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { listCachedItems, useCultureItems, useReloadCulture, useReloadCultureOnFocus } from '../../api/culture';
+import { listCachedItems, useCultureItems, useReloadCulture } from '../../api/culture';
 import { CultureGridRow, CultureGridSkeleton } from '../../components/culture/CultureGrid';
 import { CultureOfflineBanner } from '../../components/culture/CultureOfflineBanner';
 import { EmptyCultureList } from '../../components/culture/EmptyCultureList';
@@ -13,11 +13,12 @@ import { IconButton } from '../../components/shared/IconButton';
 import { SearchField } from '../../components/shared/SearchField';
 import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScreen } from '../../components/shared/TabScreen';
+import { TwoColumns } from '../../components/shared/TwoColumns';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { splitIntoRows } from '../../lib/culture';
+import { splitIntoRows } from '../../lib/grid';
 import { loadNextPage } from '../../lib/paging';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
@@ -25,11 +26,12 @@ import { useIsMember } from '../../state/authStore';
 import { useIsOffline } from '../../state/connectionStore';
 
 const SEARCH_DELAY_MS = 300;
+const WIDE_COLUMN_COUNT = 4;
 
 export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>): ReactNode {
   const { t } = useTranslation();
   const isMember = useIsMember();
-  const columnCount = useColumnCount();
+  const columnCount = useColumnCount(WIDE_COLUMN_COUNT);
   const refreshControl = useRefreshControl(useReloadCulture());
   const { queryClient } = useRuntime();
   const isOffline = useIsOffline();
@@ -48,7 +50,6 @@ export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>):
   const items = usesCachedItems
     ? listCachedItems(queryClient).filter(({ kind }) => filter === 'all' || kind === filter)
     : (query.data ?? []);
-  useReloadCultureOnFocus();
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);
@@ -64,18 +65,18 @@ export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>):
     <TabScreen
       refreshControl={refreshControl}
       items={splitIntoRows(items, columnCount)}
-      renderItem={(row) => <CultureGridRow items={row.items} />}
+      renderItem={(row) => <CultureGridRow items={row.items} columnCount={columnCount} />}
       onEndReached={() => void loadNextPage(query)}
       emptyContent={
         <>
-          {query.isPending && <CultureGridSkeleton rowCount={3} />}
+          {query.isPending && <CultureGridSkeleton rowCount={3} columnCount={columnCount} />}
           {query.isLoadingError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
           {query.data && <EmptyCultureList filter={filter} search={search} onShowAll={showAll} />}
         </>
       }
       footer={
         <>
-          {query.isFetchingNextPage && <CultureGridSkeleton rowCount={1} />}
+          {query.isFetchingNextPage && <CultureGridSkeleton rowCount={1} columnCount={columnCount} />}
           {query.isFetchNextPageError && !query.isFetching && (
             <ErrorState error={query.error} onRetry={() => void query.fetchNextPage()} />
           )}
@@ -84,6 +85,7 @@ export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>):
     >
       <TabHeader
         title={t('culture.title')}
+        refreshControl={refreshControl}
         action={
           <>
             <IconButton
@@ -100,10 +102,9 @@ export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>):
       {isSearching ? (
         <SearchField autoFocus label={t('culture.search.label')} value={searchText} onChangeText={setSearchText} />
       ) : (
-        <>
+        <TwoColumns aside={<DailyLiteratureCard />}>
           <TodayLiteratureCard />
-          <DailyLiteratureCard />
-        </>
+        </TwoColumns>
       )}
       <FilterChips selectedFilter={filter} hasBookmarks={hasBookmarks} onSelect={setChosenFilter} />
     </TabScreen>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMarkAllRead, useNotifications, useUnreadCount } from '../../api/notifications';
+import { DailyLiteratureCard } from '../../components/daily-literature/DailyLiteratureCard';
+import { DueRemindersCard } from '../../components/due-reminders/DueRemindersCard';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { Button } from '../../components/shared/Button';
 import { ErrorText } from '../../components/shared/ErrorText';
-import { PagedList } from '../../components/shared/PagedList';
-import { ScreenFooter } from '../../components/shared/ScreenFooter';
-import { ScreenFrame } from '../../components/shared/ScreenFrame';
+import { PagedListScreen } from '../../components/shared/PagedListScreen';
 import { StatusView } from '../../components/shared/StatusView';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOffline } from '../../state/connectionStore';
@@ -20,31 +20,38 @@ export function NotificationsScreen(): ReactNode {
   // The count covers pages that are not loaded, and the list may be newer than the count.
   const hasUnread = useUnreadCount() > 0 || query.data?.some(({ isRead }) => !isRead);
   return (
-    <ScreenFrame title={t('notifications.title')} background="surface">
-      <PagedList
-        query={query}
-        emptyContent={
-          <StatusView
-            icon="notifications"
-            tone="primary"
-            title={t('notifications.empty.title')}
-            message={t('notifications.empty.message')}
-          />
-        }
-        renderItem={(notification) => <NotificationRow notification={notification} />}
-      />
-      {hasUnread && (
-        <ScreenFooter>
-          {markAllRead.error && <ErrorText message={getErrorMessage(markAllRead.error)} align="center" />}
-          <Button
-            label={t('notifications.markAllRead')}
-            variant="tonal"
-            isDisabled={isOffline}
-            isBusy={markAllRead.isPending}
-            onPress={markAllRead.mutate}
-          />
-        </ScreenFooter>
-      )}
-    </ScreenFrame>
+    <PagedListScreen
+      title={t('notifications.title')}
+      query={query}
+      emptyContent={
+        <StatusView
+          icon="notifications"
+          tone="primary"
+          title={t('notifications.empty.title')}
+          message={t('notifications.empty.message')}
+        />
+      }
+      renderItem={(notification) => <NotificationRow notification={notification} />}
+      wideAside={
+        <>
+          <DueRemindersCard />
+          <DailyLiteratureCard />
+        </>
+      }
+      footer={
+        hasUnread && (
+          <>
+            {markAllRead.error && <ErrorText message={getErrorMessage(markAllRead.error)} align="center" />}
+            <Button
+              label={t('notifications.markAllRead')}
+              variant="tonal"
+              isDisabled={isOffline}
+              isBusy={markAllRead.isPending}
+              onPress={markAllRead.mutate}
+            />
+          </>
+        )
+      }
+    />
   );
 }

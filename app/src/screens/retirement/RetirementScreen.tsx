@@ -28,7 +28,7 @@ export function RetirementScreen({ navigation }: RootScreenProps<'Retirement'>):
     );
   }
   return (
-    <Screen title={t('retirement.title')} refreshControl={refreshControl}>
+    <Screen title={t('retirement.title')} wideLayout="page" refreshControl={refreshControl}>
       <QueryView query={query} skeleton={<Skeleton hasHeaderCard rowCounts={[3, 3]} />}>
         {(overview) => (
           <>

@@ -45,7 +45,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
     setPressedDate(null);
   }
 
-  const header = (
+  const summary = (
     <>
       {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
       {query.data?.areContractsIncluded === false && (
@@ -64,23 +64,26 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
         onSelectDate={setPressedDate}
       />
       <DueRemindersCard />
-      <ScheduleHeading
-        month={month}
-        totalKrw={occurrences.length > 0 ? query.data?.totalKrw : undefined}
-        selectedDate={selectedDate}
-        onClearDate={() => setPressedDate(null)}
-      />
     </>
   );
 
   return (
     <ScreenFrame
       title={t('schedule.title')}
+      refreshControl={refreshControl}
       headerIcons={<IconButton icon="add" label={t('schedule.add')} onPress={openEmptySheet} />}
     >
       <OccurrenceList
         occurrences={selectedDate ? occurrences.filter(({ date }) => date === selectedDate) : occurrences}
-        header={header}
+        summary={summary}
+        heading={
+          <ScheduleHeading
+            month={month}
+            totalKrw={occurrences.length > 0 ? query.data?.totalKrw : undefined}
+            selectedDate={selectedDate}
+            onClearDate={() => setPressedDate(null)}
+          />
+        }
         placeholder={
           <QueryView query={query} skeleton={<Skeleton rowCounts={[3]} />}>
             {() => (

@@ -12,6 +12,7 @@ import { ListRow } from '../../components/shared/ListRow';
 import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
 import { Skeleton } from '../../components/shared/Skeleton';
+import { TwoColumns } from '../../components/shared/TwoColumns';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getSeoulDate } from '../../lib/dates';
 
@@ -21,17 +22,16 @@ export function DevicesScreen(): ReactNode {
   const removeDevice = useRemoveDevice();
   const [deviceToRemove, setDeviceToRemove] = useState<Device | null>(null);
   return (
-    <Screen title={t('security.devices.title')}>
+    <Screen title={t('security.devices.title')} wideLayout="page">
       <QueryView query={query} skeleton={<Skeleton rowCounts={[2]} />}>
         {({ items }) => (
-          <>
+          <TwoColumns widthRatio={1.5} aside={<Banner message={t('security.devices.notice')} />}>
             <Card>
               {items.map((device) => (
                 <DeviceRow key={device.id} device={device} onSignOut={() => setDeviceToRemove(device)} />
               ))}
             </Card>
-            <Banner message={t('security.devices.notice')} />
-          </>
+          </TwoColumns>
         )}
       </QueryView>
       {deviceToRemove && (

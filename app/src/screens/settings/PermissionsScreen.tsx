@@ -28,6 +28,7 @@ export function PermissionsScreen(): ReactNode {
   return (
     <Screen
       title={t('permissions.title')}
+      aside={<Banner message={hasSystemSettings ? t('permissions.notice') : t('permissions.noneApply')} />}
       footer={
         hasSystemSettings && <Button label={t('permissions.openSettings')} variant="tonal" onPress={openSettings} />
       }
@@ -53,7 +54,6 @@ export function PermissionsScreen(): ReactNode {
           trailing={<Badge label={t('permissions.statuses.notApplicable')} tone={STATUS_TONES.notApplicable} />}
         />
       </Card>
-      <Banner message={hasSystemSettings ? t('permissions.notice') : t('permissions.noneApply')} />
     </Screen>
   );
 }

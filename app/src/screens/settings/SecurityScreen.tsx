@@ -16,7 +16,42 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>): Rea
   const { t } = useTranslation();
   const methodsQuery = useAuthMethods();
   return (
-    <Screen title={t('security.title')}>
+    <Screen
+      title={t('security.title')}
+      aside={
+        <>
+          <GroupTitle title={t('security.sections.securityDevices')} />
+          <SecurityDevicesCard />
+          <GroupTitle title={t('security.sections.privacy')} />
+          <Card>
+            <SettingsRow
+              icon="phone-portrait"
+              tone="neutral"
+              title={t('security.devices.title')}
+              onPress={() => navigation.navigate('Devices')}
+            />
+            <SettingsRow
+              icon="time"
+              tone="neutral"
+              title={t('security.history.title')}
+              onPress={() => navigation.navigate('LoginHistory')}
+            />
+            <SettingsRow
+              icon="options"
+              tone="neutral"
+              title={t('permissions.title')}
+              onPress={() => navigation.navigate('Permissions')}
+            />
+            <SettingsRow
+              icon="trash"
+              tone="error"
+              title={t('deletion.title')}
+              onPress={() => navigation.navigate('DataDeletion')}
+            />
+          </Card>
+        </>
+      }
+    >
       <Card>
         <FreezeRow />
       </Card>
@@ -24,35 +59,6 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>): Rea
       <QueryView query={methodsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
         {(methods) => <SignInMethodsCard {...methods} />}
       </QueryView>
-      <GroupTitle title={t('security.sections.securityDevices')} />
-      <SecurityDevicesCard />
-      <GroupTitle title={t('security.sections.privacy')} />
-      <Card>
-        <SettingsRow
-          icon="phone-portrait"
-          tone="neutral"
-          title={t('security.devices.title')}
-          onPress={() => navigation.navigate('Devices')}
-        />
-        <SettingsRow
-          icon="time"
-          tone="neutral"
-          title={t('security.history.title')}
-          onPress={() => navigation.navigate('LoginHistory')}
-        />
-        <SettingsRow
-          icon="options"
-          tone="neutral"
-          title={t('permissions.title')}
-          onPress={() => navigation.navigate('Permissions')}
-        />
-        <SettingsRow
-          icon="trash"
-          tone="error"
-          title={t('deletion.title')}
-          onPress={() => navigation.navigate('DataDeletion')}
-        />
-      </Card>
     </Screen>
   );
 }

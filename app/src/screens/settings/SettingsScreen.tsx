@@ -20,7 +20,42 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   const { appVersion } = useRuntime().services.deviceInfo;
   const isMember = useIsMember();
   return (
-    <Screen title={t('settings.title')}>
+    <Screen
+      title={t('settings.title')}
+      aside={
+        <>
+          {!isMember && (
+            <>
+              <GroupTitle title={t('security.sections.privacy')} />
+              <Card>
+                <SettingsRow
+                  icon="options"
+                  tone="neutral"
+                  title={t('permissions.title')}
+                  onPress={() => navigation.navigate('Permissions')}
+                />
+              </Card>
+            </>
+          )}
+          <GroupTitle title={t('settings.sections.terms')} />
+          <Card>
+            {TERMS_DOCUMENTS.map((document) => (
+              <SettingsRow
+                key={document}
+                icon="document-text"
+                tone="neutral"
+                title={t(`terms.${document}.title`)}
+                onPress={() => navigation.navigate('Terms', { document })}
+              />
+            ))}
+          </Card>
+          {isMember && <SignOutButton />}
+          <AppText variant="caption" color="caption" align="center">
+            {t('settings.version', { version: appVersion })}
+          </AppText>
+        </>
+      }
+    >
       {isMember && (
         <>
           <GroupTitle title={t('settings.sections.account')} />
@@ -47,35 +82,6 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       <DailyLiteratureCard />
       <GroupTitle title={t('settings.sections.display')} />
       <DisplaySettings />
-      {!isMember && (
-        <>
-          <GroupTitle title={t('security.sections.privacy')} />
-          <Card>
-            <SettingsRow
-              icon="options"
-              tone="neutral"
-              title={t('permissions.title')}
-              onPress={() => navigation.navigate('Permissions')}
-            />
-          </Card>
-        </>
-      )}
-      <GroupTitle title={t('settings.sections.terms')} />
-      <Card>
-        {TERMS_DOCUMENTS.map((document) => (
-          <SettingsRow
-            key={document}
-            icon="document-text"
-            tone="neutral"
-            title={t(`terms.${document}.title`)}
-            onPress={() => navigation.navigate('Terms', { document })}
-          />
-        ))}
-      </Card>
-      {isMember && <SignOutButton />}
-      <AppText variant="caption" color="caption" align="center">
-        {t('settings.version', { version: appVersion })}
-      </AppText>
     </Screen>
   );
 }

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { spacing } from '../../theme/tokens';
+
+interface TwoColumnsProps {
+  /** The second column. */
+  aside: ReactNode;
+  /** The width of the first column relative to the second. */
+  widthRatio?: number;
+  children: ReactNode;
+}
+
+/** Side by side in the wide layout, otherwise stacked. Only styles differ, so a resize keeps the state of both. */
+export function TwoColumns({ aside, widthRatio = 1, children }: TwoColumnsProps): ReactNode {
+  const isWide = useIsWideLayout();
+  return (
+    <View style={isWide ? styles.row : styles.stack}>
+      <View style={[styles.stack, isWide && { flex: widthRatio }]}>{children}</View>
+      <View style={[styles.stack, isWide && styles.aside]}>{aside}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xxl },
+  stack: { gap: spacing.md },
+  aside: { flex: 1 },
+});
