@@ -7,7 +7,6 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ReactNode, useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDeletionPolling } from '../api/deletionRequests';
 import { IdleDialogs } from '../components/auth/IdleDialogs';
@@ -22,15 +21,16 @@ import { useTheme } from '../theme/ThemeContext';
 import { linking } from './linking';
 import { Sidebar } from './Sidebar';
 import { StackNavigator } from './StackNavigator';
+import { usePageTitle } from './usePageTitle';
 
 export function AppNavigation(): ReactNode {
-  const { t } = useTranslation();
   const { scheme, colors } = useTheme();
   const { hasSessionExpired, isAccountClosed } = useAuthState();
   const { crashReporter, notifications } = useRuntime().services;
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const isWide = useIsWideLayout();
+  usePageTitle(navigationRef);
   useConnectionRecovery();
   useDeletionPolling();
   useDailyLiteratureRefill();
@@ -83,7 +83,7 @@ export function AppNavigation(): ReactNode {
       onReady={handleReady}
       onStateChange={recordScreen}
       linking={linking}
-      documentTitle={{ formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · ') }}
+      documentTitle={{ enabled: false }}
     >
       <View style={styles.window}>
         {isWide && <Sidebar navigationRef={navigationRef} />}

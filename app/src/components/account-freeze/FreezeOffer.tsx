@@ -15,6 +15,7 @@ export function FreezeOffer(): ReactNode {
   return (
     <Screen
       title={t('accountFreeze.title')}
+      aside={<FreezeDetails />}
       footer={
         <Button label={t('accountFreeze.offer.action')} icon="lock-closed" onPress={() => setIsConfirming(true)} />
       }
@@ -24,7 +25,6 @@ export function FreezeOffer(): ReactNode {
         title={t('accountFreeze.offer.title')}
         message={t('accountFreeze.offer.message')}
       />
-      <FreezeDetails />
       {isConfirming && (
         <ConfirmActionDialog
           title={t('accountFreeze.confirm.title')}

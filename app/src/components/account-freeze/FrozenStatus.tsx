@@ -22,6 +22,7 @@ export function FrozenStatus({ frozenAt }: { frozenAt: string }): ReactNode {
   return (
     <Screen
       title={t('accountFreeze.title')}
+      aside={<FreezeDetails />}
       footer={
         <Button
           label={t('accountFreeze.lift.action')}
@@ -39,7 +40,6 @@ export function FrozenStatus({ frozenAt }: { frozenAt: string }): ReactNode {
         message={t('accountFreeze.frozen.message')}
       />
       {holdEndsAt ? <LiftHoldBanner holdEndsAt={holdEndsAt} onEnded={refetch} /> : null}
-      <FreezeDetails />
     </Screen>
   );
 }

@@ -1,17 +1,15 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { AssetOverview } from '../../api/types';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { ChartSlice } from '../../lib/assets';
 import { OfflineBanner } from '../connection/OfflineBanner';
 import { ConnectionsCard } from '../connections/ConnectionsCard';
-import { Card } from '../shared/Card';
-import { StatusView } from '../shared/StatusView';
 import { AssetActions } from './AssetActions';
 import { CategoryChartCard } from './CategoryChartCard';
 import { HistoryCard } from './HistoryCard';
 import { MissingContractsBanner } from './MissingContractsBanner';
 import { NetWorthCard } from './NetWorthCard';
+import { NoAssets } from './NoAssets';
 import { PlanningCard } from './PlanningCard';
 
 interface AssetHubSummaryProps {
@@ -30,7 +28,6 @@ export function AssetHubSummary({
   onSelectSlice,
   onAddAsset,
 }: AssetHubSummaryProps): ReactNode {
-  const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const { items, connections, monthHistory, areContractsIncluded } = overview;
   return (
@@ -46,16 +43,8 @@ export function AssetHubSummary({
           onSelect={onSelectSlice}
         />
       )}
-      {areContractsIncluded && items.length === 0 && connections.length === 0 && (
-        <Card>
-          <StatusView
-            icon="pie-chart"
-            tone="primary"
-            title={t('assets.empty.title')}
-            message={t('assets.empty.message')}
-          />
-        </Card>
-      )}
+      {/* In the wide layout it fills the list's column instead. */}
+      {!isWide && areContractsIncluded && items.length === 0 && connections.length === 0 && <NoAssets />}
       {(isWide || !selectedSlice) && (
         <>
           <AssetActions onAddAsset={onAddAsset} />

@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use, useCallback, useEffect, useState } 
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { motion, radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -46,9 +47,10 @@ function Toast({ message }: { message: string }): ReactNode {
   const { fontScale } = useWindowDimensions();
   // Clears the tab bar, and a footer button that large text has made taller.
   const bottom = insets.bottom + Math.max(sizes.tabBar, sizes.button * fontScale) + spacing.xxl;
+  const marginLeft = useIsWideLayout() ? sizes.sidebarWidth : 0;
   useAnnouncement(message);
   return (
-    <View role="status" style={[styles.container, { bottom }]}>
+    <View role="status" style={[styles.container, { bottom, marginLeft }]}>
       <EnterTransition durationMs={motion.menuMs} offsetY={spacing.lg} style={styles.toast}>
         <AppText variant="secondary" weight="semibold" color="surface" align="center">
           {message}

@@ -9,6 +9,7 @@ import { AssetFormSheet } from '../../components/assets/AssetFormSheet';
 import { AssetHubSummary } from '../../components/assets/AssetHubSummary';
 import { AssetRow } from '../../components/assets/AssetRow';
 import { CategoryHeading } from '../../components/assets/CategoryHeading';
+import { NoAssets } from '../../components/assets/NoAssets';
 import { SignInPrompt } from '../../components/auth/SignInPrompt';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { ErrorState } from '../../components/shared/ErrorState';
@@ -16,6 +17,7 @@ import { Skeleton } from '../../components/shared/Skeleton';
 import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScreen } from '../../components/shared/TabScreen';
 import { useAddAction } from '../../hooks/useAddAction';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { type AssetListItem, type ChartSlice, listAssetItems, listChartSlices } from '../../lib/assets';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -44,6 +46,7 @@ function AssetHub({ route, navigation }: TabScreenProps<'Assets'>): ReactNode {
   );
   const [selectedSliceId, setSelectedSliceId] = useState<ChartSlice['id'] | null>(null);
   const [formTarget, setFormTarget] = useState<Asset | 'new' | null>(null);
+  const isWide = useIsWideLayout();
   const slices = listChartSlices(overview?.categories ?? []);
   const selectedSlice = slices.find(({ id }) => id === selectedSliceId);
 
@@ -94,7 +97,9 @@ function AssetHub({ route, navigation }: TabScreenProps<'Assets'>): ReactNode {
         items={overview && listAssetItems(overview, selectedSlice)}
         renderItem={renderItem}
         itemGap={0}
-        emptyContent={!overview && error && <ErrorState error={error} onRetry={() => void refetch()} />}
+        emptyContent={
+          overview ? isWide && <NoAssets /> : error && <ErrorState error={error} onRetry={() => void refetch()} />
+        }
       >
         <TabHeader title={t('assets.title')} action={<NotificationBell />} refreshControl={refreshControl} />
         {!overview && !error && <Skeleton hasHeaderCard rowCounts={[3, 2]} />}

@@ -24,6 +24,7 @@ export function SecurityDeviceScreen({ route, navigation }: RootScreenProps<'Sec
   return (
     <Screen
       title={t(`securityDevices.kinds.${kind}`)}
+      aside={<Banner message={t(`securityDevices.explanations.${kind}`)} />}
       footer={
         <Button
           label={securityDevice ? t('securityDevices.replace') : t('securityDevices.register')}
@@ -35,7 +36,6 @@ export function SecurityDeviceScreen({ route, navigation }: RootScreenProps<'Sec
       <QueryView query={query} skeleton={<Skeleton hasHeaderCard rowCounts={[1]} />}>
         {() => securityDevice && <SecurityDeviceDetails {...securityDevice} />}
       </QueryView>
-      <Banner message={t(`securityDevices.explanations.${kind}`)} />
     </Screen>
   );
 }
