@@ -13,6 +13,7 @@ import {
   postDocument,
   submitDocument,
 } from './support/claims.js';
+import { createExpandingPdf } from './support/pathological-files.js';
 import { database, sendInParallel } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
@@ -76,6 +77,13 @@ describe('document uploads', () => {
       'a PDF with a password',
       'PDF_PASSWORD_PROTECTED',
       () => createPdf((pdf) => pdf.encrypt({ userPassword: '850301' })),
+    ],
+    ['a PDF that expands to 2 GiB', 'FILE_DAMAGED', () => createExpandingPdf('objects')],
+    ['an image 20,001 pixels wide', 'IMAGE_TOO_LARGE', () => createImage(20_001, 1).png().toBuffer()],
+    [
+      'a progressive JPEG of 17 megapixels',
+      'IMAGE_TOO_LARGE',
+      () => createImage(4200, 4200).jpeg({ progressive: true }).toBuffer(),
     ],
     ['a WebP image', 'IMAGE_FORMAT_UNSUPPORTED', () => createImage().webp().toBuffer()],
   ])('refuses %s with %s and keeps the other documents', async (_name, code, createContent) => {

@@ -20,6 +20,7 @@ import {
   database,
   injectFault,
   retryFailedJobs,
+  lockJobs,
   runDueJobs,
   runJob,
   sendInParallel,
@@ -115,6 +116,7 @@ describe('linking', () => {
     const member = await createMember();
     await postConsent(member);
     await database.update(Connection, { userId: member.userId }, { syncStartedAt: new Date() });
+    await lockJobs();
     advanceClock(120);
 
     await runJob(RECONCILE_CONNECTIONS_JOB);
@@ -127,6 +129,7 @@ describe('linking', () => {
     const member = await createMember();
     await postConsent(member);
     await database.update(Connection, { userId: member.userId }, { syncStartedAt: new Date() });
+    await lockJobs();
     advanceClock(60);
 
     await runJob(RECONCILE_CONNECTIONS_JOB);

@@ -1,36 +1,17 @@
-import { sign } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { issueCertificate } from '../dev/fake-server/pki/authority.js';
 import { BANK, postConsent } from './support/assets.js';
+import { addCertificate, createProof, registerCertificate } from './support/certificates.js';
 import {
   createDevice,
   createMember,
   listFailedSignInMethods,
-  PIN,
   requestSignInChallenge,
   WRONG_PIN,
 } from './support/members.js';
-import { advanceClock, api, fakeState } from './support/stack.js';
+import { advanceClock, api } from './support/stack.js';
 
 async function createHolder(overrides = {}) {
-  const member = await createMember();
-  return {
-    ...member,
-    ...(await issueCertificate(fakeState.authority, { holderName: member.person.name, status: 'valid', ...overrides })),
-  };
-}
-
-function createProof({ certificate, privateKeyPem }, challenge: string) {
-  return {
-    certificate,
-    challenge,
-    signature: sign('sha256', Buffer.from(challenge), privateKeyPem).toString('base64'),
-  };
-}
-
-async function registerCertificate(holder, pin = PIN) {
-  const { body } = await holder.post('/certificates/challenges');
-  return holder.post('/certificates', { ...createProof(holder, body.challenge), pin });
+  return addCertificate(await createMember(), overrides);
 }
 
 function postProof(proof, deviceToken?: string) {

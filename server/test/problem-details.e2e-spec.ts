@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createMember, createPerson, postVerified } from './support/members.js';
-import { api } from './support/stack.js';
+import { api, database, dropBlockedConnection } from './support/stack.js';
 
 describe('an error response', () => {
   it('is an RFC 9457 problem', async () => {
@@ -13,6 +13,17 @@ describe('an error response', () => {
       code: 'NOT_FOUND',
       detail: 'Cannot GET /api/unknown',
     });
+  });
+
+  it('reports a dropped database connection as 503', async () => {
+    const member = await createMember();
+
+    const [{ body }] = await database.transaction(async (manager) => {
+      await manager.query('LOCK TABLE notifications');
+      return Promise.all([member.get('/notifications'), dropBlockedConnection()]);
+    });
+
+    expect(body).toMatchObject({ status: 503, code: 'DATABASE_UNAVAILABLE' });
   });
 
   it('reports malformed JSON', async () => {

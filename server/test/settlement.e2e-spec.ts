@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { enqueueJob } from '../src/jobs/enqueue-job.js';
 import { RECONCILE_TRANSACTIONS_JOB } from '../src/payments/settlement.jobs.js';
 import { createBorrower, getTransaction, postPayment } from './support/payments.js';
-import { advanceClock, database, injectFault, runDueJobs } from './support/stack.js';
+import { advanceClock, database, injectFault, lockJobs, runDueJobs } from './support/stack.js';
 
 async function createPendingRepayment(faultMode) {
   const borrower = await createBorrower();
@@ -66,9 +66,7 @@ describe('a pending transaction', () => {
 
   it('is settled by reconciliation when a crashed worker holds its recheck', async () => {
     const { borrower, transaction } = await createPendingRepayment('lost_response');
-    await database.query("UPDATE graphile_worker._private_jobs SET locked_at = $1, locked_by = 'crashed'", [
-      new Date(),
-    ]);
+    await lockJobs();
     await enqueueJob(database, RECONCILE_TRANSACTIONS_JOB, { payload: {}, key: 'cron', delaySeconds: 60 });
 
     await runJobsAfter(60);

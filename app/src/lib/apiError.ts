@@ -38,5 +38,5 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is Ap
 
 /** Whether the request's outcome is unknown, so that sending it again unchanged can help. */
 export function isRetryableError(error: unknown): boolean {
-  return hasErrorCode(error, 'NETWORK_ERROR', 'TIMEOUT', 'INTERNAL_ERROR');
+  return hasErrorCode(error, 'NETWORK_ERROR', 'TIMEOUT', 'INTERNAL_ERROR', 'DATABASE_UNAVAILABLE');
 }

@@ -28,7 +28,6 @@ export function createFakeServer(state: FakeState): FakeServer {
   const faults: Fault[] = [];
 
   server.register((control) => addControlRoutes(control, state, faults));
-  addPkiRoutes(server, state.authority);
   server.register((systems, _options, done) => {
     systems.addHook('onRequest', async (request, reply) => {
       if (request.headers.authorization !== `Bearer ${FAKE_API_KEY}`) {
@@ -46,9 +45,10 @@ export function createFakeServer(state: FakeState): FakeServer {
     addCertificateProviderRoutes(systems, state);
     done();
   });
-  // These two carry their credentials in a query, a form or a member's token.
+  // These are public, or carry their credentials in a query, a form or a member's token.
   server.register((systems, _options, done) => {
     addFaultHooks(systems, faults);
+    addPkiRoutes(systems, state.authority);
     addExchangeRateRoutes(systems, state);
     addMyDataOauthRoutes(systems, state);
     addMyDataHoldingRoutes(systems, state);

@@ -15,7 +15,10 @@ export const faultSchema = z.object({
   ci: z.string().optional(),
 });
 
-export type Fault = z.output<typeof faultSchema>;
+export interface Fault extends z.output<typeof faultSchema> {
+  /** Decides for each matching request whether the fault applies. */
+  shouldApply?: () => boolean;
+}
 
 export function addFaultHooks(server: FastifyInstance, faults: Fault[]): void {
   server.addHook('onRequest', async (request, reply) => {
@@ -40,7 +43,8 @@ function consumeFault(faults: Fault[], request: FastifyRequest, mode: Fault['mod
       candidate.mode === mode &&
       candidate.remainingCount > 0 &&
       `${request.method} ${request.url}`.startsWith(candidate.route) &&
-      (!candidate.ci || candidate.ci === request.headers['x-customer-ci']),
+      (!candidate.ci || candidate.ci === request.headers['x-customer-ci']) &&
+      (candidate.shouldApply?.() ?? true),
   );
   if (fault) {
     fault.remainingCount -= 1;

@@ -12,6 +12,7 @@ import { addTestControlRoutes } from './test-control.routes.js';
 
 export interface TestStack {
   app: NestFastifyApplication;
+  environment: Environment;
   fakeServer: FakeServer;
   serverUrl: string;
   fakeServerUrl: string;
@@ -28,12 +29,12 @@ export async function startTestStack(settings: Environment = {}): Promise<TestSt
   addReviewControlRoutes(fakeServer, () => app);
   const fakeServerUrl = await fakeServer.server.listen({ host: '127.0.0.1', port: 0 });
 
-  const config = parseConfig({
+  const environment = {
     ...createDevEnvironment(databaseUrl, fakeServerUrl, fakeServer.state.authority.certificatePem),
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     ...settings,
-  });
-  const app = await createApp(config);
+  };
+  const app = await createApp(parseConfig(environment));
   await app.listen(0, '127.0.0.1');
 
   async function stopStack(): Promise<void> {
@@ -41,5 +42,5 @@ export async function startTestStack(settings: Environment = {}): Promise<TestSt
     await fakeServer.server.close();
     await dropDatabase(databaseUrl);
   }
-  return { app, fakeServer, serverUrl: await app.getUrl(), fakeServerUrl, stopStack };
+  return { app, environment, fakeServer, serverUrl: await app.getUrl(), fakeServerUrl, stopStack };
 }

@@ -4,7 +4,7 @@ import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { FileQueryDto } from '../files/dto/file.dto.js';
-import { ApiFileBody, ApiFileResponse, createFileResponse, readUpload } from '../files/file-http.js';
+import { ApiFileBody, ApiFileResponse, createFileResponse, processUpload } from '../files/file-http.js';
 import { FilesService } from '../files/files.service.js';
 import { ClaimDocumentsService } from './claim-documents.service.js';
 import { ClaimDocumentDto, DocumentParamsDto, DocumentUploadDto, mapToClaimDocumentDto } from './dto/claim.dto.js';
@@ -26,7 +26,7 @@ export class ClaimDocumentsController {
     @Req() request: FastifyRequest,
   ): Promise<ClaimDocumentDto> {
     return mapToClaimDocumentDto(
-      await this.documentsService.addDocument({ id, userId }, upload, await readUpload(request)),
+      await processUpload(request, (bytes) => this.documentsService.addDocument({ id, userId }, upload, bytes)),
     );
   }
 

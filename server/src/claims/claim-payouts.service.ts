@@ -17,6 +17,7 @@ import { ClaimsService } from './claims.service.js';
 
 const PAY_CLAIM_JOB: JobDefinition<{ userId: string; transactionId: string }> = {
   name: 'pay_claim',
+  gateway: 'core_system',
   payloadSchema: z.object({ userId: z.uuid(), transactionId: z.uuid() }),
 };
 

@@ -59,15 +59,17 @@ export class ConnectionSyncService implements OnModuleInit {
       { ...sync, syncStartedAt: IsNull() },
       { syncStartedAt: new Date() },
     );
-    if (!affected) {
-      return;
-    }
     const connection = await this.connections
       .createQueryBuilder('connection')
       .addSelect(['connection.encryptedTokens', 'connection.encryptedResponses'])
       .where(sync)
       .getOne();
     if (!connection) {
+      return;
+    }
+    if (!affected) {
+      // An earlier run started this attempt and stored no result, as happens when its process crashes.
+      await this.failAttempt(connection);
       return;
     }
     if (!canSync(connection)) {

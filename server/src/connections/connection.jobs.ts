@@ -13,11 +13,13 @@ export interface PendingSync {
 
 export const SYNC_CONNECTION_JOB: JobDefinition<PendingSync> = {
   name: 'sync_connection',
+  gateway: 'my_data',
   payloadSchema: z.object({ id: z.uuid(), syncId: z.uuid() }),
 };
 
 export const REVOKE_TOKENS_JOB: JobDefinition<{ institutionCode: string; encryptedTokens: string }> = {
   name: 'revoke_mydata_tokens',
+  gateway: 'my_data',
   payloadSchema: z.object({ institutionCode: z.string(), encryptedTokens: z.string() }),
 };
 

@@ -13,6 +13,7 @@ import { UsersService } from '../users/users.service.js';
 
 const SYNC_CONTRACTS_JOB: JobDefinition<{ userId: string }> = {
   name: 'sync_contracts',
+  gateway: 'core_system',
   payloadSchema: z.object({ userId: z.uuid() }),
 };
 

@@ -15,7 +15,7 @@ import type { FastifyRequest } from 'fastify';
 import { ZodResponse } from 'nestjs-zod';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { FileQueryDto } from '../files/dto/file.dto.js';
-import { ApiFileBody, ApiFileResponse, createFileResponse, readUpload } from '../files/file-http.js';
+import { ApiFileBody, ApiFileResponse, createFileResponse, processUpload } from '../files/file-http.js';
 import { StaffAccount } from '../staff/staff-account.entity.js';
 import { CurrentStaff, StaffOnly } from '../staff/staff.guard.js';
 import { decodeCoverImage } from './cover-image.js';
@@ -73,7 +73,7 @@ export class CultureEditingController {
     @Query() query: ImportQueryDto,
     @Req() request: FastifyRequest,
   ): Promise<ImportResultDto> {
-    return this.importService.importFile(editor, await readUpload(request), query);
+    return processUpload(request, (bytes) => this.importService.importFile(editor, bytes, query));
   }
 
   @Post()
@@ -108,7 +108,7 @@ export class CultureEditingController {
   @ApiFileBody()
   @ZodResponse({ status: 200, type: EditedItemDto })
   async saveImage(@Param() { id }: IdParamsDto, @Req() request: FastifyRequest): Promise<EditedItemDto> {
-    const image = await decodeCoverImage(await readUpload(request));
+    const image = await processUpload(request, decodeCoverImage);
     return mapToEditedItemDto(await this.editingService.replaceImage(id, image));
   }
 

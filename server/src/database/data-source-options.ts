@@ -20,6 +20,7 @@ import { DeletionRequest } from '../deletion-requests/deletion-request.entity.js
 import { ExchangeRate } from '../exchange-rates/exchange-rate.entity.js';
 import { StoredFile } from '../files/stored-file.entity.js';
 import { IrpApplication } from '../irp/irp-application.entity.js';
+import { WorkerHeartbeat } from '../jobs/worker-heartbeat.entity.js';
 import { NetWorthSnapshot } from '../net-worth/net-worth-snapshot.entity.js';
 import { Notification } from '../notifications/notification.entity.js';
 import { AccountVerification } from '../payment-accounts/account-verification.entity.js';
@@ -99,6 +100,7 @@ export function createDataSourceOptions(databaseUrl: string): DataSourceOptions 
       Transaction,
       User,
       VerificationCode,
+      WorkerHeartbeat,
     ],
   };
 }

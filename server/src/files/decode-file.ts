@@ -6,7 +6,8 @@ import type { DecodedFile } from './stored-file.entity.js';
 
 // sharp shares libuv's 4 threads with the PIN hash, so more parallel decoding would stall sign-ins.
 const limitImageDecoding = pLimit(2);
-const limitPdfDecoding = pLimit(2);
+// The PDF process runs one task at a time.
+const limitPdfDecoding = pLimit(1);
 
 /** Decides the type from the content, removes the metadata and creates a thumbnail. */
 export async function decodeFile(bytes: Buffer): Promise<DecodedFile> {

@@ -3,6 +3,10 @@ import { DomainError } from '../common/errors/domain-error.js';
 import type { DecodedFile } from './stored-file.entity.js';
 
 const MAX_INPUT_PIXEL_COUNT = 65_000_000;
+/** The decoder holds a progressive or interlaced image in memory as a whole, at up to 2 bytes a sample. */
+const MAX_PROGRESSIVE_SAMPLE_COUNT = 50_000_000;
+/** It holds some hundred rows of any other. */
+const MAX_ROW_PIXEL_COUNT = 20_000;
 /** A limit on the long edge would make a scrolling screenshot unreadable. */
 const MAX_STORED_PIXEL_COUNT = 16_000_000;
 const THUMBNAIL_EDGE_PX = 320;
@@ -22,10 +26,8 @@ export function readImageMetadata(bytes: Buffer): Promise<Metadata | null> {
 }
 
 /** Turns the image upright, strips its metadata and limits its size. */
-export async function decodeImage(
-  bytes: Buffer,
-  { format, compression, space, autoOrient }: Metadata,
-): Promise<DecodedImage> {
+export async function decodeImage(bytes: Buffer, metadata: Metadata): Promise<DecodedImage> {
+  const { format, compression, space, autoOrient } = metadata;
   const { width, height } = autoOrient;
   if (format !== 'jpeg' && format !== 'png') {
     const fileFormat = compression === 'hevc' ? 'HEIC' : format.toUpperCase();
@@ -33,9 +35,7 @@ export async function decodeImage(
       fileFormat,
     });
   }
-  if (width * height > MAX_INPUT_PIXEL_COUNT) {
-    throw new DomainError('IMAGE_TOO_LARGE', `${width} × ${height} exceeds ${MAX_INPUT_PIXEL_COUNT} pixels`);
-  }
+  assertDecodableSize(metadata);
 
   const scale = Math.min(1, Math.sqrt(MAX_STORED_PIXEL_COUNT / (width * height)));
   try {
@@ -47,6 +47,16 @@ export async function decodeImage(
     return { mime: `image/${format}`, content, thumbnail: await createThumbnail(sharp(content)) };
   } catch {
     throw new DomainError('FILE_DAMAGED', `The ${format} image cannot be decoded`);
+  }
+}
+
+function assertDecodableSize({ width, height, channels, isProgressive }: Metadata): void {
+  const maxPixelCount = isProgressive ? Math.floor(MAX_PROGRESSIVE_SAMPLE_COUNT / channels) : MAX_INPUT_PIXEL_COUNT;
+  if (width * height > maxPixelCount || width > MAX_ROW_PIXEL_COUNT) {
+    throw new DomainError(
+      'IMAGE_TOO_LARGE',
+      `${width} × ${height} exceeds ${maxPixelCount} pixels or a width of ${MAX_ROW_PIXEL_COUNT}`,
+    );
   }
 }
 

@@ -1,30 +1,61 @@
+import type { IncomingMessage } from 'node:http';
 import { applyDecorators, StreamableFile } from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import getRawBody from 'raw-body';
+import pLimit from 'p-limit';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { FileContent } from './files.service.js';
+import { UploadSpool } from './upload-spool.js';
 
 const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
 const MAX_UPLOAD_SIZE_BYTES = 10_485_760;
 const BINARY_SCHEMA = { type: 'string', format: 'binary' };
+
+const limitProcessing = pLimit(3);
 
 /** Leaves an upload unread, so that no memory is spent on it before its sender is authenticated. */
 export function registerUploadParser(fastify: FastifyInstance): void {
   fastify.addContentTypeParser(UPLOAD_CONTENT_TYPE, (_request, _payload, done) => done(null));
 }
 
-export async function readUpload({ headers, raw }: FastifyRequest): Promise<Buffer> {
+/**
+ * Calls `handleContent` with the request's body. An upload waits for its turn on disk, so memory does not grow with the
+ * number of uploads, and a slow sender holds up nobody.
+ */
+export async function processUpload<Result>(
+  { headers, raw }: FastifyRequest,
+  handleContent: (bytes: Buffer) => Promise<Result>,
+): Promise<Result> {
   if (!headers['content-type']?.startsWith(UPLOAD_CONTENT_TYPE)) {
     throw new DomainError('INVALID_REQUEST', `Content-Type must be ${UPLOAD_CONTENT_TYPE}`);
   }
+  assertUploadSize(Number(headers['content-length'] ?? 0));
+
+  const spool = await UploadSpool.create();
   try {
-    return await getRawBody(raw, { length: headers['content-length'], limit: MAX_UPLOAD_SIZE_BYTES });
-  } catch (error) {
-    throw error instanceof Error && error.name === 'PayloadTooLargeError'
-      ? new DomainError('FILE_TOO_LARGE', `The file exceeds ${MAX_UPLOAD_SIZE_BYTES} bytes`)
-      : new DomainError('INVALID_REQUEST', 'The upload ended before its Content-Length');
+    for await (const chunk of readChunks(raw)) {
+      assertUploadSize(spool.sizeBytes + chunk.length);
+      await spool.appendChunk(chunk);
+    }
+    return await limitProcessing(async () => handleContent(await spool.readContent()));
+  } finally {
+    await spool.close();
+  }
+}
+
+async function* readChunks(request: IncomingMessage): AsyncGenerator<Buffer> {
+  try {
+    // Destroying the request would close the connection before the refusal is sent.
+    yield* request.iterator({ destroyOnReturn: false });
+  } catch {
+    throw new DomainError('INVALID_REQUEST', 'The upload ended before its Content-Length');
+  }
+}
+
+function assertUploadSize(sizeBytes: number): void {
+  if (sizeBytes > MAX_UPLOAD_SIZE_BYTES) {
+    throw new DomainError('FILE_TOO_LARGE', `The file exceeds ${MAX_UPLOAD_SIZE_BYTES} bytes`);
   }
 }
 

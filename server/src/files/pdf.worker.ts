@@ -1,32 +1,18 @@
-// The tasks of the worker pool in decode-pdf.ts.
-import { PDFiumLibrary, type PDFiumPageRender } from '@hyzyla/pdfium';
-import { removePdfMetadata } from './pdf-metadata.js';
+// The entry point of the process that pdf-process.ts starts.
+import { extname } from 'node:path';
+import { Worker } from 'node:worker_threads';
+import type { PdfRequest, PdfResponse } from './pdf-process.js';
+import { cleanPdf, renderFirstPage } from './pdf-tasks.js';
 
-const RENDER_EDGE_PX = 640;
+const TASKS = { cleanPdf, renderFirstPage };
 
-const library = await PDFiumLibrary.init();
-
-export async function cleanPdf(bytes: Uint8Array): Promise<Uint8Array> {
-  // PDFium opens the input first, because pdf-lib accepts many damaged files.
-  const document = await library.loadDocument(bytes);
-  const pageCount = document.getPageCount();
-  document.destroy();
-  if (pageCount === 0) {
-    throw new Error('The PDF has no page');
-  }
-  return removePdfMetadata(bytes);
-}
-
-export async function renderFirstPage(bytes: Uint8Array): Promise<PDFiumPageRender> {
-  const document = await library.loadDocument(bytes);
+async function runTask({ name, bytes }: PdfRequest): Promise<PdfResponse> {
   try {
-    const page = document.getPage(0);
-    const { originalWidth, originalHeight } = page.getOriginalSize();
-    return await page.render({
-      scale: RENDER_EDGE_PX / Math.max(originalWidth, originalHeight),
-      renderFormFields: true,
-    });
-  } finally {
-    document.destroy();
+    return { result: await TASKS[name](bytes), rssBytes: process.memoryUsage.rss() };
+  } catch (error) {
+    return { error, rssBytes: process.memoryUsage.rss() };
   }
 }
+
+new Worker(new URL(`watchdog.worker${extname(import.meta.url)}`, import.meta.url)).unref();
+process.on('message', (request: PdfRequest) => void runTask(request).then((response) => process.send?.(response)));

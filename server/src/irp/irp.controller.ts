@@ -4,7 +4,7 @@ import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
 import { IdParamsDto } from '../common/id-params.dto.js';
 import { FileQueryDto } from '../files/dto/file.dto.js';
-import { ApiFileBody, ApiFileResponse, createFileResponse, readUpload } from '../files/file-http.js';
+import { ApiFileBody, ApiFileResponse, createFileResponse, processUpload } from '../files/file-http.js';
 import { IrpApplicationDto, IrpApplicationListDto, mapToIrpApplicationDto, SaveIrpDraftDto } from './dto/irp.dto.js';
 import { IrpApplicationsService } from './irp-applications.service.js';
 import { IrpFilingService } from './irp-filing.service.js';
@@ -46,7 +46,7 @@ export class IrpController {
     @Param() { id }: IdParamsDto,
     @Req() request: FastifyRequest,
   ): Promise<IrpApplicationDto> {
-    await this.filingService.savePhoto(userId, id, await readUpload(request));
+    await processUpload(request, (bytes) => this.filingService.savePhoto(userId, id, bytes));
     return this.describeApplication(userId, id);
   }
 

@@ -12,6 +12,7 @@ import { IrpApplicationsService } from './irp-applications.service.js';
 
 const OPEN_PENSION_JOB: JobDefinition<{ applicationId: string }> = {
   name: 'open_pension',
+  gateway: 'core_system',
   payloadSchema: z.object({ applicationId: z.uuid() }),
 };
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
+import { JobRecoveryService } from './job-recovery.service.js';
 import { JobRunner } from './job-runner.service.js';
 
-@Module({ providers: [JobRunner], exports: [JobRunner] })
+@Module({ providers: [JobRecoveryService, JobRunner], exports: [JobRunner] })
 export class JobsModule {}

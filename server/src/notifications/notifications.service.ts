@@ -15,6 +15,7 @@ import { SMS_TEXTS } from './sms-texts.js';
 
 export const SEND_SMS_JOB: JobDefinition<{ userId: string; text: string }> = {
   name: 'send_notification_sms',
+  gateway: 'sms',
   payloadSchema: z.object({ userId: z.uuid(), text: z.string() }),
 };
 

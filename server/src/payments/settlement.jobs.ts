@@ -3,6 +3,7 @@ import { defineReconciliationJob, type JobDefinition } from '../jobs/job-definit
 
 export const RECHECK_TRANSACTION_JOB: JobDefinition<{ userId: string; transactionId: string }> = {
   name: 'recheck_transaction',
+  gateway: 'core_system',
   payloadSchema: z.object({ userId: z.uuid(), transactionId: z.uuid() }),
 };
 

@@ -2,7 +2,7 @@ import { Controller, Delete, Get, HttpCode, Post, Req, type StreamableFile } fro
 import type { FastifyRequest } from 'fastify';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
-import { ApiFileBody, ApiFileResponse, createFileResponse, readUpload } from '../files/file-http.js';
+import { ApiFileBody, ApiFileResponse, createFileResponse, processUpload } from '../files/file-http.js';
 import { ProfilePhotoDto } from './dto/profile-photo.dto.js';
 import { ProfilePhotosService } from './profile-photos.service.js';
 
@@ -20,7 +20,7 @@ export class ProfilePhotosController {
   @ApiFileBody()
   @ZodResponse({ status: 201, type: ProfilePhotoDto })
   async savePhoto(@CurrentUserId() userId: string, @Req() request: FastifyRequest): Promise<ProfilePhotoDto> {
-    return { photoId: await this.photosService.savePhoto(userId, await readUpload(request)) };
+    return { photoId: await processUpload(request, (bytes) => this.photosService.savePhoto(userId, bytes)) };
   }
 
   @Delete()

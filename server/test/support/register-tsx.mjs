@@ -1,7 +1,5 @@
-// Lets a worker thread load TypeScript source. `--import tsx` registers itself only in the main thread.
-import { isMainThread } from 'node:worker_threads';
-
-if (!isMainThread) {
+// Lets the PDF process and its thread load TypeScript source. They inherit Vitest's arguments but not its environment.
+if (!process.env.VITEST) {
   const { register } = await import('tsx/esm/api');
   register();
 }

@@ -11,6 +11,7 @@ import type { JobDefinition } from '../../src/jobs/job-definition.js';
 import { JobRunner } from '../../src/jobs/job-runner.service.js';
 
 export const TEST_START_TIME = '2027-01-08T10:00:00+09:00';
+export const LOCKING_POOL_ID = 'another-pool';
 
 let stack: TestStack;
 
@@ -23,7 +24,7 @@ export let fakeState: FakeState;
 export async function startStack() {
   stack = await startTestStack({ GATEWAY_TIMEOUT_MS: '3000' });
   app = stack.app;
-  api = supertest(`${stack.serverUrl}/api`);
+  setServerUrl(stack.serverUrl);
   database = app.get(DataSource).manager;
   fakeState = stack.fakeServer.state;
   return stack;
@@ -36,6 +37,11 @@ export async function startInstance(settings: Partial<Config> = {}) {
   const url = await instance.getUrl();
   onTestFinished(() => (instance.getHttpServer().listening ? instance.close() : undefined));
   return { app: instance, url, api: supertest(`${url}/api`) };
+}
+
+/** Directs the requests of every support function to another server on the same database. */
+export function setServerUrl(serverUrl: string) {
+  api = supertest(`${serverUrl}/api`);
 }
 
 export function advanceClock(seconds: number) {
@@ -59,6 +65,21 @@ export async function retryFailedJobs() {
     [new Date()],
   );
   await runDueJobs();
+}
+
+/** Marks every job as running in another process. */
+export function lockJobs() {
+  return database.query('UPDATE graphile_worker._private_jobs SET locked_at = $1, locked_by = $2', [
+    new Date(),
+    LOCKING_POOL_ID,
+  ]);
+}
+
+/** Waits until a statement on the test's database waits for a lock, and ends its connection. */
+export async function dropBlockedConnection() {
+  const sql = `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+               WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  await vi.waitUntil(async () => (await database.query(sql)).length > 0, 10_000);
 }
 
 export function injectFault(route: string, mode: Fault['mode'], ci?: string) {

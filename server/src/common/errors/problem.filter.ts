@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import { ZodValidationException } from 'nestjs-zod';
 import { ZodError } from 'zod';
 import { RequestFailure } from '../logging/request-failure.js';
+import { isConnectionError } from '../../database/connection-error.js';
 import { DomainError } from './domain-error.js';
 import { type ErrorCode, HTTP_STATUS_BY_ERROR_CODE } from './error-code.js';
 import type { ProblemDto } from './problem.dto.js';
@@ -41,6 +42,9 @@ function convertToDomainError(exception: unknown): DomainError {
   }
   if (exception instanceof HttpException && exception.getStatus() < 500) {
     return new DomainError(FRAMEWORK_ERROR_CODES[exception.getStatus()] ?? 'INVALID_REQUEST', exception.message);
+  }
+  if (isConnectionError(exception)) {
+    return new DomainError('DATABASE_UNAVAILABLE', 'The database connection failed; the outcome is unknown');
   }
   return new DomainError('INTERNAL_ERROR', 'Unexpected server error');
 }

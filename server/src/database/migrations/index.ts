@@ -8,6 +8,7 @@ import { ClaimFilings1799700000000 } from './1799700000000-claim-filings.js';
 import { NetWorthHistoryAndTaxProfiles1799703600000 } from './1799703600000-net-worth-history-and-tax-profiles.js';
 import { AccountFreeze1799707200000 } from './1799707200000-account-freeze.js';
 import { Operations1799710800000 } from './1799710800000-operations.js';
+import { WorkerHeartbeats1799714400000 } from './1799714400000-worker-heartbeats.js';
 
 /** Listed explicitly, because TypeORM cannot load a glob of TypeScript files under Vitest. */
 export const MIGRATIONS = [
@@ -21,4 +22,5 @@ export const MIGRATIONS = [
   NetWorthHistoryAndTaxProfiles1799703600000,
   AccountFreeze1799707200000,
   Operations1799710800000,
+  WorkerHeartbeats1799714400000,
 ];

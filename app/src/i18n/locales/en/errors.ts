@@ -11,6 +11,7 @@ export const errors: Record<ErrorCode, string> = {
   STATE_CONFLICT: 'This has changed in the meantime. Check its current status.',
   ORIGIN_NOT_ALLOWED: 'This can’t be done from this address. Open Ondam at its official address.',
   RATE_LIMITED: 'Too many requests are coming from your network. Try again in a minute.',
+  DATABASE_UNAVAILABLE: 'The service is briefly unavailable. Please try again in a moment.',
   INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
 
   NAME_INVALID: 'Enter your full name as it appears on your ID.',

@@ -11,6 +11,7 @@ export const errors: Translation['errors'] = {
   STATE_CONFLICT: '그사이 상태가 바뀌었어요. 현재 상태를 확인해 주세요.',
   ORIGIN_NOT_ALLOWED: '이 주소에서는 처리할 수 없어요. 온담 공식 주소로 다시 접속해 주세요.',
   RATE_LIMITED: '지금 쓰는 네트워크에서 요청이 너무 많아요. 1분 뒤에 다시 시도해 주세요.',
+  DATABASE_UNAVAILABLE: '서비스 연결이 원활하지 않아요. 잠시 후 다시 시도해 주세요.',
   INTERNAL_ERROR: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
 
   NAME_INVALID: '신분증에 적힌 이름을 그대로 입력해 주세요.',

@@ -10,6 +10,7 @@ export const errors: Record<ErrorCode, string> = {
   STATE_CONFLICT: 'This isn’t possible in the current status.',
   ORIGIN_NOT_ALLOWED: 'This can’t be done from this address. Open Ondam at its official address.',
   RATE_LIMITED: 'Too many requests are coming from your network. Try again in a minute.',
+  DATABASE_UNAVAILABLE: 'The service is briefly unavailable. Please try again in a moment.',
   INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
   STAFF_CREDENTIALS_INCORRECT: 'The email, password or code is incorrect. Each code works only once.',
   STAFF_TOTP_INCORRECT: 'The code is incorrect. Enter the one your app shows now.',

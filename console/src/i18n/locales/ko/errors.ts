@@ -10,6 +10,7 @@ export const errors: Translation['errors'] = {
   STATE_CONFLICT: '지금 상태에서는 할 수 없는 작업이에요.',
   ORIGIN_NOT_ALLOWED: '이 주소에서는 처리할 수 없어요. 온담 공식 주소로 다시 접속해 주세요.',
   RATE_LIMITED: '지금 쓰는 네트워크에서 요청이 너무 많아요. 1분 뒤에 다시 시도해 주세요.',
+  DATABASE_UNAVAILABLE: '서비스 연결이 원활하지 않아요. 잠시 후 다시 시도해 주세요.',
   INTERNAL_ERROR: '일시적인 문제가 생겼어요. 다시 시도해 주세요.',
   STAFF_CREDENTIALS_INCORRECT: '이메일, 비밀번호 또는 코드가 맞지 않아요. 코드는 한 번만 쓸 수 있어요.',
   STAFF_TOTP_INCORRECT: '코드가 맞지 않아요. 인증 앱에 지금 보이는 코드를 입력해 주세요.',
