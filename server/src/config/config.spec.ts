@@ -6,10 +6,15 @@ import { parseConfig } from './config.js';
 const { certificatePem } = await createAuthority();
 const requiredSettings = createDevEnvironment('postgres://localhost/ondam', 'http://localhost:3100', certificatePem);
 
+const DEFAULTED_NAMES = ['MIN_APP_VERSION', 'PUBLIC_READ_LIMIT_PER_MINUTE', 'PUBLIC_WRITE_LIMIT_PER_MINUTE'];
+
 describe('parseConfig', () => {
-  it.each(Object.keys(requiredSettings).filter((name) => name !== 'MIN_APP_VERSION'))('names a missing %s', (name) => {
-    expect(() => parseConfig({ ...requiredSettings, [name]: undefined })).toThrow(`${name}: missing`);
-  });
+  it.each(Object.keys(requiredSettings).filter((name) => !DEFAULTED_NAMES.includes(name)))(
+    'names a missing %s',
+    (name) => {
+      expect(() => parseConfig({ ...requiredSettings, [name]: undefined })).toThrow(`${name}: missing`);
+    },
+  );
 
   it.each([
     ['DATABASE_URL', 'mysql://localhost/ondam'],

@@ -55,7 +55,8 @@ export class RateLimitsService {
       .insert()
       .into(RateLimitCounter)
       .values({ key, requestCount: 0, windowEndsAt: new Date() })
-      .orIgnore()
+      // Unlike DO NOTHING, this locks an existing row, so the purge cannot delete it before it is read.
+      .orUpdate(['key'], ['key'])
       .execute();
     return manager.findOneOrFail(RateLimitCounter, { where: { key }, lock: { mode: 'pessimistic_write' } });
   }
