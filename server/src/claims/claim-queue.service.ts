@@ -4,7 +4,7 @@ import { In, IsNull, Not, Repository } from 'typeorm';
 import { fetchPage } from '../common/pagination.js';
 import { addTextSearch } from '../database/text-search.js';
 import type { QueueSummaryDto } from '../staff/dto/review.dto.js';
-import { summarizeQueue } from '../staff/review-queue.js';
+import { countQueue, summarizeQueue } from '../staff/review-queue.js';
 import { UsersService } from '../users/users.service.js';
 import { ClaimDocument } from './claim-document.entity.js';
 import { CLAIM_STATES, type ClaimState, OPEN_CLAIM_STATES } from './claim-state.js';
@@ -62,9 +62,9 @@ export class ClaimQueueService {
   }
 
   async summarizeClaims(reviewerId: string): Promise<QueueSummaryDto> {
-    const state = In(OPEN_CLAIM_STATES);
-    const summary = await summarizeQueue(this.claims.createQueryBuilder('claim').where({ state }));
-    return { ...summary, assignedCount: await this.claims.countBy({ state, reviewerId }) };
+    const openClaims = this.claims.createQueryBuilder('claim').where({ state: In(OPEN_CLAIM_STATES) });
+    const summary = await summarizeQueue(openClaims);
+    return { ...summary, assignedCount: await countQueue(openClaims.clone().andWhere({ reviewerId })) };
   }
 
   async describeClaim(id: string): Promise<ClaimReviewDto> {

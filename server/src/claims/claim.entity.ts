@@ -69,6 +69,7 @@ export class Claim {
   @Column('date', { nullable: true })
   dueDate: string | null;
 
+  @Index({ where: `state IN ('submitted', 'in_review')` })
   @Column('uuid', { nullable: true })
   reviewerId: string | null;
 

@@ -12,6 +12,13 @@ import { SearchField } from '../shared/SearchField';
 import { StatusBadge } from '../shared/StatusBadge';
 import classes from './ReviewQueue.module.css';
 
+/** The server stops counting above this. */
+const MAX_SHOWN_COUNT = 999;
+
+function formatCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 export function QueueHeader({ queueName, filters }: { queueName: QueueName; filters: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { search, updateFilters } = useUrlFilters();
@@ -27,7 +34,7 @@ export function QueueHeader({ queueName, filters }: { queueName: QueueName; filt
   function getTabLabel(tab: QueueTab): string {
     const label = t(`queue.tabs.${tab}`);
     const itemCount = { open: openCount, mine: assignedCount, closed: 0 }[tab];
-    return itemCount > 0 ? `${label} ${itemCount}` : label;
+    return itemCount > 0 ? `${label} ${formatCount(itemCount)}` : label;
   }
 
   return (
@@ -38,8 +45,16 @@ export function QueueHeader({ queueName, filters }: { queueName: QueueName; filt
       </Group>
       {overdueCount + dueTodayCount > 0 && (
         <Group gap={6}>
-          {overdueCount > 0 && <StatusBadge tone="error">{t('queue.overdueCount', { overdueCount })}</StatusBadge>}
-          {dueTodayCount > 0 && <StatusBadge tone="warning">{t('queue.dueTodayCount', { dueTodayCount })}</StatusBadge>}
+          {overdueCount > 0 && (
+            <StatusBadge tone="error">
+              {t('queue.overdueCount', { overdueCount: formatCount(overdueCount) })}
+            </StatusBadge>
+          )}
+          {dueTodayCount > 0 && (
+            <StatusBadge tone="warning">
+              {t('queue.dueTodayCount', { dueTodayCount: formatCount(dueTodayCount) })}
+            </StatusBadge>
+          )}
         </Group>
       )}
       <SearchField

@@ -9,6 +9,7 @@ import { NetWorthHistoryAndTaxProfiles1799703600000 } from './1799703600000-net-
 import { AccountFreeze1799707200000 } from './1799707200000-account-freeze.js';
 import { Operations1799710800000 } from './1799710800000-operations.js';
 import { WorkerHeartbeats1799714400000 } from './1799714400000-worker-heartbeats.js';
+import { ClaimReviewerIndex1799718000000 } from './1799718000000-claim-reviewer-index.js';
 
 /** Listed explicitly, because TypeORM cannot load a glob of TypeScript files under Vitest. */
 export const MIGRATIONS = [
@@ -23,4 +24,5 @@ export const MIGRATIONS = [
   AccountFreeze1799707200000,
   Operations1799710800000,
   WorkerHeartbeats1799714400000,
+  ClaimReviewerIndex1799718000000,
 ];

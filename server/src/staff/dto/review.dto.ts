@@ -9,10 +9,12 @@ export const reviewedMemberSchema = z.object({ name: z.string(), birthDate: z.is
 export const versionSchema = z.object({ version: z.int32().describe('The version that the reviewer saw') });
 
 export class QueueSummaryDto extends createZodDto(
-  z.object({
-    openCount: z.int(),
-    dueTodayCount: z.int(),
-    overdueCount: z.int(),
-    assignedCount: z.int().optional().describe("The caller's open claims; absent for IRP applications"),
-  }),
+  z
+    .object({
+      openCount: z.int(),
+      dueTodayCount: z.int(),
+      overdueCount: z.int(),
+      assignedCount: z.int().optional().describe("The caller's open claims; absent for IRP applications"),
+    })
+    .describe('Each count stops at 1,000'),
 ) {}
