@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, type FindOptionsWhere, In, Not, Repository } from 'typeorm';
+import { Any, type EntityManager, type FindOptionsWhere, In, Not, Repository } from 'typeorm';
 import { DomainError } from '../common/errors/domain-error.js';
 import { fetchPage } from '../common/pagination.js';
+import { createRowLoader } from '../database/row-loader.js';
 import { ClaimDocument } from './claim-document.entity.js';
 import { isPastClaimPeriod } from './claim-eligibility.js';
 import { ClaimEvent } from './claim-event.entity.js';
@@ -32,6 +33,16 @@ export function countRemainingDocuments({ state }: Claim, documents: ClaimDocume
 /** Reads claims and records their state changes. */
 @Injectable()
 export class ClaimsService {
+  private readonly loadDocuments = createRowLoader(
+    (claimIds) => findDocuments(this.claims.manager, claimIds),
+    ({ claimId }) => claimId,
+  );
+  private readonly loadEvents = createRowLoader(
+    (claimIds) =>
+      this.claims.manager.find(ClaimEvent, { where: { claimId: Any(claimIds) }, order: { version: 'ASC' } }),
+    ({ claimId }) => claimId,
+  );
+
   constructor(@InjectRepository(Claim) private readonly claims: Repository<Claim>) {}
 
   listClaims(userId: string, cursor: string | undefined): Promise<ClaimPageDto> {
@@ -67,16 +78,13 @@ export class ClaimsService {
     return claim;
   }
 
-  listDocuments(claimId: string, manager: EntityManager = this.claims.manager): Promise<ClaimDocument[]> {
-    return manager.find(ClaimDocument, {
-      where: { claimId },
-      relations: { file: true },
-      order: { sequenceNumber: 'ASC' },
-    });
+  /** Pass `manager` inside a database transaction. */
+  listDocuments(claimId: string, manager?: EntityManager): Promise<ClaimDocument[]> {
+    return manager ? findDocuments(manager, [claimId]) : this.loadDocuments(claimId);
   }
 
   listEvents(claimId: string): Promise<ClaimEvent[]> {
-    return this.claims.manager.find(ClaimEvent, { where: { claimId }, order: { version: 'ASC' } });
+    return this.loadEvents(claimId);
   }
 
   async listSiblingClaims({ id, userId, filingId }: Claim): Promise<Claim[]> {
@@ -130,6 +138,14 @@ export function mapToClaimDto(claim: Claim, { documents, events, siblingClaims }
     events: events.map((event) => ({ ...event, at: event.at.toISOString() })),
     siblingClaims: siblingClaims.map(mapToClaimSummary),
   };
+}
+
+function findDocuments(manager: EntityManager, claimIds: string[]): Promise<ClaimDocument[]> {
+  return manager.find(ClaimDocument, {
+    where: { claimId: Any(claimIds) },
+    relations: { file: true },
+    order: { sequenceNumber: 'ASC' },
+  });
 }
 
 function createNotFoundError(id: string): DomainError {

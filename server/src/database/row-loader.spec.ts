@@ -20,6 +20,12 @@ it('gives each caller only the rows of its key, in order', async () => {
   expect(results.map((rows) => rows.map(({ name }) => name))).toEqual([['second'], [], ['first', 'third']]);
 });
 
+it('finds the rows of a key in upper case, as PostgreSQL does for a UUID', async () => {
+  const { loadRows } = createLoader();
+
+  expect(await loadRows('B')).toEqual([{ owner: 'b', name: 'second' }]);
+});
+
 it('runs one query for concurrent calls', async () => {
   const { findRows, loadRows } = createLoader();
 

@@ -3,7 +3,7 @@ import { Any, type FindManyOptions, type FindOptionsWhere, type Repository } fro
 
 const MAX_BATCH_SIZE = 100;
 
-/** Lists the rows that have `key`. Callers in one batch may receive the same objects, so they must not change them. */
+/** Lists the rows that have the UUID `key`, in either case. Callers in one batch may receive the same objects, so they must not change them. */
 export type RowLoader<Row> = (key: string) => Promise<Row[]>;
 
 /**
@@ -24,7 +24,7 @@ export function createRowLoader<Row>(
     },
     { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
   );
-  return (key) => loader.load(key);
+  return (key) => loader.load(key.toLowerCase());
 }
 
 /** A loader whose key is the `userId` column. */
