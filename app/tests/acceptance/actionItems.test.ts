@@ -24,7 +24,7 @@ it('removes an overdue premium from Home once it is paid', async () => {
   await pressButton('Done');
 
   await screen.findByText('Coming up');
-  await waitFor(() => expect(screen.queryByText(OVERDUE_ITEM)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(OVERDUE_ITEM)).not.toBeOnTheScreen());
 });
 
 it('reaches the PIN for a due premium in three taps from Home', async () => {
@@ -62,7 +62,7 @@ it('removes the shortfall once the updated balance covers the payments', async (
   await pressButton('Update balances');
   await waitFor(async () => {
     await runJobs(customer);
-    expect(screen.queryByText(SHORTFALL)).toBeNull();
+    expect(screen.queryByText(SHORTFALL)).not.toBeOnTheScreen();
   });
 });
 

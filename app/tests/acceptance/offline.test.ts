@@ -1,7 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { addSampleAssets } from '../../../dev/testing/assets';
 import { launchApp } from '../support/app';
 import { launchAsMember } from '../support/journeys';
 import { readOfflineCache } from '../support/offlineCache';
+import { createDeferred } from '../support/stubApi';
+
+const getRealTime = Date.now;
+
+afterEach(() => {
+  Date.now = getRealTime;
+});
 
 async function relaunchInAirplaneMode() {
   const { device } = await launchAsMember('full');
@@ -26,4 +34,38 @@ it('enables payments when the connection returns', async () => {
   await act(async () => device.network.reconnect());
 
   expect(await screen.findByRole('button', { name: 'Pay, Ondam Whole Life', disabled: false })).toBeOnTheScreen();
+});
+
+/** Relaunches on Home a minute later, after assets were added elsewhere, with every response withheld until `releaseResponses`. */
+async function relaunchWithSlowServer() {
+  const { customer, device } = await launchAsMember('full');
+  await waitFor(async () => expect(await readOfflineCache(device)).toMatch(/(?=.*netWorthKrw)(?=.*availableKinds)/));
+  screen.unmount();
+  await addSampleAssets(customer);
+  Date.now = () => getRealTime() + 60_000;
+  const responses = createDeferred();
+  const fetchResponse = jest.fn((url, init) => responses.promise.then(() => fetch(url, init)));
+  device.network.fetchResponse = fetchResponse;
+  await launchApp(device);
+  const listMemberUrls = () =>
+    fetchResponse.mock.calls.filter(([, init]) => init.headers.authorization).map(([url]) => url);
+  return { listMemberUrls, releaseResponses: responses.resolve };
+}
+
+it('draws Home from the cache before any response', async () => {
+  const { releaseResponses } = await relaunchWithSlowServer();
+
+  expect(await screen.findByText('₩69,264,400')).toBeOnTheScreen();
+  releaseResponses();
+});
+
+it("requests all of the member's data for Home in one round", async () => {
+  const { listMemberUrls, releaseResponses } = await relaunchWithSlowServer();
+  await screen.findByText('₩69,264,400');
+  const firstRoundUrls = listMemberUrls();
+
+  releaseResponses();
+
+  await waitFor(() => expect(screen.queryByText('₩69,264,400')).not.toBeOnTheScreen());
+  expect(listMemberUrls()).toEqual(firstRoundUrls);
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../support/app';
+import { FlatList } from 'react-native';
+import { fillField, pressButton, pressDigits } from '../support/app';
 import { createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -34,6 +35,20 @@ it('adds the quick amounts together', async () => {
   await pressButton('+10,000');
 
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('110000');
+});
+
+it('renders no list again for a keypad press', async () => {
+  const renderList = jest.spyOn(FlatList.prototype, 'render');
+  await launchStubbedMember('contracts/loan', { 'GET /transactions/limit': () => ({ maxAmountKrw: '12400000' }) });
+  await pressButton(/^Repay, /);
+  await pressDigits('1');
+  await screen.findByText('₩12,399,999 left after this');
+  const renderCount = renderList.mock.calls.length;
+
+  await pressDigits('23');
+
+  expect(renderCount).toBeGreaterThan(0);
+  expect(renderList).toHaveBeenCalledTimes(renderCount);
 });
 
 it('leads to the transaction that is still pending', async () => {
