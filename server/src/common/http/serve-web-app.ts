@@ -36,7 +36,9 @@ export async function serveWebApp(fastify: FastifyInstance, directory: string, p
       globIgnore: UNLISTED_FILES,
       preCompressed: true,
       cacheControl: false,
-      setHeaders: (reply, path) => reply.header('cache-control', getCacheControl(relative(root, path))),
+      setHeaders: (reply, path) => {
+        reply.header('cache-control', getCacheControl(relative(root, path)));
+      },
     });
     scope.get(`${pathPrefix}/*`, sendPage);
     if (pathPrefix) {
