@@ -1,7 +1,8 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BottomBar } from '../components/navigation/BottomBar';
 import { QuickActions } from '../components/navigation/QuickActions';
 import { TabPill } from '../components/navigation/TabPill';
@@ -32,6 +33,7 @@ export function TabNavigator(): ReactNode {
       // A browser's back button returns to the previous tab; Android's returns to Home.
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={({ route }) => ({ headerShown: false, title: t(PAGE_TITLE_KEYS[route.name]) })}
+      screenLayout={Platform.OS === 'web' ? ({ children }) => <InertWhenHidden>{children}</InertWhenHidden> : undefined}
       tabBar={(props) => !isWide && <TabBar {...props} />}
     >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />
@@ -39,6 +41,16 @@ export function TabNavigator(): ReactNode {
       <Tab.Screen name="Assets" getComponent={() => AssetsScreen} />
       <Tab.Screen name="Culture" getComponent={() => CultureScreen} />
     </Tab.Navigator>
+  );
+}
+
+/** Browsers keep a hidden tab in the page, where the Tab key would reach its controls. */
+function InertWhenHidden({ children }: { children: ReactNode }): ReactNode {
+  const isFocused = useIsFocused();
+  return (
+    <View {...{ inert: !isFocused }} style={styles.fill}>
+      {children}
+    </View>
   );
 }
 
@@ -57,3 +69,7 @@ function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
     </BottomBar>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Coverage } from '../../api/types';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Card } from '../shared/Card';
@@ -17,20 +18,31 @@ import { PolicyAmountRow } from './PolicyAmountRow';
 export function CoverageOverview({ coverage }: { coverage: Coverage }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isWide = useIsWideLayout();
+  const premiums = (
+    <>
+      {' '}
+      <SectionTitle title={t('coverage.byPolicy')} />
+      <Card>
+        {coverage.policies.map((policy) => (
+          <PolicyAmountRow key={policy.id} policy={policy} amountKrw={policy.monthlyPremiumKrw} />
+        ))}
+      </Card>
+      <AppText variant="caption" color="caption" style={styles.footnote}>
+        {t('coverage.footnote')}
+      </AppText>
+    </>
+  );
   return (
     <TwoColumns
       aside={
         <>
           {' '}
-          <SectionTitle title={t('coverage.byPolicy')} />
-          <Card>
-            {coverage.policies.map((policy) => (
-              <PolicyAmountRow key={policy.id} policy={policy} amountKrw={policy.monthlyPremiumKrw} />
-            ))}
-          </Card>
-          <AppText variant="caption" color="caption" style={styles.footnote}>
-            {t('coverage.footnote')}
-          </AppText>
+          <SectionTitle title={t('coverage.byKind')} />
+          {coverage.kinds.map((kindCoverage) => (
+            <KindCard key={kindCoverage.kind} coverage={kindCoverage} />
+          ))}
+          {!isWide && premiums}
         </>
       }
     >
@@ -46,10 +58,7 @@ export function CoverageOverview({ coverage }: { coverage: Coverage }): ReactNod
           />
         </Card>
       )}
-      <SectionTitle title={t('coverage.byKind')} />
-      {coverage.kinds.map((kindCoverage) => (
-        <KindCard key={kindCoverage.kind} coverage={kindCoverage} />
-      ))}
+      {isWide && premiums}
     </TwoColumns>
   );
 }

@@ -7,6 +7,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { loadNextPage } from '../../lib/paging';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { contentColumn, pageColumn, spacing } from '../../theme/tokens';
+import { Card } from './Card';
 import { CardCell } from './CardCell';
 import { ErrorState } from './ErrorState';
 import { ScreenFooter } from './ScreenFooter';
@@ -39,6 +40,7 @@ export function PagedListScreen<Item extends { id: string }>({
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const refreshControl = useRefreshControl(() => query.refetch());
+  const emptyView = isWide && emptyContent ? <Card>{emptyContent}</Card> : emptyContent;
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     return isWide ? (
@@ -59,7 +61,7 @@ export function PagedListScreen<Item extends { id: string }>({
             data={query.data}
             renderItem={renderRow}
             ListHeaderComponent={isWide ? null : header}
-            ListEmptyComponent={query.isSuccess ? emptyContent : null}
+            ListEmptyComponent={query.isSuccess ? emptyView : null}
             ListFooterComponent={
               <>
                 {(query.isPending || query.isFetchingNextPage) && <Skeleton rowCounts={[query.isPending ? 6 : 1]} />}

@@ -18,6 +18,7 @@ import { PendingTransactionBanners } from '../../components/transactions/Pending
 import { TransactionList } from '../../components/transactions/TransactionList';
 import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function ContractDetailScreen({ route }: RootScreenProps<'ContractDetail'>): ReactNode {
@@ -35,23 +36,24 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
   const detailQuery = useContractDetail(contract.id);
   const transactionsQuery = useRecentTransactions(contract.id);
   const hasActions = contract.availableKinds.length > 0 || contract.type === 'insurance';
+  const actions = hasActions && <ContractActions contract={contract} />;
+  const isWide = useIsWideLayout();
   return (
     <Screen
       title={formatProductName(contract)}
       refreshControl={refreshControl}
-      footer={hasActions && <ContractActions contract={contract} />}
+      footer={!isWide && actions}
       aside={
-        <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
-          {(detail) => (
+        <>
+          {detailQuery.data && (
             <>
-              <ContractTerms contract={detail} />
               <SectionTitle title={t('contracts.recentTransactions')} />
               <QueryView query={transactionsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
                 {({ items }) => <TransactionList transactions={items} />}
               </QueryView>
             </>
           )}
-        </QueryView>
+        </>
       }
     >
       <OfflineBanner updatedAt={syncedAt} />
@@ -61,7 +63,12 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
       {contract.isRetained && (
         <Banner icon="archive" title={t('deletion.keptUnderLaw')} message={t('deletion.retainedContract')} />
       )}
+      {/* Below the terms, the buttons would be out of view. */}
+      {isWide && actions}
       <PensionTaxCredit contract={contract} />
+      <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
+        {(detail) => <ContractTerms contract={detail} />}
+      </QueryView>
     </Screen>
   );
 }

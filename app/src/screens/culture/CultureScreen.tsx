@@ -2,18 +2,16 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listCachedItems, useCultureItems, useReloadCulture } from '../../api/culture';
 import { CultureGridRow, CultureGridSkeleton } from '../../components/culture/CultureGrid';
+import { CultureHighlights } from '../../components/culture/CultureHighlights';
 import { CultureOfflineBanner } from '../../components/culture/CultureOfflineBanner';
 import { EmptyCultureList } from '../../components/culture/EmptyCultureList';
 import { type ChipFilter, FilterChips } from '../../components/culture/FilterChips';
-import { TodayLiteratureCard } from '../../components/culture/TodayLiteratureCard';
-import { DailyLiteratureCard } from '../../components/daily-literature/DailyLiteratureCard';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { ErrorState } from '../../components/shared/ErrorState';
 import { IconButton } from '../../components/shared/IconButton';
 import { SearchField } from '../../components/shared/SearchField';
 import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScreen } from '../../components/shared/TabScreen';
-import { TwoColumns } from '../../components/shared/TwoColumns';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -102,9 +100,7 @@ export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>):
       {isSearching ? (
         <SearchField autoFocus label={t('culture.search.label')} value={searchText} onChangeText={setSearchText} />
       ) : (
-        <TwoColumns aside={<DailyLiteratureCard />}>
-          <TodayLiteratureCard />
-        </TwoColumns>
+        <CultureHighlights />
       )}
       <FilterChips selectedFilter={filter} hasBookmarks={hasBookmarks} onSelect={setChosenFilter} />
     </TabScreen>

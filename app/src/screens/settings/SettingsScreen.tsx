@@ -19,11 +19,19 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
   const { t } = useTranslation();
   const { appVersion } = useRuntime().services.deviceInfo;
   const isMember = useIsMember();
+  // It goes to the shorter column, and has the same position on a phone either way.
+  const displaySection = (
+    <>
+      <GroupTitle title={t('settings.sections.display')} />
+      <DisplaySettings />
+    </>
+  );
   return (
     <Screen
       title={t('settings.title')}
       aside={
         <>
+          {isMember && displaySection}
           {!isMember && (
             <>
               <GroupTitle title={t('security.sections.privacy')} />
@@ -80,8 +88,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       <GroupTitle title={t('notifications.title')} />
       {isMember && <DueRemindersCard />}
       <DailyLiteratureCard />
-      <GroupTitle title={t('settings.sections.display')} />
-      <DisplaySettings />
+      {!isMember && displaySection}
     </Screen>
   );
 }
