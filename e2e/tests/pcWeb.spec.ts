@@ -63,6 +63,16 @@ test.describe('sidebar', () => {
   });
 });
 
+test('the sidebar asks before it discards an edited goal', async ({ page, app }) => {
+  await app.signInNewMember('empty');
+  await page.goto('/retirement');
+  await app.fillField('Retire at', '67');
+
+  await getLink(page, 'Home').click();
+
+  await expect(page.getByRole('dialog', { name: 'Leave without finishing?' })).toBeVisible();
+});
+
 test('an edited goal survives a resize to the phone layout', async ({ page, app }) => {
   await app.signInNewMember('empty');
   await page.goto('/retirement');

@@ -26,7 +26,7 @@ export function GuestHome(): ReactNode {
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const { isDeviceRegistered } = useAuthState();
-  const { data: todayLiterature } = useTodayLiterature(useLanguage());
+  const { data: todayLiterature, isPending } = useTodayLiterature(useLanguage());
   const refreshControl = useRefreshControl(useReloadCulture());
   return (
     <TabScreen hasGradient refreshControl={refreshControl}>
@@ -37,7 +37,7 @@ export function GuestHome(): ReactNode {
       />
       <WifiWarning isDismissible />
       {todayLiterature && <CultureOfflineBanner />}
-      <TwoColumns aside={<TodayLiteratureCard />}>
+      <TwoColumns aside={(isPending || todayLiterature?.item) && <TodayLiteratureCard />}>
         <HeaderCard>
           <AppText role="heading" variant="section" color="heading">
             {t('home.guest.title')}

@@ -4,7 +4,7 @@ import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme/tokens';
 
 interface TwoColumnsProps {
-  /** The second column. */
+  /** The second column. Without one, the first has the whole width. */
   aside: ReactNode;
   /** The width of the first column relative to the second. */
   widthRatio?: number;
@@ -17,7 +17,7 @@ export function TwoColumns({ aside, widthRatio = 1, children }: TwoColumnsProps)
   return (
     <View style={isWide ? styles.row : styles.stack}>
       <View style={[styles.stack, isWide && { flex: widthRatio }]}>{children}</View>
-      <View style={[styles.stack, isWide && styles.aside]}>{aside}</View>
+      {aside ? <View style={[styles.stack, isWide && styles.aside]}>{aside}</View> : null}
     </View>
   );
 }

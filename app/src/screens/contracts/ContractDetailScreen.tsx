@@ -38,23 +38,26 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
   const hasActions = contract.availableKinds.length > 0 || contract.type === 'insurance';
   const actions = hasActions && <ContractActions contract={contract} />;
   const isWide = useIsWideLayout();
+  const transactions = (
+    <>
+      {detailQuery.data && (
+        <>
+          <SectionTitle title={t('contracts.recentTransactions')} />
+          <QueryView query={transactionsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
+            {({ items }) => <TransactionList transactions={items} />}
+          </QueryView>
+        </>
+      )}
+    </>
+  );
   return (
     <Screen
       title={formatProductName(contract)}
       refreshControl={refreshControl}
       footer={!isWide && actions}
-      aside={
-        <>
-          {detailQuery.data && (
-            <>
-              <SectionTitle title={t('contracts.recentTransactions')} />
-              <QueryView query={transactionsQuery} skeleton={<Skeleton rowCounts={[3]} />}>
-                {({ items }) => <TransactionList transactions={items} />}
-              </QueryView>
-            </>
-          )}
-        </>
-      }
+      wideLayout="page"
+      // Without columns, the error is centered in the free space.
+      aside={detailQuery.isLoadingError ? undefined : transactions}
     >
       <OfflineBanner updatedAt={syncedAt} />
       <PendingTransactionBanners contractId={contract.id} />
