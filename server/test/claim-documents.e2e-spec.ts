@@ -14,7 +14,7 @@ import {
   submitDocument,
 } from './support/claims.js';
 import { createExpandingPdf } from './support/pathological-files.js';
-import { database, sendInParallel } from './support/stack.js';
+import { app, database, sendInParallel } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 const MAX_SIZE_BYTES = 10_485_760;
@@ -94,6 +94,19 @@ describe('document uploads', () => {
 
     expect(body.code).toBe(code);
     expect((await getClaim(member, claimId)).documents).toHaveLength(1);
+  });
+
+  it('refuses an oversized file that declares no length', async () => {
+    const member = await createPolicyholder();
+
+    const response = await fetch(`${await app.getUrl()}/api/me/photo`, {
+      method: 'POST',
+      headers: { authorization: `Bearer ${member.accessToken}`, 'content-type': 'application/octet-stream' },
+      body: new Blob([Buffer.alloc(MAX_SIZE_BYTES + 1)]).stream(),
+      duplex: 'half',
+    });
+
+    expect(await response.json()).toMatchObject({ code: 'FILE_TOO_LARGE' });
   });
 
   it.each(['진단서 (1).pdf', '<script>alert(1)</script>.pdf'])(

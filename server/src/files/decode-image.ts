@@ -10,7 +10,8 @@ const MAX_ROW_PIXEL_COUNT = 20_000;
 /** A limit on the long edge would make a scrolling screenshot unreadable. */
 const MAX_STORED_PIXEL_COUNT = 16_000_000;
 const THUMBNAIL_EDGE_PX = 320;
-const JPEG_QUALITY = 88;
+/** Optimized coding would save 6% of the size, and hold the whole image in memory while it encodes. */
+const JPEG_OPTIONS = { quality: 88, optimizeCoding: false };
 
 // An SVG would be parsed in full just to report its format. The cache would keep member documents in memory.
 sharp.block({ operation: ['VipsForeignLoadSvg'] });
@@ -43,7 +44,7 @@ export async function decodeImage(bytes: Buffer, metadata: Metadata): Promise<De
       .autoOrient()
       .resize(Math.ceil(width * scale))
       .toColorspace(space === 'b-w' ? 'b-w' : 'srgb');
-    const content = await (format === 'jpeg' ? image.jpeg({ quality: JPEG_QUALITY }) : image.png()).toBuffer();
+    const content = await (format === 'jpeg' ? image.jpeg(JPEG_OPTIONS) : image.png()).toBuffer();
     return { mime: `image/${format}`, content, thumbnail: await createThumbnail(sharp(content)) };
   } catch {
     throw new DomainError('FILE_DAMAGED', `The ${format} image cannot be decoded`);

@@ -3,13 +3,13 @@ import { Logger } from '@nestjs/common';
 import sharp from 'sharp';
 import { DomainError } from '../common/errors/domain-error.js';
 import { createThumbnail } from './decode-image.js';
-import { PdfProcess } from './pdf-process.js';
+import { PdfMemoryError, PdfProcess } from './pdf-process.js';
 import type { DecodedFile } from './stored-file.entity.js';
 
 const HEADER_RANGE_BYTES = 1024;
 /** Together below the 15 seconds after which a client gives up. */
-const CLEAN_TIMEOUT_MS = 10_000;
-const RENDER_TIMEOUT_MS = 3000;
+const CLEAN_TIMEOUT_MS = 8000;
+const RENDER_TIMEOUT_MS = 5000;
 /** PDFiumLibrary reports every failure as a plain Error. */
 const PASSWORD_ERROR_MESSAGE = 'Password required or incorrect password';
 
@@ -43,7 +43,7 @@ async function cleanPdf(bytes: Buffer): Promise<Buffer> {
   }
 }
 
-/** A valid PDF that is too slow or too large to draw is stored without a thumbnail. */
+/** A valid PDF that is too slow to draw is stored without a thumbnail. */
 async function renderThumbnail(content: Buffer): Promise<Buffer | null> {
   try {
     const { data, width, height } = await pdfProcess.runTask<PDFiumPageRender>(
@@ -52,6 +52,9 @@ async function renderThumbnail(content: Buffer): Promise<Buffer | null> {
     );
     return await createThumbnail(sharp(data, { raw: { width, height, channels: 4 } }));
   } catch (error) {
+    if (error instanceof PdfMemoryError) {
+      throw new DomainError('FILE_DAMAGED', "Drawing the PDF's first page exceeds the memory limit");
+    }
     logger.error(error);
     return null;
   }

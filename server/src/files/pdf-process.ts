@@ -1,6 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { extname } from 'node:path';
 
+const STARTUP_TIMEOUT_MS = 30_000;
 const IDLE_TIMEOUT_MS = 60_000;
 /** WebAssembly memory never shrinks, so a larger process is replaced before the next task. */
 const MAX_REUSED_RSS_BYTES = 256 * 2 ** 20;
@@ -11,6 +12,9 @@ export interface PdfRequest {
 }
 
 export type PdfResponse<Result = unknown> = ({ result: Result } | { error: unknown }) & { rssBytes: number };
+
+/** The process ended before the task's timeout, which happens when its watchdog finds it above the memory limit. */
+export class PdfMemoryError extends Error {}
 
 /**
  * Runs one PDF task at a time in a child process. A small PDF can expand to gigabytes, and the limits of a worker
@@ -23,9 +27,10 @@ export class PdfProcess {
   /** Rejects if the task throws, exceeds `timeoutMs` or exceeds the memory limit in watchdog.worker.ts. */
   async runTask<Result>(request: PdfRequest, timeoutMs: number): Promise<Result> {
     clearTimeout(this.idleTimer);
-    const timer = setTimeout(() => this.stopChild(), timeoutMs);
     try {
-      const response = await sendRequest<Result>((this.child ??= this.startChild()), request);
+      const child = this.child ?? (await this.startChild());
+      child.send(request);
+      const response = await this.receiveMessage<PdfResponse<Result>>(child, timeoutMs);
       if (response.rssBytes > MAX_REUSED_RSS_BYTES) {
         this.stopChild();
       }
@@ -34,12 +39,11 @@ export class PdfProcess {
       }
       return response.result;
     } finally {
-      clearTimeout(timer);
       this.idleTimer = setTimeout(() => this.stopChild(), IDLE_TIMEOUT_MS).unref();
     }
   }
 
-  private startChild(): ChildProcess {
+  private async startChild(): Promise<ChildProcess> {
     const child = fork(new URL(`pdf.worker${extname(import.meta.url)}`, import.meta.url), {
       serialization: 'advanced',
       // The parser receives no secret, and its warnings, which quote the document, reach no log.
@@ -54,23 +58,33 @@ export class PdfProcess {
     child.on('exit', discardChild).on('error', discardChild);
     child.unref();
     child.channel?.unref();
+    this.child = child;
+    // The first message reports that the libraries are loaded, so start-up does not count against a task's timeout.
+    await this.receiveMessage(child, STARTUP_TIMEOUT_MS);
     return child;
+  }
+
+  private receiveMessage<Message>(child: ChildProcess, timeoutMs: number): Promise<Message> {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => {
+        this.stopChild();
+        reject(new Error(`The PDF process sent no message within timeoutMs ${timeoutMs}`));
+      }, timeoutMs);
+      const rejectOnExit = (): void => {
+        clearTimeout(timer);
+        reject(new PdfMemoryError('The PDF process ended without a message'));
+      };
+      child.once('exit', rejectOnExit);
+      child.once('message', (message: Message) => {
+        clearTimeout(timer);
+        child.off('exit', rejectOnExit);
+        resolve(message);
+      });
+    });
   }
 
   private stopChild(): void {
     this.child?.kill('SIGKILL');
     this.child = null;
   }
-}
-
-function sendRequest<Result>(child: ChildProcess, request: PdfRequest): Promise<PdfResponse<Result>> {
-  return new Promise((resolve, reject) => {
-    const rejectOnExit = (): void => reject(new Error(`The PDF process ended during task ${request.name}`));
-    child.once('exit', rejectOnExit);
-    child.once('message', (response: PdfResponse<Result>) => {
-      child.off('exit', rejectOnExit);
-      resolve(response);
-    });
-    child.send(request, (error) => error && reject(error));
-  });
 }

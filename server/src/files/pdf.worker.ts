@@ -16,3 +16,4 @@ async function runTask({ name, bytes }: PdfRequest): Promise<PdfResponse> {
 
 new Worker(new URL(`watchdog.worker${extname(import.meta.url)}`, import.meta.url)).unref();
 process.on('message', (request: PdfRequest) => void runTask(request).then((response) => process.send?.(response)));
+process.send?.('ready');

@@ -34,7 +34,8 @@ export function createWrongCode(code: string) {
 
 export async function requestSmsCode(person) {
   const { body } = await api.post('/join/sms').send(person).expect(201);
-  return { verificationId: body.verificationId, code: readLatestCode(fakeState.messages[0].phone) };
+  const phone = person.phone.replace('+82', '0').replace(/\D/g, '');
+  return { verificationId: body.verificationId, code: readLatestCode(phone) };
 }
 
 export async function verifyIdentity(person) {
