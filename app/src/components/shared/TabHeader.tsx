@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { Platform, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -19,9 +20,11 @@ export function TabHeader({ title, overline, action, refreshControl }: TabHeader
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  // With large text, a browser's refresh button would leave the title too little width.
+  const isStacked = useIsCompactLayout() && Platform.OS === 'web' && refreshControl !== undefined;
   return (
-    <View style={[styles.header, isWide && styles.wideHeader]}>
-      <View style={styles.titles}>
+    <View style={[styles.header, isWide && styles.wideHeader, isStacked && styles.stackedHeader]}>
+      <View style={[styles.titles, isStacked && styles.stackedTitles]}>
         {overline !== undefined && (
           <AppText variant="caption" weight="semibold" color="caption" style={styles.overline}>
             {overline}
@@ -58,7 +61,9 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   wideHeader: { paddingTop: spacing.xxxl, paddingBottom: spacing.sm },
+  stackedHeader: { flexWrap: 'wrap-reverse', justifyContent: 'flex-end' },
   titles: { flex: 1, marginLeft: spacing.xs },
+  stackedTitles: { flexBasis: '90%' },
   // Takes no more width from the title than its icon needs.
   narrowRefreshButton: { marginLeft: -spacing.lg, marginRight: -spacing.sm },
   overline: { textTransform: 'uppercase' },
