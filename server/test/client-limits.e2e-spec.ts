@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import memberApi from '../openapi.json' with { type: 'json' };
 import staffApi from '../staff-openapi.json' with { type: 'json' };
+import { ClientLimitsService } from '../src/rate-limits/client-limits.service.js';
 import { createMember } from './support/members.js';
 import { fillPath, listPublicRoutes } from './support/routes.js';
 import { advanceClock, database, sendInParallel, startInstance } from './support/stack.js';
@@ -48,6 +49,15 @@ describe('the rate limit of public routes', () => {
     }
 
     expect(admittedCount).toBe(60);
+  });
+
+  it('leaves the unused quota to another instance after parallel reads', async () => {
+    const settings = { PUBLIC_READ_LIMIT_PER_MINUTE: 100 };
+    const [firstInstance, secondInstance] = [await startInstance(settings), await startInstance(settings)];
+    const limitsService = firstInstance.app.get(ClientLimitsService);
+    await Promise.all([1, 2, 3].map(() => limitsService.countRequest('127.0.0.1', 'read')));
+
+    expect((await secondInstance.api.get('/culture')).status).toBe(200);
   });
 
   it('names the rest of the minute in Retry-After', async () => {

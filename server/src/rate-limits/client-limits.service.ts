@@ -21,6 +21,8 @@ const RESERVE_SQL = `
 interface Reservation {
   unusedCount: number;
   isQuotaExhausted: boolean;
+  /** Parallel requests share it. Otherwise each would reserve a batch that the other instances then lack. */
+  pendingRefill?: Promise<void>;
 }
 
 /** Limits the requests of a client address in each minute of the clock, across all instances. */
@@ -44,10 +46,9 @@ export class ClientLimitsService {
     const clientKey = `${kind}:${getClientNetwork(address)}`;
     const reservation = this.getReservation(clientKey, windowEndMs);
 
-    if (reservation.unusedCount === 0 && !reservation.isQuotaExhausted) {
-      const reservedCount = await this.reserveBatch(clientKey, kind, windowEndMs);
-      reservation.unusedCount += reservedCount;
-      reservation.isQuotaExhausted ||= reservedCount === 0;
+    while (reservation.unusedCount === 0 && !reservation.isQuotaExhausted) {
+      reservation.pendingRefill ??= refillReservation(reservation, this.reserveBatch(clientKey, kind, windowEndMs));
+      await reservation.pendingRefill;
     }
     if (reservation.unusedCount === 0) {
       throw new DomainError('RATE_LIMITED', `Limit of ${this.maxRequestCounts[kind]} ${kind}s per minute reached`, {
@@ -75,6 +76,15 @@ export class ClientLimitsService {
       new Date(windowEndMs),
     ]);
     return Math.max(0, Math.min(BATCH_SIZES[kind], this.maxRequestCounts[kind] - previousCount));
+  }
+}
+
+async function refillReservation(reservation: Reservation, reservedCount: Promise<number>): Promise<void> {
+  try {
+    reservation.unusedCount = await reservedCount;
+    reservation.isQuotaExhausted = reservation.unusedCount === 0;
+  } finally {
+    reservation.pendingRefill = undefined;
   }
 }
 
