@@ -28,6 +28,12 @@ describe('parseConfig', () => {
     expect(() => parseConfig({ ...requiredSettings, [name]: value })).toThrow(name);
   });
 
+  it('reduces each of CORS_ORIGINS to the form that browsers send', () => {
+    const config = parseConfig({ ...requiredSettings, CORS_ORIGINS: 'https://WWW.ondam.example:443/' });
+
+    expect(config.CORS_ORIGINS).toEqual(['https://www.ondam.example']);
+  });
+
   it('defaults to loopback, secure cookies and no cross-origin access', () => {
     expect(parseConfig(requiredSettings)).toMatchObject({ HOST: '127.0.0.1', SECURE_COOKIES: true, CORS_ORIGINS: [] });
   });

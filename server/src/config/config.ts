@@ -6,6 +6,7 @@ import { StartupError } from '../common/errors/startup-error.js';
 
 const secretSchema = z.string().min(32);
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const originSchema = httpUrlSchema.transform((url) => new URL(url).origin);
 const limitSchema = z.coerce.number().int().positive();
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
@@ -66,7 +67,7 @@ const configSchema = databaseSettingsSchema.extend({
 
   WEB_APP_DIRECTORY: z.string().min(1).optional(),
   CONSOLE_DIRECTORY: z.string().min(1).optional(),
-  CORS_ORIGINS: listSchema.pipe(z.array(httpUrlSchema)).default([]),
+  CORS_ORIGINS: listSchema.pipe(z.array(originSchema)).default([]),
   SECURE_COOKIES: z.stringbool().default(true),
 
   PUBLIC_READ_LIMIT_PER_MINUTE: limitSchema.default(6000),
