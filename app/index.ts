@@ -7,4 +7,7 @@ import { deviceServices } from './src/services/deviceServices';
 
 const runtime = createRuntime({ apiUrl: getApiUrl(), services: deviceServices });
 
-registerRootComponent(() => createElement(App, { runtime }));
+// Inline requires evaluate App.tsx at this first use. Inside the component, it would hold the splash screen too late.
+const rootElement = createElement(App, { runtime });
+
+registerRootComponent(() => rootElement);
