@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { countQueue } from '../src/staff/review-queue.js';
 import {
   createApproval,
   createDraft,
@@ -13,7 +14,7 @@ import {
   submitClaim,
   submitDocument,
 } from './support/claims.js';
-import { advanceClock, runDueJobs, sendInParallel } from './support/stack.js';
+import { advanceClock, database, runDueJobs, sendInParallel } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 const MORE_INFO = { type: 'more_info', message: '진료비 세부내역서를 보내 주세요.' };
@@ -102,6 +103,15 @@ describe('claim queue', () => {
 
     const { body: summary } = await reviewer.get('/staff/claims/summary');
     expect(summary).toMatchObject({ openCount: initialSummary.openCount - 1, assignedCount: 0 });
+  });
+
+  it.each([
+    [999, 999],
+    [1001, 1000],
+  ])('counts %i items as %i', async (rowCount, expectedCount) => {
+    const items = database.createQueryBuilder().from(`(SELECT generate_series(1, ${rowCount}))`, 'item');
+
+    expect(await countQueue(items)).toBe(expectedCount);
   });
 
   it("counts each claim's submitted documents only", async () => {

@@ -3,7 +3,10 @@ import { Any, type FindManyOptions, type FindOptionsWhere, type Repository } fro
 
 const MAX_BATCH_SIZE = 100;
 
-/** Lists the rows that have the UUID `key`, in either case. Callers in one batch may receive the same objects, so they must not change them. */
+/**
+ * Lists the rows that have the UUID `key`, in either case. Callers in one batch may receive the same objects, so they
+ * must not change them. The query takes its own connection, outside any transaction of the caller.
+ */
 export type RowLoader<Row> = (key: string) => Promise<Row[]>;
 
 /**
