@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { RECONCILE_DELETIONS_JOB } from '../src/deletion-requests/deletion-requests.service.js';
 import { MetricsService } from '../src/metrics/metrics.service.js';
 import { createApproval, createPolicyholder, getClaim, postDecision, submitClaim } from './support/claims.js';
 import { addDevice, createMember, PIN } from './support/members.js';
 import { createBorrower, getTransaction, postPayment } from './support/payments.js';
-import { advanceClock, app, database, fakeState, injectFault, runDueJobs } from './support/stack.js';
+import { advanceClock, app, database, fakeState, injectFault, runDueJobs, runJob } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 const STUCK_AGE_SECONDS = 301;
@@ -161,13 +162,27 @@ describe('a deletion request', () => {
     expect((await member.get('/deletion-requests')).body.items).toMatchObject([{ state: 'done' }]);
   });
 
-  it('is not overdue while its closure waits for a contract', async () => {
-    const borrower = await createBorrower();
-    await borrower.post('/deletion-requests', { pin: PIN, closesAccount: true }).expect(201);
+  async function createWaitingClosure() {
+    const member = await createPolicyholder();
+    await submitClaim(member);
+    const { body } = await member.post('/deletion-requests', { pin: PIN, closesAccount: true }).expect(201);
     await runDueJobs();
     advanceClock(STUCK_AGE_SECONDS);
+    return body.id;
+  }
 
-    expect(await listItems('deletion')).toEqual([]);
+  it('is not overdue while its closure waits for a claim', async () => {
+    const id = await createWaitingClosure();
+
+    await runJob(RECONCILE_DELETIONS_JOB);
+
+    expect(await listItems('deletion')).not.toContainEqual(expect.objectContaining({ id }));
+  });
+
+  it('is overdue when its waiting closure has had no successful check for 5 minutes', async () => {
+    const id = await createWaitingClosure();
+
+    expect(await listItems('deletion')).toContainEqual(expect.objectContaining({ id, ageSeconds: 301 }));
   });
 });
 

@@ -26,6 +26,10 @@ export class DeletionRequest {
   @Column(INSTANT_COLUMN)
   requestedAt: Date;
 
+  /** When the request was last processed without an error. A waiting closure is processed each minute. */
+  @Column({ ...INSTANT_COLUMN, nullable: true })
+  checkedAt: Date | null;
+
   /** Earlier than `doneAt` when the closure had to wait. */
   @Column({ ...INSTANT_COLUMN, nullable: true })
   dataDeletedAt: Date | null;

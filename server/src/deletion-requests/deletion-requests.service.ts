@@ -82,6 +82,7 @@ export class DeletionRequestsService implements OnModuleInit {
         state: 'received',
         closesAccount: closesAccount || (openRequest?.closesAccount ?? false),
         requestedAt: new Date(),
+        checkedAt: null,
         dataDeletedAt: null,
         doneAt: null,
       });
@@ -121,6 +122,7 @@ export class DeletionRequestsService implements OnModuleInit {
       request.state = 'done';
       request.doneAt = new Date();
     }
+    request.checkedAt = new Date();
     await manager.save(request);
   }
 

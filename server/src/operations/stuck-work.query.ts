@@ -40,7 +40,7 @@ export const STUCK_WORK_SQL = `
   WHERE task_identifier = '${SEND_SMS_JOB.name}' AND key IS NOT NULL AND attempts > 0 AND last_error IS NOT NULL
 
   UNION ALL
-  -- A closure that waits for a contract or a claim has deleted the data already, and is not overdue.
-  SELECT 'deletion', id, user_id, NULL, NULL, requested_at
+  -- A waiting closure is not overdue while its checks succeed.
+  SELECT 'deletion', id, user_id, NULL, NULL, coalesce(checked_at, requested_at)
   FROM deletion_requests
-  WHERE state = 'received' AND data_deleted_at IS NULL AND requested_at < $1`;
+  WHERE state = 'received' AND coalesce(checked_at, requested_at) < $1`;

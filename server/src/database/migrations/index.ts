@@ -10,6 +10,7 @@ import { AccountFreeze1799707200000 } from './1799707200000-account-freeze.js';
 import { Operations1799710800000 } from './1799710800000-operations.js';
 import { WorkerHeartbeats1799714400000 } from './1799714400000-worker-heartbeats.js';
 import { ClaimReviewerIndex1799718000000 } from './1799718000000-claim-reviewer-index.js';
+import { DeletionCheckTime1799719800000 } from './1799719800000-deletion-check-time.js';
 
 /** Listed explicitly, because TypeORM cannot load a glob of TypeScript files under Vitest. */
 export const MIGRATIONS = [
@@ -25,4 +26,5 @@ export const MIGRATIONS = [
   Operations1799710800000,
   WorkerHeartbeats1799714400000,
   ClaimReviewerIndex1799718000000,
+  DeletionCheckTime1799719800000,
 ];

@@ -43,7 +43,7 @@ export const operations = {
     },
     deletion: {
       title: 'Overdue deletions',
-      hint: 'Requested over 5 minutes ago, and the member’s data is still stored.',
+      hint: 'A data deletion or an account closure has not run for over 5 minutes.',
       action: 'Run again',
     },
     exchange_rates: { title: 'Exchange rates', action: 'Fetch again' },

@@ -45,7 +45,7 @@ export const operations: Translation['operations'] = {
     },
     deletion: {
       title: '지연된 삭제',
-      hint: '요청한 지 5분이 넘었는데 고객 데이터가 아직 남아 있어요.',
+      hint: '데이터 삭제나 회원 탈퇴가 5분 넘게 처리되지 않았어요.',
       action: '다시 실행',
     },
     exchange_rates: { title: '환율', action: '다시 받기' },
