@@ -9,6 +9,7 @@ import { IrpApplication } from '../../src/irp/irp-application.entity.js';
 import { Transaction } from '../../src/transactions/transaction.entity.js';
 import { User } from '../../src/users/user.entity.js';
 import { getInstitutionAccount } from '../support/assets.js';
+import { createClient, PIN, postPin } from '../support/members.js';
 import { database, setServerUrl } from '../support/stack.js';
 import { type Cluster, startCluster } from './support/cluster.js';
 import { dropDatabaseConnections, injectRandomFaults, killProcesses } from './support/fault-injection.js';
@@ -205,7 +206,11 @@ describe('syncs', () => {
   it('succeed when the members retry', async () => {
     setServerUrl(cluster.servers[0].url);
 
-    await Promise.all(workload.payers.map((payer) => payer.post('/connections/sync').expect(202)));
+    for (const payer of workload.payers) {
+      // On a slow machine, the first access token has expired by now.
+      const { body: tokens } = await postPin(payer, PIN);
+      await createClient(tokens.accessToken).post('/connections/sync').expect(202);
+    }
 
     await waitForRecovery();
     expect(await listSyncResults()).toEqual(Array(PAYER_COUNT).fill(`active: ${BANK_ASSET_COUNT}`));
