@@ -23,6 +23,9 @@ import { Sidebar } from './Sidebar';
 import { StackNavigator } from './StackNavigator';
 import { usePageTitle } from './usePageTitle';
 
+/** React skips an unchanged element, so the state of `AppNavigation` does not render the screens again. */
+const STACK_NAVIGATOR = <StackNavigator />;
+
 export function AppNavigation(): ReactNode {
   const { scheme, colors } = useTheme();
   const { hasSessionExpired, isAccountClosed } = useAuthState();
@@ -87,9 +90,7 @@ export function AppNavigation(): ReactNode {
     >
       <View style={styles.window}>
         {isWide && <Sidebar navigationRef={navigationRef} />}
-        <View style={styles.stack}>
-          <StackNavigator />
-        </View>
+        <View style={styles.stack}>{STACK_NAVIGATOR}</View>
       </View>
       <BrowserIntegration />
       <IdleDialogs />

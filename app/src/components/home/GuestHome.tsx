@@ -15,6 +15,7 @@ import { CultureOfflineBanner } from '../culture/CultureOfflineBanner';
 import { TodayLiteratureCard } from '../culture/TodayLiteratureCard';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
+import { Deferred } from '../shared/Deferred';
 import { HeaderCard } from '../shared/HeaderCard';
 import { SplitRow } from '../shared/SplitRow';
 import { TabHeader } from '../shared/TabHeader';
@@ -61,7 +62,9 @@ export function GuestHome(): ReactNode {
           </SplitRow>
         </HeaderCard>
       </TwoColumns>
-      <CultureFeed wideColumnCount={3} />
+      <Deferred isImmediate={!isPending}>
+        <CultureFeed wideColumnCount={3} />
+      </Deferred>
     </TabScreen>
   );
 }

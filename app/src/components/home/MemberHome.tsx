@@ -20,6 +20,7 @@ import { CultureFeed } from '../culture/CultureFeed';
 import { TodayLiteratureCard } from '../culture/TodayLiteratureCard';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { UpcomingSchedule } from '../schedule/UpcomingSchedule';
+import { Deferred } from '../shared/Deferred';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
 import { TabScreen } from '../shared/TabScreen';
@@ -48,28 +49,31 @@ export function MemberHome(): ReactNode {
         action={<NotificationBell />}
         refreshControl={refreshControl}
       />
-      <TwoColumns
-        widthRatio={1.5}
-        aside={
-          <>
-            <TodayLiteratureCard />
-            <CultureFeed wideColumnCount={2} />
-          </>
-        }
-      >
-        <FreezeBanner />
-        <WifiWarning isDismissible />
-        {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
-        <ActionItemList />
-        <NetWorthSummary />
-        {contracts ? (
-          <ContractSummary contracts={contracts.items} />
-        ) : (
-          <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[1]} />} />
-        )}
-        <UpcomingSchedule />
-        {contracts?.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
-      </TwoColumns>
+      {/* Without cached data the body is only skeletons, and the first requests need not wait for them. */}
+      <Deferred isImmediate={contracts !== undefined}>
+        <TwoColumns
+          widthRatio={1.5}
+          aside={
+            <>
+              <TodayLiteratureCard />
+              <CultureFeed wideColumnCount={2} />
+            </>
+          }
+        >
+          <FreezeBanner />
+          <WifiWarning isDismissible />
+          {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
+          <ActionItemList />
+          <NetWorthSummary />
+          {contracts ? (
+            <ContractSummary contracts={contracts.items} />
+          ) : (
+            <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[1]} />} />
+          )}
+          <UpcomingSchedule />
+          {contracts?.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
+        </TwoColumns>
+      </Deferred>
     </TabScreen>
   );
 }
