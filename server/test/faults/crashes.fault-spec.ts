@@ -149,6 +149,7 @@ describe('payments', () => {
     const doneTransactions = await database.findBy(Transaction, { kind: 'repayment', state: 'done' });
 
     expect(summarizeEntries(listLedgerEntries('repayment'))).toEqual(summarizeEntries(doneTransactions));
+    expect(doneTransactions.length).toBeGreaterThan(PAYMENT_COUNT / 2);
   });
 
   it("leave each contract with the core system's balance", async () => {

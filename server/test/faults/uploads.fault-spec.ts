@@ -81,7 +81,9 @@ async function measureUploads(content: Buffer, uploadCount: number) {
   return measurement;
 }
 
-function expectServerUnharmed({ serverMb, pdfProcessMb, slowestReadMs }) {
+function expectWithinResourceLimits({ serverMb, pdfProcessMb, slowestReadMs }) {
+  // 0 means that no sample found the process.
+  expect(serverMb).toBeGreaterThan(0);
   expect(serverMb).toBeLessThan(MAX_SERVER_RSS_MB);
   expect(pdfProcessMb).toBeLessThan(MAX_PDF_PROCESS_RSS_MB);
   expect(slowestReadMs).toBeLessThan(MAX_READ_MS);
@@ -96,7 +98,7 @@ describe('20 parallel uploads of 10 MB', () => {
     const measurement = await measureUploads(await createFile(), PARALLEL_UPLOAD_COUNT);
 
     expect(measurement.results).toEqual([201]);
-    expectServerUnharmed(measurement);
+    expectWithinResourceLimits(measurement);
   });
 });
 
@@ -112,7 +114,7 @@ describe('a pathological upload', () => {
 
     expect(measurement.results).toEqual([code]);
     expect(measurement.durationMs).toBeLessThan(MAX_REFUSAL_MS);
-    expectServerUnharmed(measurement);
+    expectWithinResourceLimits(measurement);
   });
 
   it('of a PDF whose page expands to 2 GiB is stopped by the memory limit or the time limit', async () => {
@@ -121,6 +123,6 @@ describe('a pathological upload', () => {
     // On a slow machine the time limit comes first, and the PDF is stored without a thumbnail.
     expect(measurement.results[0]).toBeOneOf(['FILE_DAMAGED', 201]);
     expect(measurement.durationMs).toBeLessThan(MAX_REFUSAL_MS);
-    expectServerUnharmed(measurement);
+    expectWithinResourceLimits(measurement);
   });
 });
