@@ -13,11 +13,14 @@ import { registerUploadParser } from './files/file-http.js';
 import { MetricsService } from './metrics/metrics.service.js';
 
 const MAX_JSON_BODY_SIZE_BYTES = 65_536;
+/** Enough to receive 10 MB at 140 kbit/s. Fastify sets no limit, so a stalled upload would keep its temporary file. */
+const REQUEST_TIMEOUT_MS = 600_000;
 
 export async function createApp(config: Config): Promise<NestFastifyApplication> {
   const logger = new PinoLogger(config.LOG_LEVEL);
   const adapter = new FastifyAdapter({
     bodyLimit: MAX_JSON_BODY_SIZE_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     genReqId: () => randomUUID(),
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
   });
