@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { PDFDocument, PDFName } from '@cantoo/pdf-lib';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { createSampleDocument } from '../dev/fixtures/sample-documents.js';
 import {
   createDraft,
@@ -36,6 +37,53 @@ async function uploadAndDownload(content: Buffer, variant = 'original') {
   const { body } = await postDocument(member, claimId, content).expect(201);
   return member.get(`/claims/${claimId}/documents/${body.id}`).query({ variant }).responseType('blob').expect(200);
 }
+
+/** Sends the first byte of 21 uploads. The refusal of one shows that the server holds the other 20. */
+async function startStalledUploads(member) {
+  const url = `${await app.getUrl()}/api/me/photo`;
+  const headers = { authorization: `Bearer ${member.accessToken}`, 'content-type': 'application/octet-stream' };
+  const requests = Array.from({ length: 21 }, () => request(url, { method: 'POST', headers }));
+  const abortUploads = () => requests.forEach((upload) => upload.destroy());
+  onTestFinished(abortUploads);
+  await new Promise((resolve) => {
+    requests.forEach((upload) =>
+      upload
+        .on('response', resolve)
+        .on('error', () => undefined)
+        .write('a'),
+    );
+  });
+  return abortUploads;
+}
+
+describe('20 stalled uploads', () => {
+  it("cause the refusal of their sender's next upload", async () => {
+    const { member, claimId } = await createClaimant();
+    await startStalledUploads(member);
+
+    const { body } = await postDocument(member, claimId);
+
+    expect(body.code).toBe('RATE_LIMITED');
+  });
+
+  it("do not block another member's upload", async () => {
+    const { member, claimId } = await createClaimant();
+    await startStalledUploads(await createPolicyholder());
+
+    const { status } = await postDocument(member, claimId);
+
+    expect(status).toBe(201);
+  });
+
+  it('are released when their connections close', async () => {
+    const { member, claimId } = await createClaimant();
+    const abortUploads = await startStalledUploads(member);
+
+    abortUploads();
+
+    await expect.poll(async () => (await postDocument(member, claimId)).status).toBe(201);
+  });
+});
 
 describe('document uploads', () => {
   it('stores 10 of 15 parallel uploads', async () => {

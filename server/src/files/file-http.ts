@@ -3,16 +3,18 @@ import { applyDecorators, StreamableFile } from '@nestjs/common';
 import { ApiBody, ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import pLimit from 'p-limit';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { FileContent } from './files.service.js';
+import { UploadLimiter } from './upload-limiter.js';
 import { UploadSpool } from './upload-spool.js';
 
 const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
 const MAX_UPLOAD_SIZE_BYTES = 10_485_760;
 const BINARY_SCHEMA = { type: 'string', format: 'binary' };
+/** Staff requests have no principal, and share one sender's limits. */
+const STAFF_SENDER_ID = 'staff';
 
-const limitProcessing = pLimit(3);
+const uploadLimiter = new UploadLimiter();
 
 /** Leaves an upload unread, so that no memory is spent on it before its sender is authenticated. */
 export function registerUploadParser(fastify: FastifyInstance): void {
@@ -24,7 +26,7 @@ export function registerUploadParser(fastify: FastifyInstance): void {
  * number of uploads, and a slow sender holds up nobody.
  */
 export async function processUpload<Result>(
-  { headers, raw }: FastifyRequest,
+  { headers, principal, raw }: FastifyRequest,
   handleContent: (bytes: Buffer) => Promise<Result>,
 ): Promise<Result> {
   if (!headers['content-type']?.startsWith(UPLOAD_CONTENT_TYPE)) {
@@ -32,16 +34,18 @@ export async function processUpload<Result>(
   }
   assertUploadSize(Number(headers['content-length'] ?? 0));
 
-  const spool = await UploadSpool.create();
-  try {
-    for await (const chunk of readChunks(raw)) {
-      assertUploadSize(spool.sizeBytes + chunk.length);
-      await spool.appendChunk(chunk);
+  return uploadLimiter.runUpload<Result>(principal?.userId ?? STAFF_SENDER_ID, async (queueProcessing) => {
+    const spool = await UploadSpool.create();
+    try {
+      for await (const chunk of readChunks(raw)) {
+        assertUploadSize(spool.sizeBytes + chunk.length);
+        await spool.appendChunk(chunk);
+      }
+      return await queueProcessing(async () => handleContent(await spool.readContent()));
+    } finally {
+      await spool.close();
     }
-    return await limitProcessing(async () => handleContent(await spool.readContent()));
-  } finally {
-    await spool.close();
-  }
+  });
 }
 
 async function* readChunks(request: IncomingMessage): AsyncGenerator<Buffer> {
