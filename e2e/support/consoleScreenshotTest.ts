@@ -12,6 +12,7 @@ export const test = base.extend<{ captureScreen: CaptureScreen }>({
       if (!name.endsWith('-loading')) {
         await expect(page.getByRole('progressbar')).toHaveCount(0);
       }
+      await page.evaluate(() => document.fonts.ready);
       await page.screenshot({
         path: resolve(__dirname, '../../screenshots', testInfo.project.name, `${name}.png`),
         animations: 'disabled',

@@ -23,6 +23,7 @@ export const test = base.extend<{ captureScreen: CaptureScreen }>({
 
     await runTest(async (name, expectedText) => {
       await expect(app.getText(expectedText)).toBeVisible();
+      await page.evaluate(() => document.fonts.ready);
       if (hasLargeText) {
         await enlargeText(page);
       }
