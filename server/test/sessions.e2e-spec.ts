@@ -82,6 +82,13 @@ describe('a browser', () => {
     return postVerified('/join/complete', createPerson(), { platform: 'web' });
   }
 
+  function getCookieHeader(response) {
+    return response
+      .get('Set-Cookie')
+      .map((cookie) => cookie.split(';')[0])
+      .join('; ');
+  }
+
   it('receives no refresh or device token in the body', async () => {
     const { body } = await joinInBrowser();
 
@@ -97,11 +104,22 @@ describe('a browser', () => {
     ]);
   });
 
+  it.each([
+    [29, 200],
+    [30, 401],
+  ])('answers a refresh after %i minutes with status %i', async (minuteCount, expectedStatus) => {
+    const cookieHeader = getCookieHeader(await joinInBrowser());
+    advanceClock(minuteCount * 60);
+
+    const response = await api.post('/auth/refresh').set('Cookie', cookieHeader).send({});
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
   it.each(['/auth/refresh', '/auth/pin'])('authenticates %s by cookie', async (path) => {
     const joinResponse = await joinInBrowser();
-    const cookies = joinResponse.get('Set-Cookie').map((cookie) => cookie.split(';')[0]);
 
-    const { body } = await api.post(path).set('Cookie', cookies.join('; ')).send({ pin: PIN });
+    const { body } = await api.post(path).set('Cookie', getCookieHeader(joinResponse)).send({ pin: PIN });
 
     expect(body).toEqual({
       userId: joinResponse.body.userId,

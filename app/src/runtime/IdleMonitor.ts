@@ -1,4 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
+import type { ApiClient } from '../api/http/apiClient';
 import type { UserActivityService } from '../services/userActivity';
 import type { AuthStore } from '../state/authStore';
 import type { IdleStore } from '../state/idleStore';
@@ -8,9 +9,11 @@ export const IDLE_TIMEOUT_MINUTES = 10;
 const IDLE_TIMEOUT_MS = IDLE_TIMEOUT_MINUTES * 60_000;
 const WARNING_DURATION_MS = 60_000;
 const CHECK_INTERVAL_MS = 1000;
+const KEEP_ALIVE_INTERVAL_MS = 5 * 60_000;
 
 interface IdleDependencies {
   userActivity: UserActivityService;
+  memberApi: ApiClient;
   sessionManager: SessionManager;
   authStore: AuthStore;
   idleStore: IdleStore;
@@ -18,6 +21,9 @@ interface IdleDependencies {
 
 /** Signs a member out after a time without input in any tab. It compares timestamps, because timers pause in sleep. */
 export class IdleMonitor {
+  /** A launch counts as one: its first member request refreshes the token. */
+  private lastKeepAliveTime = Date.now();
+
   constructor(private readonly dependencies: IdleDependencies) {}
 
   /** Call it after the session is restored and before the first screen, which then shows no timed-out member. */
@@ -28,6 +34,7 @@ export class IdleMonitor {
     authStore.subscribe((state, previousState) => {
       if (state.signInCount !== previousState.signInCount) {
         idleStore.setState({ hasTimedOut: false });
+        this.lastKeepAliveTime = Date.now();
         this.recordActivity();
       }
     });
@@ -41,6 +48,15 @@ export class IdleMonitor {
     this.checkTimeout();
     if (this.isSignedIn()) {
       this.recordActivity();
+      this.sendKeepAlive();
+    }
+  }
+
+  /** Reading and typing send no request, and the server ends a browser's session that stops refreshing its token. */
+  private sendKeepAlive(): void {
+    if (Math.abs(Date.now() - this.lastKeepAliveTime) >= KEEP_ALIVE_INTERVAL_MS) {
+      this.lastKeepAliveTime = Date.now();
+      this.dependencies.memberApi.GET('/me').catch(() => undefined);
     }
   }
 

@@ -113,7 +113,8 @@ export function createRuntime({ apiUrl, webUrl = apiUrl.replace(/\/api$/, ''), s
   });
 
   const { userActivity } = services;
-  const idleMonitor = userActivity && new IdleMonitor({ userActivity, sessionManager, authStore, idleStore });
+  const idleMonitor =
+    userActivity && new IdleMonitor({ userActivity, memberApi, sessionManager, authStore, idleStore });
 
   services.pdfViewer.deleteCopy();
   authStore.subscribe((state, previousState) => {

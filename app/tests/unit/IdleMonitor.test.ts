@@ -7,7 +7,11 @@ const MINUTE_MS = 60_000;
 /** A browser profile: its tabs share the storage, and the server never answers. */
 function createBrowser() {
   const device = { ...createTestDevice(createStubApi({})), secureStorage: null };
-  device.network.fetchResponse = () => new Promise(() => undefined);
+  const requestPaths = [];
+  device.network.fetchResponse = (url) => {
+    requestPaths.push(new URL(url).pathname);
+    return new Promise(() => undefined);
+  };
   let lastActivityTime = null;
 
   return async function openTab() {
@@ -18,7 +22,7 @@ function createBrowser() {
       saveLastActivityTime: (time) => (lastActivityTime = time),
     };
     const runtime = await startRuntime({ ...device, userActivity });
-    return { ...runtime, reportInput, isSignedIn: () => runtime.authStore.getState().userId !== null };
+    return { ...runtime, reportInput, requestPaths, isSignedIn: () => runtime.authStore.getState().userId !== null };
   };
 }
 
@@ -115,6 +119,30 @@ it('restarts the idle time at the next sign-in', async () => {
 
   jest.advanceTimersByTime(MINUTE_MS);
   expect(tab.isSignedIn()).toBe(true);
+});
+
+it.each([
+  [4, 0],
+  [9, 1],
+  [10, 2],
+])('during %i minutes of input sends %i keep-alive requests', async (minuteCount, expectedCount) => {
+  const tab = await openSignedInTab();
+
+  for (let minute = 0; minute < minuteCount; minute++) {
+    jest.advanceTimersByTime(MINUTE_MS);
+    tab.reportInput();
+  }
+
+  await jest.advanceTimersByTimeAsync(0);
+  expect(tab.requestPaths.filter((path) => path === '/api/me')).toHaveLength(expectedCount);
+});
+
+it('sends no keep-alive request without input', async () => {
+  const tab = await openSignedInTab();
+
+  await jest.advanceTimersByTimeAsync(9 * MINUTE_MS);
+
+  expect(tab.requestPaths).not.toContain('/api/me');
 });
 
 it('never times out a guest', async () => {

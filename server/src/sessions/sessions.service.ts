@@ -9,7 +9,9 @@ import { Device, type Platform } from './device.entity.js';
 import { RefreshToken } from './refresh-token.entity.js';
 import { Session } from './session.entity.js';
 
-const SESSION_IDLE_TTL_SECONDS = 30 * SECONDS_PER_DAY;
+const PHONE_SESSION_TTL_SECONDS = 30 * SECONDS_PER_DAY;
+/** Exceeds the access token's 10 minutes plus the app's keep-alive interval (5) and idle timeout (10). */
+const WEB_SESSION_TTL_SECONDS = 30 * 60;
 const INSERT_CHUNK_SIZE = 1000;
 
 export interface IssuedTokens {
@@ -98,7 +100,7 @@ export class SessionsService {
 
   /** Saves `session` with a new expiry and returns its next pair of tokens. */
   private async issueTokens(manager: EntityManager, session: Session, platform: Platform): Promise<IssuedTokens> {
-    session.expiresAt = getInstantAfter(SESSION_IDLE_TTL_SECONDS);
+    session.expiresAt = getInstantAfter(platform === 'web' ? WEB_SESSION_TTL_SECONDS : PHONE_SESSION_TTL_SECONDS);
     const { id: sessionId, userId, lastUsedTokenId } = await manager.save(session);
 
     const refreshToken = generateToken();
