@@ -50,11 +50,33 @@ test.describe('sidebar', () => {
       await expect(getLink(page, name)).toHaveAttribute('aria-current', 'page');
     }
   });
+});
 
-  test('it asks before it leaves a half-filled form', async ({ page, app }) => {
-    await page.goto('/join');
+test.describe('a half-filled form', () => {
+  test.beforeEach(async ({ page, app }) => {
+    await page.goto('/');
+    await getLink(page, 'Contracts').click();
+    await page.waitForURL('/contracts');
+    await app.pressButton(app.text.auth.join);
     await app.fillField(app.text.auth.name.label, '김서연');
+  });
 
+  test("asks before the browser's back button skips pages", async ({ page }) => {
+    await page.evaluate(() => history.go(-2));
+
+    await expect(page.getByRole('dialog', { name: 'Leave without finishing?' })).toBeVisible();
+    await expect(page).toHaveURL('/join');
+  });
+
+  test('asks before the tab closes', async ({ page }) => {
+    const dialog = page.waitForEvent('dialog');
+
+    await page.close({ runBeforeUnload: true });
+
+    expect((await dialog).type()).toBe('beforeunload');
+  });
+
+  test('asks before the sidebar leaves it', async ({ page, app }) => {
     await getLink(page, 'Culture').click();
 
     await expect(page.getByRole('dialog', { name: 'Leave without finishing?' })).toBeVisible();

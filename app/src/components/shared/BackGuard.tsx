@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { Dialog } from './Dialog';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
@@ -17,14 +18,20 @@ interface BackGuardProps {
   isDraftSaved?: boolean;
 }
 
-/** Handles the header's back button, Android back and the iOS swipe for a flow with several steps in one route. */
+/** A browser's back button resets the state when it skips pages or follows a reload. A screen's reset has a `source`. */
+function isLeaveAction({ type, source }: NavigationAction): boolean {
+  return source === LEAVE_ACTION_SOURCE || (type === 'RESET' && source === undefined);
+}
+
+/** Handles the back buttons of the header, Android and browsers, and the iOS swipe, for a flow in one route. */
 export function BackGuard({ onStepBack, hasUnsavedInput = false, isDraftSaved = false }: BackGuardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  useUnloadWarning({ hasUnsavedInput });
 
   usePreventRemove(onStepBack !== undefined || hasUnsavedInput, ({ data: { action } }) => {
-    if (action.source === LEAVE_ACTION_SOURCE && (hasUnsavedInput || !isDraftSaved)) {
+    if (isLeaveAction(action) && (hasUnsavedInput || !isDraftSaved)) {
       setBlockedAction(action);
     } else if (!BACK_ACTION_TYPES.includes(action.type)) {
       navigation.dispatch(action);

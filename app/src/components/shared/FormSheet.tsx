@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { spacing } from '../../theme/tokens';
+import { BackGuard } from './BackGuard';
 import { Button } from './Button';
 import { DialogPanel } from './Dialog';
 import { KeyboardInsetView } from './KeyboardInsetView';
@@ -80,6 +81,8 @@ export function FormSheet({
 
   return (
     <ModalOverlay label={title} position="center" onClose={requestClose}>
+      {/* A browser's back button acts on the screen below the modal. */}
+      <BackGuard hasUnsavedInput={hasUnsavedInput} />
       <View style={[styles.layer, question !== null && styles.hidden]}>
         <KeyboardInsetView>
           <View style={styles.sheetArea}>
