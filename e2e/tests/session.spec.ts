@@ -29,7 +29,10 @@ test('scripts can read no token and no member data from storage', async ({ page,
 
   const storage = await page.evaluate(() => ({
     cookie: document.cookie,
-    keys: Object.keys({ ...localStorage, ...sessionStorage }).sort(),
+    // The public cache holds no member data, and may not be written yet.
+    keys: Object.keys({ ...localStorage, ...sessionStorage })
+      .filter((key) => key !== 'ondam.publicCache')
+      .sort(),
   }));
 
   expect(storage).toEqual({ cookie: '', keys: ['ondam.isDeviceRegistered', 'ondam.lastActivityTime', 'ondam.userId'] });
