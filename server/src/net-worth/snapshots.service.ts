@@ -1,21 +1,26 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { And, type EntityManager, LessThan, MoreThanOrEqual, Repository } from 'typeorm';
+import { Any, type EntityManager, MoreThanOrEqual, Repository } from 'typeorm';
+import { getToday } from '../common/dates.js';
+import { createRowLoader, type RowLoader } from '../database/row-loader.js';
 import type { HistoryPoint, HistoryRange } from './dto/net-worth.dto.js';
 import { getRangeStartDate } from './history.js';
 import { NetWorthSnapshot } from './net-worth-snapshot.entity.js';
 
 @Injectable()
 export class SnapshotsService {
+  private readonly loaders: Record<HistoryRange, RowLoader<NetWorthSnapshot>> = {
+    month: this.createLoader('month'),
+    quarter: this.createLoader('quarter'),
+    year: this.createLoader('year'),
+    all: this.createLoader('all'),
+  };
+
   constructor(@InjectRepository(NetWorthSnapshot) private readonly snapshots: Repository<NetWorthSnapshot>) {}
 
   /** Oldest first. Omits the snapshot of `today`, which the live figure supersedes. */
-  listSnapshots(userId: string, range: HistoryRange, today: string): Promise<HistoryPoint[]> {
-    const startDate = getRangeStartDate(range, today);
-    return this.snapshots.find({
-      where: { userId, date: startDate === null ? LessThan(today) : And(MoreThanOrEqual(startDate), LessThan(today)) },
-      order: { date: 'ASC' },
-    });
+  async listSnapshots(userId: string, range: HistoryRange, today: string): Promise<HistoryPoint[]> {
+    return (await this.loaders[range](userId)).filter(({ date }) => date < today);
   }
 
   /** Replaces an earlier snapshot of the same date. */
@@ -25,5 +30,16 @@ export class SnapshotsService {
 
   async deleteSnapshots(manager: EntityManager, userId: string): Promise<void> {
     await manager.delete(NetWorthSnapshot, { userId });
+  }
+
+  private createLoader(range: HistoryRange): RowLoader<NetWorthSnapshot> {
+    const findSnapshots = (userIds: string[]): Promise<NetWorthSnapshot[]> => {
+      const startDate = getRangeStartDate(range, getToday());
+      return this.snapshots.find({
+        where: { userId: Any(userIds), ...(startDate && { date: MoreThanOrEqual(startDate) }) },
+        order: { date: 'ASC' },
+      });
+    };
+    return createRowLoader(findSnapshots, ({ userId }) => userId);
   }
 }
