@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAssetOverview } from '../../api/assets';
 import { useContracts, useSyncContracts } from '../../api/contracts';
 import { useReloadCulture } from '../../api/culture';
 import { usePendingTransactions } from '../../api/transactions';
@@ -33,6 +34,7 @@ export function MemberHome(): ReactNode {
   const { formatDate } = useFormatters();
   const { data: profile } = useProfile();
   const { data: contracts, error } = useContracts();
+  const { data: overview } = useAssetOverview();
   const sync = useSyncContracts();
   const reloadCulture = useReloadCulture();
   const refreshControl = useRefreshControl(() => Promise.all([sync.mutateAsync(), reloadCulture()]));
@@ -50,7 +52,7 @@ export function MemberHome(): ReactNode {
         refreshControl={refreshControl}
       />
       {/* Without cached data the body is only skeletons, and the first requests need not wait for them. */}
-      <Deferred isImmediate={contracts !== undefined}>
+      <Deferred isImmediate={overview !== undefined}>
         <TwoColumns
           widthRatio={1.5}
           aside={
