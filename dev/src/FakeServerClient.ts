@@ -29,10 +29,12 @@ export class FakeServerClient {
     return items;
   }
 
-  /** Reads the code in the newest SMS or deposit notice sent to `phone`. */
+  /** Reads the newest code that an SMS or a deposit notice has sent to `phone`. */
   async readLatestCode(phone: string): Promise<string> {
     const messages = await this.readMessages();
-    const code = messages.find((message) => message.phone === phone)?.text.match(/\d{4,6}/)?.[0];
+    const [code] = messages
+      .filter((message) => message.phone === phone)
+      .flatMap(({ text }) => text.match(/\d{4,6}/) ?? []);
     if (!code) {
       throw new Error(`No message with a code was sent to phone ${phone}`);
     }

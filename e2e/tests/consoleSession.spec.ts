@@ -72,7 +72,7 @@ test('keeps an admin without the reviewer role out of claims', async ({ page, st
   await staff.signInNewStaff(['admin'], 'claims');
 
   await expect(staff.getText('Your role can’t open this page')).toBeVisible();
-  await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['Audit log', 'Staff']);
+  await expect(page.getByRole('navigation').getByRole('link')).toHaveText(['Operations', 'Audit log', 'Staff']);
 });
 
 test('opens the culture section for an editor', async ({ staff }) => {

@@ -5,6 +5,7 @@ import { createCustomer, enrollCustomer, PIN, runJobs } from '../../../dev/testi
 import { CERTIFICATE_PASSWORD, downloadCertificate } from '../../../dev/testing/credentials';
 import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '../support/app';
 import { launchAsMember } from '../support/journeys';
+import { createDeferred } from '../support/stubApi';
 import { createTestDevice } from '../support/testDevice';
 
 async function openConsentAfterRestart(device) {
@@ -38,7 +39,7 @@ it('links eight institutions with one consent, and retries the one that failed',
   expect(screen.getByText('−₩34,547,600')).toBeOnTheScreen();
 });
 
-it('confirms the consent by biometrics', async () => {
+async function enableBiometrics() {
   const customer = await createCustomer('empty');
   const device = createTestDevice();
   device.biometrics = createFakeBiometrics(device.secureStorage);
@@ -46,6 +47,24 @@ it('confirms the consent by biometrics', async () => {
   await launchApp(device, 'security/biometrics');
   await pressDigits(PIN);
   await pressButton('Done');
+  return { customer, device };
+}
+
+it('prompts for biometrics when the sign-in methods load after the PIN step has opened', async () => {
+  const { device } = await enableBiometrics();
+  const methodsDelay = createDeferred();
+  device.network.fetchResponse = (url, init) =>
+    url.endsWith('/auth-methods') ? methodsDelay.promise.then(() => fetch(url, init)) : fetch(url, init);
+  await openConsentAfterRestart(device);
+  await pressButton('Agree and link');
+
+  methodsDelay.resolve();
+
+  expect(await screen.findByText(/of 1 linked/)).toBeOnTheScreen();
+});
+
+it('confirms the consent by biometrics', async () => {
+  const { customer, device } = await enableBiometrics();
   await openConsentAfterRestart(device);
 
   await pressButton('Agree and link');

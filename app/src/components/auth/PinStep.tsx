@@ -31,7 +31,7 @@ export interface PinStepProps {
   onSubmit: (pin: string) => Promise<void>;
   /** Adds the biometric key to the keypad. */
   onUseBiometrics?: () => Promise<void>;
-  /** Calls `onUseBiometrics` when the step opens. */
+  /** Calls `onUseBiometrics` when the step opens, or when it arrives later and the member has not typed. */
   promptsOnOpen?: boolean;
 }
 
@@ -59,14 +59,15 @@ export function PinStep({
     icon: SIGN_IN_METHOD_ICONS[biometricName],
     onPress: () => entry.runAttempt(onUseBiometrics),
   };
-  const handleOpen = useEffectEvent(() => {
-    if (promptsOnOpen) {
+  const hasBiometrics = onUseBiometrics !== undefined;
+  const isIdle = entry.enteredCount === 0 && !entry.isSubmitting;
+  const promptIfIdle = useEffectEvent(() => {
+    if (promptsOnOpen && isIdle) {
       biometricKey?.onPress();
     }
   });
-  useEffect(() => handleOpen(), []);
+  useEffect(() => promptIfIdle(), [hasBiometrics]);
 
-  const isIdle = entry.enteredCount === 0 && !entry.isSubmitting;
   const errorMessage = entry.error ? getErrorMessage(entry.error) : initialErrorMessage;
   const canRetry = isIdle && isRetryableError(entry.error);
   return (
