@@ -41,6 +41,8 @@ describe('the feed', () => {
     [{ kind: 'except_literature' }, ['달항아리']],
     [{ search: '온빛 미술관'.normalize('NFD') }, ['달항아리']],
     [{ search: '%' }, []],
+    [{ search: '_' }, []],
+    [{ search: '\\' }, []],
   ])('filters by %j', async (query, expectedTitles) => {
     await createItem(editor);
     await createItem(editor, EXHIBITION);

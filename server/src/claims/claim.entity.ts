@@ -8,6 +8,7 @@ import { CLAIM_STATES, type ClaimState } from './claim-state.js';
 import { TREATMENT_TYPES, type TreatmentType } from './treatment-types.js';
 
 @Entity('claims')
+@Index('claims_search', { synchronize: false })
 @Index(['userId', 'sequenceNumber'])
 @Index(['state', 'dueDate', 'sequenceNumber'])
 @Index(['dueDate', 'sequenceNumber'], { where: `state IN ('submitted', 'in_review')` })

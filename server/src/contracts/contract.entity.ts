@@ -1,4 +1,4 @@
-import { Column, Entity, ManyToOne, PrimaryGeneratedColumn, Unique } from 'typeorm';
+import { Column, Entity, Index, ManyToOne, PrimaryGeneratedColumn, Unique } from 'typeorm';
 import { KRW_COLUMN } from '../database/columns.js';
 import {
   type Benefit,
@@ -12,6 +12,7 @@ import { User } from '../users/user.entity.js';
 
 /** A copy of the core system's contract, from which reads are served. */
 @Entity('contracts')
+@Index('contracts_search', { synchronize: false })
 @Unique(['userId', 'contractNo'])
 export class Contract {
   @PrimaryGeneratedColumn('uuid')

@@ -2,6 +2,7 @@ import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
 import { INSTANT_COLUMN } from '../database/columns.js';
 
 @Entity('users')
+@Index('users_search', { synchronize: false })
 export class User {
   @PrimaryGeneratedColumn('uuid')
   id: string;

@@ -11,6 +11,7 @@ import { Operations1799710800000 } from './1799710800000-operations.js';
 import { WorkerHeartbeats1799714400000 } from './1799714400000-worker-heartbeats.js';
 import { ClaimReviewerIndex1799718000000 } from './1799718000000-claim-reviewer-index.js';
 import { DeletionCheckTime1799719800000 } from './1799719800000-deletion-check-time.js';
+import { ClaimSearchIndexes1799721600000 } from './1799721600000-claim-search-indexes.js';
 
 /** Listed explicitly, because TypeORM cannot load a glob of TypeScript files under Vitest. */
 export const MIGRATIONS = [
@@ -27,4 +28,5 @@ export const MIGRATIONS = [
   WorkerHeartbeats1799714400000,
   ClaimReviewerIndex1799718000000,
   DeletionCheckTime1799719800000,
+  ClaimSearchIndexes1799721600000,
 ];
