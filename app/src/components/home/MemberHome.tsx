@@ -34,7 +34,7 @@ export function MemberHome(): ReactNode {
   const { formatDate } = useFormatters();
   const { data: profile } = useProfile();
   const { data: contracts, error } = useContracts();
-  const { data: overview } = useAssetOverview();
+  const overviewQuery = useAssetOverview();
   const sync = useSyncContracts();
   const reloadCulture = useReloadCulture();
   const refreshControl = useRefreshControl(() => Promise.all([sync.mutateAsync(), reloadCulture()]));
@@ -52,7 +52,7 @@ export function MemberHome(): ReactNode {
         refreshControl={refreshControl}
       />
       {/* Without cached data the body is only skeletons, and the first requests need not wait for them. */}
-      <Deferred isImmediate={overview !== undefined}>
+      <Deferred isImmediate={overviewQuery.data !== undefined}>
         <TwoColumns
           widthRatio={1.5}
           aside={
@@ -66,7 +66,7 @@ export function MemberHome(): ReactNode {
           <WifiWarning isDismissible />
           {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
           <ActionItemList />
-          <NetWorthSummary />
+          <NetWorthSummary query={overviewQuery} />
           {contracts ? (
             <ContractSummary contracts={contracts.items} />
           ) : (

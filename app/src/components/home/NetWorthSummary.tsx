@@ -1,6 +1,7 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAssetOverview } from '../../api/assets';
+import type { AssetOverview } from '../../api/types';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { HeaderCard } from '../shared/HeaderCard';
@@ -8,9 +9,9 @@ import { Skeleton } from '../shared/Skeleton';
 import { SplitRow } from '../shared/SplitRow';
 import { NetWorthTrendCard } from './NetWorthTrendCard';
 
-export function NetWorthSummary(): ReactNode {
+export function NetWorthSummary({ query }: { query: UseQueryResult<AssetOverview> }): ReactNode {
   const { t } = useTranslation();
-  const { data: overview, isError, refetch } = useAssetOverview();
+  const { data: overview, isError, refetch } = query;
 
   if (overview) {
     return <NetWorthTrendCard overview={overview} />;
