@@ -34,9 +34,13 @@ export class DailyLiteratureService {
         order: { date: 'ASC' },
       });
     const assignments = await readAssignments();
-    const { manager } = this.assignments;
-    if (assignments.length === dayCount || (await planOpenDates(manager, language)).length === 0) {
+    if (assignments.length === dayCount) {
       return assignments;
+    }
+    const { manager } = this.assignments;
+    if ((await planOpenDates(manager, language)).length === 0) {
+      // A concurrent request may have filled the open dates since the first read.
+      return readAssignments();
     }
     await manager.transaction(async (lockingManager) => {
       await this.lockPlan(lockingManager);
