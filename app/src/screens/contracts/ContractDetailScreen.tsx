@@ -55,9 +55,7 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
       title={formatProductName(contract)}
       refreshControl={refreshControl}
       footer={!isWide && actions}
-      wideLayout="page"
-      // Without columns, the error is centered in the free space.
-      aside={detailQuery.isLoadingError ? undefined : transactions}
+      aside={transactions}
     >
       <OfflineBanner updatedAt={syncedAt} />
       <PendingTransactionBanners contractId={contract.id} />
