@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { API_URL, listExecutedAmounts, PIN } from '../../../dev/testing/backend';
 import { pressButton, pressDigits } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { createPin, enterRepayment, launchAsMember, verifyIdentity } from '../support/journeys';
 
 async function freezeAccount() {
@@ -30,7 +31,7 @@ it('refuses a transaction sent just after the freeze without a debit', async () 
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('Not available while frozen')).toBeOnTheScreen();
+  await expectText('Not available while frozen');
   expect(await listExecutedAmounts(customer)).toEqual([]);
 });
 
@@ -44,7 +45,7 @@ it('resumes a payment after a freeze from its confirmation is lifted', async () 
   await verifyIdentity(customer);
   await pressDigits(PIN);
 
-  expect(await screen.findByRole('button', { name: 'Repay ₩200,000' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Repay ₩200,000' });
 });
 
 it('says until when a PIN reset delays the lift', async () => {
@@ -57,6 +58,6 @@ it('says until when a PIN reset delays the lift', async () => {
   await verifyIdentity(customer);
   await createPin('402817');
 
-  expect(await screen.findByText(/^You can lift the freeze from /)).toBeOnTheScreen();
+  await expectText(/^You can lift the freeze from /);
   expect(screen.getByRole('button', { name: 'Lift the freeze' })).toBeDisabled();
 });

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { linkDeposit, linkInstitutions, setConsentEnd, setDeposit } from '../../../dev/testing/assets';
 import { PIN, runJobs } from '../../../dev/testing/backend';
 import { pressButton, pressDigits, pullToRefresh } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 
 const OVERDUE_ITEM = /premium is overdue/;
@@ -34,7 +35,7 @@ it('reaches the PIN for a due premium in three taps from Home', async () => {
   await pressButton(/^Pay/);
   await pressButton('Pay ₩128,000');
 
-  expect(await screen.findByRole('button', { name: '0' })).toBeOnTheScreen();
+  await expectRole('button', { name: '0' });
 });
 
 it('starts a claim in two taps from Home', async () => {
@@ -43,15 +44,13 @@ it('starts a claim in two taps from Home', async () => {
   await pressButton('Open quick actions');
   await pressButton('File a claim');
 
-  expect(await screen.findByText('What treatment did you have?')).toBeOnTheScreen();
+  await expectText('What treatment did you have?');
 });
 
 it('explains a shortfall on the schedule', async () => {
   await openShortfall();
 
-  expect(
-    await screen.findByText(/^₩484,000 is due within 7 days. Your linked deposits hold ₩400,000/),
-  ).toBeOnTheScreen();
+  await expectText(/^₩484,000 is due within 7 days. Your linked deposits hold ₩400,000/);
   expect(screen.getByText(SHORTFALL)).toBeOnTheScreen();
 });
 
@@ -72,7 +71,7 @@ it('shows a linked card bill without a shortfall warning when no deposit is link
 
   await pullToRefresh();
 
-  expect(await screen.findByText('Card bill · In 5 days')).toBeOnTheScreen();
+  await expectText('Card bill · In 5 days');
   expect(screen.queryByText(/^You may be/)).toBeNull();
 });
 
@@ -85,5 +84,5 @@ it('renews every ending consent from one item', async () => {
 
   await pressButton(/Renew your consent by/);
 
-  expect(await screen.findByText(/Hanbit Bank, Nuri Bank/)).toBeOnTheScreen();
+  await expectText(/Hanbit Bank, Nuri Bank/);
 });

@@ -3,6 +3,7 @@ import { addNetWorthHistory } from '../../../dev/testing/assets';
 import { createCustomer, enrollCustomer } from '../../../dev/testing/backend';
 import { createIdCardImage } from '../../../dev/testing/sampleDocuments';
 import { fillField, launchApp, pressButton, pressControl, storeSignIn } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { enterRepayment, launchAsMember } from '../support/journeys';
 import { readOfflineCache } from '../support/offlineCache';
 import { createTestDevice } from '../support/testDevice';
@@ -37,7 +38,7 @@ it('values 45 USD and 10,000 JPY the same on the hub and on Home', async () => {
   expect(screen.getByRole('button', { name: 'Dollars' })).toHaveTextContent(/₩62,105/);
   expect(screen.getByRole('button', { name: 'Yen' })).toHaveTextContent(/₩90,550/);
   await pressControl('tab', 'Home');
-  expect(await screen.findByRole('button', { name: /^Net worth ₩152,655/ })).toBeOnTheScreen();
+  await expectRole('button', { name: /^Net worth ₩152,655/ });
 });
 
 it('stores a profile photo from the library', async () => {
@@ -47,7 +48,7 @@ it('stores a profile photo from the library', async () => {
 
   await pressButton('Choose from photos');
 
-  expect(await screen.findByRole('button', { name: 'Change your profile photo' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Change your profile photo' });
 });
 
 it('shows cached assets with their time and disables changes after a cold start offline', async () => {
@@ -58,7 +59,7 @@ it('shows cached assets with their time and disables changes after a cold start 
 
   await launchApp(device, 'asset-hub');
 
-  expect(await screen.findByText('−₩12,400,000')).toBeOnTheScreen();
+  await expectText('−₩12,400,000');
   expect(screen.getByText(/^Last updated .+ at \d+:\d\d/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Link institution' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add manual asset' })).toBeDisabled();
@@ -74,7 +75,7 @@ it('charts a year of history from the line on Home', async () => {
 
   await pressControl('tab', '1 year');
 
-  expect(await screen.findByText(/^\+₩[\d,]+ in a year$/)).toBeOnTheScreen();
+  await expectText(/^\+₩[\d,]+ in a year$/);
 });
 
 it('shows the amount to approve while amounts are hidden', async () => {
@@ -84,5 +85,5 @@ it('shows the amount to approve while amounts are hidden', async () => {
 
   await enterRepayment('200000');
 
-  expect(await screen.findByRole('button', { name: /^Repay ₩200,000/ })).toBeOnTheScreen();
+  await expectRole('button', { name: /^Repay ₩200,000/ });
 });

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createCustomer, PIN, WRONG_PIN } from '../../../dev/testing/backend';
 import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
+import { expectText } from '../support/expectations';
 import { acceptTerms, createPin, enterRepayment, signOut, verifyIdentity } from '../support/journeys';
 import { createTestDevice } from '../support/testDevice';
 
@@ -44,7 +45,7 @@ it.each([
 
   await pressButton(keyName);
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it('opens sign-in on the last method used', async () => {
@@ -56,7 +57,7 @@ it('opens sign-in on the last method used', async () => {
 
   await pressButton('Sign in');
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it('approves a payment without the PIN', async () => {
@@ -66,7 +67,7 @@ it('approves a payment without the PIN', async () => {
 
   await pressButton('Repay ₩200,000');
 
-  expect(await screen.findByText('₩200,000 repaid')).toBeOnTheScreen();
+  await expectText('₩200,000 repaid');
 });
 
 it('still works after a canceled prompt', async () => {
@@ -78,7 +79,7 @@ it('still works after a canceled prompt', async () => {
 
   await pressButton('Fingerprint');
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it("falls back to the PIN and stays off after the phone's biometrics changed", async () => {

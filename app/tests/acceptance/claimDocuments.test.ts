@@ -3,6 +3,7 @@ import { createClaimDraft, getClaim } from '../../../dev/testing/claims';
 import { createBillImage, createPdf } from '../../../dev/testing/sampleDocuments';
 import { launchApp, pressButton } from '../support/app';
 import { createMember, pickFiles } from '../support/claimJourneys';
+import { expectText } from '../support/expectations';
 import { createDeferred } from '../support/stubApi';
 
 async function openDocumentsStep() {
@@ -41,7 +42,7 @@ it.each([
 
   await pickFiles(device, 'Files', [createBillImage('bill.png'), { name: 'bad.jpg', mimeType: 'image/jpeg', buffer }]);
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  await expectText(expectedMessage);
   expect(await listFileNames()).toEqual(['bill.png']);
 });
 

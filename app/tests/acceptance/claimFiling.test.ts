@@ -6,6 +6,7 @@ import { createBillImage } from '../../../dev/testing/sampleDocuments';
 import { getCurrentYear, getToday } from '../../src/lib/dates';
 import { fillField, launchApp, pressButton, pressControl } from '../support/app';
 import { acceptClaimConsent, createMember, pickAccidentDate, pickFiles } from '../support/claimJourneys';
+import { expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 
 async function enterTreatment(treatment: string, accidentDate = getToday()) {
@@ -138,7 +139,7 @@ it('opens the second claim from the success screen', async () => {
 
   await pressButton('Ondam Whole Life');
 
-  expect(await screen.findByText('2 files')).toBeOnTheScreen();
+  await expectText('2 files');
 });
 
 it('keeps a deselected policy deselected in the draft', async () => {
@@ -187,7 +188,7 @@ it('warns of an accident more than 3 years ago', async () => {
 
   await enterTreatment('Outpatient', `${getCurrentYear() - 4}-06-01`);
 
-  expect(await screen.findByText(/^This was more than 3 years ago/)).toBeOnTheScreen();
+  await expectText(/^This was more than 3 years ago/);
 });
 
 it('asks before leaving with text that could not be saved', async () => {
@@ -200,7 +201,7 @@ it('asks before leaving with text that could not be saved', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Leave without finishing?')).toBeOnTheScreen();
+  await expectText('Leave without finishing?');
 });
 
 it('saves text that was typed offline when the connection returns', async () => {
@@ -221,7 +222,7 @@ it('deletes a draft', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('No claims yet')).toBeOnTheScreen();
+  await expectText('No claims yet');
 });
 
 it('disables File a claim while offline', async () => {

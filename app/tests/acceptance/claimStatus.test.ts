@@ -4,6 +4,7 @@ import { closeDefaultAccount, createSubmittedClaim, decideClaim } from '../../..
 import { createPdf } from '../../../dev/testing/sampleDocuments';
 import { launchApp, pressButton, pullToRefresh } from '../support/app';
 import { acceptClaimConsent, createMember, pickFiles } from '../support/claimJourneys';
+import { expectText } from '../support/expectations';
 
 async function createDecidedClaim(decision) {
   const { customer, tokens, device } = await createMember();
@@ -34,7 +35,7 @@ it('returns a claim to review when the member cannot get the document', async ()
 
   await pressButton('Continue review');
 
-  expect(await screen.findByText('We received your claim')).toBeOnTheScreen();
+  await expectText('We received your claim');
 });
 
 it('sends a refused payout to another account', async () => {
@@ -65,7 +66,7 @@ it('shows the reason for a rejection', async () => {
 
   await launchApp(device, `claims/${claim.id}`);
 
-  expect(await screen.findByText('Cosmetic care isn’t covered.')).toBeOnTheScreen();
+  await expectText('Cosmetic care isn’t covered.');
 });
 
 it('shows the payout on the contract once the claim is paid', async () => {
@@ -88,5 +89,5 @@ it("does not find another member's claim", async () => {
 
   await launchApp(device, `claims/${claim.id}`);
 
-  expect(await screen.findByText('We can’t find this claim')).toBeOnTheScreen();
+  await expectText('We can’t find this claim');
 });

@@ -4,6 +4,7 @@ import { finishSyncs, getPersonalData, setInstitutionFailure } from '../../../de
 import { createCustomer, enrollCustomer, PIN, runJobs } from '../../../dev/testing/backend';
 import { CERTIFICATE_PASSWORD, downloadCertificate } from '../../../dev/testing/credentials';
 import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '../support/app';
+import { expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 import { createDeferred } from '../support/stubApi';
 import { createTestDevice } from '../support/testDevice';
@@ -35,7 +36,7 @@ it('links eight institutions with one consent, and retries the one that failed',
   await screen.findByText(/Gathering your assets|Everything is linked/);
   await runJobs(customer);
 
-  expect(await screen.findByText('8 of 8 linked')).toBeOnTheScreen();
+  await expectText('8 of 8 linked');
   expect(screen.getByText('−₩34,547,600')).toBeOnTheScreen();
 });
 
@@ -60,7 +61,7 @@ it('prompts for biometrics when the sign-in methods load after the PIN step has 
 
   methodsDelay.resolve();
 
-  expect(await screen.findByText(/of 1 linked/)).toBeOnTheScreen();
+  await expectText(/of 1 linked/);
 });
 
 it('confirms the consent by biometrics', async () => {
@@ -69,7 +70,7 @@ it('confirms the consent by biometrics', async () => {
 
   await pressButton('Agree and link');
 
-  expect(await screen.findByText(/of 1 linked/)).toBeOnTheScreen();
+  await expectText(/of 1 linked/);
   expect(await getPersonalData(customer)).toMatchObject({ connectionCount: 1 });
 });
 
@@ -87,6 +88,6 @@ it('signs the consent with a registered joint certificate', async () => {
 
   await pressButton('Sign and link');
 
-  expect(await screen.findByText(/of 1 linked/)).toBeOnTheScreen();
+  await expectText(/of 1 linked/);
   expect(await getPersonalData(customer)).toMatchObject({ connectionCount: 1 });
 });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { linkInstitutions, setInstitutionFailure } from '../../../dev/testing/assets';
 import { launchApp, pressButton } from '../support/app';
 import { createMember } from '../support/claimJourneys';
+import { expectRole, expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 
 it('totals own and linked premiums, opened from My Contracts', async () => {
@@ -11,7 +12,7 @@ it('totals own and linked premiums, opened from My Contracts', async () => {
 
   await pressButton('My coverage');
 
-  expect(await screen.findByText('₩202,800')).toBeOnTheScreen();
+  await expectText('₩202,800');
 });
 
 it('explains overlapping medical-expense policies', async () => {
@@ -20,7 +21,7 @@ it('explains overlapping medical-expense policies', async () => {
 
   await launchApp(device, 'coverage');
 
-  expect(await screen.findByText('2 policies overlap')).toBeOnTheScreen();
+  await expectText('2 policies overlap');
 });
 
 it('marks the kinds that have no coverage', async () => {
@@ -39,7 +40,7 @@ it('warns of an insurer whose policies could not be read', async () => {
 
   await launchApp(device, 'coverage');
 
-  expect(await screen.findByRole('button', { name: /^Check your link to Haedeun Insurance/ })).toBeOnTheScreen();
+  await expectRole('button', { name: /^Check your link to Haedeun Insurance/ });
 });
 
 it('leads a member without policies to the insurers', async () => {
@@ -48,7 +49,7 @@ it('leads a member without policies to the insurers', async () => {
 
   await pressButton('Link your other insurers');
 
-  expect(await screen.findByRole('checkbox', { name: 'Haedeun Insurance' })).toBeOnTheScreen();
+  await expectRole('checkbox', { name: 'Haedeun Insurance' });
 });
 
 it('keeps the coverage while offline', async () => {
@@ -57,6 +58,6 @@ it('keeps the coverage while offline', async () => {
 
   await act(async () => device.network.disconnect());
 
-  expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();
+  await expectText(/^Last updated/);
   expect(screen.getByText('₩162,200')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer, PIN } from '../../../dev/testing/backend';
 import { publishCultureItem } from '../../../dev/testing/culture';
 import { launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '../support/app';
+import { expectRole } from '../support/expectations';
 import { createTestDevice } from '../support/testDevice';
 
 function publishBook(title: string) {
@@ -42,5 +43,5 @@ it('completes a guest’s bookmark after sign-in', async () => {
   await screen.findByText('Saved to your bookmarks');
   await pressButton('Explore more culture');
   await pressControl('radio', 'Bookmarks');
-  expect(await screen.findByRole('button', { name: `${title}, Book, Ann Lee` })).toBeOnTheScreen();
+  await expectRole('button', { name: `${title}, Book, Ann Lee` });
 });

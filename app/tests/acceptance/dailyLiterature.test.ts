@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer, PIN } from '../../../dev/testing/backend';
 import { getNotificationPref, publishCultureItem } from '../../../dev/testing/culture';
 import { launchApp, pressButton, pressControl, pressDigits, storeSignIn, toggleSwitch } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createTestDevice } from '../support/testDevice';
 
 async function turnOnAsGuest(device) {
@@ -53,5 +54,5 @@ it('opens the piece from a notification that launches the app', async () => {
 
   await launchApp(device);
 
-  expect(await screen.findByText(/Last line\./)).toBeOnTheScreen();
+  await expectText(/Last line\./);
 });

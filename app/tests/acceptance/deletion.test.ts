@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addSampleAssets, getPersonalData } from '../../../dev/testing/assets';
 import { PIN, runJobs } from '../../../dev/testing/backend';
 import { pressButton, pressControl, pressDigits, toggleSwitch } from '../support/app';
+import { expectText } from '../support/expectations';
 import { acceptTerms, createPin, launchAsMember, verifyIdentity } from '../support/journeys';
 
 it('check 12: a deletion request removes the asset and the schedule item', async () => {
@@ -15,7 +16,7 @@ it('check 12: a deletion request removes the asset and the schedule item', async
   await screen.findByText('Request received');
   await runJobs(customer);
 
-  expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
+  await expectText('Your data is deleted');
   expect(await getPersonalData(customer)).toMatchObject({
     assetCount: 0,
     scheduleItemCount: 0,
@@ -55,5 +56,5 @@ it('lets a person join again on the device where they closed their account', asy
   await acceptTerms();
   await createPin(PIN);
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });

@@ -4,6 +4,7 @@ import { createIrpDraft, createSubmittedIrpApplication, decideIrpApplication } f
 import { createIdCardImage } from '../../../dev/testing/sampleDocuments';
 import { fillField, launchApp, pressButton, pressControl, pullToRefresh } from '../support/app';
 import { createMember, pickFiles } from '../support/claimJourneys';
+import { expectDisplayValue, expectRole, expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 
 async function reachContributionStep() {
@@ -30,7 +31,7 @@ it('submits the application of a self-employed member', async () => {
 
   await pressButton('Submit application');
 
-  expect(await screen.findByText('We received your application')).toBeOnTheScreen();
+  await expectText('We received your application');
 });
 
 it('refuses a contribution over the yearly limit', async () => {
@@ -53,7 +54,7 @@ it('keeps an application without a photo as a draft', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Your application isn’t submitted yet')).toBeOnTheScreen();
+  await expectText('Your application isn’t submitted yet');
 });
 
 it('deletes a draft', async () => {
@@ -64,7 +65,7 @@ it('deletes a draft', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByRole('button', { name: 'Start application' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Start application' });
 });
 
 it('starts a new application from the details of a rejected one', async () => {
@@ -76,7 +77,7 @@ it('starts a new application from the details of a rejected one', async () => {
 
   await pressButton('Apply again');
 
-  expect(await screen.findByDisplayValue('Hanul Trading')).toBeOnTheScreen();
+  await expectDisplayValue('Hanul Trading');
 });
 
 it('adds the opened IRP to My Contracts', async () => {
@@ -91,5 +92,5 @@ it('adds the opened IRP to My Contracts', async () => {
   await pullToRefresh();
   await screen.findByText('Your IRP is open');
   await pressButton('Back');
-  expect(await screen.findByRole('button', { name: /^Contribute, / })).toBeOnTheScreen();
+  await expectRole('button', { name: /^Contribute, / });
 });

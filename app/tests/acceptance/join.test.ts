@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer, getMemberRecords, PIN } from '../../../dev/testing/backend';
 import { fillField, launchApp, pressButton, pressDigits } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { acceptTerms, createPin, verifyIdentity } from '../support/journeys';
 import { createTestDevice } from '../support/testDevice';
 
@@ -17,7 +18,7 @@ it('creates a user and shows the empty contracts state', async () => {
 
   await createPin('135790');
 
-  expect(await screen.findByText('No contracts yet.')).toBeOnTheScreen();
+  await expectText('No contracts yet.');
   expect(await getMemberRecords(customer)).not.toBeNull();
 });
 
@@ -28,7 +29,7 @@ it('shows a policyholder their contracts after joining', async () => {
   await createPin('135790');
 
   for (const name of ['Insurance, 3', 'Pension, 1', 'Loan, 1', 'Fund/Trust, 2']) {
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    await expectRole('button', { name });
   }
 });
 
@@ -59,5 +60,5 @@ it('signs in an existing member who chose Join', async () => {
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });

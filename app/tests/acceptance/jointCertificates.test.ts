@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { enrollCustomer, PIN } from '../../../dev/testing/backend';
 import { CERTIFICATE_PASSWORD, downloadCertificate } from '../../../dev/testing/credentials';
 import { fillField, pressButton, pressDigits } from '../support/app';
+import { expectText } from '../support/expectations';
 import { launchAsMember, openSignInMethod, signOut } from '../support/journeys';
 
 async function chooseFile({ device }, file: Buffer) {
@@ -28,7 +29,7 @@ it('signs in with an imported certificate', async () => {
 
   await pressButton('Sign in');
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it('receives a certificate by its transfer code', async () => {
@@ -47,7 +48,7 @@ it('receives a certificate by its transfer code', async () => {
 
   await registerCertificate();
 
-  expect(await screen.findByText('Certificate registered')).toBeOnTheScreen();
+  await expectText('Certificate registered');
 });
 
 it.each([

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeIntegrity } from '../../../dev/src/fakes/createFakeIntegrity';
 import { PIN } from '../../../dev/testing/backend';
 import { launchApp, pressButton, pressDigits, renderApp } from '../support/app';
+import { expectText } from '../support/expectations';
 import { enterRepayment, launchAsMember, verifyIdentity } from '../support/journeys';
 import { createTestDevice } from '../support/testDevice';
 
@@ -13,13 +14,13 @@ it('blocks a rooted device while offline', async () => {
 
   renderApp(device);
 
-  expect(await screen.findByText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+  await expectText(BLOCKED_MESSAGE);
 });
 
 it('blocks an app with an unknown signature', async () => {
   renderApp({ ...createTestDevice(), integrity: createFakeIntegrity({ appSignature: 'com.example.copy' }) });
 
-  expect(await screen.findByText(BLOCKED_MESSAGE)).toBeOnTheScreen();
+  await expectText(BLOCKED_MESSAGE);
 });
 
 it('opens Home while the server is unreachable', async () => {
@@ -34,7 +35,7 @@ it('asks an app below the minimum version to update', async () => {
 
   renderApp(device);
 
-  expect(await screen.findByText('Update Ondam to continue')).toBeOnTheScreen();
+  await expectText('Update Ondam to continue');
 });
 
 it('opens the guest Home and signs in when the secure store throws', async () => {
@@ -48,7 +49,7 @@ it('opens the guest Home and signs in when the secure store throws', async () =>
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it('warns about Wi-Fi before a transaction although the banner was dismissed', async () => {
@@ -60,5 +61,5 @@ it('warns about Wi-Fi before a transaction although the banner was dismissed', a
 
   await enterRepayment('200000');
 
-  expect(await screen.findByText('This Wi-Fi may be public.')).toBeOnTheScreen();
+  await expectText('This Wi-Fi may be public.');
 });

@@ -3,6 +3,7 @@ import { enrollCustomer } from '../../../dev/testing/backend';
 import { createSubmittedClaim, decideClaim } from '../../../dev/testing/claims';
 import { launchApp, pressButton } from '../support/app';
 import { createMember } from '../support/claimJourneys';
+import { expectRole, expectText } from '../support/expectations';
 
 async function openTwoNotifications() {
   const { customer, tokens, device } = await createMember();
@@ -21,7 +22,7 @@ it.each([
 
   await pressButton(title);
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  await expectText(expectedText);
 });
 
 it('marks an opened notification as read', async () => {
@@ -32,7 +33,7 @@ it('marks an opened notification as read', async () => {
   await screen.findByText('We can’t pay this claim');
   await pressButton('Back');
   await pressButton('Back');
-  expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Notifications, 1 unread' });
 });
 
 it('marks all notifications as read', async () => {
@@ -41,5 +42,5 @@ it('marks all notifications as read', async () => {
   await pressButton('Mark all as read');
 
   await pressButton('Back');
-  expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Notifications' });
 });

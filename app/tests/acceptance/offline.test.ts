@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addSampleAssets } from '../../../dev/testing/assets';
 import { launchApp } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 import { readOfflineCache } from '../support/offlineCache';
 import { createDeferred } from '../support/stubApi';
@@ -23,7 +24,7 @@ async function relaunchInAirplaneMode() {
 it('shows cached contracts with their time and a disabled Pay button after a cold start', async () => {
   await relaunchInAirplaneMode();
 
-  expect(await screen.findByText('Ondam Whole Life')).toBeOnTheScreen();
+  await expectText('Ondam Whole Life');
   expect(screen.getByText(/^Last updated .+ at \d+:\d\d/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Pay, Ondam Whole Life' })).toBeDisabled();
 });
@@ -33,7 +34,7 @@ it('enables payments when the connection returns', async () => {
 
   await act(async () => device.network.reconnect());
 
-  expect(await screen.findByRole('button', { name: 'Pay, Ondam Whole Life', disabled: false })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Pay, Ondam Whole Life', disabled: false });
 });
 
 /** Relaunches on Home a minute later, after assets were added elsewhere, with every response withheld until `releaseResponses`. */
@@ -55,7 +56,7 @@ async function relaunchWithSlowServer() {
 it('draws Home from the cache before any response', async () => {
   const { releaseResponses } = await relaunchWithSlowServer();
 
-  expect(await screen.findByText('₩69,264,400')).toBeOnTheScreen();
+  await expectText('₩69,264,400');
   releaseResponses();
 });
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { changePrepaymentFee, injectFault, listExecutedAmounts, PIN, runJobs } from '../../../dev/testing/backend';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
+import { expectText } from '../support/expectations';
 import { enterRepayment, launchAsMember } from '../support/journeys';
 import { createDeferred } from '../support/stubApi';
 
@@ -73,7 +74,7 @@ it('updates a pending result by itself', async () => {
 
   await runJobs(customer);
 
-  expect(await screen.findByText('₩200,000 repaid')).toBeOnTheScreen();
+  await expectText('₩200,000 repaid');
 });
 
 it('updates the contract list when a payment settles after the member left its result', async () => {
@@ -86,7 +87,7 @@ it('updates the contract list when a payment settles after the member left its r
 
   await runJobs(customer);
 
-  expect(await screen.findByText('₩12,200,000')).toBeOnTheScreen();
+  await expectText('₩12,200,000');
 });
 
 it('stays on the PIN step when it is closed during submission', async () => {
@@ -112,7 +113,7 @@ it('warns on Confirm that an unanswered payment may have been made', async () =>
 
   await pressButton('Close');
 
-  expect(await screen.findByText('This may already have gone through.')).toBeOnTheScreen();
+  await expectText('This may already have gone through.');
 });
 
 it('asks for a new confirmation when the fee changed', async () => {
@@ -122,7 +123,7 @@ it('asks for a new confirmation when the fee changed', async () => {
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText(/The fee has changed/)).toBeOnTheScreen();
+  await expectText(/The fee has changed/);
   expect(await listExecutedAmounts(customer)).toEqual([]);
 });
 
@@ -135,5 +136,5 @@ it('shows why the core system refused a payment', async () => {
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('The account doesn’t have enough money.')).toBeOnTheScreen();
+  await expectText('The account doesn’t have enough money.');
 });

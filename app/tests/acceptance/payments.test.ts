@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getMemberRecords, PIN } from '../../../dev/testing/backend';
 import { fillField, pressButton, pressDigits } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { enterReceivedCode, enterRepayment, launchAsMember } from '../support/journeys';
 
 it('blocks a repayment of 1,500,000 won with the register prompt', async () => {
@@ -9,7 +10,7 @@ it('blocks a repayment of 1,500,000 won with the register prompt', async () => {
 
   await pressButton('Repay ₩1,500,000');
 
-  expect(await screen.findByText('Register OTP or security card')).toBeOnTheScreen();
+  await expectText('Register OTP or security card');
   expect(await getMemberRecords(customer)).toMatchObject({ requestedTransactions: [] });
 });
 
@@ -22,7 +23,7 @@ it('lowers the loan balance by a repayment of 200,000 won', async () => {
   await pressDigits(PIN);
 
   await pressButton('Done');
-  expect(await screen.findByRole('button', { name: '₩12,200,000' })).toBeOnTheScreen();
+  await expectRole('button', { name: '₩12,200,000' });
   expect(await getMemberRecords(customer)).toMatchObject({
     requestedTransactions: [{ amountKrw: '200000', state: 'done' }],
   });
@@ -37,7 +38,7 @@ it('pays a premium from the action menu', async () => {
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('₩34,200 paid')).toBeOnTheScreen();
+  await expectText('₩34,200 paid');
 });
 
 it.each([
@@ -54,7 +55,7 @@ it.each([
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText(expectedResult)).toBeOnTheScreen();
+  await expectText(expectedResult);
 });
 
 it.each([
@@ -72,5 +73,5 @@ it.each([
   await pressButton('Done');
 
   await screen.findByRole('button', { name: 'Pay ₩128,000' });
-  expect(await screen.findByText('Garam Bank ···1234')).toBeOnTheScreen();
+  await expectText('Garam Bank ···1234');
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePermissions } from '../../../dev/src/fakes/createFakePermissions';
 import { launchApp, pressButton } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createTestDevice } from '../support/testDevice';
 
 function openPicker(permissions) {
@@ -14,7 +15,7 @@ it('explains the phone-number permission before requesting it', async () => {
 
   await pressButton('Continue');
 
-  expect(await screen.findByText('MoaTalk')).toBeOnTheScreen();
+  await expectText('MoaTalk');
 });
 
 it('links to Settings after storage access is denied', async () => {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer } from '../../../dev/testing/backend';
 import { decideApproval } from '../../../dev/testing/credentials';
 import { launchApp, pressButton } from '../support/app';
+import { expectText } from '../support/expectations';
 import { enterPersonalDetails, openSignInMethod } from '../support/journeys';
 import { createTestDevice } from '../support/testDevice';
 
@@ -20,7 +21,7 @@ it.each([
 
   await decideApproval(customer, 'approved');
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it.each([
@@ -31,14 +32,14 @@ it.each([
 
   await decideApproval(customer, state);
 
-  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  await expectText(expectedTitle);
   expect(screen.getByRole('button', { name: 'Send a new request' })).toBeEnabled();
 });
 
 it('marks a provider that is unavailable', async () => {
   await openSignInMethod('Third-party certificate');
 
-  expect(await screen.findByText('Unavailable right now')).toBeOnTheScreen();
+  await expectText('Unavailable right now');
 });
 
 it('lets a member sign a lost phone out from an unregistered device', async () => {
@@ -67,5 +68,5 @@ it("refuses an approval that carries another person's CI", async () => {
 
   await decideApproval({ ...customer, ci }, 'approved');
 
-  expect(await screen.findByText('This certificate belongs to someone else.')).toBeOnTheScreen();
+  await expectText('This certificate belongs to someone else.');
 });

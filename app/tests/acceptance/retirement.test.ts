@@ -3,6 +3,7 @@ import { setBirthDate } from '../../../dev/testing/assets';
 import { API_URL, createCustomer, enrollCustomer } from '../../../dev/testing/backend';
 import { getCurrentYear } from '../../src/lib/dates';
 import { fillField, launchApp, pressButton, storeSignIn } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createTestDevice } from '../support/testDevice';
 
 async function addPensionAsset({ accessToken }, amount: string) {
@@ -27,7 +28,7 @@ it('check 10: is 17% ready at 40 with a pension of 120,000,000 and a goal of 2,0
   await fillField('Monthly income goal', '2000000');
   await fillField('Expected public pension', '0');
 
-  expect(await screen.findByText('17%')).toBeOnTheScreen();
+  await expectText('17%');
   expect(screen.getByText('₩1,666,667')).toBeOnTheScreen();
   await pressButton('Save plan');
   expect(await screen.findByRole('button', { name: 'Plan saved' })).toBeDisabled();

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, toggleSwitch } from '../support/app';
+import { expectLabel, expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 
 /** Adds "Rent" on the next January 31, and leaves the calendar on the February after it. */
@@ -22,11 +23,11 @@ async function addMonthlyItemFromJanuary31() {
 it('repeats an item from January 31 on the last day of shorter months', async () => {
   await addMonthlyItemFromJanuary31();
 
-  expect(await screen.findByLabelText(/Feb 2[89], .*Added by you$/)).toBeOnTheScreen();
+  await expectLabel(/Feb 2[89], .*Added by you$/);
   await pressButton('Next month');
-  expect(await screen.findByLabelText(/Mar 31, .*Added by you$/)).toBeOnTheScreen();
+  await expectLabel(/Mar 31, .*Added by you$/);
   await pressButton('Next month');
-  expect(await screen.findByLabelText(/Apr 30, .*Added by you$/)).toBeOnTheScreen();
+  await expectLabel(/Apr 30, .*Added by you$/);
 });
 
 it('changes every repeat and keeps the 31st when a later repeat is edited', async () => {
@@ -36,9 +37,9 @@ it('changes every repeat and keeps the 31st when a later repeat is edited', asyn
   await fillField('Amount (optional)', '750000');
   await pressButton('Save');
 
-  expect(await screen.findByText('Total ₩750,000')).toBeOnTheScreen();
+  await expectText('Total ₩750,000');
   await pressButton('Next month');
-  expect(await screen.findByLabelText(/Mar 31, .*Added by you$/)).toBeOnTheScreen();
+  await expectLabel(/Mar 31, .*Added by you$/);
   expect(screen.getByText('Total ₩750,000')).toBeOnTheScreen();
 });
 

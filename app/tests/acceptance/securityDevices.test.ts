@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { PIN } from '../../../dev/testing/backend';
 import { answerCardQuestion, issueSecurityCard } from '../../../dev/testing/credentials';
 import { fillField, pressButton, pressDigits } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createPin, enterReceivedCode, enterRepayment, launchAsMember, verifyIdentity } from '../support/journeys';
 
 /** From the register prompt of a 1,500,000 won repayment, through the PIN and the 1-won code. */
@@ -49,7 +50,7 @@ it('registers an OTP from the prompt and pays the kept amount with one tap', asy
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('₩1,500,000 repaid')).toBeOnTheScreen();
+  await expectText('₩1,500,000 repaid');
 });
 
 it('registers a security card from the prompt and pays the kept amount with it', async () => {
@@ -57,7 +58,7 @@ it('registers a security card from the prompt and pays the kept amount with it',
 
   await payWithCardAnswer(await readCardAnswer(card));
 
-  expect(await screen.findByText('₩1,500,000 repaid')).toBeOnTheScreen();
+  await expectText('₩1,500,000 repaid');
 });
 
 it('returns to the card with the attempts left after a wrong answer', async () => {
@@ -88,7 +89,7 @@ it('shows the time left when a PIN reset holds registration', async () => {
 
   await pressButton('Digital OTP');
 
-  expect(await screen.findByText('24 hr 0 min left')).toBeOnTheScreen();
+  await expectText('24 hr 0 min left');
 });
 
 describe('an OTP that this phone does not hold', () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer, getMemberRecords, PIN, WRONG_PIN } from '../../../dev/testing/backend';
 import { launchApp, pressButton, pressDigits } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createPin, launchAsMember, signOut, verifyIdentity } from '../support/journeys';
 
 async function openSignIn() {
@@ -15,7 +16,7 @@ it('signs in with the PIN on a registered device', async () => {
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it('locks the PIN and opens re-verification after 5 recorded failures', async () => {
@@ -25,7 +26,7 @@ it('locks the PIN and opens re-verification after 5 recorded failures', async ()
     await pressDigits(WRONG_PIN);
   }
 
-  expect(await screen.findByText('Verify your identity to set a new simple password.')).toBeOnTheScreen();
+  await expectText('Verify your identity to set a new simple password.');
   expect(screen.getByText('Your simple password is locked after 5 wrong tries.')).toBeOnTheScreen();
   expect(await getMemberRecords(customer)).toMatchObject({ failedLoginCount: 5 });
 });
@@ -37,7 +38,7 @@ it('signs in after a forgotten PIN is reset', async () => {
 
   await createPin('402817');
 
-  expect(await screen.findByText('Hello, 서연')).toBeOnTheScreen();
+  await expectText('Hello, 서연');
 });
 
 it('signs in another member on a registered device', async () => {
@@ -50,7 +51,7 @@ it('signs in another member on a registered device', async () => {
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('No contracts yet.')).toBeOnTheScreen();
+  await expectText('No contracts yet.');
 });
 
 it('opens a linked member screen after sign-in', async () => {
@@ -61,5 +62,5 @@ it('opens a linked member screen after sign-in', async () => {
 
   await pressDigits(PIN);
 
-  expect(await screen.findByText('Hanbit Bank ···4821')).toBeOnTheScreen();
+  await expectText('Hanbit Bank ···4821');
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { setYearlyContribution } from '../../../dev/testing/assets';
 import { createCustomer } from '../../../dev/testing/backend';
 import { pressButton, pressControl } from '../support/app';
+import { expectText } from '../support/expectations';
 import { launchAsCustomer } from '../support/journeys';
 
 async function openPension(contributedKrw: string) {
@@ -16,7 +17,7 @@ it('estimates 990,000 on 6,000,000 in the lower band, with 495,000 for 3,000,000
 
   await pressControl('tab', 'Up to ₩55M');
 
-  expect(await screen.findByText('₩990,000')).toBeOnTheScreen();
+  await expectText('₩990,000');
   expect(screen.getByText('₩3,000,000 more adds ₩495,000')).toBeOnTheScreen();
 });
 

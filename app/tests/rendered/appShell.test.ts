@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createAssetOverview, createProblem } from '../support/stubApi';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
 
@@ -16,7 +17,7 @@ it('keeps the chosen language, also for product names, after a restart', async (
 
   await launchApp(device, 'contracts');
 
-  expect(await screen.findByText('보험계약대출')).toBeOnTheScreen();
+  await expectText('보험계약대출');
 });
 
 it('applies the dark appearance', async () => {
@@ -39,7 +40,7 @@ it('prompts a guest to sign in on the Contracts tab', async () => {
 it('opens sign-in when the server has revoked the session', async () => {
   await launchStubbedMember('', REVOKED_SESSION_API);
 
-  expect(await screen.findByText('Enter your simple password')).toBeOnTheScreen();
+  await expectText('Enter your simple password');
 });
 
 it('verifies the identity when the device is no longer registered', async () => {
@@ -50,7 +51,7 @@ it('verifies the identity when the device is no longer registered', async () => 
 
   await pressDigits('135790');
 
-  expect(await screen.findByText('What’s your name?')).toBeOnTheScreen();
+  await expectText('What’s your name?');
 });
 
 it('shows the not-found screen for an unknown link', async () => {
@@ -64,6 +65,6 @@ it('shows the error boundary when a screen throws', async () => {
 
   await launchStubbedMember('', { 'GET /assets': () => createAssetOverview({ netWorthKrw: null }) });
 
-  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  await expectText('Something went wrong');
   consoleError.mockRestore();
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createProblem } from '../support/stubApi';
 import { CAR, createOverviewOf, USD_RATE } from '../support/stubAssets';
 import { launchStubbedMember } from '../support/stubbedApp';
@@ -29,7 +30,7 @@ it('opens from the action menu', async () => {
 
   await pressButton('Add asset');
 
-  expect(await screen.findByText('Add an asset')).toBeOnTheScreen();
+  await expectText('Add an asset');
 });
 
 it('reads an amount with separators and full-width digits', async () => {
@@ -47,7 +48,7 @@ it('names the problem of each field', async () => {
 
   await submitForm(' ', '10.5');
 
-  expect(await screen.findByText('Enter a name.')).toBeOnTheScreen();
+  await expectText('Enter a name.');
   expect(screen.getByText('Enter a whole amount, without decimals.')).toBeOnTheScreen();
 });
 
@@ -112,5 +113,5 @@ it('deletes an asset after a confirmation', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('Asset deleted')).toBeOnTheScreen();
+  await expectText('Asset deleted');
 });

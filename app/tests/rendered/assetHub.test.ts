@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Path, Polyline } from 'react-native-svg';
 import { launchApp, pressButton, pressControl, pullToRefresh, toggleSwitch } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { createAssetOverview, createDeferred, createProblem } from '../support/stubApi';
 import { CAR, createOverviewOf, USD_RATE } from '../support/stubAssets';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
@@ -41,7 +42,7 @@ it('shows a skeleton until the overview arrives', async () => {
 
   response.resolve(createAssetOverview());
 
-  expect(await screen.findByText('See all you own in one place')).toBeOnTheScreen();
+  await expectText('See all you own in one place');
 });
 
 it.each(['asset-hub', ''])('retries a failed overview at /%s', async (path) => {
@@ -52,20 +53,20 @@ it.each(['asset-hub', ''])('retries a failed overview at /%s', async (path) => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('₩6,500,000')).toBeOnTheScreen();
+  await expectText('₩6,500,000');
 });
 
 it('shows a negative net worth without a chart for only a loan', async () => {
   await launchHub(createOverviewOf([{ ...CAR, category: 'loan' }], { netWorthKrw: '-18000000', debtsKrw: '18000000' }));
 
-  expect(await screen.findByText('−₩18,000,000')).toBeOnTheScreen();
+  await expectText('−₩18,000,000');
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
 it('says that the contracts are not counted before their first sync', async () => {
   await launchHub(createAssetOverview({ areContractsIncluded: false }));
 
-  expect(await screen.findByText('Your Ondam contracts aren’t counted yet')).toBeOnTheScreen();
+  await expectText('Your Ondam contracts aren’t counted yet');
 });
 
 it('filters the list by a segment of the chart', async () => {
@@ -139,7 +140,7 @@ it("reloads Home's net worth after a contract sync", async () => {
 
   await pullToRefresh();
 
-  expect(await screen.findByText('₩2,000')).toBeOnTheScreen();
+  await expectText('₩2,000');
 });
 
 it('removes the profile photo', async () => {
@@ -155,7 +156,7 @@ it('removes the profile photo', async () => {
 
   await pressButton('Remove photo');
 
-  expect(await screen.findByRole('button', { name: 'Add a profile photo' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Add a profile photo' });
 });
 
 describe('the net worth history', () => {
@@ -171,14 +172,14 @@ describe('the net worth history', () => {
   it('has no line on Home for a new member', async () => {
     await launchStubbedMember('');
 
-    expect(await screen.findByText(/^We record it each night/)).toBeOnTheScreen();
+    await expectText(/^We record it each night/);
     expect(screen.UNSAFE_queryByType(Polyline)).toBeNull();
   });
 
   it('names the start date of a history shorter than a month', async () => {
     await launchStubbedMember('', { 'GET /assets': () => overview });
 
-    expect(await screen.findByText('−₩500,000 since Jan 5, 2020')).toBeOnTheScreen();
+    await expectText('−₩500,000 since Jan 5, 2020');
   });
 
   /** Puts a finger on the chart, nearest to its first point. */
@@ -228,7 +229,7 @@ describe('the net worth history', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByText('+₩70,000 in 3 months')).toBeOnTheScreen();
+    await expectText('+₩70,000 in 3 months');
   });
 });
 
@@ -262,6 +263,6 @@ describe('hidden amounts', () => {
 
     await launchApp(device);
 
-    expect(await screen.findByRole('button', { name: 'Net worth hidden amount. See your assets' })).toBeOnTheScreen();
+    await expectRole('button', { name: 'Net worth hidden amount. See your assets' });
   });
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { PrivateImage } from '../../src/components/shared/PrivateImage';
 import { fillField, returnToForeground } from '../support/app';
+import { expectDisplayValue, expectText } from '../support/expectations';
 import { createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -40,7 +41,7 @@ it('replaces a saved field with an edit from another channel', async () => {
   claim.description = 'Edited on the PC';
   await returnToForeground();
 
-  expect(await screen.findByDisplayValue('Edited on the PC')).toBeOnTheScreen();
+  await expectDisplayValue('Edited on the PC');
 });
 
 it('asks for the treatment of a draft that has only its policy', async () => {
@@ -48,7 +49,7 @@ it('asks for the treatment of a draft that has only its policy', async () => {
     'GET /claims/claim-1': () => ({ ...DRAFT, accidentDate: null, treatmentType: null }),
   });
 
-  expect(await screen.findByText('What treatment did you have?')).toBeOnTheScreen();
+  await expectText('What treatment did you have?');
 });
 
 it("shows a PDF's thumbnail", async () => {

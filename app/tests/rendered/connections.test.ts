@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
+import { expectLabel, expectRole, expectText } from '../support/expectations';
 import { createAssetOverview, createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -88,7 +89,7 @@ describe('linking', () => {
 
     await giveConsent();
 
-    expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+    await expectLabel('Name');
   });
 
   it('shows the progress even when the reload after the consent fails', async () => {
@@ -100,7 +101,7 @@ describe('linking', () => {
 
     await giveConsent();
 
-    expect(await screen.findByText('Gathering your assets')).toBeOnTheScreen();
+    await expectText('Gathering your assets');
   });
 
   it('says that an institution holds nothing', async () => {
@@ -114,7 +115,7 @@ describe('linking', () => {
 
     await giveConsent();
 
-    expect(await screen.findByText('Nothing found')).toBeOnTheScreen();
+    await expectText('Nothing found');
   });
 });
 
@@ -124,7 +125,7 @@ describe('a connection', () => {
 
     await pressButton('Renew consent');
 
-    expect(await screen.findByText(/^Until Jan 10, 2099/)).toBeOnTheScreen();
+    await expectText(/^Until Jan 10, 2099/);
   });
 
   it('offers no update after its consent has ended', async () => {
@@ -153,7 +154,7 @@ describe('a connection', () => {
 
     await pressButton('Unlink');
 
-    expect(await screen.findByText('Hanbit Bank is unlinked')).toBeOnTheScreen();
+    await expectText('Hanbit Bank is unlinked');
   });
 });
 
@@ -162,6 +163,6 @@ it('keeps a failed connection visible in the collapsed card of the hub', async (
 
   await launchWithConnections('asset-hub', [...activeConnections, { ...CONNECTION, state: 'error' }]);
 
-  expect(await screen.findByRole('button', { name: 'Retry Hanbit Bank' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Retry Hanbit Bank' });
   expect(screen.getAllByText('Hanbit Bank')).toHaveLength(3);
 });

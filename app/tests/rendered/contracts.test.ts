@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl, pullToRefresh } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createContractList, createDeferred, createProblem, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -22,7 +23,7 @@ it('shows a skeleton until the contracts arrive', async () => {
 
   response.resolve(createContractList(LOAN));
 
-  expect(await screen.findByText('Policy Loan')).toBeOnTheScreen();
+  await expectText('Policy Loan');
 });
 
 it('shows the empty state on a tab without contracts', async () => {
@@ -30,13 +31,13 @@ it('shows the empty state on a tab without contracts', async () => {
 
   await pressControl('tab', 'Pension');
 
-  expect(await screen.findByText('No contracts yet.')).toBeOnTheScreen();
+  await expectText('No contracts yet.');
 });
 
 it.each(['', 'contracts'])('shows a failed first sync as an error at /%s', async (path) => {
   await launchStubbedMember(path, { 'GET /contracts': () => createProblem(503, 'CONTRACTS_NOT_SYNCED') });
 
-  expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+  await expectText('We couldn’t load this');
   expect(screen.queryByText('No contracts yet.')).toBeNull();
 });
 
@@ -48,7 +49,7 @@ it('syncs when the member retries a failed first sync', async () => {
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('₩9,000,000')).toBeOnTheScreen();
+  await expectText('₩9,000,000');
 });
 
 it('syncs on pull to refresh', async () => {
@@ -60,7 +61,7 @@ it('syncs on pull to refresh', async () => {
 
   await pullToRefresh();
 
-  expect(await screen.findByText('₩9,000,000')).toBeOnTheScreen();
+  await expectText('₩9,000,000');
 });
 
 it('syncs by itself when Home shows old data', async () => {
@@ -71,7 +72,7 @@ it('syncs by itself when Home shows old data', async () => {
 
   await pressButton('Loan, 1');
 
-  expect(await screen.findByText('₩9,000,000')).toBeOnTheScreen();
+  await expectText('₩9,000,000');
 });
 
 it('labels an installment whose date has passed', async () => {
@@ -79,19 +80,19 @@ it('labels an installment whose date has passed', async () => {
     'GET /contracts': () => createContractList({ ...LOAN, nextDueDate: '2020-01-20' }),
   });
 
-  expect(await screen.findByText('Overdue · Jan 20')).toBeOnTheScreen();
+  await expectText('Overdue · Jan 20');
 });
 
 it("says that a linked contract is not the member's", async () => {
   await launchStubbedMember('contract/unknown');
 
-  expect(await screen.findByText('We can’t find this contract')).toBeOnTheScreen();
+  await expectText('We can’t find this contract');
 });
 
 it('shows coverage before the first sync as an error, not as no policies', async () => {
   await launchStubbedMember('coverage', { 'GET /coverage': () => createProblem(503, 'CONTRACTS_NOT_SYNCED') });
 
-  expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+  await expectText('We couldn’t load this');
 });
 
 it('says that a linked policy has no reported amount', async () => {
@@ -108,5 +109,5 @@ it('says that a linked policy has no reported amount', async () => {
     }),
   });
 
-  expect(await screen.findByText('Amount not reported')).toBeOnTheScreen();
+  await expectText('Amount not reported');
 });

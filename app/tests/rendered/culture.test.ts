@@ -10,6 +10,7 @@ import {
   pullToRefresh,
   storeSignIn,
 } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { signOut } from '../support/journeys';
 import { createDeferred, createPage, createProblem, createStubApi, TOKENS } from '../support/stubApi';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
@@ -31,7 +32,7 @@ describe('the Culture tab', () => {
   it('says so when nothing is published', async () => {
     await launchStubbedGuest('culture');
 
-    expect(await screen.findByText('The shelves are being filled')).toBeOnTheScreen();
+    await expectText('The shelves are being filled');
   });
 
   it('loads the list on retry after a failure', async () => {
@@ -40,7 +41,7 @@ describe('the Culture tab', () => {
 
     await pressButton('Try again');
 
-    expect(await screen.findByText('The Moon Jar')).toBeOnTheScreen();
+    await expectText('The Moon Jar');
   });
 
   it('searches once typing has paused', async () => {
@@ -65,13 +66,13 @@ describe('the Culture tab', () => {
 
     await act(async () => fireEvent(screen.UNSAFE_getByType(FlatList), 'endReached'));
 
-    expect(await screen.findByText('First Snow')).toBeOnTheScreen();
+    await expectText('First Snow');
   });
 
   it('marks an item in the other language', async () => {
     await launchStubbedGuest('culture', { 'GET /culture': () => createPage({ ...POEM, language: 'ko' }) });
 
-    expect(await screen.findByText('Literature · Korean')).toBeOnTheScreen();
+    await expectText('Literature · Korean');
   });
 
   it('draws artwork for an image that fails to load', async () => {
@@ -88,7 +89,7 @@ describe('an item', () => {
   it('shows the venue and dates of an event', async () => {
     await launchStubbedGuest('culture/exhibition-1', HANDLERS);
 
-    expect(await screen.findByText('River Gallery')).toBeOnTheScreen();
+    await expectText('River Gallery');
     expect(screen.getByText('Jan 5, 2020 – Feb 28, 2099')).toBeOnTheScreen();
   });
 
@@ -122,7 +123,7 @@ describe('an item', () => {
 
     await launchApp(device, 'culture/poem-1');
 
-    expect(await screen.findByText('I took my broom.')).toBeOnTheScreen();
+    await expectText('I took my broom.');
   });
 
   it('has its corrected text offline once a list has loaded it', async () => {
@@ -137,7 +138,7 @@ describe('an item', () => {
 
     await pressButton(/The Moon Jar/);
 
-    expect(await screen.findByText('Fifty white jars.')).toBeOnTheScreen();
+    await expectText('Fifty white jars.');
   });
 
   it('is listed offline under a kind that was never opened', async () => {
@@ -148,7 +149,7 @@ describe('an item', () => {
 
     await pressControl('radio', 'Exhibitions');
 
-    expect(await screen.findByText('The Moon Jar')).toBeOnTheScreen();
+    await expectText('The Moon Jar');
   });
 
   it('stays on Home after an offline sign-out', async () => {
@@ -168,7 +169,7 @@ describe('Home', () => {
       'GET /culture': (_init, query) => (query.get('kind') === 'literature' ? createPage(POEM) : createPage()),
     });
 
-    expect(await screen.findByText('First Snow')).toBeOnTheScreen();
+    await expectText('First Snow');
   });
 
   it('drops an unpublished item on the return from another tab', async () => {
@@ -182,7 +183,7 @@ describe('Home', () => {
     await pressControl('tab', 'Home');
     clock.mockRestore();
 
-    expect(await screen.findByText('The shelves are being filled')).toBeOnTheScreen();
+    await expectText('The shelves are being filled');
   });
 });
 
@@ -195,8 +196,8 @@ describe('a bookmark', () => {
 
     await act(async () => response.resolve(createProblem(500, 'INTERNAL_ERROR')));
 
-    expect(await screen.findByText(/^We couldn’t change your bookmark/)).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Bookmark First Snow' })).toBeOnTheScreen();
+    await expectText(/^We couldn’t change your bookmark/);
+    await expectRole('button', { name: 'Bookmark First Snow' });
   });
 
   it('leaves the list of bookmarks when it is removed', async () => {
@@ -214,7 +215,7 @@ describe('a bookmark', () => {
 
     await pressButton('Remove bookmark from First Snow');
 
-    expect(await screen.findByText('No bookmarks yet')).toBeOnTheScreen();
+    await expectText('No bookmarks yet');
   });
 
   describe('of a guest on Home', () => {

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, pressButton, returnToForeground, toggleSwitch } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createStubApi } from '../support/stubApi';
 import { createTestDevice } from '../support/testDevice';
 
@@ -47,5 +48,5 @@ it('says that the permission was withdrawn, and links to Settings', async () => 
 it('tells a browser that the notification is in the app', async () => {
   await launchApp({ ...createTestDevice(createStubApi()), notifications: null }, 'settings');
 
-  expect(await screen.findByText('Get this notification in the Ondam app')).toBeOnTheScreen();
+  await expectText('Get this notification in the Ondam app');
 });

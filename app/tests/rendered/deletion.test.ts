@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { createContractList, createProblem, createStubApi, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -24,7 +25,7 @@ it('shows that a request was received', async () => {
 
   await pressDigits('135790');
 
-  expect(await screen.findByText('Received')).toBeOnTheScreen();
+  await expectText('Received');
 });
 
 it('leads to an open claim before the closure is requested', async () => {
@@ -35,7 +36,7 @@ it('leads to an open claim before the closure is requested', async () => {
 
   await pressButton('An open claim');
 
-  expect(await screen.findByRole('heading', { name: 'Claim status' })).toBeOnTheScreen();
+  await expectRole('heading', { name: 'Claim status' });
 });
 
 it('cancels a waiting closure', async () => {
@@ -50,7 +51,7 @@ it('cancels a waiting closure', async () => {
 
   await pressButton('Keep my account');
 
-  expect(await screen.findByText('Your data is deleted')).toBeOnTheScreen();
+  await expectText('Your data is deleted');
 });
 
 it('says farewell at the next launch after a waiting closure has finished', async () => {
@@ -66,11 +67,11 @@ it('says farewell at the next launch after a waiting closure has finished', asyn
 
   await launchApp(device);
 
-  expect(await screen.findByText('Your account is closed')).toBeOnTheScreen();
+  await expectText('Your account is closed');
 });
 
 it.each(['contracts/loan', 'contract/loan-1'])('labels a retained contract at /%s', async (path) => {
   await launchStubbedMember(path, { 'GET /contracts': () => createContractList({ ...LOAN, isRetained: true }) });
 
-  expect(await screen.findByText(/Kept under law/)).toBeOnTheScreen();
+  await expectText(/Kept under law/);
 });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../../dev/src/fakes/createFakeNotifications';
 import { launchApp, pressButton, returnToForeground, storeSignIn, toggleSwitch } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createProblem, createStubApi, TOKENS } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 import { createTestDevice } from '../support/testDevice';
@@ -78,7 +79,7 @@ it('is off for another member on the same phone', async () => {
 
   await launchAgain(device);
 
-  expect(await screen.findByText('Get a reminder the day before')).toBeOnTheScreen();
+  await expectText('Get a reminder the day before');
   expect(device.notifications.scheduled).toEqual([]);
 });
 
@@ -99,7 +100,7 @@ it('says that the due dates could not be loaded', async () => {
 
   await toggleSwitch('Due-date reminders');
 
-  expect(await screen.findByText(/^We couldn’t load your due dates/)).toBeOnTheScreen();
+  await expectText(/^We couldn’t load your due dates/);
 });
 
 it('says that the permission was denied', async () => {
@@ -109,5 +110,5 @@ it('says that the permission was denied', async () => {
 
   await toggleSwitch('Due-date reminders');
 
-  expect(await screen.findByText('Notifications are turned off for Ondam')).toBeOnTheScreen();
+  await expectText('Notifications are turned off for Ondam');
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
+import { expectText } from '../support/expectations';
 import { acceptTerms } from '../support/journeys';
 import { createProblem } from '../support/stubApi';
 import { launchStubbedGuest } from '../support/stubbedApp';
@@ -54,7 +55,7 @@ it('leaves a started form only after confirmation', async () => {
 
   await pressButton('Leave');
 
-  expect(await screen.findByText('Join with your mobile number.')).toBeOnTheScreen();
+  await expectText('Join with your mobile number.');
 });
 
 it('offers a new code after 60 seconds', async () => {

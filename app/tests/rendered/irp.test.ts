@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { createDeferred } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -47,7 +48,7 @@ it('continues a photo upload after Back', async () => {
   await pressButton('Back');
   await pressButton('Next');
 
-  expect(await screen.findByText('Uploading 0%')).toBeOnTheScreen();
+  await expectText('Uploading 0%');
   expect(uploadPhoto.mock.lastCall[0].signal.aborted).toBe(false);
   // Ends the transfer, whose timeout would outlive the test.
   await act(async () => uploadResponse.resolve({}));
@@ -56,7 +57,7 @@ it('continues a photo upload after Back', async () => {
 it('offers another IRP below the yearly limit', async () => {
   await openApprovedApplication('100000');
 
-  expect(await screen.findByRole('button', { name: 'Open another IRP' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Open another IRP' });
 });
 
 it('hides "Open another IRP" at the yearly limit', async () => {
@@ -77,5 +78,5 @@ it('shows the tax credit that the typed contribution would add', async () => {
 
   await fillField('Amount', '300000');
 
-  expect(await screen.findByText('Adds about ₩594,000 to this year’s tax credit')).toBeOnTheScreen();
+  await expectText('Adds about ₩594,000 to this year’s tax credit');
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { fillField, pressButton, pressDigits } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -13,7 +14,7 @@ it('shows what a pasted amount leaves', async () => {
 
   await fillField('Amount', '1,000,000원');
 
-  expect(await screen.findByText('₩11,400,000 left after this')).toBeOnTheScreen();
+  await expectText('₩11,400,000 left after this');
 });
 
 it.each([
@@ -56,5 +57,5 @@ it('leads to the transaction that is still pending', async () => {
     createProblem(409, 'TRANSACTION_ALREADY_PENDING', { pendingTransactionId: 'transaction-1' }),
   );
 
-  expect(await screen.findByRole('button', { name: 'View that transaction' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'View that transaction' });
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pullToRefresh } from '../support/app';
+import { expectDisplayValue, expectRole, expectText } from '../support/expectations';
 import { createDeferred, createProblem } from '../support/stubApi';
 import { createOverviewOf } from '../support/stubAssets';
 import { launchStubbedMember } from '../support/stubbedApp';
@@ -77,7 +78,7 @@ it('keeps the last result after a failed preview until a retry succeeds', async 
 
   await pressButton('Try again');
 
-  expect(await screen.findByText('20%')).toBeOnTheScreen();
+  await expectText('20%');
 });
 
 it('refuses a target age outside the range at its field', async () => {
@@ -85,7 +86,7 @@ it('refuses a target age outside the range at its field', async () => {
 
   await fillField('Retire at', '49');
 
-  expect(await screen.findByText('Enter an age from 50 to 80.')).toBeOnTheScreen();
+  await expectText('Enter an age from 50 to 80.');
   expect(screen.getByRole('button', { name: 'Save plan' })).toBeDisabled();
 });
 
@@ -95,7 +96,7 @@ it('asks before unsaved changes are discarded', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Leave without finishing?')).toBeOnTheScreen();
+  await expectText('Leave without finishing?');
 });
 
 it('lists what was counted', async () => {
@@ -109,21 +110,21 @@ it('lists what was counted', async () => {
 it('leads to linking or an IRP when nothing is counted', async () => {
   await openRetirement({ overview: { countedItems: [] } });
 
-  expect(await screen.findByRole('button', { name: 'Link institution' })).toBeOnTheScreen();
+  await expectRole('button', { name: 'Link institution' });
   expect(screen.getByRole('button', { name: 'Open an IRP' })).toBeOnTheScreen();
 });
 
 it('offers no choice of target age at 79', async () => {
   await openRetirement({ overview: { currentAge: 79, minTargetAge: 80, plan: { ...PLAN, targetAge: 80 } } });
 
-  expect(await screen.findByText(/^Your plan starts at 80/)).toBeOnTheScreen();
+  await expectText(/^Your plan starts at 80/);
   expect(screen.queryByLabelText('Retire at')).toBeNull();
 });
 
 it('explains the age limit from 80', async () => {
   await openRetirement({ overview: { currentAge: 80, minTargetAge: 81, plan: null } });
 
-  expect(await screen.findByText('This planner is for members under 80')).toBeOnTheScreen();
+  await expectText('This planner is for members under 80');
 });
 
 it('marks the result as outdated while the goal is invalid', async () => {
@@ -131,7 +132,7 @@ it('marks the result as outdated while the goal is invalid', async () => {
 
   await fillField('Monthly income goal', '');
 
-  expect(await screen.findByText('This result is from before your last change')).toBeOnTheScreen();
+  await expectText('This result is from before your last change');
 });
 
 it('shows a goal that another device saved after this one', async () => {
@@ -148,7 +149,7 @@ it('shows a goal that another device saved after this one', async () => {
   overview.plan = { ...PLAN, targetMonthlyKrw: '4000000' };
   await pullToRefresh();
 
-  expect(await screen.findByDisplayValue('4,000,000')).toBeOnTheScreen();
+  await expectDisplayValue('4,000,000');
 });
 
 it('reloads when an institution finishes syncing', async () => {
@@ -163,5 +164,5 @@ it('reloads when an institution finishes syncing', async () => {
   overview.plan = { ...PLAN, readinessPct: 45 };
   connection.isSyncing = false;
 
-  expect(await screen.findByText('45%')).toBeOnTheScreen();
+  await expectText('45%');
 });

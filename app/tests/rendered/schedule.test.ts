@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getMonth, getToday } from '../../src/lib/dates';
 import { fillField, pressButton } from '../support/app';
+import { expectText } from '../support/expectations';
 import { createProblem, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -53,7 +54,7 @@ it('moves an open schedule to the month of a tapped reminder', async () => {
 
   act(() => device.notifications.tapNotification({ path: '/schedule?month=2099-02' }));
 
-  expect(await screen.findByText('Tuition')).toBeOnTheScreen();
+  await expectText('Tuition');
 });
 
 it('narrows the list to the pressed day', async () => {
@@ -100,7 +101,7 @@ it('shows each error at its field', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('Enter a title.')).toBeOnTheScreen();
+  await expectText('Enter a title.');
   expect(screen.getByText('Enter the amount without a minus sign.')).toBeOnTheScreen();
 });
 
@@ -145,7 +146,7 @@ it('deletes an item after confirmation', async () => {
   await pressButton('Delete schedule');
   await pressButton('Delete');
 
-  expect(await screen.findByText('Nothing this month')).toBeOnTheScreen();
+  await expectText('Nothing this month');
 });
 
 it('disables saving while offline', async () => {

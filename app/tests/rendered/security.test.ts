@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, Linking } from 'react-native';
 import { en } from '../../src/i18n/locales/en';
 import { launchApp, pressButton, pressDigits } from '../support/app';
+import { expectRole, expectText } from '../support/expectations';
 import { createPin } from '../support/journeys';
 import { createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
@@ -62,7 +63,7 @@ it('opens re-verification when the PIN locks in Settings', async () => {
 
   await pressDigits('246801');
 
-  expect(await screen.findByText('Verify your identity to set a new simple password.')).toBeOnTheScreen();
+  await expectText('Verify your identity to set a new simple password.');
 });
 
 it("displays the OTP code for the server's time, whatever the phone's clock says", async () => {
@@ -76,7 +77,7 @@ it("displays the OTP code for the server's time, whatever the phone's clock says
 
   await launchApp(device, 'security/digital_otp');
 
-  expect(await screen.findByText('279 037')).toBeOnTheScreen();
+  await expectText('279 037');
 });
 
 it('loads older sign-ins at the end of the history', async () => {
@@ -89,7 +90,7 @@ it('loads older sign-ins at the end of the history', async () => {
 
   await act(async () => fireEvent(screen.UNSAFE_getAllByType(FlatList).at(-1), 'endReached'));
 
-  expect(await screen.findByText(/Old phone/)).toBeOnTheScreen();
+  await expectText(/Old phone/);
 });
 
 describe('account freeze', () => {
@@ -107,7 +108,7 @@ describe('account freeze', () => {
 
     await pressButton('Freeze');
 
-    expect(await screen.findByText(en.errors.INTERNAL_ERROR)).toBeOnTheScreen();
+    await expectText(en.errors.INTERNAL_ERROR);
   });
 
   it('dials the police', async () => {
@@ -124,7 +125,7 @@ describe('account freeze', () => {
 
     await pressButton(/^Your account is frozen/);
 
-    expect(await screen.findByRole('button', { name: 'Lift the freeze' })).toBeOnTheScreen();
+    await expectRole('button', { name: 'Lift the freeze' });
   });
 
   it('blocks the account choice of a refused payout', async () => {
@@ -133,7 +134,7 @@ describe('account freeze', () => {
       'GET /claims/claim-1': () => ({ id: 'claim-1', state: 'approved', isPayoutRefused: true, siblingClaims: [] }),
     });
 
-    expect(await screen.findByText('Not available while frozen')).toBeOnTheScreen();
+    await expectText('Not available while frozen');
   });
 
   it.each(['security/password', 'accounts/add', 'connections/new', 'security/deletion'])(
@@ -143,7 +144,7 @@ describe('account freeze', () => {
 
       await pressButton('View the freeze');
 
-      expect(await screen.findByRole('button', { name: 'Lift the freeze' })).toBeOnTheScreen();
+      await expectRole('button', { name: 'Lift the freeze' });
     },
   );
 });
