@@ -21,7 +21,6 @@ export function CoverageOverview({ coverage }: { coverage: Coverage }): ReactNod
   const isWide = useIsWideLayout();
   const premiums = (
     <>
-      {' '}
       <SectionTitle title={t('coverage.byPolicy')} />
       <Card>
         {coverage.policies.map((policy) => (
@@ -37,7 +36,6 @@ export function CoverageOverview({ coverage }: { coverage: Coverage }): ReactNod
     <TwoColumns
       aside={
         <>
-          {' '}
           <SectionTitle title={t('coverage.byKind')} />
           {coverage.kinds.map((kindCoverage) => (
             <KindCard key={kindCoverage.kind} coverage={kindCoverage} />

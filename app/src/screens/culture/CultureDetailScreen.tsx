@@ -59,7 +59,7 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
       background={item.kind === 'literature' ? 'literatureSurface' : 'background'}
       aside={
         <>
-          {item.kind === 'literature' ? <LiteratureView item={item} /> : <ListingView item={item} kind={item.kind} />}{' '}
+          {item.kind === 'literature' ? <LiteratureView item={item} /> : <ListingView item={item} kind={item.kind} />}
           <View style={[styles.footer, item.kind === 'literature' && styles.literatureFooter]}>
             {item.source !== null && <SourceCredit source={item.source} />}
             {browseButton}
@@ -84,7 +84,6 @@ function DetailSkeleton(): ReactNode {
       <TwoColumns
         aside={
           <>
-            {' '}
             <Placeholder width="25%" height={12} />
             <Placeholder width="60%" height={28} />
             <Placeholder width="90%" height={16} />
