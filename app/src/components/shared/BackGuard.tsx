@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useUndoBrowserBack } from '../../hooks/useUndoBrowserBack';
 import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { Dialog } from './Dialog';
 
@@ -19,8 +20,12 @@ interface BackGuardProps {
 }
 
 /** A browser's back button resets the state when it skips pages or follows a reload. A screen's reset has a `source`. */
-function isLeaveAction({ type, source }: NavigationAction): boolean {
-  return source === LEAVE_ACTION_SOURCE || (type === 'RESET' && source === undefined);
+function isBrowserReset({ type, source }: NavigationAction): boolean {
+  return type === 'RESET' && source === undefined;
+}
+
+function isLeaveAction(action: NavigationAction): boolean {
+  return action.source === LEAVE_ACTION_SOURCE || isBrowserReset(action);
 }
 
 /** Handles the back buttons of the header, Android and browsers, and the iOS swipe, for a flow in one route. */
@@ -28,6 +33,7 @@ export function BackGuard({ onStepBack, hasUnsavedInput = false, isDraftSaved = 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const undoBrowserBack = useUndoBrowserBack({ isBackBlocked: blockedAction !== null });
   useUnloadWarning({ hasUnsavedInput });
 
   usePreventRemove(onStepBack !== undefined || hasUnsavedInput, ({ data: { action } }) => {
@@ -42,6 +48,14 @@ export function BackGuard({ onStepBack, hasUnsavedInput = false, isDraftSaved = 
     }
   });
 
+  function cancelAction(action: NavigationAction): void {
+    // React Navigation restores the URL only from history entries that it has recorded since the last reload.
+    if (isBrowserReset(action)) {
+      undoBrowserBack();
+    }
+    setBlockedAction(null);
+  }
+
   if (!blockedAction) {
     return null;
   }
@@ -50,7 +64,7 @@ export function BackGuard({ onStepBack, hasUnsavedInput = false, isDraftSaved = 
       title={t('common.discard.title')}
       message={t('common.discard.message')}
       confirmAction={{ label: t('common.discard.confirm'), onPress: () => navigation.dispatch(blockedAction) }}
-      dismissAction={{ label: t('common.discard.cancel'), onPress: () => setBlockedAction(null) }}
+      dismissAction={{ label: t('common.discard.cancel'), onPress: () => cancelAction(blockedAction) }}
     />
   );
 }

@@ -81,7 +81,7 @@ export function FormSheet({
 
   return (
     <ModalOverlay label={title} position="center" onClose={requestClose}>
-      {/* A browser's back button acts on the screen below the modal. */}
+      {/* A browser's back button acts on the screen below the modal when the modal cannot cancel it. */}
       <BackGuard hasUnsavedInput={hasUnsavedInput} />
       <View style={[styles.layer, question !== null && styles.hidden]}>
         <KeyboardInsetView>

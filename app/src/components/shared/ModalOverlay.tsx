@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useCloseOnBrowserBack } from '../../hooks/useCloseOnBrowserBack';
 import { useTheme } from '../../theme/ThemeContext';
 import { useReducedMotion } from '../../theme/motion';
 
@@ -10,10 +11,11 @@ interface ModalOverlayProps {
   children: ReactNode;
 }
 
-/** Dims the screen. A tap outside, Android back and Escape call `onClose`. */
+/** Dims the screen. A tap outside, Escape and the back buttons of Android and browsers call `onClose`. */
 export function ModalOverlay({ label, position, onClose, children }: ModalOverlayProps): ReactNode {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  useCloseOnBrowserBack(onClose);
   return (
     <Modal
       transparent
