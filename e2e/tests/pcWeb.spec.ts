@@ -12,6 +12,17 @@ function getLink(page: Page, name: string): Locator {
   return page.getByRole('navigation').getByRole('link', { name });
 }
 
+/** Unlike `page.goBack`, it does not wait for a navigation, which the app may cancel. */
+async function pressBrowserBack(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  const previousEntry = entries[currentIndex - 1];
+  if (!previousEntry) {
+    throw new Error(`No history entry precedes currentIndex ${currentIndex}`);
+  }
+  await session.send('Page.navigateToHistoryEntry', { entryId: previousEntry.id });
+}
+
 async function openEmptyAssetHub(app: AppDriver) {
   const customer = await app.signInNewMember('empty');
   await app.page.goto('/asset-hub');
@@ -68,6 +79,26 @@ test.describe('a half-filled form', () => {
     await expect(page).toHaveURL('/join');
   });
 
+  test('keeps its URL when the back button is canceled after a reload', async ({ page, app }) => {
+    page.once('dialog', (dialog) => void dialog.accept());
+    await page.reload();
+    await app.fillField(app.text.auth.name.label, '김서연');
+    await pressBrowserBack(page);
+
+    await app.pressButton(app.text.common.discard.cancel);
+
+    await expect(page).toHaveURL('/join');
+    await expect(page.getByRole('textbox', { name: app.text.auth.name.label })).toHaveValue('김서연');
+  });
+
+  test('keeps its URL when the back button is canceled', async ({ page, app }) => {
+    await pressBrowserBack(page);
+
+    await app.pressButton(app.text.common.discard.cancel);
+
+    await expect(page).toHaveURL('/join');
+  });
+
   test('asks before the tab closes', async ({ page }) => {
     const dialog = page.waitForEvent('dialog');
 
@@ -83,6 +114,55 @@ test.describe('a half-filled form', () => {
     await app.pressButton('Leave');
     await expect(page).toHaveURL('/culture');
   });
+});
+
+test.describe("the browser's back button over a dialog", () => {
+  async function openAssetForm(app: AppDriver): Promise<void> {
+    await app.signInNewMember('empty');
+    await app.page.goto('/');
+    await getLink(app.page, 'Assets').click();
+    await app.pressButton(app.text.assets.addManualAsset);
+    await expect(app.page.getByRole('dialog')).toBeVisible();
+  }
+
+  test('closes an empty form and stays on its tab', async ({ page, app }) => {
+    await openAssetForm(app);
+
+    await pressBrowserBack(page);
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page).toHaveURL('/asset-hub');
+  });
+
+  test('asks before it discards a half-filled form', async ({ page, app }) => {
+    await openAssetForm(app);
+    await app.fillField(app.text.assets.form.name, 'Apartment');
+
+    await pressBrowserBack(page);
+
+    await expect(app.getText('Leave without finishing?')).toBeVisible();
+    await expect(page).toHaveURL('/asset-hub');
+  });
+
+  test('closes a list of options and stays on its page', async ({ page, app }) => {
+    await page.goto('/');
+    await getLink(page, 'Settings').click();
+    await page.getByRole('button', { name: app.text.settings.appearance.title }).click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+
+    await pressBrowserBack(page);
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page).toHaveURL('/settings');
+  });
+});
+
+test('the second column of Terms opens another document', async ({ page, app }) => {
+  await page.goto('/terms/service');
+
+  await page.getByRole('radio', { name: app.text.terms.privacy.title }).click();
+
+  await expect(page).toHaveURL('/terms/privacy');
 });
 
 test('the sidebar asks before it discards an edited goal', async ({ page, app }) => {

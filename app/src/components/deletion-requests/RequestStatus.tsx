@@ -44,6 +44,12 @@ export function RequestStatus({ request, closureBlockers }: RequestStatusProps):
   return (
     <Screen
       title={t(request.closesAccount ? 'deletion.closeAccount' : 'deletion.title')}
+      aside={
+        <>
+          {phase === 'waiting' && <ClosureBlockers blockers={closureBlockers} />}
+          <RetainedRecords />
+        </>
+      }
       footer={
         phase === 'waiting' ? (
           <CancelClosureButton requestId={request.id} />
@@ -59,8 +65,6 @@ export function RequestStatus({ request, closureBlockers }: RequestStatusProps):
         message={t(`deletion.phases.${phase}.message`)}
       />
       <Timeline entries={entries} />
-      {phase === 'waiting' && <ClosureBlockers blockers={closureBlockers} />}
-      <RetainedRecords />
     </Screen>
   );
 }

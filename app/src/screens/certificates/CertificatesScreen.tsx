@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthMethods } from '../../api/authMethods';
 import type { AuthMethod } from '../../api/types';
+import { CertificateGuide } from '../../components/certificates/CertificateGuide';
 import { RegisteredCertificate } from '../../components/certificates/RegisteredCertificate';
 import { Avatar } from '../../components/shared/Avatar';
 import { Button } from '../../components/shared/Button';
@@ -12,19 +13,23 @@ import { Screen } from '../../components/shared/Screen';
 import { GroupTitle } from '../../components/shared/SectionTitle';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { StatusView } from '../../components/shared/StatusView';
+import { WideCard } from '../../components/shared/WideCard';
 import { useCaptureBlock } from '../../hooks/useCaptureBlock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasSecureStorage } from '../../hooks/useHasSecureStorage';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function CertificatesScreen({ navigation }: RootScreenProps<'Certificates'>): ReactNode {
   const { t } = useTranslation();
   const query = useAuthMethods();
   const hasSecureStorage = useHasSecureStorage();
+  const isWide = useIsWideLayout();
   useCaptureBlock();
   return (
     <Screen
       title={t('certificates.title')}
+      aside={isWide && <CertificateGuide />}
       footer={
         <>
           <Button label={t('certificates.import.title')} onPress={() => navigation.navigate('ImportCertificate')} />
@@ -53,12 +58,14 @@ function CertificateList({ methods }: { methods: AuthMethod[] }): ReactNode {
   return (
     <>
       {jointCertificates.length === 0 && (
-        <StatusView
-          icon="ribbon"
-          tone="primary"
-          title={t('certificates.empty.title')}
-          message={t('certificates.empty.message')}
-        />
+        <WideCard>
+          <StatusView
+            icon="ribbon"
+            tone="primary"
+            title={t('certificates.empty.title')}
+            message={t('certificates.empty.message')}
+          />
+        </WideCard>
       )}
       {jointCertificates.map((method) => (
         <RegisteredCertificate key={method.id} method={method} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePaymentAccounts } from '../../api/paymentAccounts';
 import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { AccountGuide } from '../../components/payment-accounts/AccountGuide';
 import { BankAvatar } from '../../components/payment-accounts/BankAvatar';
 import { NoAccounts } from '../../components/payment-accounts/NoAccounts';
 import { Button } from '../../components/shared/Button';
@@ -10,7 +11,9 @@ import { ListRow } from '../../components/shared/ListRow';
 import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
 import { Skeleton } from '../../components/shared/Skeleton';
+import { WideCard } from '../../components/shared/WideCard';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useIsOffline } from '../../state/connectionStore';
 
@@ -19,11 +22,13 @@ export function PaymentAccountsScreen({ navigation }: RootScreenProps<'PaymentAc
   const { formatAccount } = useFormatters();
   const query = usePaymentAccounts();
   const isOffline = useIsOffline();
+  const isWide = useIsWideLayout();
   const hasAccounts = Boolean(query.data?.items.length);
   const addAccount = (): void => navigation.navigate('AddAccount');
   return (
     <Screen
       title={t('paymentAccounts.title')}
+      aside={isWide && <AccountGuide />}
       footer={hasAccounts && <Button label={t('paymentAccounts.add')} isDisabled={isOffline} onPress={addAccount} />}
     >
       {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}
@@ -36,7 +41,9 @@ export function PaymentAccountsScreen({ navigation }: RootScreenProps<'PaymentAc
               ))}
             </Card>
           ) : (
-            <NoAccounts onAddAccount={addAccount} />
+            <WideCard>
+              <NoAccounts onAddAccount={addAccount} />
+            </WideCard>
           )
         }
       </QueryView>

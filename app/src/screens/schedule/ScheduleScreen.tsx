@@ -11,12 +11,14 @@ import { ScheduleHeading } from '../../components/schedule/ScheduleHeading';
 import { ScheduleItemSheet } from '../../components/schedule/ScheduleItemSheet';
 import { ShortfallBanner } from '../../components/schedule/ShortfallBanner';
 import { Banner } from '../../components/shared/Banner';
+import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';
 import { QueryView } from '../../components/shared/QueryView';
 import { IconButton } from '../../components/shared/IconButton';
 import { ScreenFrame } from '../../components/shared/ScreenFrame';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { useAddAction } from '../../hooks/useAddAction';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getMonth, getToday } from '../../lib/dates';
 import { getMonthAfterSave } from '../../lib/schedule';
@@ -31,6 +33,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   const [sheet, setSheet] = useState<{ item?: Occurrence } | null>(null);
   const query = useScheduleMonth(month);
   const refreshControl = useRefreshControl(useReloadSchedule());
+  const isWide = useIsWideLayout();
   const occurrences = query.data?.items ?? [];
   const defaultDate = month === getMonth(getToday()) ? getToday() : `${month}-01`;
   const openEmptySheet = (): void => setSheet({});
@@ -71,7 +74,13 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
     <ScreenFrame
       title={t('schedule.title')}
       refreshControl={refreshControl}
-      headerIcons={<IconButton icon="add" label={t('schedule.add')} onPress={openEmptySheet} />}
+      headerIcons={
+        isWide ? (
+          <Button icon="add" label={t('schedule.add')} size="small" onPress={openEmptySheet} />
+        ) : (
+          <IconButton icon="add" label={t('schedule.add')} onPress={openEmptySheet} />
+        )
+      }
     >
       <OccurrenceList
         occurrences={selectedDate ? occurrences.filter(({ date }) => date === selectedDate) : occurrences}

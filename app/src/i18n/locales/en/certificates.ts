@@ -12,6 +12,12 @@ export const certificates = {
     title: 'No joint certificate yet',
     message: 'Add one to sign in with it. Third-party and financial certificates need no setup.',
   },
+  guide: {
+    title: 'Certificates you can sign in with',
+    joint_cert: 'Add it here, then use its file and password',
+    third_party_cert: 'No setup: approve in an app you already use',
+    financial_cert: 'No setup: approve with your cloud certificate',
+  },
   provider: {
     question: 'Where is your certificate?',
     description: 'We’ll send a request there for you to approve.',

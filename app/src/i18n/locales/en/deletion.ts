@@ -52,7 +52,7 @@ export const deletion = {
       badge: 'Waiting',
       title: 'Your account is waiting to close',
       message:
-        'It closes by itself when the items below are finished. You can keep it until then, but deleted data won’t return.',
+        'It closes by itself when the listed items are finished. You can keep it until then, but deleted data won’t return.',
     },
     done: {
       badge: 'Completed',

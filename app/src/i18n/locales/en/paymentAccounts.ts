@@ -3,6 +3,12 @@ export const paymentAccounts = {
   add: 'Add account',
   choose: 'Which account?',
   empty: { title: 'No payment account yet', message: 'Add a bank account in your name to pay from and be paid to.' },
+  guide: {
+    title: 'How your accounts are used',
+    paying: { title: 'When you pay', detail: 'Premiums, loan repayments, contributions and fund purchases' },
+    receiving: { title: 'When you’re paid', detail: 'Claim payouts and fund redemptions' },
+    verification: { title: 'Only accounts in your name', detail: 'We deposit ₩1 to check each new account' },
+  },
   bank: { question: 'Which bank is it with?', description: 'The account must be in your name.' },
   number: {
     question: 'What’s your {{bankName}} account number?',

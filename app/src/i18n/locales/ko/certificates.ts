@@ -14,6 +14,12 @@ export const certificates: Translation['certificates'] = {
     title: '등록한 공동인증서가 없어요',
     message: '등록하면 공동인증서로 로그인할 수 있어요. 간편인증서와 금융인증서는 등록 없이 써요.',
   },
+  guide: {
+    title: '로그인에 쓸 수 있는 인증서',
+    joint_cert: '여기서 등록하고 파일과 비밀번호로 로그인해요',
+    third_party_cert: '등록 없이 자주 쓰는 앱에서 승인해요',
+    financial_cert: '등록 없이 클라우드 인증서로 승인해요',
+  },
   provider: {
     question: '어떤 인증서를 쓸까요?',
     description: '고른 곳으로 인증 요청을 보내 드려요.',
