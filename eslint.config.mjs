@@ -41,6 +41,11 @@ const CONSOLE_LAYERS = [['lib', 'theme'], ['api', 'state', 'i18n'], ['components
 
 const TEST_FILES = ['**/*.spec.ts', 'server/test/**', 'app/tests/**'];
 const DEV_IMPORT = { regex: '(^|/)dev/', message: 'Production source must not import from a dev directory.' };
+/** Prettier writes a space between two elements as `{' '}`, which only a browser accepts. */
+const RAW_TEXT = {
+  selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.raw=/^'/])`,
+  message: 'React Native accepts text only inside a Text component.',
+};
 
 function restrictImports(files, forbiddenDirectories) {
   const layerImport = {
@@ -93,6 +98,10 @@ export default defineConfig(
   {
     files: ['{app,console,server}/src/**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }] },
+  },
+  {
+    files: ['{app,dev}/src/**/*.tsx'],
+    rules: { 'no-restricted-syntax': ['error', RAW_TEXT] },
   },
   restrictImports(['app/*.{ts,tsx}', 'console/src/*.tsx', 'server/src/**/*.ts'], ['dev']),
   restrictLayers('server/src', SERVER_LAYERS),
