@@ -3,7 +3,7 @@ import { Logger } from '@nestjs/common';
 import sharp from 'sharp';
 import { DomainError } from '../common/errors/domain-error.js';
 import { createThumbnail } from './decode-image.js';
-import { PdfMemoryError, PdfProcess } from './pdf-process.js';
+import { PdfMemoryError, PdfProcess, PdfProcessError } from './pdf-process.js';
 import type { DecodedFile } from './stored-file.entity.js';
 
 const HEADER_RANGE_BYTES = 1024;
@@ -29,6 +29,9 @@ async function cleanPdf(bytes: Buffer): Promise<Buffer> {
   try {
     return Buffer.from(await pdfProcess.runTask<Uint8Array>({ name: 'cleanPdf', bytes }, CLEAN_TIMEOUT_MS));
   } catch (error) {
+    if (error instanceof PdfProcessError) {
+      throw error;
+    }
     if (error instanceof Error && error.message === PASSWORD_ERROR_MESSAGE) {
       throw new DomainError(
         'PDF_PASSWORD_PROTECTED',

@@ -1,6 +1,7 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { extname } from 'node:path';
 
+const MODULE_EXTENSION = extname(import.meta.url);
 const STARTUP_TIMEOUT_MS = 30_000;
 const IDLE_TIMEOUT_MS = 60_000;
 /** WebAssembly memory never shrinks, so a larger process is replaced before the next task. */
@@ -13,8 +14,11 @@ export interface PdfRequest {
 
 export type PdfResponse<Result = unknown> = ({ result: Result } | { error: unknown }) & { rssBytes: number };
 
-/** The process ended before the task's timeout, which happens when its watchdog finds it above the memory limit. */
+/** The process received SIGKILL during a task, which its watchdog sends above the memory limit. */
 export class PdfMemoryError extends Error {}
+
+/** The process did not start or ended for another reason, so the file may be valid. */
+export class PdfProcessError extends Error {}
 
 /**
  * Runs one PDF task at a time in a child process. A small PDF can expand to gigabytes, and the limits of a worker
@@ -24,7 +28,7 @@ export class PdfProcess {
   private child: ChildProcess | null = null;
   private idleTimer: NodeJS.Timeout | undefined;
 
-  /** Rejects if the task throws, exceeds `timeoutMs` or exceeds the memory limit in watchdog.worker.ts. */
+  /** Rejects if the process fails, or the task throws or exceeds `timeoutMs` or the limit in watchdog.worker.ts. */
   async runTask<Result>(request: PdfRequest, timeoutMs: number): Promise<Result> {
     clearTimeout(this.idleTimer);
     try {
@@ -44,10 +48,12 @@ export class PdfProcess {
   }
 
   private async startChild(): Promise<ChildProcess> {
-    const child = fork(new URL(`pdf.worker${extname(import.meta.url)}`, import.meta.url), {
+    const child = fork(new URL(`pdf.worker${MODULE_EXTENSION}`, import.meta.url), {
       serialization: 'advanced',
       // The parser receives no secret, and its warnings, which quote the document, reach no log.
       env: {},
+      // An inherited option such as --env-file would supply the secrets. TypeScript source needs the parent's loader.
+      execArgv: MODULE_EXTENSION === '.ts' ? process.execArgv : [],
       stdio: 'ignore',
     });
     const discardChild = (): void => {
@@ -60,7 +66,9 @@ export class PdfProcess {
     child.channel?.unref();
     this.child = child;
     // The first message reports that the libraries are loaded, so start-up does not count against a task's timeout.
-    await this.receiveMessage(child, STARTUP_TIMEOUT_MS);
+    await this.receiveMessage(child, STARTUP_TIMEOUT_MS).catch((cause: unknown) => {
+      throw new PdfProcessError('The PDF process did not start', { cause });
+    });
     return child;
   }
 
@@ -70,9 +78,10 @@ export class PdfProcess {
         this.stopChild();
         reject(new Error(`The PDF process sent no message within timeoutMs ${timeoutMs}`));
       }, timeoutMs);
-      const rejectOnExit = (): void => {
+      const rejectOnExit = (exitCode: number | null, signal: NodeJS.Signals | null): void => {
         clearTimeout(timer);
-        reject(new PdfMemoryError('The PDF process ended without a message'));
+        const message = `The PDF process ended with exitCode ${exitCode} and signal ${signal}`;
+        reject(signal === 'SIGKILL' ? new PdfMemoryError(message) : new PdfProcessError(message));
       };
       child.once('exit', rejectOnExit);
       child.once('message', (message: Message) => {
