@@ -1,6 +1,7 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { DailyAssignment } from '../src/culture/daily-assignment.entity.js';
 import { createItem, deleteItemsBeforeEach, listTitles, POEM, postImport, putItem } from './support/culture.js';
-import { advanceClock, api, sendInParallel } from './support/stack.js';
+import { advanceClock, api, database, sendInParallel } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 let editor;
@@ -36,6 +37,17 @@ it('rotates through the published pieces', async () => {
   const [titles] = await sendInParallel(3, () => listTitles('/culture/daily'));
 
   expect(titles.join('')).toBe('ABC'.repeat(11).slice(0, 31));
+});
+
+it('returns the plan that a concurrent request stored after the first read', async () => {
+  await publishPoems(['A']);
+  const find = vi.spyOn(database.getRepository(DailyAssignment), 'find').mockImplementationOnce(async () => {
+    await getTodayItem();
+    return [];
+  });
+  onTestFinished(() => find.mockRestore());
+
+  expect(await getTodayItem()).toMatchObject({ title: 'A' });
 });
 
 it('gives a day its scheduled piece, and neither neighbor', async () => {
