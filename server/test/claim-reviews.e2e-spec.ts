@@ -1,5 +1,8 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { Claim } from '../src/claims/claim.entity.js';
+import { MAX_COLLECTED_MATCH_COUNT } from '../src/database/text-search.js';
 import { countQueue } from '../src/staff/review-queue.js';
+import { User } from '../src/users/user.entity.js';
 import {
   createApproval,
   createDraft,
@@ -57,6 +60,36 @@ describe('claim queue', () => {
     const { claimNo } = await getClaim(member, claimId);
 
     expect(await listQueueIds(reviewer, { search: claimNo.replaceAll('-', '').toLowerCase() })).toEqual([claimId]);
+  });
+
+  it.each([
+    ['남궁별', '궁별'],
+    ['선우 솔', '우솔'],
+    ['독고샘', '샘'],
+    ['JANE QUINN', 'qU'],
+  ])('finds the claim of %s by the short text %s', async (name, search) => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    await database.update(User, { id: member.userId }, { name });
+
+    expect(await listQueueIds(reviewer, { search })).toEqual([claimId]);
+  });
+
+  it('lists the earliest due of more matches than a search collects', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+    const { userId, contractId, createdAt, updatedAt } = await database.findOneByOrFail(Claim, { id: claimId });
+    const laterClaim = { userId, contractId, createdAt, updatedAt, state: 'submitted', dueDate: '2027-03-02' } as const;
+    await database.insert(
+      Claim,
+      Array.from({ length: MAX_COLLECTED_MATCH_COUNT + 1 }, () => ({ ...laterClaim })),
+    );
+    onTestFinished(async () => {
+      await database.delete(Claim, { userId, dueDate: laterClaim.dueDate });
+    });
+    const lastClaimId = await submitClaim(member);
+
+    const claimIds = await listQueueIds(reviewer, { search: member.person.name });
+
+    expect(claimIds.slice(0, 2)).toEqual([claimId, lastClaimId]);
   });
 
   it('searches for % as text', async () => {

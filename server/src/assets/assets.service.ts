@@ -3,11 +3,13 @@ import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, In, IsNull, Not, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { DomainError } from '../common/errors/domain-error.js';
-import { createMemberRowLoader } from '../database/row-loader.js';
+import { runPreparedQuery } from '../database/prepared-query.js';
+import { createRowLoader, type RowLoader } from '../database/row-loader.js';
 import { saveOwnedRow } from '../database/save-owned-row.js';
 import { ExchangeRatesService } from '../exchange-rates/exchange-rates.service.js';
 import type { Holding } from '../gateways/my-data/my-data.types.js';
 import { UsersService } from '../users/users.service.js';
+import { ASSET_LIST_QUERY, type AssetListRow, type AssetScope } from './asset-list.query.js';
 import { Asset } from './asset.entity.js';
 import type { AssetDto, CreateAssetDto, UpdateAssetDto } from './dto/asset.dto.js';
 import { valueAsset } from './valuation.js';
@@ -16,8 +18,8 @@ const MAX_MANUAL_ASSET_COUNT = 1000;
 
 @Injectable()
 export class AssetsService {
-  private readonly loadAssets = createMemberRowLoader(this.assets);
-  private readonly loadLinkedAssets = createMemberRowLoader(this.assets, { where: { connectionId: Not(IsNull()) } });
+  private readonly loadAssets = this.createLoader('all');
+  private readonly loadLinkedAssets = this.createLoader('linked');
 
   constructor(
     @InjectRepository(Asset) private readonly assets: Repository<Asset>,
@@ -102,13 +104,22 @@ export class AssetsService {
     return asset;
   }
 
-  private async valueAssets(assets: Asset[]): Promise<AssetDto[]> {
+  private createLoader(scope: AssetScope): RowLoader<AssetListRow> {
+    return createRowLoader(
+      (userIds) => runPreparedQuery<AssetListRow>(this.assets.manager.dataSource, ASSET_LIST_QUERY, [userIds, scope]),
+      ({ userId }) => userId,
+    );
+  }
+
+  private async valueAssets([row]: AssetListRow[]): Promise<AssetDto[]> {
+    const assets = row?.assets ?? [];
     const rates = assets.some(({ currency }) => currency !== 'KRW') ? await this.ratesService.listRates() : [];
     return assets.map((asset) => valueAsset(asset, rates));
   }
 
   private async valueManualAsset(asset: Asset): Promise<AssetDto> {
-    const valuedAsset = valueAsset(asset, await this.ratesService.listRates());
+    const rates = await this.ratesService.listRates();
+    const valuedAsset = valueAsset({ ...asset, updatedAt: asset.updatedAt.toISOString() }, rates);
     if (valuedAsset.amountKrw === null) {
       throw new DomainError('CURRENCY_NOT_SUPPORTED', `currency ${asset.currency} has never had an exchange rate`);
     }

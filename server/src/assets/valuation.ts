@@ -2,12 +2,13 @@ import Big from 'big.js';
 import { roundToWon } from '../common/money.js';
 import { convertToKrw } from '../exchange-rates/conversion.js';
 import type { KnownRate } from '../exchange-rates/dto/exchange-rate.dto.js';
-import type { Asset } from './asset.entity.js';
 import type { AssetDto } from './dto/asset.dto.js';
 
-export function valueAsset(asset: Asset, rates: KnownRate[]): AssetDto {
-  const { id, connectionId, category, name, nameEn, currency, dueDate, policy } = asset;
-  const amount = new Big(asset.amount).toFixed();
+export type UnvaluedAsset = Omit<AssetDto, 'contractId' | 'manual' | 'amountKrw' | 'rate'>;
+
+export function valueAsset(asset: UnvaluedAsset, rates: KnownRate[]): AssetDto {
+  const { id, connectionId, category, name, nameEn, currency, dueDate, policy, updatedAt } = asset;
+  const amount = new Big(asset.amount);
   const rate = rates.find((candidate) => candidate.currency === currency) ?? null;
   return {
     id,
@@ -17,12 +18,12 @@ export function valueAsset(asset: Asset, rates: KnownRate[]): AssetDto {
     category,
     name,
     nameEn,
-    amount,
+    amount: amount.toFixed(),
     currency,
-    amountKrw: currency === 'KRW' ? roundToWon(amount) : rate && convertToKrw(amount, rate),
+    amountKrw: currency === 'KRW' ? roundToWon(amount) : rate && convertToKrw(asset.amount, rate),
     rate,
     dueDate,
     policy,
-    updatedAt: asset.updatedAt.toISOString(),
+    updatedAt,
   };
 }

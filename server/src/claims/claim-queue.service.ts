@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { In, IsNull, Not, Repository } from 'typeorm';
 import { fetchPage } from '../common/pagination.js';
-import { addIndexedTextSearch } from '../database/text-search.js';
+import { addJoinedTextSearch } from '../database/text-search.js';
 import type { QueueSummaryDto } from '../staff/dto/review.dto.js';
 import { countQueue, summarizeQueue } from '../staff/review-queue.js';
 import { UsersService } from '../users/users.service.js';
@@ -44,7 +44,7 @@ export class ClaimQueueService {
       .innerJoinAndSelect('claim.user', 'member')
       .leftJoinAndSelect('claim.reviewer', 'reviewer')
       .where({ state: In(states), ...(treatmentType && { treatmentType }), ...(assignee && { reviewerId }) });
-    addIndexedTextSearch(query, ['claim.claimNo', 'contract.contractNo', 'member.name'], search);
+    await addJoinedTextSearch(query, ['claim.claimNo', 'contract.contractNo', 'member.name'], search);
     const { items, nextCursor } = await fetchPage(query, {
       sortProperties: ['dueDate', 'sequenceNumber'],
       direction: states.every((listedState) => OPEN_CLAIM_STATES.includes(listedState)) ? 'ASC' : 'DESC',

@@ -9,7 +9,9 @@ import { TREATMENT_TYPES, type TreatmentType } from './treatment-types.js';
 
 @Entity('claims')
 @Index('claims_search', { synchronize: false })
+@Index('claims_short_search', { synchronize: false })
 @Index(['userId', 'sequenceNumber'])
+@Index('claims_due_date', ['dueDate', 'sequenceNumber'])
 @Index(['state', 'dueDate', 'sequenceNumber'])
 @Index(['dueDate', 'sequenceNumber'], { where: `state IN ('submitted', 'in_review')` })
 export class Claim {

@@ -15,6 +15,7 @@ export function roundToWon(amount: Big | string): string {
   return new Big(amount).round().toFixed();
 }
 
+/** `amountsKrw` must be whole won. BigInt adds them several times as fast as Big. */
 export function sumKrw(amountsKrw: string[]): Big {
-  return amountsKrw.reduce((total, amountKrw) => total.plus(amountKrw), new Big(0));
+  return new Big(String(amountsKrw.reduce((total, amountKrw) => total + BigInt(amountKrw), 0n)));
 }

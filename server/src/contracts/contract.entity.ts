@@ -13,6 +13,7 @@ import { User } from '../users/user.entity.js';
 /** A copy of the core system's contract, from which reads are served. */
 @Entity('contracts')
 @Index('contracts_search', { synchronize: false })
+@Index('contracts_short_search', { synchronize: false })
 @Unique(['userId', 'contractNo'])
 export class Contract {
   @PrimaryGeneratedColumn('uuid')

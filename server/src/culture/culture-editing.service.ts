@@ -7,7 +7,7 @@ import { getToday } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import type { FieldProblem } from '../common/errors/problem.dto.js';
 import { fetchPage } from '../common/pagination.js';
-import { addTextSearch } from '../database/text-search.js';
+import { addIndexedTextSearch } from '../database/text-search.js';
 import { FilesService } from '../files/files.service.js';
 import type { DecodedFile } from '../files/stored-file.entity.js';
 import { assertVersion } from '../staff/review-queue.js';
@@ -41,7 +41,7 @@ export class CultureEditingService {
     const query = this.items
       .createQueryBuilder('item')
       .where({ ...(state && createStateFilter(state)), ...(kind && { kind }), ...(language && { language }) });
-    addTextSearch(query, SEARCHED_COLUMNS, search);
+    addIndexedTextSearch(query, SEARCHED_COLUMNS, search);
     return fetchPage(query, {
       sortProperties: ['sequenceNumber'],
       direction: 'DESC',

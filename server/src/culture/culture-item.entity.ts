@@ -11,6 +11,8 @@ export function getOtherLanguage(language: Language): Language {
 }
 
 @Entity('culture_items')
+@Index('culture_items_search', { synchronize: false })
+@Index('culture_items_short_search', { synchronize: false })
 @Index(['language', 'publishDate', 'sequenceNumber'])
 @Unique(['language', 'dailyDate'])
 export class CultureItem {

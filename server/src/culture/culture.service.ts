@@ -4,7 +4,7 @@ import { type FindOptionsWhere, IsNull, LessThanOrEqual, MoreThanOrEqual, Not, O
 import { getToday } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { fetchPage } from '../common/pagination.js';
-import { addTextSearch } from '../database/text-search.js';
+import { addIndexedTextSearch } from '../database/text-search.js';
 import type { FileVariant } from '../files/dto/file.dto.js';
 import { type FileContent, FilesService } from '../files/files.service.js';
 import { CultureItem, getOtherLanguage } from './culture-item.entity.js';
@@ -66,7 +66,7 @@ export class CultureService {
       ...(kind && { kind: kind === 'except_literature' ? Not('literature') : kind }),
       ...(!search && { endDate: Or(IsNull(), MoreThanOrEqual(getToday())) }),
     });
-    addTextSearch(query, SEARCHED_COLUMNS, search);
+    addIndexedTextSearch(query, SEARCHED_COLUMNS, search);
     return fetchPage(query, {
       sortProperties: ['publishDate', 'sequenceNumber'],
       direction: 'DESC',

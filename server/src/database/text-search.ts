@@ -3,28 +3,82 @@ import { normalizeTypedText } from '../common/typed-text.js';
 
 type Query = SelectQueryBuilder<ObjectLiteral>;
 
+/** A trigram index cannot serve a text of 1 or 2 characters. */
+const SHORT_TEXT_PATTERN = /^.{1,2}$/u;
+
+/** With more matches, reading the rows in page order fills a page sooner than collecting and sorting every match. */
+export const MAX_COLLECTED_MATCH_COUNT = 1000;
+
 /** Keeps the rows in which one of `columns` contains the literal `search`, ignoring case, spaces and hyphens. */
 export function addTextSearch(query: Query, columns: string[], search: string | undefined): void {
   if (search) {
-    query.andWhere(`(${columns.map(createCondition).join(' OR ')})`, { searchPattern: createPattern(search) });
+    query.andWhere(`(${columns.map(createLikeCondition).join(' OR ')})`, createParameters(search));
   }
 }
 
-/** `addTextSearch` for columns of joined tables that each have a trigram index, which one OR could not use. */
+/** `addTextSearch` for columns of one table that each have a trigram index and a short substring index. */
 export function addIndexedTextSearch(query: Query, columns: string[], search: string | undefined): void {
   if (search) {
-    const id = `${query.alias}.id`;
-    const matches = columns.map((column) => query.clone().select(id).where(createCondition(column)).getQuery());
-    query.andWhere(`${id} IN (${matches.join(' UNION ')})`, { searchPattern: createPattern(search) });
+    const conditions = columns.map((column) => createIndexedCondition(column, search));
+    query.andWhere(`(${conditions.join(' OR ')})`, createParameters(search));
   }
 }
 
-/** The trigram indexes are on this expression. */
-function createCondition(column: string): string {
-  return `lower(replace(replace(${column}, '-', ''), ' ', '')) LIKE lower(:searchPattern)`;
+/** `addIndexedTextSearch` for columns of joined tables, whose indexes one OR could not use. */
+export async function addJoinedTextSearch(query: Query, columns: string[], search: string | undefined): Promise<void> {
+  if (!search) {
+    return;
+  }
+  const ids = await listMatchingIds(query, columns, search);
+  if (ids.length > MAX_COLLECTED_MATCH_COUNT) {
+    addTextSearch(query, columns, search);
+  } else {
+    query.andWhere(`${query.alias}.id = ANY(:matchingIds)`, { matchingIds: ids });
+  }
 }
 
-function createPattern(search: string): string {
-  const text = normalizeTypedText(search).replace(/[- ]/g, '');
-  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+/** Stops above `MAX_COLLECTED_MATCH_COUNT`. An id occurs once for each column that matches. */
+async function listMatchingIds(query: Query, columns: string[], search: string): Promise<string[]> {
+  const rowLimit = MAX_COLLECTED_MATCH_COUNT + 1;
+  // PostgreSQL plans each branch of a union without regard to the outer limit.
+  const branches = columns.map((column) => {
+    const matches = query.clone().select(`${query.alias}.id`, 'id').andWhere(createIndexedCondition(column, search));
+    return `(${matches.limit(rowLimit).getQuery()})`;
+  });
+  const rows = await query.dataSource.transaction(async (manager) => {
+    // The planner overestimates a rare text's matches, and starting its workers takes 10 ms for a query of 0.2 ms.
+    await manager.query('SET LOCAL max_parallel_workers_per_gather = 0');
+    return manager
+      .createQueryBuilder()
+      .select('id')
+      .from(`(${branches.join(' UNION ALL ')})`, 'match')
+      .setParameters({ ...query.getParameters(), ...createParameters(search) })
+      .limit(rowLimit)
+      .getRawMany<{ id: string }>();
+  });
+  return rows.map(({ id }) => id);
+}
+
+function createIndexedCondition(column: string, search: string): string {
+  return SHORT_TEXT_PATTERN.test(normalizeSearch(search))
+    ? `list_short_substrings(${createSearchExpression(column)}) @> ARRAY[lower(:searchText)]`
+    : createLikeCondition(column);
+}
+
+function createLikeCondition(column: string): string {
+  return `${createSearchExpression(column)} LIKE lower(:searchPattern)`;
+}
+
+/** The search indexes are on this expression. */
+function createSearchExpression(column: string): string {
+  return `lower(replace(replace(${column}, '-', ''), ' ', ''))`;
+}
+
+function createParameters(search: string): ObjectLiteral {
+  const searchText = normalizeSearch(search);
+  return { searchText, searchPattern: `%${searchText.replace(/[\\%_]/g, '\\$&')}%` };
+}
+
+function normalizeSearch(search: string): string {
+  return normalizeTypedText(search).replace(/[- ]/g, '');
 }

@@ -1,7 +1,7 @@
 import { Column, Entity, ManyToOne, PrimaryColumn } from 'typeorm';
 import { User } from '../users/user.entity.js';
 
-/** A member's net worth at the end of a day. */
+/** A member's net worth at the end of a day. The primary key's index includes the amount, for index-only scans. */
 @Entity('net_worth_snapshots')
 export class NetWorthSnapshot {
   @PrimaryColumn('uuid')

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import Big from 'big.js';
 import { AssetsService } from '../assets/assets.service.js';
 import type { AssetDto } from '../assets/dto/asset.dto.js';
 import { getToday } from '../common/dates.js';
@@ -67,7 +66,7 @@ export class NetWorthService {
 
 function sortByValue(items: AssetDto[]): AssetDto[] {
   return items
-    .map((item) => ({ item, valueKrw: new Big(item.amountKrw ?? 0) }))
-    .sort((left, right) => right.valueKrw.cmp(left.valueKrw) || left.item.id.localeCompare(right.item.id))
+    .map((item) => ({ item, valueKrw: BigInt(item.amountKrw ?? 0) }))
+    .sort((left, right) => Number(right.valueKrw - left.valueKrw) || left.item.id.localeCompare(right.item.id))
     .map(({ item }) => item);
 }

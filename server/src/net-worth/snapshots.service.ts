@@ -1,26 +1,28 @@
 import { Injectable } from '@nestjs/common';
-import { InjectRepository } from '@nestjs/typeorm';
-import { Any, type EntityManager, MoreThanOrEqual, Repository } from 'typeorm';
+import { DataSource, type EntityManager } from 'typeorm';
 import { getToday } from '../common/dates.js';
+import { runPreparedQuery } from '../database/prepared-query.js';
 import { createRowLoader, type RowLoader } from '../database/row-loader.js';
 import type { HistoryPoint, HistoryRange } from './dto/net-worth.dto.js';
 import { getRangeStartDate } from './history.js';
 import { NetWorthSnapshot } from './net-worth-snapshot.entity.js';
+import { SNAPSHOT_LIST_QUERY, type SnapshotListRow } from './snapshot-list.query.js';
 
 @Injectable()
 export class SnapshotsService {
-  private readonly loaders: Record<HistoryRange, RowLoader<NetWorthSnapshot>> = {
+  private readonly loaders: Record<HistoryRange, RowLoader<SnapshotListRow>> = {
     month: this.createLoader('month'),
     quarter: this.createLoader('quarter'),
     year: this.createLoader('year'),
     all: this.createLoader('all'),
   };
 
-  constructor(@InjectRepository(NetWorthSnapshot) private readonly snapshots: Repository<NetWorthSnapshot>) {}
+  constructor(private readonly dataSource: DataSource) {}
 
   /** Oldest first. Omits the snapshot of `today`, which the live figure supersedes. */
   async listSnapshots(userId: string, range: HistoryRange, today: string): Promise<HistoryPoint[]> {
-    return (await this.loaders[range](userId)).filter(({ date }) => date < today);
+    const [row] = await this.loaders[range](userId);
+    return row?.points.filter(({ date }) => date < today) ?? [];
   }
 
   /** Replaces an earlier snapshot of the same date. */
@@ -32,14 +34,13 @@ export class SnapshotsService {
     await manager.delete(NetWorthSnapshot, { userId });
   }
 
-  private createLoader(range: HistoryRange): RowLoader<NetWorthSnapshot> {
-    const findSnapshots = (userIds: string[]): Promise<NetWorthSnapshot[]> => {
-      const startDate = getRangeStartDate(range, getToday());
-      return this.snapshots.find({
-        where: { userId: Any(userIds), ...(startDate && { date: MoreThanOrEqual(startDate) }) },
-        order: { date: 'ASC' },
-      });
-    };
-    return createRowLoader(findSnapshots, ({ userId }) => userId);
+  private createLoader(range: HistoryRange): RowLoader<SnapshotListRow> {
+    return createRowLoader(
+      (userIds) => {
+        const startDate = getRangeStartDate(range, getToday());
+        return runPreparedQuery<SnapshotListRow>(this.dataSource, SNAPSHOT_LIST_QUERY, [userIds, startDate]);
+      },
+      ({ userId }) => userId,
+    );
   }
 }

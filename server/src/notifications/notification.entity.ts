@@ -31,6 +31,7 @@ export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 @Entity('notifications')
 @Index(['userId', 'at'])
+@Index('notifications_unread', ['userId'], { where: 'NOT is_read' })
 export class Notification {
   @PrimaryGeneratedColumn('uuid')
   id: string;

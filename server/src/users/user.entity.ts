@@ -3,6 +3,7 @@ import { INSTANT_COLUMN } from '../database/columns.js';
 
 @Entity('users')
 @Index('users_search', { synchronize: false })
+@Index('users_short_search', { synchronize: false })
 export class User {
   @PrimaryGeneratedColumn('uuid')
   id: string;

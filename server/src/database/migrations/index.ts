@@ -12,6 +12,7 @@ import { WorkerHeartbeats1799714400000 } from './1799714400000-worker-heartbeats
 import { ClaimReviewerIndex1799718000000 } from './1799718000000-claim-reviewer-index.js';
 import { DeletionCheckTime1799719800000 } from './1799719800000-deletion-check-time.js';
 import { ClaimSearchIndexes1799721600000 } from './1799721600000-claim-search-indexes.js';
+import { ReadIndexes1799725200000 } from './1799725200000-read-indexes.js';
 
 /** Listed explicitly, because TypeORM cannot load a glob of TypeScript files under Vitest. */
 export const MIGRATIONS = [
@@ -29,4 +30,5 @@ export const MIGRATIONS = [
   ClaimReviewerIndex1799718000000,
   DeletionCheckTime1799719800000,
   ClaimSearchIndexes1799721600000,
+  ReadIndexes1799725200000,
 ];
