@@ -67,6 +67,7 @@ describe('claim queue', () => {
     ['선우 솔', '우솔'],
     ['독고샘', '샘'],
     ['JANE QUINN', 'qU'],
+    ['IVO ZWICK', 'ＺＷ'],
   ])('finds the claim of %s by the short text %s', async (name, search) => {
     const { member, claimId, reviewer } = await createReviewCase();
     await database.update(User, { id: member.userId }, { name });

@@ -53,6 +53,17 @@ describe('the feed', () => {
     expect(await listTitles('/culture', query)).toEqual(expectedTitles);
   });
 
+  it.each([
+    ['교향곡 Ⅱ', '교향곡 Ⅱ'],
+    ['그리움…', '움…'],
+    ['BLUE NOTE', 'ｂｌｕｅ'],
+  ])('finds the title %s by %s', async (title, search) => {
+    await createItem(editor);
+    await createItem(editor, { title });
+
+    expect(await listTitles('/culture', { search })).toEqual([title]);
+  });
+
   it('leaves out an event that has ended', async () => {
     await createItem(editor, { ...EXHIBITION, endDate: '2027-01-07' });
 

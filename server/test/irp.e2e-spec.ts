@@ -132,6 +132,13 @@ describe('IRP decisions', () => {
     expect(body.items).toMatchObject([{ id: rejectedId }, { id: approvedId }]);
   });
 
+  it('finds an employer whose name has a compatibility character', async () => {
+    const id = await submitIrpApplication(await createPayer(), { employer: '㈜한결물산' });
+    const reviewer = await createSignedInStaff();
+
+    expect((await reviewer.get('/staff/irp').query({ search: '㈜한결' })).body.items).toMatchObject([{ id }]);
+  });
+
   it('finds an application in the queue by employer', async () => {
     const id = await submitIrpApplication(await createPayer(), { employer: '푸른바다상사' });
     const reviewer = await createSignedInStaff();

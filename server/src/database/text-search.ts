@@ -3,6 +3,9 @@ import { normalizeTypedText } from '../common/typed-text.js';
 
 type Query = SelectQueryBuilder<ObjectLiteral>;
 
+/** `termIndex` selects the query parameters of `term`. */
+type ConditionFactory = (column: string, termIndex: number, term: string) => string;
+
 /** A trigram index cannot serve a text of 1 or 2 characters. */
 const SHORT_TEXT_PATTERN = /^.{1,2}$/u;
 
@@ -12,15 +15,14 @@ export const MAX_COLLECTED_MATCH_COUNT = 1000;
 /** Keeps the rows in which one of `columns` contains the literal `search`, ignoring case, spaces and hyphens. */
 export function addTextSearch(query: Query, columns: string[], search: string | undefined): void {
   if (search) {
-    query.andWhere(`(${columns.map(createLikeCondition).join(' OR ')})`, createParameters(search));
+    query.andWhere(combineConditions(columns, search, createLikeCondition), createParameters(search));
   }
 }
 
 /** `addTextSearch` for columns of one table that each have a trigram index and a short substring index. */
 export function addIndexedTextSearch(query: Query, columns: string[], search: string | undefined): void {
   if (search) {
-    const conditions = columns.map((column) => createIndexedCondition(column, search));
-    query.andWhere(`(${conditions.join(' OR ')})`, createParameters(search));
+    query.andWhere(combineConditions(columns, search, createIndexedCondition), createParameters(search));
   }
 }
 
@@ -42,7 +44,8 @@ async function listMatchingIds(query: Query, columns: string[], search: string):
   const rowLimit = MAX_COLLECTED_MATCH_COUNT + 1;
   // PostgreSQL plans each branch of a union without regard to the outer limit.
   const branches = columns.map((column) => {
-    const matches = query.clone().select(`${query.alias}.id`, 'id').andWhere(createIndexedCondition(column, search));
+    const matches = query.clone().select(`${query.alias}.id`, 'id');
+    addIndexedTextSearch(matches, [column], search);
     return `(${matches.limit(rowLimit).getQuery()})`;
   });
   const rows = await query.dataSource.transaction(async (manager) => {
@@ -59,14 +62,21 @@ async function listMatchingIds(query: Query, columns: string[], search: string):
   return rows.map(({ id }) => id);
 }
 
-function createIndexedCondition(column: string, search: string): string {
-  return SHORT_TEXT_PATTERN.test(normalizeSearch(search))
-    ? `list_short_substrings(${createSearchExpression(column)}) @> ARRAY[lower(:searchText)]`
-    : createLikeCondition(column);
+function combineConditions(columns: string[], search: string, createCondition: ConditionFactory): string {
+  const conditions = listSearchTerms(search).flatMap((term, termIndex) =>
+    columns.map((column) => createCondition(column, termIndex, term)),
+  );
+  return `(${conditions.join(' OR ')})`;
 }
 
-function createLikeCondition(column: string): string {
-  return `${createSearchExpression(column)} LIKE lower(:searchPattern)`;
+function createIndexedCondition(column: string, termIndex: number, term: string): string {
+  return SHORT_TEXT_PATTERN.test(term)
+    ? `list_short_substrings(${createSearchExpression(column)}) @> ARRAY[lower(:searchTerm${termIndex})]`
+    : createLikeCondition(column, termIndex);
+}
+
+function createLikeCondition(column: string, termIndex: number): string {
+  return `${createSearchExpression(column)} LIKE lower(:searchPattern${termIndex})`;
 }
 
 /** The search indexes are on this expression. */
@@ -75,10 +85,15 @@ function createSearchExpression(column: string): string {
 }
 
 function createParameters(search: string): ObjectLiteral {
-  const searchText = normalizeSearch(search);
-  return { searchText, searchPattern: `%${searchText.replace(/[\\%_]/g, '\\$&')}%` };
+  const parameters: ObjectLiteral = {};
+  for (const [termIndex, term] of listSearchTerms(search).entries()) {
+    parameters[`searchTerm${termIndex}`] = term;
+    parameters[`searchPattern${termIndex}`] = `%${term.replace(/[\\%_]/g, '\\$&')}%`;
+  }
+  return parameters;
 }
 
-function normalizeSearch(search: string): string {
-  return normalizeTypedText(search).replace(/[- ]/g, '');
+/** Includes `search` as typed, because stored text keeps characters such as ㈜ and Ⅱ that normalization replaces. */
+function listSearchTerms(search: string): string[] {
+  return [...new Set([search, normalizeTypedText(search)].map((text) => text.replace(/[- ]/g, '')))];
 }
