@@ -34,7 +34,8 @@ export function MemberHome(): ReactNode {
   const { formatDate } = useFormatters();
   const { data: profile } = useProfile();
   const { data: contracts, error } = useContracts();
-  const overviewQuery = useAssetOverview();
+  // A query renders again only for the properties read so far, and it can fail before the deferred body mounts.
+  const { data: overview, isError: hasOverviewFailed, refetch: refetchOverview } = useAssetOverview();
   const sync = useSyncContracts();
   const reloadCulture = useReloadCulture();
   const refreshControl = useRefreshControl(() => Promise.all([sync.mutateAsync(), reloadCulture()]));
@@ -52,7 +53,7 @@ export function MemberHome(): ReactNode {
         refreshControl={refreshControl}
       />
       {/* Without cached data the body is only skeletons, and the first requests need not wait for them. */}
-      <Deferred isImmediate={overviewQuery.data !== undefined}>
+      <Deferred isImmediate={overview !== undefined}>
         <TwoColumns
           widthRatio={1.5}
           aside={
@@ -66,7 +67,7 @@ export function MemberHome(): ReactNode {
           <WifiWarning isDismissible />
           {contracts && <OfflineBanner updatedAt={contracts.syncedAt} />}
           <ActionItemList />
-          <NetWorthSummary query={overviewQuery} />
+          <NetWorthSummary overview={overview} hasFailed={hasOverviewFailed} onRetry={() => void refetchOverview()} />
           {contracts ? (
             <ContractSummary contracts={contracts.items} />
           ) : (

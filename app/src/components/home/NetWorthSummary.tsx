@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssetOverview } from '../../api/types';
@@ -9,14 +8,19 @@ import { Skeleton } from '../shared/Skeleton';
 import { SplitRow } from '../shared/SplitRow';
 import { NetWorthTrendCard } from './NetWorthTrendCard';
 
-export function NetWorthSummary({ query }: { query: UseQueryResult<AssetOverview> }): ReactNode {
+interface NetWorthSummaryProps {
+  overview: AssetOverview | undefined;
+  hasFailed: boolean;
+  onRetry: () => void;
+}
+
+export function NetWorthSummary({ overview, hasFailed, onRetry }: NetWorthSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { data: overview, isError, refetch } = query;
 
   if (overview) {
     return <NetWorthTrendCard overview={overview} />;
   }
-  if (!isError) {
+  if (!hasFailed) {
     return <Skeleton hasHeaderCard rowCounts={[]} />;
   }
   return (
@@ -25,7 +29,7 @@ export function NetWorthSummary({ query }: { query: UseQueryResult<AssetOverview
         <AppText variant="secondary" color="onSurfaceVariant">
           {t('home.netWorthFailed')}
         </AppText>
-        <Button label={t('common.retry')} variant="text" size="small" onPress={() => void refetch()} />
+        <Button label={t('common.retry')} variant="text" size="small" onPress={onRetry} />
       </SplitRow>
     </HeaderCard>
   );
