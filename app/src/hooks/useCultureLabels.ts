@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { CultureItem } from '../api/types';
 import { getEventStatus, isEvent } from '../lib/culture';
-import { formatDate, getCurrentYear, getToday } from '../lib/dates';
+import { formatDate } from '../lib/dateFormats';
+import { getCurrentYear, getToday } from '../lib/dates';
 import { useLanguage } from './useLanguage';
 
 interface CultureLabels {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Bank, Contract, PaymentAccount } from '../api/types';
-import { type DateStyle, formatDate, formatSeoulTime, getSeoulDate, getToday, type Instant } from '../lib/dates';
+import { type DateStyle, formatDate, formatSeoulTime } from '../lib/dateFormats';
+import { getSeoulDate, getToday, type Instant } from '../lib/dates';
 import { AMOUNT_MASK, formatCompactKrw, formatDecimal, formatKrw } from '../lib/money';
 import { useAreAmountsHidden } from './useAreAmountsHidden';
 import { useLanguage } from './useLanguage';

@@ -1,22 +1,7 @@
-import type { Language } from './language';
-
 const MS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
 /** Korea has no daylight saving time. */
-const SEOUL_UTC_OFFSET_MS = 9 * 3_600_000;
-
-const LOCALES: Record<Language, string> = { ko: 'ko-KR', en: 'en-US' };
-
-const DATE_STYLES = {
-  month: { month: 'short' },
-  yearMonth: { year: 'numeric', month: 'long' },
-  weekdayInitial: { weekday: 'narrow' },
-  monthDay: { month: 'short', day: 'numeric' },
-  weekday: { month: 'short', day: 'numeric', weekday: 'long' },
-  full: { year: 'numeric', month: 'short', day: 'numeric' },
-} satisfies Record<string, Intl.DateTimeFormatOptions>;
-
-export type DateStyle = keyof typeof DATE_STYLES;
+export const SEOUL_UTC_OFFSET_MS = 9 * 3_600_000;
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 export type Instant = string | number;
@@ -84,31 +69,6 @@ export function listCalendarWeeks(month: string): string[][] {
 /** Negative for a past date. */
 export function countDaysUntil(date: string): number {
   return (Date.parse(date) - Date.parse(getToday())) / MS_PER_DAY;
-}
-
-/** Formats a calendar date, which is the same in every time zone. */
-export function formatDate(date: string, style: DateStyle, language: Language): string {
-  return new Date(date).toLocaleDateString(LOCALES[language], { ...DATE_STYLES[style], timeZone: 'UTC' });
-}
-
-export function formatSeoulTime(instant: Instant, language: Language): string {
-  return new Date(instant).toLocaleTimeString(LOCALES[language], {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone: 'Asia/Seoul',
-  });
-}
-
-export function formatHour(hour: number, language: Language): string {
-  return new Date(Date.UTC(1970, 0, 1, hour)).toLocaleTimeString(LOCALES[language], {
-    hour: 'numeric',
-    timeZone: 'UTC',
-  });
-}
-
-/** Formats 179 as `2:59`. */
-export function formatCountdown(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 /** Rounds up to whole minutes. */

@@ -31,7 +31,7 @@ it('has one notification a day at 21:00 after five launches, a sign-in and a new
   await pressButton('Settings');
 
   await pressButton(/^Time/);
-  await pressControl('radio', /^9\sPM$/);
+  await pressControl('radio', '9 PM');
 
   const deviceId = await device.deviceInfo.getVendorId();
   await waitFor(async () =>

@@ -1,4 +1,5 @@
-import { formatCountdown, formatDate, getSeoulDate } from '../../src/lib/dates';
+import { formatCountdown, formatDate, formatHour, formatSeoulTime } from '../../src/lib/dateFormats';
+import { getSeoulDate } from '../../src/lib/dates';
 import { formatKoreanUnits, formatKrw } from '../../src/lib/money';
 import { getGreetingName } from '../../src/lib/names';
 
@@ -21,10 +22,29 @@ it.each([
 });
 
 it.each([
-  ['ko', '1985년 3월 1일'],
-  ['en', 'Mar 1, 1985'],
-])('formats a calendar date in %s', (language, expected) => {
-  expect(formatDate('1985-03-01', 'full', language)).toBe(expected);
+  ['month', '3월', 'Mar'],
+  ['yearMonth', '1985년 3월', 'March 1985'],
+  ['shortWeekday', '금', 'Fr'],
+  ['monthDay', '3월 1일', 'Mar 1'],
+  ['weekday', '3월 1일 금요일', 'Friday, Mar 1'],
+  ['full', '1985년 3월 1일', 'Mar 1, 1985'],
+])('formats a calendar date in the %s style', (style, expectedKorean, expectedEnglish) => {
+  expect(formatDate('1985-03-01', style, 'ko')).toBe(expectedKorean);
+  expect(formatDate('1985-03-01', style, 'en')).toBe(expectedEnglish);
+});
+
+it.each([
+  ['ko', '오전 12:05'],
+  ['en', '12:05 AM'],
+])('formats a time in Seoul in %s', (language, expected) => {
+  expect(formatSeoulTime('2027-01-07T15:05:00Z', language)).toBe(expected);
+});
+
+it.each([
+  ['ko', '오후 9시'],
+  ['en', '9 PM'],
+])('formats an hour in %s', (language, expected) => {
+  expect(formatHour(21, language)).toBe(expected);
 });
 
 it('starts the Seoul date at 15:00 UTC', () => {

@@ -7,7 +7,7 @@ import { useCountdown } from '../../hooks/useCountdown';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isRetryableError } from '../../lib/apiError';
-import { formatCountdown } from '../../lib/dates';
+import { formatCountdown } from '../../lib/dateFormats';
 import { BackGuard } from '../shared/BackGuard';
 import { Button } from '../shared/Button';
 import { ErrorState } from '../shared/ErrorState';

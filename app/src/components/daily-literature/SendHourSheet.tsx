@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../hooks/useLanguage';
-import { formatHour } from '../../lib/dates';
+import { formatHour } from '../../lib/dateFormats';
 import { ChoiceField } from '../shared/ChoiceField';
 import { Sheet } from '../shared/Sheet';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDueDates } from '../../api/dueDates';
 import { useLanguage } from '../../hooks/useLanguage';
-import { formatHour } from '../../lib/dates';
+import { formatHour } from '../../lib/dateFormats';
 import { REMINDER_HOUR } from '../../runtime/DueReminderScheduler';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useAuthState } from '../../state/authStore';

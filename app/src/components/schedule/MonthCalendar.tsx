@@ -55,7 +55,7 @@ export function MonthCalendar({
         <View aria-hidden style={[styles.row, styles.weekdays]}>
           {weeks[0]?.map((date) => (
             <AppText key={date} variant="caption" color="caption" align="center" style={styles.cell}>
-              {formatDate(date, 'weekdayInitial')}
+              {formatDate(date, 'shortWeekday')}
             </AppText>
           ))}
         </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { CodeSubmission, Verification } from '../../api/types';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { formatCountdown } from '../../lib/dates';
+import { formatCountdown } from '../../lib/dateFormats';
 import { countDigits } from '../../lib/digits';
 import { BackGuard } from './BackGuard';
 import { Button } from './Button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatCountdown } from '../../lib/dates';
+import { formatCountdown } from '../../lib/dateFormats';
 import { splitIntoGroups } from '../../lib/digits';
 import { getFontFamily } from '../../theme/fontFamilies';
 import { AppText } from './AppText';
