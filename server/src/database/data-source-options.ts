@@ -1,3 +1,4 @@
+import type { ClientBase } from 'pg';
 import type { DataSourceOptions } from 'typeorm';
 import { Asset } from '../assets/asset.entity.js';
 import { AuditEntry } from '../audit-log/audit-entry.entity.js';
@@ -47,11 +48,20 @@ import { SnakeNamingStrategy } from './snake-naming.strategy.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
+/**
+ * TypeORM adds its listener a microtask after the pool has removed its own, and an error event between the two would end
+ * the process. The connection's next query still rejects.
+ */
+function ignoreErrorEvents(client: ClientBase): void {
+  client.on('error', () => undefined);
+}
+
 export function createDataSourceOptions(databaseUrl: string): DataSourceOptions {
   return {
     type: 'postgres',
     url: databaseUrl,
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
+    extra: { onConnect: ignoreErrorEvents },
     // Selects gen_random_uuid(), which PostgreSQL 13 and later provide without an extension.
     uuidExtension: 'pgcrypto',
     installExtensions: false,
