@@ -1,4 +1,5 @@
-import { type DateStyle, formatDate, formatSeoulTime, getSeoulDate } from '@ondam/app/src/lib/dates';
+import { type DateStyle, formatDate, formatSeoulTime } from '@ondam/app/src/lib/dateFormats';
+import { getSeoulDate } from '@ondam/app/src/lib/dates';
 import { formatKrw } from '@ondam/app/src/lib/money';
 import type { PaymentAccount } from '../api/types';
 import { useLanguage } from './useLanguage';

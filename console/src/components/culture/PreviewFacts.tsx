@@ -1,6 +1,6 @@
 import { Group, Paper, Stack, Text, ThemeIcon } from '@mantine/core';
 import { isEvent } from '@ondam/app/src/lib/culture';
-import { formatDate } from '@ondam/app/src/lib/dates';
+import { formatDate } from '@ondam/app/src/lib/dateFormats';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCalendar, IoLocation, IoPerson } from 'react-icons/io5';
