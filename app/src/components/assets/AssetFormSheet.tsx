@@ -8,7 +8,7 @@ import { readAmountText, regroupAmountText } from '../../lib/amountInput';
 import { getFractionDigitCount } from '../../lib/currencies';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { AmountTextField } from '../shared/AmountTextField';
 import { ChoiceField } from '../shared/ChoiceField';
 import { FormSheet } from '../shared/FormSheet';

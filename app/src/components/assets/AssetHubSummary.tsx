@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { AssetOverview } from '../../api/types';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { ChartSlice } from '../../lib/assets';
-import { OfflineBanner } from '../connection/OfflineBanner';
+import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { ConnectionsCard } from '../connections/ConnectionsCard';
 import { AssetActions } from './AssetActions';
 import { CategoryChartCard } from './CategoryChartCard';

@@ -9,7 +9,7 @@ import type { UploadQueueState } from '../../hooks/useUploadQueue';
 import type { DocumentSource } from '../../services/documentFiles';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { UploadList } from '../documents/UploadList';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';

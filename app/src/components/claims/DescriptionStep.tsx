@@ -5,7 +5,7 @@ import type { AutosavedField } from '../../hooks/useAutosavedField';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { countCharacters, MAX_DESCRIPTION_LENGTH } from '../../lib/claims';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { Button } from '../shared/Button';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';
 import { TextField } from '../shared/TextField';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Claim } from '../../api/types';
 import type { UploadQueueState } from '../../hooks/useUploadQueue';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { Button } from '../shared/Button';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';
 import { DocumentChecklist } from './DocumentChecklist';

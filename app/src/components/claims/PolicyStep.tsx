@@ -5,7 +5,7 @@ import type { Accident, NewClaim, PolicyOption } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isClaimable } from '../../lib/claims';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { QueryView } from '../shared/QueryView';
 import { Skeleton } from '../shared/Skeleton';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';

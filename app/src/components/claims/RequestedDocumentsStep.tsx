@@ -6,7 +6,7 @@ import { useClaimUploads } from '../../hooks/useClaimUploads';
 import { getCurrentMessage, listNewDocuments } from '../../lib/claims';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { BackGuard } from '../shared/BackGuard';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';

@@ -5,7 +5,7 @@ import type { Claim, PaymentAccount } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { Banner } from '../shared/Banner';
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';

@@ -9,7 +9,7 @@ import { type AccidentInput, isAccidentComplete } from '../../lib/claims';
 import { getToday } from '../../lib/dates';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { ChoiceField } from '../shared/ChoiceField';

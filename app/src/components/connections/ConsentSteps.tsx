@@ -6,7 +6,7 @@ import { useConsentApi } from '../../api/connections';
 import type { InstitutionList } from '../../api/types';
 import { useIsOffline } from '../../state/connectionStore';
 import { MemberPinStep } from '../auth/MemberPinStep';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { BackGuard } from '../shared/BackGuard';
 import { Button } from '../shared/Button';
 import { StepScreen } from '../shared/StepScreen';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssetOverview } from '../../api/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';

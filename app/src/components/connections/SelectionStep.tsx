@@ -5,7 +5,7 @@ import type { Connection, Institution, InstitutionList } from '../../api/types';
 import { listIndustries, searchInstitutions } from '../../lib/connections';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { AppText } from '../shared/AppText';
 import { BackGuard } from '../shared/BackGuard';
 import { Banner } from '../shared/Banner';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DeletionRequest, DeletionRequestList } from '../../api/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatters } from '../../hooks/useFormatters';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { Badge } from '../shared/Badge';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';

@@ -5,7 +5,7 @@ import type { DeletionRequest, DeletionRequestList } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../state/connectionStore';
 import { MemberPinStep } from '../auth/MemberPinStep';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { SegmentedControl } from '../shared/SegmentedControl';

@@ -9,7 +9,7 @@ import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getToday } from '../../lib/dates';
 import { useAuthState } from '../../state/authStore';
 import { spacing } from '../../theme/tokens';
-import { WifiWarning } from '../connection/WifiWarning';
+import { WifiWarning } from '../connectivity/WifiWarning';
 import { CultureFeed } from '../culture/CultureFeed';
 import { CultureOfflineBanner } from '../culture/CultureOfflineBanner';
 import { TodayLiteratureCard } from '../culture/TodayLiteratureCard';

@@ -10,7 +10,7 @@ import { useRuntime } from '../../runtime/RuntimeContext';
 import type { LocalFile } from '../../services/documentFiles';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { FileSourceButtons } from '../documents/FileSourceButtons';
 import { FileThumbnail } from '../documents/FileThumbnail';
 import { FileTile } from '../documents/FileTile';

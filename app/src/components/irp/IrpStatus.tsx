@@ -7,7 +7,7 @@ import type { IrpApplication } from '../../api/types';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useIsOffline } from '../../state/connectionStore';
 import type { Tone } from '../../theme/colors';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { Badge } from '../shared/Badge';
 import { Button, type ButtonProps } from '../shared/Button';
 import { DeleteDraftButton } from '../shared/DeleteDraftButton';

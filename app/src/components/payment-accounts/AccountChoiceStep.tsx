@@ -5,13 +5,13 @@ import { usePaymentAccounts } from '../../api/paymentAccounts';
 import type { AccountSelection } from '../../hooks/useAccountSelection';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { BankAvatar } from './BankAvatar';
 import { NoAccounts } from './NoAccounts';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
 import { QueryView } from '../shared/QueryView';
-import { RadioRow } from '../shared/RadioRow';
+import { SelectableRow } from '../shared/SelectableRow';
 import { Skeleton } from '../shared/Skeleton';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';
 import { SubmitButton } from '../shared/SubmitButton';
@@ -65,7 +65,7 @@ function AccountOptions({ selection }: { selection: AccountSelection }): ReactNo
       <View role="radiogroup" aria-label={t('irp.fields.account')}>
         <Card>
           {selection.accounts.map((account) => (
-            <RadioRow
+            <SelectableRow
               key={account.id}
               leading={<BankAvatar bank={account} />}
               title={formatAccount(account)}

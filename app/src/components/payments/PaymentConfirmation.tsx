@@ -6,7 +6,7 @@ import type { Contract, Payment, PaymentAccount } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useConnectionState } from '../../state/connectionStore';
 import { SuspiciousCallLink } from '../account-freeze/SuspiciousCallLink';
-import { WifiWarning } from '../connection/WifiWarning';
+import { WifiWarning } from '../connectivity/WifiWarning';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { Screen } from '../shared/Screen';

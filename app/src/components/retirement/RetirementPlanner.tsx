@@ -8,7 +8,7 @@ import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useLivePlan } from '../../hooks/useLivePlan';
 import { formatGoal, isSameGoal, parseGoal } from '../../lib/retirement';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineBanner } from '../connection/OfflineBanner';
+import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { BackGuard } from '../shared/BackGuard';
 import { Banner } from '../shared/Banner';
 import { IconButton } from '../shared/IconButton';

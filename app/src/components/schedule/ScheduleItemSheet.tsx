@@ -16,7 +16,7 @@ import {
 } from '../../lib/schedule';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { useIsOffline } from '../../state/connectionStore';
-import { OfflineNotice } from '../connection/OfflineNotice';
+import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { AmountTextField } from '../shared/AmountTextField';
 import { Banner } from '../shared/Banner';
 import { ChoiceField } from '../shared/ChoiceField';

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;

@@ -9,7 +9,7 @@ import { ClaimLoader } from '../../components/claims/ClaimLoader';
 import { ClaimStatusCard } from '../../components/claims/ClaimStatusCard';
 import { ClaimTimeline } from '../../components/claims/ClaimTimeline';
 import { DocumentGrid } from '../../components/claims/DocumentGrid';
-import { OfflineNotice } from '../../components/connection/OfflineNotice';
+import { OfflineNotice } from '../../components/connectivity/OfflineNotice';
 import { Button, type ButtonProps } from '../../components/shared/Button';
 import { Screen } from '../../components/shared/Screen';
 import { SectionTitle } from '../../components/shared/SectionTitle';

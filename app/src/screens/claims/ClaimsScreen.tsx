@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useClaims } from '../../api/claims';
 import { CLAIM_APPEARANCE } from '../../components/claims/claimAppearance';
 import { ClaimRow } from '../../components/claims/ClaimRow';
-import { OfflineNotice } from '../../components/connection/OfflineNotice';
+import { OfflineNotice } from '../../components/connectivity/OfflineNotice';
 import { CoverageRow } from '../../components/coverage/CoverageRow';
 import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';

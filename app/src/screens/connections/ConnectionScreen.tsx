@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetOverview } from '../../api/assets';
-import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { ConnectionAssets } from '../../components/connections/ConnectionAssets';
 import { ConnectionButtons } from '../../components/connections/ConnectionButtons';
 import { ConnectionSummary } from '../../components/connections/ConnectionSummary';

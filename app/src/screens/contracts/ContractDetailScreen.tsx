@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useContractDetail } from '../../api/contracts';
 import { useRecentTransactions } from '../../api/transactions';
 import type { Contract } from '../../api/types';
-import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { ContractActions } from '../../components/contracts/ContractActions';
 import { ContractHeaderCard } from '../../components/contracts/ContractHeaderCard';
 import { ContractLoader } from '../../components/contracts/ContractLoader';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useContracts } from '../../api/contracts';
 import { SignInPrompt } from '../../components/auth/SignInPrompt';
 import { ClaimsRow } from '../../components/claims/ClaimsRow';
-import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { GROUP_APPEARANCES } from '../../components/contracts/contractAppearance';
 import { ContractCard } from '../../components/contracts/ContractCard';
 import { ContractsPlaceholder } from '../../components/contracts/ContractsPlaceholder';

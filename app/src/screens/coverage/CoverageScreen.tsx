@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCoverage } from '../../api/coverage';
-import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { ContractsPlaceholder } from '../../components/contracts/ContractsPlaceholder';
 import { CoverageOverview } from '../../components/coverage/CoverageOverview';
 import { NoCoverage } from '../../components/coverage/NoCoverage';

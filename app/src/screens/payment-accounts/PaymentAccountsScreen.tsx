@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePaymentAccounts } from '../../api/paymentAccounts';
-import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { AccountGuide } from '../../components/payment-accounts/AccountGuide';
 import { BankAvatar } from '../../components/payment-accounts/BankAvatar';
 import { NoAccounts } from '../../components/payment-accounts/NoAccounts';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReloadSchedule, useScheduleMonth } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
-import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { DueRemindersCard } from '../../components/due-reminders/DueRemindersCard';
 import { AddScheduleRow } from '../../components/schedule/AddScheduleRow';
 import { MonthCalendar } from '../../components/schedule/MonthCalendar';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContracts } from '../../api/contracts';
 import { useTransaction } from '../../api/transactions';
-import { OfflineBanner } from '../../components/connection/OfflineBanner';
+import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { Banner } from '../../components/shared/Banner';
 import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
