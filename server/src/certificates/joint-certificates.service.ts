@@ -72,11 +72,15 @@ export class JointCertificatesService {
 
   async unregisterCertificate(userId: string, id: string): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
-      const matchCount = await this.authMethodsService.deactivateMethods({ id, userId, kind: 'joint_cert' }, manager);
-      if (matchCount === 0) {
+      const filter = { id, userId, kind: 'joint_cert' } as const;
+      if (!(await this.authMethodsService.hasMethod(filter, manager))) {
         throw new DomainError('NOT_FOUND', `Certificate ${id} not found`);
       }
-      await this.notificationsService.notifyMember(manager, userId, 'certificate_removed');
+      // 0 for a retry after a lost response.
+      const deactivatedCount = await this.authMethodsService.deactivateMethods(filter, manager);
+      if (deactivatedCount > 0) {
+        await this.notificationsService.notifyMember(manager, userId, 'certificate_removed');
+      }
     });
   }
 

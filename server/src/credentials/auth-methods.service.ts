@@ -33,9 +33,14 @@ export class AuthMethodsService {
     ]);
   }
 
-  /** Returns the number of methods that `filter` matched. */
+  /** Also finds a method that is inactive. */
+  hasMethod(filter: MethodFilter, manager: EntityManager): Promise<boolean> {
+    return manager.existsBy(AuthMethod, filter);
+  }
+
+  /** Returns the number of methods that were active. */
   async deactivateMethods(filter: MethodFilter, manager: EntityManager = this.methods.manager): Promise<number> {
-    const { affected } = await manager.update(AuthMethod, filter, { active: false });
+    const { affected } = await manager.update(AuthMethod, { ...filter, active: true }, { active: false });
     return affected ?? 0;
   }
 
