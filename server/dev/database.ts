@@ -37,13 +37,19 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runMaintenanceQuery(databaseUrl, `DROP DATABASE IF EXISTS ${name}`);
 }
 
-/** Creates a migrated database beside the development one and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
+/** Creates a database without tables beside the development one and returns its URL. */
+export async function createEmptyDatabase(): Promise<string> {
   const url = new URL(getDevDatabaseUrl());
   url.pathname = `ondam_test_${randomUUID().slice(0, 8)}`;
   await createDatabaseIfMissing(url.href);
-  await migrateDatabase(url.href);
   return url.href;
+}
+
+/** Like `createEmptyDatabase`, with the migrations applied. */
+export async function createTemporaryDatabase(): Promise<string> {
+  const databaseUrl = await createEmptyDatabase();
+  await migrateDatabase(databaseUrl);
+  return databaseUrl;
 }
 
 async function runMaintenanceQuery(databaseUrl: string, sql: string, values: string[] = []): Promise<pg.QueryResult> {

@@ -2,7 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { findLatestBusinessDay } from '../../src/common/business-days.js';
 import { getCurrentHour, getToday } from '../../src/common/dates.js';
-import { formatDate } from '../../src/gateways/my-data/fields.js';
+import { parseCompactDate } from '../../src/gateways/my-data/fields.js';
 import { FAKE_API_KEY } from '../dev-environment.js';
 import type { FakeState } from './state.js';
 
@@ -27,7 +27,7 @@ const RATES = {
 
 const querySchema = z.object({
   authkey: z.string(),
-  searchdate: z.string().transform(formatDate),
+  searchdate: z.string().transform(parseCompactDate),
   data: z.literal('AP01'),
 });
 

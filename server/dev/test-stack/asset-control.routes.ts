@@ -2,7 +2,7 @@ import type { INestApplicationContext } from '@nestjs/common';
 import { DataSource } from 'typeorm';
 import { z } from 'zod';
 import { Asset } from '../../src/assets/asset.entity.js';
-import { getToday } from '../../src/common/dates.js';
+import { getCurrentYear } from '../../src/common/dates.js';
 import { Connection } from '../../src/connections/connection.entity.js';
 import { DeletionRequest } from '../../src/deletion-requests/deletion-request.entity.js';
 import { ScheduleItem } from '../../src/schedule/schedule-item.entity.js';
@@ -50,7 +50,7 @@ export function addAssetControlRoutes({ server, state }: FakeServer, getApp: () 
     const { ci, amountKrw } = contributionSchema.parse(body);
     const pensions = state.customersByCi[ci]?.contracts.filter(({ contract }) => contract.type === 'pension') ?? [];
     for (const { contract } of pensions) {
-      contract.terms.yearlyContribution = { year: Number(getToday().slice(0, 4)), amountKrw };
+      contract.terms.yearlyContribution = { year: getCurrentYear(), amountKrw };
     }
     return {};
   });

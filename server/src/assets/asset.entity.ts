@@ -1,6 +1,6 @@
 import { Column, Entity, ForeignKey, Index, ManyToOne, PrimaryGeneratedColumn, Unique } from 'typeorm';
 import { INSTANT_COLUMN } from '../database/columns.js';
-import type { LinkedPolicy } from '../gateways/my-data/my-data.types.js';
+import type { HoldingPolicy } from '../gateways/my-data/my-data.types.js';
 import { User } from '../users/user.entity.js';
 
 export const ASSET_CATEGORIES = [
@@ -60,7 +60,7 @@ export class Asset {
   dueDate: string | null;
 
   @Column('jsonb', { nullable: true })
-  policy: LinkedPolicy | null;
+  policy: HoldingPolicy | null;
 
   @Column(INSTANT_COLUMN)
   updatedAt: Date;

@@ -1,6 +1,6 @@
 import { Column, Entity, Index, PrimaryGeneratedColumn } from 'typeorm';
+import type { StaffRole } from '../common/staff-roles.js';
 import { INSTANT_COLUMN, KRW_COLUMN } from '../database/columns.js';
-import type { StaffRole } from '../staff/staff-account.entity.js';
 
 export const AUDIT_ACTIONS = [
   'claim_in_review',

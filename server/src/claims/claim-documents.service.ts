@@ -28,7 +28,7 @@ export class ClaimDocumentsService {
     return this.dataSource.transaction(async (manager) => {
       const claim = await this.claimsService.lockClaim(manager, claimFilter);
       const documents = await this.claimsService.listDocuments(claim.id, manager);
-      const retriedDocument = documents.find((document) => document.uploadId === uploadId.toLowerCase());
+      const retriedDocument = documents.find((document) => document.uploadId === uploadId);
       if (retriedDocument) {
         return retriedDocument;
       }

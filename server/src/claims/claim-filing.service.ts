@@ -73,10 +73,11 @@ export class ClaimFilingService {
   }
 
   async deleteDrafts(manager: EntityManager, userId: string): Promise<void> {
-    for (const draft of await manager.find(Claim, {
+    const drafts = await manager.find(Claim, {
       where: { userId, state: 'draft' },
       lock: { mode: 'for_no_key_update' },
-    })) {
+    });
+    for (const draft of drafts) {
       await this.removeDraft(manager, draft);
     }
   }
@@ -146,7 +147,7 @@ export class ClaimFilingService {
 
   private async validatePolicies(manager: EntityManager, claim: Claim): Promise<void> {
     const contractIds = [claim.contractId, ...claim.additionalContractIds];
-    if (new Set(contractIds.map((contractId) => contractId.toLowerCase())).size < contractIds.length) {
+    if (new Set(contractIds).size < contractIds.length) {
       throw new DomainError('INVALID_REQUEST', 'contractId and additionalContractIds name a policy more than once');
     }
     for (const contractId of contractIds) {

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import type { EntityManager } from 'typeorm';
-import { sumKrw } from '../common/money.js';
+import { clampToZero, sumKrw } from '../common/money.js';
 import type { Contract } from '../contracts/contract.entity.js';
 import type { Benefit } from '../gateways/core-system/core-contract.schema.js';
 import { Claim } from './claim.entity.js';
@@ -18,6 +18,6 @@ export async function listRemainingCoverage(
       ...claims.map(({ approvedAmountKrw }) => approvedAmountKrw ?? '0'),
     ]);
     const remainingKrw = new Big(benefit.coverageKrw).minus(usedKrw);
-    return { ...benefit, remainingKrw: remainingKrw.gt(0) ? remainingKrw.toFixed() : '0' };
+    return { ...benefit, remainingKrw: clampToZero(remainingKrw).toFixed() };
   });
 }

@@ -1,4 +1,4 @@
-// Calendar dates are computed on UTC midnights. With Luxon this took a quarter of the CPU time of the schedule's reads.
+// Calendar dates are computed on UTC midnights. Luxon would take a quarter of the CPU time of a schedule read.
 import { z } from 'zod';
 
 /** Korea has no daylight saving time. */
@@ -27,8 +27,16 @@ export function getToday(): string {
   return formatCalendarDate(new Date(Date.now() + SEOUL_OFFSET_MS));
 }
 
+export function getCurrentYear(): number {
+  return getYear(getToday());
+}
+
 export function getCurrentHour(): number {
   return new Date(Date.now() + SEOUL_OFFSET_MS).getUTCHours();
+}
+
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
 }
 
 export function isCalendarDate(text: string): boolean {
@@ -55,14 +63,13 @@ export function countDaysBetween(startDate: string, endDate: string): number {
 
 /** Counts calendar months and ignores the days: January 31 to February 1 is 1. */
 export function countMonthsBetween(startDate: string, endDate: string): number {
-  const getMonthNumber = (date: string): number =>
-    Number(date.slice(0, 4)) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
+  const getMonthNumber = (date: string): number => getYear(date) * MONTHS_PER_YEAR + Number(date.slice(5, 7));
   return getMonthNumber(endDate) - getMonthNumber(startDate);
 }
 
 /** Completed years. A person born on February 29 ages on March 1 in a common year. */
 export function calculateAge(birthDate: string, onDate: string): number {
-  const yearCount = Number(onDate.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  const yearCount = getYear(onDate) - getYear(birthDate);
   const isBeforeBirthday = onDate.slice(5) < birthDate.slice(5);
   return isBeforeBirthday ? yearCount - 1 : yearCount;
 }

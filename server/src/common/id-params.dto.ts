@@ -1,10 +1,9 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 
-export class IdParamsDto extends createZodDto(z.object({ id: z.uuid() })) {}
+/** In lowercase, as PostgreSQL returns it, so that it compares equal to a stored id in code as well as in SQL. */
+export const idSchema = z.uuid().toLowerCase();
 
-export const clientIdSchema = z
-  .uuid()
-  .toLowerCase()
-  .optional()
-  .describe('Chosen by the client, so that a retry adds no second row');
+export class IdParamsDto extends createZodDto(z.object({ id: idSchema })) {}
+
+export const clientIdSchema = idSchema.optional().describe('Chosen by the client, so that a retry adds no second row');

@@ -19,3 +19,8 @@ export function roundToWon(amount: Big | string): string {
 export function sumKrw(amountsKrw: string[]): Big {
   return new Big(String(amountsKrw.reduce((total, amountKrw) => total + BigInt(amountKrw), 0n)));
 }
+
+/** Replaces a negative amount with 0. */
+export function clampToZero(amountKrw: Big): Big {
+  return amountKrw.gt(0) ? amountKrw : new Big(0);
+}

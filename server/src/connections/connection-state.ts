@@ -1,17 +1,10 @@
 import { countDaysBetween, getToday } from '../common/dates.js';
 
+/** A consent leads to `linking`, and each sync ends in one of the other three. Only a new consent ends `expired`. */
 export const CONNECTION_STATES = ['linking', 'active', 'expired', 'error'] as const;
 export type ConnectionState = (typeof CONNECTION_STATES)[number];
 
 const RENEWAL_PERIOD_DAY_COUNT = 30;
-
-/** A new consent leads to `linking`, and each sync ends in one of the other three. */
-const TRANSITIONS: Record<ConnectionState, ConnectionState[]> = {
-  linking: ['linking', 'active', 'error', 'expired'],
-  active: ['linking', 'active', 'error', 'expired'],
-  error: ['linking', 'active', 'error', 'expired'],
-  expired: ['linking'],
-};
 
 interface ConsentedState {
   state: ConnectionState;
@@ -25,7 +18,7 @@ export function getCurrentState({ state, consentUntil }: ConsentedState): Connec
 }
 
 export function canSync(connection: ConsentedState): boolean {
-  return TRANSITIONS[getCurrentState(connection)].includes('active');
+  return getCurrentState(connection) !== 'expired';
 }
 
 export function isRenewable(connection: ConsentedState): boolean {

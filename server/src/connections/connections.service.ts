@@ -52,7 +52,7 @@ export class ConnectionsService {
     await this.connections.manager.transaction((manager) => this.deleteConnections(manager, { userId, id }));
   }
 
-  /** Their assets go with them through a cascading delete, and a job revokes each token. */
+  /** The deletion cascades to the assets, and a job revokes each token. */
   async deleteConnections(manager: EntityManager, filter: { userId: string; id?: string }): Promise<void> {
     const connections = await manager
       .createQueryBuilder(Connection, 'connection')

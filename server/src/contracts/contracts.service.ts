@@ -30,7 +30,7 @@ export class ContractsService {
   async listContracts(userId: string): Promise<ContractListDto> {
     const list = await this.findContractList(userId);
     if (!list) {
-      throw new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
+      throw createNotSyncedError(userId);
     }
     return list;
   }
@@ -94,7 +94,7 @@ export class ContractsService {
 
   async assertSynced(userId: string): Promise<void> {
     if (!(await this.hasSynced(userId))) {
-      throw new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
+      throw createNotSyncedError(userId);
     }
   }
 
@@ -111,4 +111,8 @@ export class ContractsService {
   async markSynced(manager: EntityManager, userId: string): Promise<void> {
     await manager.upsert(ContractSyncState, { userId, syncedAt: new Date() }, ['userId']);
   }
+}
+
+function createNotSyncedError(userId: string): DomainError {
+  return new DomainError('CONTRACTS_NOT_SYNCED', `No contract sync has succeeded for userId ${userId}`);
 }

@@ -1,13 +1,13 @@
 import Big from 'big.js';
-import { getToday, MONTHS_PER_YEAR } from '../common/dates.js';
-import { sumKrw } from '../common/money.js';
+import { getCurrentYear, MONTHS_PER_YEAR } from '../common/dates.js';
+import { clampToZero, sumKrw } from '../common/money.js';
 import type { Contract } from './contract.entity.js';
 
 /** Statutory, per person and calendar year, across all pension contracts. */
 const YEARLY_CONTRIBUTION_LIMIT_KRW = new Big(18_000_000);
 
 export function sumYearlyContributionsKrw(pensions: Contract[]): Big {
-  const currentYear = Number(getToday().slice(0, 4));
+  const currentYear = getCurrentYear();
   return sumKrw(
     pensions.map(({ terms }) =>
       terms.yearlyContribution?.year === currentYear ? terms.yearlyContribution.amountKrw : '0',
@@ -26,5 +26,5 @@ export function calculateMaxMonthlyKrw(pensions: Contract[]): string {
   const monthlyRemainderKrw = YEARLY_CONTRIBUTION_LIMIT_KRW.div(MONTHS_PER_YEAR).minus(scheduledKrw);
   const yearlyRemainderKrw = calculateYearlyRemainderKrw(pensions);
   const maxKrw = monthlyRemainderKrw.lt(yearlyRemainderKrw) ? monthlyRemainderKrw : yearlyRemainderKrw;
-  return maxKrw.gt(0) ? maxKrw.toFixed(0, Big.roundDown) : '0';
+  return clampToZero(maxKrw).toFixed(0, Big.roundDown);
 }

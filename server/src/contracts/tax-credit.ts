@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { countMonthsBetween, getToday } from '../common/dates.js';
+import { countMonthsBetween, getCurrentYear, getToday } from '../common/dates.js';
 import { sumKrw } from '../common/money.js';
 import type { Contract } from './contract.entity.js';
 import { sumYearlyContributionsKrw } from './contribution-limit.js';
@@ -68,7 +68,7 @@ function calculateScheduledKrw({ status, nextDueDate, nextDueAmount }: Contract)
 }
 
 function countInstallmentsThisYear(firstDueDate: string): number {
-  return Math.max(countMonthsBetween(firstDueDate, `${getToday().slice(0, 4)}-12-31`) + 1, 0);
+  return Math.max(countMonthsBetween(firstDueDate, `${getCurrentYear()}-12-31`) + 1, 0);
 }
 
 function calculateCreditKrw(contributedKrw: Big, salaryBand: SalaryBand): Big {

@@ -44,7 +44,7 @@ export function assignDates(openDates: string[], pieces: Piece[], existingAssign
 
 /**
  * The dates from today whose piece must be chosen again after an edit. The others stay, because phones have scheduled
- * them. A piece's second turn is released, so that new pieces join the rotation.
+ * them. A piece's repeats are released, so that new pieces join the rotation.
  */
 export function listOutdatedDates(assignments: Assignment[], pieces: Piece[]): string[] {
   const today = getToday();
@@ -59,8 +59,8 @@ export function listOutdatedDates(assignments: Assignment[], pieces: Piece[]): s
       return false;
     }
     const isScheduledLater = piece.dailyDate !== null && piece.dailyDate > date;
-    const isFirstTurn = assignments.findIndex((assignment) => assignment.itemId === itemId) === index;
-    return date === today || (isFirstTurn && !isScheduledLater);
+    const isFirstOccurrence = assignments.findIndex((assignment) => assignment.itemId === itemId) === index;
+    return date === today || (isFirstOccurrence && !isScheduledLater);
   }
   return assignments.filter((assignment, index) => !isCurrent(assignment, index)).map(({ date }) => date);
 }

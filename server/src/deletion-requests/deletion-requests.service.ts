@@ -43,9 +43,7 @@ export class DeletionRequestsService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobRunner.registerHandler(PROCESS_DELETION_JOB, ({ userId }) =>
-      this.requests.manager.transaction((manager) => this.processRequest(manager, userId)),
-    );
+    this.jobRunner.registerHandler(PROCESS_DELETION_JOB, ({ userId }) => this.processOpenRequest(userId));
     this.jobRunner.registerHandler(RECONCILE_DELETIONS_JOB, async () => {
       for (const { userId } of await this.requests.findBy({ state: 'received' })) {
         await scheduleDeletion(this.requests.manager, userId);
@@ -96,16 +94,23 @@ export class DeletionRequestsService implements OnModuleInit {
       if (request?.id !== id) {
         throw new DomainError('NOT_FOUND', `Deletion request ${id} is not found or is done`);
       }
-      await manager.update(DeletionRequest, { id }, { closesAccount: false });
-      await this.processRequest(manager, userId);
+      request.closesAccount = false;
+      await this.processRequest(manager, request);
     });
   }
 
-  private async processRequest(manager: EntityManager, userId: string): Promise<void> {
-    const request = await this.lockOpenRequest(manager, userId);
-    if (!request) {
-      return;
-    }
+  private async processOpenRequest(userId: string): Promise<void> {
+    await this.requests.manager.transaction(async (manager) => {
+      const request = await this.lockOpenRequest(manager, userId);
+      if (request) {
+        await this.processRequest(manager, request);
+      }
+    });
+  }
+
+  /** `request` must come from `lockOpenRequest`. */
+  private async processRequest(manager: EntityManager, request: DeletionRequest): Promise<void> {
+    const { userId } = request;
     const isWaiting = request.closesAccount && (await this.closureService.listBlockers(manager, userId)).length > 0;
     const closesNow = request.closesAccount && !isWaiting;
 

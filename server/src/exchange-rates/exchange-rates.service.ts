@@ -49,15 +49,6 @@ export class ExchangeRatesService implements OnModuleInit {
     return this.loadRates(ALL_RATES_KEY);
   }
 
-  private async findRates(): Promise<KnownRate[]> {
-    const today = getToday();
-    const expectedDate = await findLatestBusinessDay(
-      getCurrentHour() >= RATE_DUE_HOUR ? today : addToDate(today, { days: -1 }),
-    );
-    const rates = await this.rates.find({ order: { currency: 'ASC' } });
-    return rates.map((rate) => ({ ...rate, isStale: rate.rateDate < expectedDate }));
-  }
-
   /** Stores the latest published rates, if they are newer than the stored ones. */
   async refreshRates(): Promise<void> {
     const [latestRate] = await this.rates.find({ order: { rateDate: 'DESC' }, take: 1 });
@@ -76,5 +67,14 @@ export class ExchangeRatesService implements OnModuleInit {
         return;
       }
     }
+  }
+
+  private async findRates(): Promise<KnownRate[]> {
+    const today = getToday();
+    const expectedDate = await findLatestBusinessDay(
+      getCurrentHour() >= RATE_DUE_HOUR ? today : addToDate(today, { days: -1 }),
+    );
+    const rates = await this.rates.find({ order: { currency: 'ASC' } });
+    return rates.map((rate) => ({ ...rate, isStale: rate.rateDate < expectedDate }));
   }
 }

@@ -22,8 +22,8 @@ export function registerUploadParser(fastify: FastifyInstance): void {
 }
 
 /**
- * Calls `handleContent` with the request's body. An upload waits for its turn on disk, so memory does not grow with the
- * number of uploads, and a slow sender holds up nobody.
+ * Calls `handleContent` with the request's body. An upload is queued on disk, so memory does not grow with the
+ * number of uploads, and a slow sender blocks no other.
  */
 export async function processUpload<Result>(
   { headers, principal, raw }: FastifyRequest,

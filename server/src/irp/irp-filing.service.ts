@@ -59,7 +59,7 @@ export class IrpFilingService {
     const photo = await decodePhoto(bytes);
 
     await this.dataSource.transaction(async (manager) => {
-      await this.removeDraftPhoto(manager, userId, id);
+      await this.deletePhoto(manager, await this.lockDraft(manager, userId, id));
       const file = await this.filesService.saveFile(manager, photo);
       await manager.update(IrpApplication, { id }, { idPhotoId: file.id });
     });
@@ -67,16 +67,14 @@ export class IrpFilingService {
 
   async deleteDraft(userId: string, id: string): Promise<void> {
     await this.dataSource.transaction(async (manager) => {
-      await this.removeDraftPhoto(manager, userId, id);
-      await manager.delete(IrpApplication, { id });
+      await this.removeDraft(manager, await this.lockDraft(manager, userId, id));
     });
   }
 
   async deleteDrafts(manager: EntityManager, userId: string): Promise<void> {
     const application = await lockOpenApplication(manager, userId);
     if (application?.state === 'draft') {
-      await this.removeDraftPhoto(manager, userId, application.id);
-      await manager.remove(application);
+      await this.removeDraft(manager, application);
     }
   }
 
@@ -105,12 +103,20 @@ export class IrpFilingService {
     });
   }
 
-  /** Locks the application, which must be a draft, and deletes its photo if it has one. */
-  private async removeDraftPhoto(manager: EntityManager, userId: string, id: string): Promise<void> {
-    const { state, idPhotoId } = await this.applicationsService.lockApplication(manager, { id, userId });
-    if (state !== 'draft') {
-      throw new DomainError('STATE_CONFLICT', `IRP application ${id} has state ${state}, not draft`);
+  private async lockDraft(manager: EntityManager, userId: string, id: string): Promise<IrpApplication> {
+    const application = await this.applicationsService.lockApplication(manager, { id, userId });
+    if (application.state !== 'draft') {
+      throw new DomainError('STATE_CONFLICT', `IRP application ${id} has state ${application.state}, not draft`);
     }
+    return application;
+  }
+
+  private async removeDraft(manager: EntityManager, draft: IrpApplication): Promise<void> {
+    await this.deletePhoto(manager, draft);
+    await manager.delete(IrpApplication, { id: draft.id });
+  }
+
+  private async deletePhoto(manager: EntityManager, { idPhotoId }: IrpApplication): Promise<void> {
     if (idPhotoId) {
       await this.filesService.deleteFiles(manager, [idPhotoId]);
     }

@@ -23,7 +23,7 @@ describe('checkLaunch', () => {
     [{ appSignature: 'abcd02' }, 'modified'],
     [{ appSignature: null }, 'modified'],
     [{ deviceId: 'blocked' }, 'modified'],
-  ])('judges %j as %s', (overrides, expected) => {
+  ])('evaluates %j as %s', (overrides, expected) => {
     expect(service.checkLaunch({ ...genuineSignals, ...overrides }).result).toBe(expected);
   });
 });

@@ -3,7 +3,7 @@ import { isOlderVersion } from '../common/app-version.js';
 import { CONFIG, type Config } from '../config/config.js';
 import type { LaunchSignalsDto, LaunchVerdictDto } from './dto/launch-check.dto.js';
 
-/** Judges signals that the client reports about itself, so it deters tampering but cannot rule it out. */
+/** Evaluates signals that the client reports about itself, so it deters tampering but cannot rule it out. */
 @Injectable()
 export class LaunchChecksService {
   constructor(@Inject(CONFIG) private readonly config: Config) {}

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { ASSET_CATEGORIES, type AssetCategory } from '../assets/asset.entity.js';
 import type { AssetDto } from '../assets/dto/asset.dto.js';
-import { sumKrw } from '../common/money.js';
+import { clampToZero, sumKrw } from '../common/money.js';
 import type { NetWorthTotals } from './dto/net-worth.dto.js';
 
 type ValuedItem = Pick<AssetDto, 'category' | 'amountKrw'>;
@@ -35,7 +35,7 @@ export function calculateTotals(items: ValuedItem[]): NetWorthTotals {
 
 /** The largest remainder method. An amount that is not positive has no share. */
 function distributePercent(amountsKrw: string[]): number[] {
-  const weights = amountsKrw.map((amountKrw) => (new Big(amountKrw).gt(0) ? amountKrw : '0'));
+  const weights = amountsKrw.map((amountKrw) => clampToZero(new Big(amountKrw)).toFixed());
   const totalKrw = sumKrw(weights);
   if (totalKrw.eq(0)) {
     return [];

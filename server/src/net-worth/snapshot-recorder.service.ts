@@ -40,7 +40,7 @@ export class SnapshotRecorderService implements OnModuleInit {
   private async recordBatch(afterUserId: string | undefined): Promise<void> {
     const userIds = await this.usersService.listMemberIds(afterUserId, SNAPSHOT_BATCH_SIZE);
     for (const userId of userIds) {
-      // One member's failure must not hold up the others. The next run tries again.
+      // One member's failure must not block the others. The next run tries again.
       await this.recordSnapshot(userId).catch((error: unknown) =>
         this.logger.error(`The snapshot of userId ${userId} failed: ${describeError(error)}`),
       );

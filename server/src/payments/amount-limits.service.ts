@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import Big from 'big.js';
 import { DomainError } from '../common/errors/domain-error.js';
-import { sumKrw } from '../common/money.js';
+import { clampToZero, sumKrw } from '../common/money.js';
 import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { calculateYearlyRemainderKrw } from '../contracts/contribution-limit.js';
@@ -50,8 +50,7 @@ export class AmountLimitsService {
     const pendingContributions = pendingTransactions.filter(({ kind }) => kind === 'contribution');
 
     const pendingKrw = sumKrw(pendingContributions.map(({ amountKrw }) => amountKrw));
-    const remainingKrw = calculateYearlyRemainderKrw(pensions).minus(pendingKrw);
-    return remainingKrw.gt(0) ? remainingKrw.toFixed() : '0';
+    return clampToZero(calculateYearlyRemainderKrw(pensions).minus(pendingKrw)).toFixed();
   }
 }
 

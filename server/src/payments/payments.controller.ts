@@ -3,7 +3,7 @@ import { ApiHeader } from '@nestjs/swagger';
 import { ZodResponse } from 'nestjs-zod';
 import { ChallengeDto } from '../challenges/dto/challenge.dto.js';
 import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
-import { CurrentSessionId, CurrentUserId } from '../common/http/principal.decorator.js';
+import { CurrentPrincipal, CurrentUserId, type Principal } from '../common/http/principal.decorator.js';
 import { AuthorizationService } from './authorization.service.js';
 import {
   AmountLimitDto,
@@ -49,11 +49,10 @@ export class PaymentsController {
   @ApiHeader({ name: 'Idempotency-Key', required: true })
   @ZodResponse({ status: 201, type: CreatedTransactionDto })
   createTransaction(
-    @CurrentUserId() userId: string,
-    @CurrentSessionId() sessionId: string,
+    @CurrentPrincipal() principal: Principal,
     @IdempotencyKey() idempotencyKey: string,
     @Body() body: CreateTransactionDto,
   ): Promise<CreatedTransactionDto> {
-    return this.paymentsService.createTransaction(userId, { ...body, idempotencyKey, sessionId });
+    return this.paymentsService.createTransaction(principal, { ...body, idempotencyKey });
   }
 }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { DomainError } from '../common/errors/domain-error.js';
+import type { Principal } from '../common/http/principal.decorator.js';
 import { mapToTransactionDto } from '../transactions/dto/transaction.dto.js';
 import { TransactionsService } from '../transactions/transactions.service.js';
 import { assertNotFrozen } from '../users/assert-not-frozen.js';
@@ -14,7 +15,6 @@ const PAYMENT_IDENTITY_FIELDS = ['contractId', 'kind', 'amountKrw', 'paymentAcco
 
 interface PaymentRequest extends CreateTransactionDto {
   idempotencyKey: string;
-  sessionId: string;
 }
 
 @Injectable()
@@ -27,18 +27,18 @@ export class PaymentsService {
     private readonly settlementService: SettlementService,
   ) {}
 
-  async createTransaction(userId: string, request: PaymentRequest): Promise<CreatedTransactionDto> {
+  async createTransaction(principal: Principal, request: PaymentRequest): Promise<CreatedTransactionDto> {
     // Checked before the credentials: a retry carries an OTP or a signature that is already used.
-    const replay = await this.findReplay(userId, request);
+    const replay = await this.findReplay(principal.userId, request);
     if (replay) {
       return replay;
     }
 
     try {
-      return await this.executePayment(userId, request);
+      return await this.executePayment(principal, request);
     } catch (error) {
       // A parallel request with the same key may have committed after the first check and caused this error.
-      const concurrentReplay = error instanceof DomainError ? await this.findReplay(userId, request) : null;
+      const concurrentReplay = error instanceof DomainError ? await this.findReplay(principal.userId, request) : null;
       if (concurrentReplay) {
         return concurrentReplay;
       }
@@ -46,14 +46,12 @@ export class PaymentsService {
     }
   }
 
-  private async executePayment(userId: string, request: PaymentRequest): Promise<CreatedTransactionDto> {
+  private async executePayment(principal: Principal, request: PaymentRequest): Promise<CreatedTransactionDto> {
+    const { userId } = principal;
     // Not left to the freeze guard, which would also refuse the replay of a payment that was made.
     assertNotFrozen(await this.usersService.getUser(userId));
     const { dueDate } = await this.quotesService.validatePayment(userId, request);
-    const securityStep = await this.authorizationService.authorizeTransaction(
-      { userId, sessionId: request.sessionId },
-      request,
-    );
+    const securityStep = await this.authorizationService.authorizeTransaction(principal, request);
     const transaction = await this.settlementService.startSettlement({
       userId,
       idempotencyKey: request.idempotencyKey,

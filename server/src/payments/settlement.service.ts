@@ -57,6 +57,18 @@ export class SettlementService implements OnModuleInit {
     return this.transactionsService.getTransaction(transaction.userId, transaction.id);
   }
 
+  async scheduleRecheck(
+    manager: EntityManager,
+    { id, userId }: Pick<Transaction, 'id' | 'userId'>,
+    delaySeconds: number,
+  ): Promise<void> {
+    await enqueueJob(manager, RECHECK_TRANSACTION_JOB, {
+      payload: { userId, transactionId: id },
+      key: `${userId}:${id}`,
+      delaySeconds,
+    });
+  }
+
   private async recheckTransaction(userId: string, transactionId: string): Promise<void> {
     const transaction = await this.transactionsService.getTransaction(userId, transactionId);
     if (transaction.state !== 'pending') {
@@ -114,17 +126,5 @@ export class SettlementService implements OnModuleInit {
     const { contract, receiptNo, balanceAfterKrw } = outcome;
     await this.contractsService.saveCoreContract(manager, userId, contract);
     return this.transactionsService.changeState(manager, id, { state: 'done', receiptNo, balanceAfterKrw });
-  }
-
-  async scheduleRecheck(
-    manager: EntityManager,
-    { id, userId }: Pick<Transaction, 'id' | 'userId'>,
-    delaySeconds: number,
-  ): Promise<void> {
-    await enqueueJob(manager, RECHECK_TRANSACTION_JOB, {
-      payload: { userId, transactionId: id },
-      key: `${userId}:${id}`,
-      delaySeconds,
-    });
   }
 }

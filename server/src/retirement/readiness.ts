@@ -1,7 +1,7 @@
 import Big from 'big.js';
-import { calculateAge, getToday, MONTHS_PER_YEAR } from '../common/dates.js';
+import { calculateAge, getToday, getYear, MONTHS_PER_YEAR } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
-import { roundToWon } from '../common/money.js';
+import { clampToZero, roundToWon } from '../common/money.js';
 import type { RetirementGoalDto, RetirementPlanDto } from './dto/retirement.dto.js';
 
 const MIN_TARGET_AGE = 50;
@@ -66,12 +66,8 @@ export function calculatePlan(goal: RetirementGoalDto, savings: Savings, birthDa
 }
 
 function getNationalPensionAge(birthDate: string): number {
-  const birthYear = Number(birthDate.slice(0, 4));
+  const birthYear = getYear(birthDate);
   return (
     NATIONAL_PENSION_AGES.find(({ lastBirthYear }) => birthYear <= lastBirthYear)?.age ?? LATEST_NATIONAL_PENSION_AGE
   );
-}
-
-function clampToZero(amountKrw: Big): Big {
-  return amountKrw.gt(0) ? amountKrw : new Big(0);
 }

@@ -6,12 +6,12 @@ import { SecurityDevice, type SecurityDeviceKind } from './security-device.entit
 
 const MAX_FAIL_COUNTS: Record<SecurityDeviceKind, number> = { digital_otp: 5, security_card: 3 };
 
-export type CodeVerdict =
+export type CodeCheck =
   | { result: 'correct'; changes: Partial<Pick<SecurityDevice, 'lastOtpCounter' | 'cardChallenge'>> }
   | { result: 'incorrect' }
   | { result: 'used' };
 
-type EvaluateCode = (lockedDevice: SecurityDevice) => CodeVerdict;
+type EvaluateCode = (lockedDevice: SecurityDevice) => CodeCheck;
 
 /** Counts failures and suspends. The row lock lets only one of several parallel requests use a code. */
 @Injectable()
@@ -44,10 +44,10 @@ export class CodeAttemptsService {
       return createSuspendedError(id);
     }
 
-    const verdict = evaluateCode(securityDevice);
-    switch (verdict.result) {
+    const check = evaluateCode(securityDevice);
+    switch (check.result) {
       case 'correct':
-        await manager.update(SecurityDevice, { id }, { ...verdict.changes, failCount: 0 });
+        await manager.update(SecurityDevice, { id }, { ...check.changes, failCount: 0 });
         return null;
       case 'used':
         return new DomainError('SECURITY_CODE_USED', `code was already used on security device ${id}`);

@@ -5,7 +5,7 @@ import { type EntityManager, IsNull, Repository } from 'typeorm';
 import { CryptoService } from '../common/crypto/crypto.service.js';
 import { createTotpUri, findTotpCounter, generateTotpSecret } from '../common/crypto/totp.js';
 import type { Device } from '../sessions/device.entity.js';
-import { CodeAttemptsService, type CodeVerdict } from './code-attempts.service.js';
+import { CodeAttemptsService, type CodeCheck } from './code-attempts.service.js';
 import type { OtpSecretDto } from './dto/security-device.dto.js';
 import { SecurityDevice } from './security-device.entity.js';
 
@@ -39,7 +39,7 @@ export class OtpService {
     await manager.delete(SecurityDevice, { userId, kind: 'digital_otp' });
   }
 
-  private evaluateCode({ id, encryptedOtpSecret, lastOtpCounter }: SecurityDevice, code: string): CodeVerdict {
+  private evaluateCode({ id, encryptedOtpSecret, lastOtpCounter }: SecurityDevice, code: string): CodeCheck {
     if (!encryptedOtpSecret) {
       throw new Error(`Security device ${id} has no OTP secret`);
     }

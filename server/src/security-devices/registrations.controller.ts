@@ -1,7 +1,7 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { BlockedWhenFrozen } from '../common/http/blocked-when-frozen.decorator.js';
-import { CurrentSessionId, CurrentUserId } from '../common/http/principal.decorator.js';
+import { CurrentPrincipal, CurrentSessionId, type Principal } from '../common/http/principal.decorator.js';
 import { DevicesService } from '../sessions/devices.service.js';
 import { VerificationDto, VerifyCodeDto } from '../verification-codes/dto/verification.dto.js';
 import {
@@ -30,11 +30,10 @@ export class RegistrationsController {
   @Post()
   @ZodResponse({ status: 201, type: VerificationDto })
   startRegistration(
-    @CurrentUserId() userId: string,
-    @CurrentSessionId() sessionId: string,
+    @CurrentPrincipal() principal: Principal,
     @Body() body: StartRegistrationDto,
   ): Promise<VerificationDto> {
-    return this.registrationsService.startRegistration({ userId, sessionId }, body);
+    return this.registrationsService.startRegistration(principal, body);
   }
 
   @Post('verify')
@@ -53,8 +52,7 @@ export class RegistrationsController {
   @Post('card')
   @ZodResponse({ status: 201, type: SecurityDeviceDto })
   async prepareCard(
-    @CurrentUserId() userId: string,
-    @CurrentSessionId() sessionId: string,
+    @CurrentPrincipal() { userId, sessionId }: Principal,
     @Body() { serial }: CardSerialDto,
   ): Promise<SecurityDeviceDto> {
     await this.registrationsService.assertAuthorized(sessionId);
@@ -63,11 +61,7 @@ export class RegistrationsController {
 
   @Post('complete')
   @HttpCode(204)
-  completeRegistration(
-    @CurrentUserId() userId: string,
-    @CurrentSessionId() sessionId: string,
-    @Body() body: CompleteRegistrationDto,
-  ): Promise<void> {
-    return this.registrationsService.completeRegistration({ userId, sessionId }, body);
+  completeRegistration(@CurrentPrincipal() principal: Principal, @Body() body: CompleteRegistrationDto): Promise<void> {
+    return this.registrationsService.completeRegistration(principal, body);
   }
 }

@@ -71,7 +71,7 @@ export class DevicesService {
     return this.devices.find({ where: { userId }, order: { registeredAt: 'DESC' } });
   }
 
-  /** Its sessions, and the keys that it held, go with it through cascading deletes. */
+  /** The deletion cascades to the device's sessions and keys. */
   async removeDevice(userId: string, id: string): Promise<void> {
     await this.devices.manager.transaction(async (manager) => {
       const { affected } = await manager.delete(Device, { id, userId });

@@ -1,8 +1,6 @@
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import { STAFF_ROLES, type StaffRole } from '../common/staff-roles.js';
 import { INSTANT_COLUMN } from '../database/columns.js';
-
-export const STAFF_ROLES = ['reviewer', 'editor', 'admin'] as const;
-export type StaffRole = (typeof STAFF_ROLES)[number];
 
 @Entity('staff_accounts')
 export class StaffAccount {

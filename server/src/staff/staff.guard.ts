@@ -11,7 +11,8 @@ import { Reflector } from '@nestjs/core';
 import type { FastifyRequest } from 'fastify';
 import { DomainError } from '../common/errors/domain-error.js';
 import { SkipSessionGuard } from '../common/http/skip-session-guard.decorator.js';
-import type { StaffAccount, StaffRole } from './staff-account.entity.js';
+import type { StaffRole } from '../common/staff-roles.js';
+import type { StaffAccount } from './staff-account.entity.js';
 import { STAFF_SESSION_COOKIE, StaffSessionsService } from './staff-sessions.service.js';
 
 const REQUIRED_ROLE_KEY = 'requiredStaffRole';

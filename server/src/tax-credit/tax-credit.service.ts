@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { type EntityManager, Repository } from 'typeorm';
-import { getToday } from '../common/dates.js';
+import { getCurrentYear } from '../common/dates.js';
 import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { estimateAdditionalCredit, estimateTaxCredit, type SalaryBand } from '../contracts/tax-credit.js';
@@ -24,7 +24,7 @@ export class TaxCreditService {
     const [pensions, salaryBand] = await Promise.all([this.listPensions(userId), this.findSalaryBand(userId)]);
     return {
       ...estimateTaxCredit(pensions, salaryBand ?? DEFAULT_SALARY_BAND),
-      year: Number(getToday().slice(0, 4)),
+      year: getCurrentYear(),
       salaryBand,
     };
   }

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { addToDate, getToday } from '../../../src/common/dates.js';
+import { addToDate, getCurrentYear, getToday } from '../../../src/common/dates.js';
 import type { CoreContract, CoreHistoryEntry } from '../../../src/gateways/core-system/core-contract.schema.js';
 import type { TransactionOutcome } from '../../../src/gateways/core-system/core-transaction.schema.js';
 import { formatReceiptNo } from '../../fixtures/history.js';
@@ -91,7 +91,7 @@ function applyRepayment(contract: CoreContract, amountKrw: string): void {
 }
 
 function applyContribution({ terms }: CoreContract, amountKrw: string): void {
-  const year = Number(getToday().slice(0, 4));
+  const year = getCurrentYear();
   const previousKrw = terms.yearlyContribution?.year === year ? terms.yearlyContribution.amountKrw : '0';
   terms.yearlyContribution = { year, amountKrw: new Big(previousKrw).plus(amountKrw).toFixed() };
 }

@@ -23,7 +23,7 @@ const parametersSchema = z.object({
   insu_num: z.string().optional(),
 });
 
-type Parameters = z.output<typeof parametersSchema>;
+type RequestParameters = z.output<typeof parametersSchema>;
 /** A response body, or the result code of a failure. */
 type Answer = object | string;
 
@@ -31,7 +31,7 @@ export function addMyDataHoldingRoutes(server: FastifyInstance, state: FakeState
   function answerRequest(
     request: FastifyRequest,
     reply: FastifyReply,
-    createAnswer: (holdings: FakeHolding[], parameters: Parameters) => Answer,
+    createAnswer: (holdings: FakeHolding[], parameters: RequestParameters) => Answer,
   ): FastifyReply {
     const headers = headersSchema.parse(request.headers);
     const parameters = parametersSchema.parse(request.body ?? request.query);
@@ -53,7 +53,7 @@ export function addMyDataHoldingRoutes(server: FastifyInstance, state: FakeState
     server.get(`/mydata/v1/${path}`, (request, reply) =>
       answerRequest(request, reply, (holdings, { next_page: pageNumber, search_timestamp }) => {
         const items = holdings.filter(({ kind }) => kinds.includes(kind)).map(describeHolding);
-        return compareTimestamp(items, search_timestamp, {
+        return createConditionalBody(items, search_timestamp, {
           [listField]: items.slice((pageNumber - 1) * PAGE_SIZE, pageNumber * PAGE_SIZE),
           next_page: pageNumber * PAGE_SIZE < items.length ? String(pageNumber + 1) : undefined,
         });
@@ -66,7 +66,7 @@ export function addMyDataHoldingRoutes(server: FastifyInstance, state: FakeState
       answerRequest(request, reply, (holdings, { account_num, insu_num, search_timestamp }) => {
         const holding = holdings.find(({ number }) => number === (account_num ?? insu_num));
         return holding && !holding.isClosed
-          ? compareTimestamp(holding, search_timestamp, describeHolding(holding))
+          ? createConditionalBody(holding, search_timestamp, describeHolding(holding))
           : '40402';
       }),
     );
@@ -74,7 +74,7 @@ export function addMyDataHoldingRoutes(server: FastifyInstance, state: FakeState
 }
 
 /** The timestamp is a checksum of `data`, so it changes whenever the data does. */
-function compareTimestamp(data: object, previousTimestamp: string | undefined, body: object): object {
+function createConditionalBody(data: object, previousTimestamp: string | undefined, body: object): object {
   const timestamp = String(crc32(JSON.stringify(data))).padStart(14, '1');
   return timestamp === previousTimestamp
     ? { rsp_code: '00001' }

@@ -2,6 +2,7 @@ import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { krwSchema } from '../../common/money.js';
 import { nextCursorSchema, pageQuerySchema } from '../../common/pagination.js';
+import { STAFF_ROLES } from '../../common/staff-roles.js';
 import { createTextSchema } from '../../common/text-schema.js';
 import { AUDIT_ACTIONS } from '../audit-entry.entity.js';
 
@@ -11,7 +12,7 @@ const auditEntrySchema = z.object({
   action: z.enum(AUDIT_ACTIONS),
   targetLabel: z.string(),
   roles: z
-    .array(z.enum(['reviewer', 'editor', 'admin']))
+    .array(z.enum(STAFF_ROLES))
     .nullable()
     .describe('Of a staff account after the change; empty if it is inactive'),
   amountKrw: krwSchema.nullable(),

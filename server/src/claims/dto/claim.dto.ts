@@ -1,5 +1,6 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
+import { idSchema } from '../../common/id-params.dto.js';
 import { krwSchema } from '../../common/money.js';
 import { nextCursorSchema } from '../../common/pagination.js';
 import { createTextSchema } from '../../common/text-schema.js';
@@ -15,9 +16,9 @@ const MAX_FILE_NAME_LENGTH = 255;
 const MAX_ADDITIONAL_POLICY_COUNT = 50;
 
 const claimFieldsSchema = z.object({
-  contractId: z.uuid(),
+  contractId: idSchema,
   additionalContractIds: z
-    .array(z.uuid())
+    .array(idSchema)
     .max(MAX_ADDITIONAL_POLICY_COUNT)
     .optional()
     .describe('Other policies, each of which gets its own claim at submission'),
@@ -88,7 +89,7 @@ export class ClaimPageDto extends createZodDto(
 export class ClaimDocumentDto extends createZodDto(claimDocumentSchema) {}
 
 export class DocumentUploadDto extends createZodDto(
-  z.object({ uploadId: z.uuid(), fileName: createTextSchema(MAX_FILE_NAME_LENGTH).min(1) }),
+  z.object({ uploadId: idSchema, fileName: createTextSchema(MAX_FILE_NAME_LENGTH).min(1) }),
 ) {}
 
 export class DocumentParamsDto extends createZodDto(z.object({ id: z.uuid(), documentId: z.uuid() })) {}

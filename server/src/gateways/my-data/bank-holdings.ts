@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { amountField, booleanField, createListField, currencyField, dateField, formatDate } from './fields.js';
+import { amountField, booleanField, createListField, currencyField, dateField, parseCompactDate } from './fields.js';
 import { listIrpHoldings } from './irp-holdings.js';
 import type { Holding } from './my-data.types.js';
 import type { Transfer } from './transfer.js';
@@ -103,6 +103,6 @@ async function readLoan(transfer: Transfer, account: Account): Promise<Holding[]
     name: account.prod_name,
     amount: detail.balance_amt,
     currency: detail.currency_code,
-    dueDate: detail.next_repay_date && formatDate(detail.next_repay_date),
+    dueDate: detail.next_repay_date && parseCompactDate(detail.next_repay_date),
   }));
 }

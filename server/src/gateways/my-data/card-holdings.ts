@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { amountField, createListField, dateField, formatDate } from './fields.js';
+import { amountField, createListField, dateField, parseCompactDate } from './fields.js';
 import type { Holding } from './my-data.types.js';
 import type { Transfer } from './transfer.js';
 
@@ -19,6 +19,6 @@ export async function listCardHoldings(transfer: Transfer): Promise<Holding[]> {
       nameEn: transfer.institution.nameEn,
       amount: payment.pay_amt,
       currency: 'KRW',
-      dueDate: formatDate(payment.pay_due_date),
+      dueDate: parseCompactDate(payment.pay_due_date),
     }));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isCalendarDate } from '../../common/dates.js';
 
 // Every value of the standard is a JSON string.
 export const amountField = z.string().regex(/^-?\d{1,15}(\.\d{1,3})?$/);
@@ -7,7 +8,7 @@ export const currencyField = z
   .regex(/^[A-Z]{3}$/)
   .default('KRW');
 export const booleanField = z.enum(['true', 'false']);
-export const dateField = z.string().refine((text) => z.iso.date().safeParse(formatDate(text)).success);
+export const dateField = z.string().refine((text) => isCalendarDate(parseCompactDate(text)));
 
 /** An institution may leave out an empty list. */
 export function createListField<Item extends z.ZodType>(itemSchema: Item): z.ZodDefault<z.ZodArray<Item>> {
@@ -15,6 +16,6 @@ export function createListField<Item extends z.ZodType>(itemSchema: Item): z.Zod
 }
 
 /** `YYYYMMDD` to `YYYY-MM-DD`. */
-export function formatDate(text: string): string {
+export function parseCompactDate(text: string): string {
   return text.replace(/^(\d{4})(\d{2})(\d{2})$/, '$1-$2-$3');
 }

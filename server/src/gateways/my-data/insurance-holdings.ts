@@ -2,11 +2,11 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { amountField, booleanField, createListField, currencyField } from './fields.js';
 import { listIrpHoldings } from './irp-holdings.js';
-import type { Holding, LinkedPolicy } from './my-data.types.js';
+import type { Holding, HoldingPolicy } from './my-data.types.js';
 import type { Transfer } from './transfer.js';
 
 const ACTIVE_STATUS = '02';
-const KINDS_BY_TYPE: Record<string, LinkedPolicy['kind']> = {
+const KINDS_BY_TYPE: Record<string, HoldingPolicy['kind']> = {
   '01': 'death',
   '02': 'death',
   '04': 'accident',

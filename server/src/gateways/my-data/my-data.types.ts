@@ -22,7 +22,7 @@ export interface MyDataTokens {
   refreshToken: string;
 }
 
-export interface LinkedPolicy {
+export interface HoldingPolicy {
   kind: 'death' | 'medical_expense' | 'cancer' | 'accident' | 'other';
   coverageKrw: string | null;
   monthlyPremiumKrw: string | null;
@@ -37,7 +37,7 @@ export interface Holding {
   amount: string;
   currency: string;
   dueDate?: string;
-  policy?: LinkedPolicy;
+  policy?: HoldingPolicy;
 }
 
 /** The last answer to each request, which stays valid while the institution reports no change. */

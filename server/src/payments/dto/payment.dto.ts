@@ -1,13 +1,11 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
+import { idSchema } from '../../common/id-params.dto.js';
 import { krwSchema, positiveKrwSchema } from '../../common/money.js';
 import { firstFactorSchema } from '../../credentials/dto/auth-method.dto.js';
 import { paymentKindSchema } from '../../gateways/core-system/core-transaction.schema.js';
 import { securityCodeSchema } from '../../security-devices/dto/security-device.dto.js';
 import { transactionSchema } from '../../transactions/dto/transaction.dto.js';
-
-// Lowercase, as PostgreSQL returns it, so that a replay compares equal to the stored row.
-const idSchema = z.uuid().toLowerCase();
 
 const paymentTargetSchema = z.object({ contractId: idSchema, kind: paymentKindSchema });
 

@@ -1,5 +1,6 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
+import { nextCursorSchema } from '../../common/pagination.js';
 import { SIGN_IN_METHODS } from '../login-record.entity.js';
 
 const loginRecordSchema = z.object({
@@ -11,5 +12,5 @@ const loginRecordSchema = z.object({
 });
 
 export class LoginRecordPageDto extends createZodDto(
-  z.object({ items: z.array(loginRecordSchema), nextCursor: z.string().nullable() }),
+  z.object({ items: z.array(loginRecordSchema), nextCursor: nextCursorSchema }),
 ) {}

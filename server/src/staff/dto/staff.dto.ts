@@ -1,8 +1,9 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
+import { STAFF_ROLES } from '../../common/staff-roles.js';
 import { createTextSchema } from '../../common/text-schema.js';
 import { removeDigitSeparators } from '../../common/typed-text.js';
-import { STAFF_ROLES, type StaffAccount } from '../staff-account.entity.js';
+import type { StaffAccount } from '../staff-account.entity.js';
 
 const MIN_PASSWORD_LENGTH = 12;
 
