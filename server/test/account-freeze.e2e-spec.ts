@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
-import memberApi from '../openapi.json' with { type: 'json' };
 import { AuthorizationService } from '../src/payments/authorization.service.js';
+import { freezeAccount } from './support/account-freeze.js';
 import {
   addDevice,
   createClient,
@@ -13,80 +13,9 @@ import {
   verifyIdentity,
   WRONG_PIN,
 } from './support/members.js';
+import { deliverLatestSms, listNotificationKinds } from './support/notifications.js';
 import { createBorrower, getTransaction, listRequestedTransactions, postPayment } from './support/payments.js';
-import { fillPath, listProtectedRoutes } from './support/routes.js';
-import { advanceClock, app, fakeState, injectFault, runDueJobs } from './support/stack.js';
-
-const BLOCKED_ROUTES = [
-  'post /auth-methods/biometric',
-  'post /auth-methods/pin',
-  'post /auth-methods/pin/validate',
-  'post /auth-methods/pin/verify',
-  'post /certificates',
-  'delete /certificates/{id}',
-  'post /certificates/challenges',
-  'post /certificates/transfers',
-  'post /certificates/transfers/redeem',
-  'post /claims/{id}/payout',
-  'post /connections',
-  'post /connections/challenges',
-  'post /deletion-requests',
-  'post /payment-accounts',
-  'post /payment-accounts/verifications',
-  'post /security-devices/registration',
-  'post /security-devices/registration/card',
-  'post /security-devices/registration/complete',
-  'post /security-devices/registration/otp',
-  'post /security-devices/registration/verify',
-  'post /transactions',
-  'post /transactions/challenges',
-  'post /transactions/quote',
-];
-
-const ALLOWED_ROUTES = [
-  'post /account-freeze',
-  'post /account-freeze/lift',
-  'post /assets',
-  'put /assets/{id}',
-  'delete /assets/{id}',
-  'post /bookmarks',
-  'delete /bookmarks/{id}',
-  'post /claims',
-  'patch /claims/{id}',
-  'delete /claims/{id}',
-  'post /claims/{id}/documents',
-  'delete /claims/{id}/documents/{documentId}',
-  'post /claims/{id}/submit',
-  'delete /connections/{id}',
-  'post /connections/{id}/sync',
-  'post /connections/sync',
-  'post /contracts/sync',
-  'delete /deletion-requests/{id}/closure',
-  'delete /devices/{id}',
-  'post /irp',
-  'delete /irp/{id}',
-  'post /irp/{id}/photo',
-  'post /irp/{id}/submit',
-  'post /me/photo',
-  'delete /me/photo',
-  'put /notification-prefs/member',
-  'post /notifications/{id}/read',
-  'post /notifications/read-all',
-  'post /retirement',
-  'post /retirement/preview',
-  'post /schedule',
-  'put /schedule/{id}',
-  'delete /schedule/{id}',
-  'post /tax-credit/preview',
-  'put /tax-credit/salary-band',
-  // Last, because it ends the session that calls the others.
-  'post /auth/sign-out',
-];
-
-async function freezeAccount(member) {
-  await member.post('/account-freeze').expect(200);
-  return member;
-}
+import { advanceClock, app, injectFault, runDueJobs } from './support/stack.js';
 
 async function createFrozenMember() {
   return freezeAccount(await createMember());
@@ -107,51 +36,6 @@ async function signInAgain(member) {
   return { ...member, ...createClient(body.accessToken) };
 }
 
-async function listNotificationKinds(member) {
-  const { body } = await member.get('/notifications').expect(200);
-  return body.items.map(({ kind }) => kind);
-}
-
-async function readLatestSms({ person }) {
-  await runDueJobs();
-  return fakeState.messages.find(({ phone }) => phone === person.phone).text;
-}
-
-describe('the routes of a frozen account', () => {
-  const memberRoutes = listProtectedRoutes(memberApi).map(({ method, path }) => `${method} ${path}`);
-  const readRoutes = memberRoutes.filter((route) => route.startsWith('get '));
-
-  /** Every request has the body of a valid payment, because that route validates it before it checks the freeze. */
-  async function listRefusedRoutes(routes: string[]) {
-    const payer = await freezeAccount(await createBorrower());
-    const { contractId, paymentAccountId } = payer;
-    const payment = { contractId, paymentAccountId, kind: 'repayment', amountKrw: '200000', feeKrw: '0', pin: PIN };
-    const refusedRoutes = [];
-    for (const route of routes) {
-      const [method, path] = route.split(' ');
-      const { body } = await payer[method](fillPath(path), payment).set('Idempotency-Key', randomUUID());
-      if (body.code === 'ACCOUNT_FROZEN') {
-        refusedRoutes.push(route);
-      }
-    }
-    return refusedRoutes;
-  }
-
-  it('classifies every mutating member route as blocked or allowed', () => {
-    const mutatingRoutes = memberRoutes.filter((route) => !readRoutes.includes(route));
-
-    expect([...BLOCKED_ROUTES, ...ALLOWED_ROUTES].sort()).toEqual(mutatingRoutes.sort());
-  });
-
-  it('refuses every blocked route', async () => {
-    expect(await listRefusedRoutes(BLOCKED_ROUTES)).toEqual(BLOCKED_ROUTES);
-  });
-
-  it('refuses no read and no allowed route', async () => {
-    expect(await listRefusedRoutes([...readRoutes, ...ALLOWED_ROUTES])).toEqual([]);
-  });
-});
-
 describe('freezing', () => {
   it('keeps the freezing device signed in', async () => {
     expect(await getFrozenAt(await createFrozenMember())).toBe('2027-01-08T01:00:00.000Z');
@@ -167,7 +51,7 @@ describe('freezing', () => {
   });
 
   it('sends an SMS', async () => {
-    expect(await readLatestSms(await createFrozenMember())).toContain('계정을 잠갔어요');
+    expect(await deliverLatestSms(await createFrozenMember())).toContain('계정을 잠갔어요');
   });
 
   it('lists one notification after a repeated request', async () => {
@@ -182,6 +66,12 @@ describe('freezing', () => {
     const member = await resetPin(await createFrozenMember());
 
     expect(await getFrozenAt(member)).toBe('2027-01-08T01:00:00.000Z');
+  });
+
+  it('lets the member sign in on a new device, where the account is still frozen', async () => {
+    const newDevice = await addDevice(await createFrozenMember());
+
+    expect(await getFrozenAt(newDevice)).toBe('2027-01-08T01:00:00.000Z');
   });
 });
 
@@ -244,14 +134,21 @@ describe('lifting a freeze', () => {
     expect((await postPayment(payer)).body.state).toBe('done');
   });
 
-  it('notifies the member in the list and by SMS', async () => {
+  it('lists a notification', async () => {
+    const member = await createFrozenMember();
+
+    await postLift(member);
+
+    expect(await listNotificationKinds(member)).toContain('account_freeze_lifted');
+  });
+
+  it('sends an SMS', async () => {
     const member = await createFrozenMember();
     await runDueJobs();
 
     await postLift(member);
 
-    expect(await listNotificationKinds(member)).toContain('account_freeze_lifted');
-    expect(await readLatestSms(member)).toContain('잠금이 풀렸어요');
+    expect(await deliverLatestSms(member)).toContain('잠금이 풀렸어요');
   });
 
   it('accepts a repeated request', async () => {

@@ -9,7 +9,14 @@ import {
   linkInstitutions,
   refreshConnections,
 } from './support/assets.js';
-import { createDraft, createPolicyholder, postDecision, submitClaim, submitDocument } from './support/claims.js';
+import {
+  createDraft,
+  createPolicyholder,
+  MORE_INFO_DECISION,
+  postDecision,
+  submitClaim,
+  submitDocument,
+} from './support/claims.js';
 import { postIrpDraft, submitIrpApplication } from './support/irp.js';
 import { createMember } from './support/members.js';
 import { createBorrower, createPayer, postPayment } from './support/payments.js';
@@ -37,7 +44,7 @@ function postOverduePremium(member) {
 
 async function requestDocument(member) {
   const claimId = await submitClaim(member);
-  await postDecision(await createSignedInStaff(), claimId, { type: 'more_info', message: '진단서를 보내 주세요.' });
+  await postDecision(await createSignedInStaff(), claimId, MORE_INFO_DECISION);
   return claimId;
 }
 
@@ -93,7 +100,7 @@ describe('claims and applications', () => {
     expect(await listItems(member)).toEqual([]);
   });
 
-  it('lists the drafts of a claim and an IRP application', async () => {
+  it('lists a claim draft before an IRP draft', async () => {
     const member = await createPolicyholder();
 
     await postIrpDraft(member);

@@ -90,12 +90,17 @@ describe('biometric sign-in', () => {
     expect(body.code).toBe('CHALLENGE_INVALID');
   });
 
-  it("refuses and records another key's signature", async () => {
-    const member = await createEnrolledMember();
-
-    const { body } = await signIn({ ...member, ...createKey() });
+  it("refuses another key's signature", async () => {
+    const { body } = await signIn({ ...(await createEnrolledMember()), ...createKey() });
 
     expect(body.code).toBe('SIGNATURE_INVALID');
+  });
+
+  it('records a refused signature', async () => {
+    const member = await createEnrolledMember();
+
+    await signIn({ ...member, ...createKey() });
+
     expect(await listFailedSignInMethods(member)).toEqual(['biometric']);
   });
 
@@ -108,6 +113,10 @@ describe('biometric sign-in', () => {
   it.each([
     ['a PIN lock', (member) => sendInParallel(5, () => postPin(member, WRONG_PIN))],
     ['a PIN reset', resetPin],
+    [
+      'a PIN change on another device',
+      async (member) => (await addDevice(member)).post('/auth-methods/pin', { currentPin: PIN, newPin: '402817' }),
+    ],
     ['a report of changed biometrics', ({ deviceToken }) => api.post('/auth/biometric/disable').send({ deviceToken })],
   ])('is disabled by %s', async (_description, causeDeactivation) => {
     const member = await createEnrolledMember();

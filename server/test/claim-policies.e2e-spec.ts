@@ -12,6 +12,7 @@ import {
   createPolicyholder,
   getClaim,
   getClaimReview,
+  MORE_INFO_DECISION,
   postDecision,
   postDocument,
   postDraft,
@@ -188,7 +189,7 @@ describe('one accident on two policies', () => {
 
   it('adds a requested document to its own claim only', async () => {
     const { member, claimId } = await submitTwoClaims();
-    await postDecision(await createSignedInStaff(), claimId, { type: 'more_info', message: '진단서를 올려 주세요.' });
+    await postDecision(await createSignedInStaff(), claimId, MORE_INFO_DECISION);
 
     await submitDocument(member, claimId);
 

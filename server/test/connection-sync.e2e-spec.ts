@@ -7,6 +7,7 @@ import {
   finishSyncs,
   getInstitutionAccount,
   getOverview,
+  linkHoldings,
   linkInstitutions,
   postConsent,
   refreshConnections,
@@ -14,12 +15,10 @@ import {
 import { createMember } from './support/members.js';
 import { database, injectFault } from './support/stack.js';
 
-async function linkHoldings(holdings, institutionCode = BANK) {
+async function createLinkedMember(holdings, institutionCode = BANK) {
   const member = await createMember();
-  const account = getInstitutionAccount(member, institutionCode);
-  account.holdings = holdings;
-  await linkInstitutions(member, [institutionCode]);
-  return { member, account };
+  await linkHoldings(member, holdings, institutionCode);
+  return { member, account: getInstitutionAccount(member, institutionCode) };
 }
 
 async function listAmounts(member) {
@@ -29,25 +28,27 @@ async function listAmounts(member) {
 
 describe('holdings', () => {
   it('follows every page', async () => {
-    const { member } = await linkHoldings(['1', '2', '3', '4', '5'].map((number) => createDeposit(number, '100')));
+    const { member } = await createLinkedMember(
+      ['1', '2', '3', '4', '5'].map((number) => createDeposit(number, '100')),
+    );
 
     expect((await getOverview(member)).netWorthKrw).toBe('500');
   });
 
   it('stores an account that two pages list once', async () => {
-    const { member } = await linkHoldings(['1', '2', '1'].map((number) => createDeposit(number, '100')));
+    const { member } = await createLinkedMember(['1', '2', '1'].map((number) => createDeposit(number, '100')));
 
     expect((await getOverview(member)).netWorthKrw).toBe('200');
   });
 
   it('counts an overdraft once', async () => {
-    const { member } = await linkHoldings([createDeposit('1', '-1250000', { kind: 'overdraft' })]);
+    const { member } = await createLinkedMember([createDeposit('1', '-1250000', { kind: 'overdraft' })]);
 
     expect(await listAmounts(member)).toEqual([['loan', '1250000']]);
   });
 
   it('adds the cash of a securities account to its products', async () => {
-    const { member } = await linkHoldings(
+    const { member } = await createLinkedMember(
       [createDeposit('1', '700', { kind: 'securities', cash: '50' })],
       'INVS000001',
     );
@@ -57,7 +58,7 @@ describe('holdings', () => {
 
   it("does not count a policy's coverage", async () => {
     const policy = createDeposit('1', '30000000', { kind: 'insurance', insuranceType: '05', premium: '42000' });
-    const { member } = await linkHoldings([policy], 'INSU000001');
+    const { member } = await createLinkedMember([policy], 'INSU000001');
 
     expect(await getOverview(member)).toMatchObject({
       netWorthKrw: '0',
@@ -65,8 +66,8 @@ describe('holdings', () => {
     });
   });
 
-  it('lists a currency without a rate and leaves it out of the total', async () => {
-    const { member } = await linkHoldings([createDeposit('1', '42000000', { currency: 'VND' })]);
+  it('gives a holding no value in won when its currency has no rate', async () => {
+    const { member } = await createLinkedMember([createDeposit('1', '42000000', { currency: 'VND' })]);
 
     expect(await getOverview(member)).toMatchObject({
       netWorthKrw: '0',
@@ -87,8 +88,8 @@ describe('holdings', () => {
 });
 
 describe('result codes', () => {
-  it('keeps the rows that are unchanged and updates the others', async () => {
-    const { member, account } = await linkHoldings([createDeposit('1', '100'), createDeposit('2', '200')]);
+  it('updates one changed account among unchanged ones', async () => {
+    const { member, account } = await createLinkedMember([createDeposit('1', '100'), createDeposit('2', '200')]);
     account.holdings[1].amount = '250';
 
     await refreshConnections(member);
@@ -100,7 +101,7 @@ describe('result codes', () => {
   });
 
   it('removes an account that is closed', async () => {
-    const { member, account } = await linkHoldings([createDeposit('1', '100'), createDeposit('2', '200')]);
+    const { member, account } = await createLinkedMember([createDeposit('1', '100'), createDeposit('2', '200')]);
     account.holdings[1].isClosed = true;
 
     await refreshConnections(member);
@@ -109,7 +110,7 @@ describe('result codes', () => {
   });
 
   it('refreshes an expired access token', async () => {
-    const { member, account } = await linkHoldings([createDeposit('1', '100')]);
+    const { member, account } = await createLinkedMember([createDeposit('1', '100')]);
     Object.assign(account, { accessToken: null, holdings: [createDeposit('1', '300')] });
 
     await refreshConnections(member);
@@ -118,7 +119,7 @@ describe('result codes', () => {
   });
 
   it('expires a connection whose consent the institution has ended', async () => {
-    const { member, account } = await linkHoldings([createDeposit('1', '100')]);
+    const { member, account } = await createLinkedMember([createDeposit('1', '100')]);
     account.failure = { rspCode: '40106', pageNumber: 1 };
 
     await refreshConnections(member);
@@ -127,7 +128,7 @@ describe('result codes', () => {
   });
 
   it('keeps the accounts of a member who is no IRP customer', async () => {
-    const { member, account } = await linkHoldings([createDeposit('1', '100')]);
+    const { member, account } = await createLinkedMember([createDeposit('1', '100')]);
     account.failure = { rspCode: '40403', pageNumber: 1, resource: 'irps' };
 
     await refreshConnections(member);
@@ -136,7 +137,7 @@ describe('result codes', () => {
   });
 
   it('treats a member who is no customer as linked with nothing', async () => {
-    const { member } = await linkHoldings(null);
+    const { member } = await createLinkedMember(null);
 
     expect(await getOverview(member)).toMatchObject({ connections: [{ state: 'active' }], items: [] });
   });
@@ -171,7 +172,7 @@ describe('failures', () => {
   });
 
   it('becomes active when the member retries', async () => {
-    const { member, account } = await linkHoldings([createDeposit('1', 'invalid')]);
+    const { member, account } = await createLinkedMember([createDeposit('1', 'invalid')]);
     await finishSyncs();
     const { connections } = await getOverview(member);
     account.holdings = [createDeposit('1', '100')];

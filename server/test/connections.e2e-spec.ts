@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { SECONDS_PER_DAY } from '../src/common/dates.js';
 import { Connection } from '../src/connections/connection.entity.js';
 import { RECONCILE_CONNECTIONS_JOB } from '../src/connections/connection.jobs.js';
 import { User } from '../src/users/user.entity.js';
@@ -9,6 +10,7 @@ import {
   finishSyncs,
   getInstitutionAccount,
   getOverview,
+  linkHoldings,
   linkInstitutions,
   postConsent,
   refreshConnections,
@@ -18,20 +20,18 @@ import { addDevice, createMember, WRONG_PIN } from './support/members.js';
 import {
   advanceClock,
   database,
+  discardJobs,
   injectFault,
-  retryFailedJobs,
   lockJobs,
+  retryFailedJobs,
   runDueJobs,
   runJob,
   sendInParallel,
 } from './support/stack.js';
 
-const SECONDS_PER_DAY = 86_400;
-
 async function createLinkedMember() {
   const member = await createMember();
-  getInstitutionAccount(member).holdings = [createDeposit('1', '1000000')];
-  const [connection] = await linkInstitutions(member);
+  const [connection] = await linkHoldings(member, [createDeposit('1', '1000000')]);
   return { ...member, connectionId: connection.id };
 }
 
@@ -104,7 +104,7 @@ describe('linking', () => {
   it('finishes a connection whose job was lost in a restart', async () => {
     const member = await createMember();
     await postConsent(member);
-    await database.query('SELECT graphile_worker.remove_job(key) FROM graphile_worker.jobs');
+    await discardJobs();
     advanceClock(60);
 
     await runJob(RECONCILE_CONNECTIONS_JOB);
@@ -169,6 +169,14 @@ describe('consent', () => {
     expect((await getOverview(member)).netWorthKrw).toBe('1000000');
   });
 
+  it('refuses a sync after it ends', async () => {
+    const member = await advanceDays(await createLinkedMember(), 366);
+
+    const { body } = await member.post(`/connections/${member.connectionId}/sync`);
+
+    expect(body.code).toBe('CONSENT_EXPIRED');
+  });
+
   it('stops every call after it ends', async () => {
     const member = await advanceDays(await createLinkedMember(), 366);
     const { requestCount } = getInstitutionAccount(member);
@@ -208,7 +216,7 @@ describe('the weekly sync', () => {
 });
 
 describe('unlinking', () => {
-  it('deletes the connection and its assets', async () => {
+  it('deletes the connection with its assets', async () => {
     const member = await createLinkedMember();
 
     await member.delete(`/connections/${member.connectionId}`).expect(204);

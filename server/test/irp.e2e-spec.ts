@@ -1,14 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import { createSampleDocument } from '../dev/fixtures/sample-documents.js';
 import { createPension } from '../dev/fixtures/savings-contracts.js';
+import { StoredFile } from '../src/files/stored-file.entity.js';
+import { PHOTO } from './support/claims.js';
 import { getLatestIrpApplication, postIrpDecision, postIrpDraft, submitIrpApplication } from './support/irp.js';
 import { createPayer } from './support/payments.js';
-import { injectFault, retryFailedJobs, runDueJobs, sendInParallel } from './support/stack.js';
+import { database, injectFault, retryFailedJobs, runDueJobs, sendInParallel } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 const REJECTION = { type: 'rejected', message: '신분증 사진이 흐려요.' };
 
 describe('IRP drafts', () => {
+  async function createDraftWithPhoto() {
+    const member = await createPayer();
+    const { body } = await postIrpDraft(member);
+    const { body: draft } = await member.upload(`/irp/${body.id}/photo`, PHOTO).expect(201);
+    return { member, draft };
+  }
+
   it('stays a draft without a photo', async () => {
     const member = await createPayer();
     const { body: draft } = await postIrpDraft(member);
@@ -26,6 +35,31 @@ describe('IRP drafts', () => {
     const { body } = await member.upload(`/irp/${draft.id}/photo`, await createSampleDocument('id.pdf'));
 
     expect(body.code).toBe('PHOTO_REQUIRED');
+  });
+
+  it('deletes the photo that a new one replaces', async () => {
+    const { member, draft } = await createDraftWithPhoto();
+
+    await member.upload(`/irp/${draft.id}/photo`, PHOTO).expect(201);
+
+    expect(await database.existsBy(StoredFile, { id: draft.idPhotoId })).toBe(false);
+  });
+
+  it('deletes a draft with its photo', async () => {
+    const { member, draft } = await createDraftWithPhoto();
+
+    await member.delete(`/irp/${draft.id}`).expect(204);
+
+    expect((await member.get('/irp')).body.items).toEqual([]);
+    expect(await database.existsBy(StoredFile, { id: draft.idPhotoId })).toBe(false);
+  });
+
+  it('refuses to delete a submitted application', async () => {
+    const member = await createPayer();
+
+    const { body } = await member.delete(`/irp/${await submitIrpApplication(member)}`);
+
+    expect(body.code).toBe('STATE_CONFLICT');
   });
 
   it('needs no employer from a self-employed member', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { generateToken } from '../src/common/crypto/opaque-token.js';
 import { BANK, postConsent } from './support/assets.js';
-import { addCertificate, createProof, registerCertificate } from './support/certificates.js';
+import { addCertificate, createProof, getCertificateId, registerCertificate } from './support/certificates.js';
 import {
   createDevice,
   createMember,
@@ -8,10 +9,17 @@ import {
   requestSignInChallenge,
   WRONG_PIN,
 } from './support/members.js';
+import { listNotificationKinds } from './support/notifications.js';
 import { advanceClock, api } from './support/stack.js';
 
 async function createHolder(overrides = {}) {
   return addCertificate(await createMember(), overrides);
+}
+
+async function createRegisteredHolder() {
+  const holder = await createHolder();
+  await registerCertificate(holder);
+  return holder;
 }
 
 function postProof(proof, deviceToken?: string) {
@@ -44,43 +52,53 @@ describe('registration', () => {
 
 describe('sign-in', () => {
   it('accepts a registered certificate on an unregistered device', async () => {
-    const holder = await createHolder();
-    await registerCertificate(holder);
+    const holder = await createRegisteredHolder();
 
     const { body } = await signIn(holder);
 
     expect(body.userId).toBe(holder.userId);
   });
 
-  it.each([
+  describe.each([
     ['self_signed', 'CERTIFICATE_UNTRUSTED'],
     ['expired', 'CERTIFICATE_EXPIRED'],
     ['revoked', 'CERTIFICATE_REVOKED'],
     ['valid', 'CERTIFICATE_NOT_REGISTERED'],
-  ])("refuses an unregistered %s certificate with %s and records it for the device's member", async (status, code) => {
-    const holder = await createHolder({ status });
+  ])('with an unregistered %s certificate', (status, code) => {
+    it(`is refused with ${code}`, async () => {
+      const { body } = await signIn(await createHolder({ status }));
 
-    const { body } = await signIn(holder, holder.deviceToken);
+      expect(body.code).toBe(code);
+    });
 
-    expect(body.code).toBe(code);
-    expect(await listFailedSignInMethods(holder)).toEqual(['joint_cert']);
+    it("is recorded for the device's member", async () => {
+      const holder = await createHolder({ status });
+
+      await signIn(holder, holder.deviceToken);
+
+      expect(await listFailedSignInMethods(holder)).toEqual(['joint_cert']);
+    });
   });
 
-  it("refuses a replayed signature and records it for the certificate's member", async () => {
-    const holder = await createHolder();
-    await registerCertificate(holder);
-    const proof = createProof(holder, await requestSignInChallenge());
+  it('refuses a replayed signature', async () => {
+    const proof = createProof(await createRegisteredHolder(), await requestSignInChallenge());
     await postProof(proof).expect(200);
 
     const { body } = await postProof(proof);
 
     expect(body.code).toBe('CHALLENGE_INVALID');
+  });
+
+  it("records a refusal for the certificate's member", async () => {
+    const holder = await createRegisteredHolder();
+
+    await postProof(createProof(holder, generateToken()));
+
     expect(await listFailedSignInMethods(holder)).toEqual(['joint_cert']);
   });
 
   it('refuses a certificate that expired after its registration', async () => {
-    const holder = await createHolder();
-    await registerCertificate(holder);
+    const holder = await createRegisteredHolder();
     advanceClock(400 * 86_400);
 
     const { body } = await signIn(holder);
@@ -89,14 +107,33 @@ describe('sign-in', () => {
   });
 
   it('refuses a certificate that the member removed', async () => {
-    const holder = await createHolder();
-    await registerCertificate(holder);
-    const { body: methods } = await holder.get('/auth-methods');
-    await holder.delete(`/certificates/${methods.items.find(({ kind }) => kind === 'joint_cert').id}`).expect(204);
+    const holder = await createRegisteredHolder();
+    await holder.delete(`/certificates/${await getCertificateId(holder)}`).expect(204);
 
     const { body } = await signIn(holder);
 
     expect(body.code).toBe('CERTIFICATE_NOT_REGISTERED');
+  });
+});
+
+describe('removal', () => {
+  it('notifies the member once for a repeated request', async () => {
+    const holder = await createRegisteredHolder();
+    const path = `/certificates/${await getCertificateId(holder)}`;
+    await holder.delete(path).expect(204);
+
+    await holder.delete(path).expect(204);
+
+    expect((await listNotificationKinds(holder)).toSorted()).toEqual(['certificate_registered', 'certificate_removed']);
+  });
+
+  it("is 404 for another member's certificate", async () => {
+    const id = await getCertificateId(await createRegisteredHolder());
+    const otherMember = await createMember();
+
+    const { status } = await otherMember.delete(`/certificates/${id}`);
+
+    expect(status).toBe(404);
   });
 });
 
@@ -107,15 +144,13 @@ describe('consenting to MyData', () => {
   }
 
   it("accepts the member's registered certificate", async () => {
-    const holder = await createHolder();
-    await registerCertificate(holder);
+    const holder = await createRegisteredHolder();
 
     expect((await postSignedConsent(holder, holder)).status).toBe(201);
   });
 
   it("refuses another member's certificate", async () => {
-    const holder = await createHolder();
-    await registerCertificate(holder);
+    const holder = await createRegisteredHolder();
 
     expect((await postSignedConsent(await createMember(), holder)).body.code).toBe('CERTIFICATE_NOT_REGISTERED');
   });

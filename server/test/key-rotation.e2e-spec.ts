@@ -57,7 +57,7 @@ it('keeps a member signed in under a new JWT_SECRET', async () => {
 describe('re-encryption under a new key', () => {
   const newKey = { id: 'new', key: Buffer.alloc(32, 1) };
 
-  function reencrypt() {
+  function reencryptValues() {
     const config = app.get(CONFIG);
     const cryptoService = new CryptoService({ ...config, ENCRYPTION_KEYS: [newKey, ...config.ENCRYPTION_KEYS] });
     return reencryptDatabase(database.dataSource, cryptoService);
@@ -66,7 +66,7 @@ describe('re-encryption under a new key', () => {
   it('makes a column readable without the old key', async () => {
     const { userId, ci } = await createMember();
 
-    await reencrypt();
+    await reencryptValues();
 
     const instance = await startInstance({ ENCRYPTION_KEYS: [newKey] });
     expect(await instance.app.get(UsersService).getCi(userId)).toBe(ci);
@@ -76,7 +76,7 @@ describe('re-encryption under a new key', () => {
     const file = { mime: 'image/png', content: Buffer.from('content'), thumbnail: Buffer.from('thumbnail') };
     const { id } = await app.get(FilesService).saveFile(database, file);
 
-    await reencrypt();
+    await reencryptValues();
 
     const instance = await startInstance({ ENCRYPTION_KEYS: [newKey] });
     expect((await instance.app.get(FilesService).readFile(id, variant)).content.toString()).toBe(variant);
@@ -84,8 +84,8 @@ describe('re-encryption under a new key', () => {
 
   it('finds nothing in a second run', async () => {
     await createMember();
-    await reencrypt();
+    await reencryptValues();
 
-    expect(await reencrypt()).toBe(0);
+    expect(await reencryptValues()).toBe(0);
   });
 });

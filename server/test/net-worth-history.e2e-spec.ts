@@ -7,8 +7,9 @@ import { NetWorthService } from '../src/net-worth/net-worth.service.js';
 import { RECORD_SNAPSHOTS_JOB, SNAPSHOT_BATCH_SIZE } from '../src/net-worth/snapshot-recorder.service.js';
 import { User } from '../src/users/user.entity.js';
 import { getOverview, postAsset } from './support/assets.js';
-import { createMember, PIN } from './support/members.js';
-import { app, database, runDueJobs, runJob, sendInParallel } from './support/stack.js';
+import { deleteData } from './support/deletion-requests.js';
+import { createMember } from './support/members.js';
+import { app, database, runJob, sendInParallel } from './support/stack.js';
 
 async function createMemberWorth(amount: string) {
   const member = await createMember();
@@ -22,11 +23,6 @@ function insertSnapshot({ userId }, date: string, netWorthKrw: string) {
 
 function listSnapshots({ userId }) {
   return database.findBy(NetWorthSnapshot, { userId });
-}
-
-async function deleteData(member, overrides = {}) {
-  await member.post('/deletion-requests', { pin: PIN, ...overrides }).expect(201);
-  await runDueJobs();
 }
 
 async function countLockWaits() {

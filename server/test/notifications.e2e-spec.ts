@@ -1,24 +1,21 @@
 import { describe, expect, it } from 'vitest';
-import { createApproval, createPolicyholder, postDecision, submitClaim } from './support/claims.js';
+import {
+  createApproval,
+  createApprovedClaim,
+  createPolicyholder,
+  createReviewCase,
+  postDecision,
+} from './support/claims.js';
 import { postIrpDecision, submitIrpApplication } from './support/irp.js';
 import { addDevice, createMember, resetPin } from './support/members.js';
+import { deliverLatestSms, listNotificationKinds, listNotifications } from './support/notifications.js';
 import { createBorrower, postPayment } from './support/payments.js';
-import { advanceClock, fakeState, injectFault, runDueJobs } from './support/stack.js';
+import { advanceClock, injectFault, runDueJobs } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
-
-async function listNotifications(member) {
-  const { body } = await member.get('/notifications').expect(200);
-  return body.items;
-}
 
 async function getUnreadCount(member) {
   const { body } = await member.get('/notifications/unread-count').expect(200);
   return body.unreadCount;
-}
-
-async function deliverLatestSms({ person }) {
-  await runDueJobs();
-  return fakeState.messages.find(({ phone }) => phone === person.phone)?.text;
 }
 
 describe('notifications', () => {
@@ -26,18 +23,19 @@ describe('notifications', () => {
     expect(await listNotifications(await createMember())).toEqual([]);
   });
 
-  it('reports a claim decision, with an SMS that has no detail or amount', async () => {
-    const member = await createPolicyholder();
-    const claimId = await submitClaim(member);
-
-    await postDecision(await createSignedInStaff(), claimId, {
-      ...createApproval(),
-      message: '골절 진단을 확인했어요.',
-    });
+  it('reports a claim decision', async () => {
+    const { member, claimId } = await createApprovedClaim();
 
     expect(await listNotifications(member)).toMatchObject([
       { kind: 'claim_approved', targetId: claimId, isRead: false },
     ]);
+  });
+
+  it('has no detail or amount in the SMS of a claim decision', async () => {
+    const { member, claimId, reviewer } = await createReviewCase();
+
+    await postDecision(reviewer, claimId, { ...createApproval(), message: '골절 진단을 확인했어요.' });
+
     expect(await deliverLatestSms(member)).toBe('[온담] 청구하신 건의 심사 결과가 나왔어요. 앱에서 확인해 주세요.');
   });
 
@@ -71,10 +69,15 @@ describe('notifications', () => {
     expect(await listNotifications(member)).toEqual([]);
   });
 
-  it('reports a new device, also by SMS', async () => {
+  it('reports a new device', async () => {
     const member = await addDevice(await createMember());
 
-    expect(await listNotifications(member)).toMatchObject([{ kind: 'device_added' }]);
+    expect(await listNotificationKinds(member)).toEqual(['device_added']);
+  });
+
+  it('sends an SMS about a new device', async () => {
+    const member = await addDevice(await createMember());
+
     expect(await deliverLatestSms(member)).toContain('새 기기에서 로그인했어요.');
   });
 

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { RECONCILE_DELETIONS_JOB } from '../src/deletion-requests/deletion-requests.service.js';
 import { MetricsService } from '../src/metrics/metrics.service.js';
-import { createApproval, createPolicyholder, getClaim, postDecision, submitClaim } from './support/claims.js';
-import { addDevice, createMember, PIN } from './support/members.js';
+import { createApprovedClaim, createPolicyholder, submitClaim } from './support/claims.js';
+import { deleteData, postDeletion } from './support/deletion-requests.js';
+import { addDevice, createMember } from './support/members.js';
+import { listSmsTexts } from './support/notifications.js';
 import { createBorrower, getTransaction, postPayment } from './support/payments.js';
-import { advanceClock, app, database, fakeState, injectFault, runDueJobs, runJob } from './support/stack.js';
+import { advanceClock, app, database, discardJobs, injectFault, runDueJobs, runJob } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 const STUCK_AGE_SECONDS = 301;
@@ -16,10 +18,6 @@ beforeEach(async () => {
   admin = await createSignedInStaff(['admin']);
 });
 
-function discardJobs() {
-  return database.query('SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs');
-}
-
 async function listItems(kind: string) {
   const { body } = await admin.get('/staff/operations').expect(200);
   return body.groups.find((group) => group.kind === kind).items;
@@ -27,17 +25,6 @@ async function listItems(kind: string) {
 
 function postRetry(kind: string, id: string) {
   return admin.post(`/staff/operations/${kind}/${id}/retry`);
-}
-
-function countMessages({ person }) {
-  return fakeState.messages.filter(({ phone }) => phone === person.phone).length;
-}
-
-async function createApprovedClaim() {
-  const member = await createPolicyholder();
-  const claimId = await submitClaim(member);
-  await postDecision(await createSignedInStaff(), claimId, createApproval());
-  return { member, claimId, claimNo: (await getClaim(member, claimId)).claimNo };
 }
 
 describe('a pending transaction', () => {
@@ -123,13 +110,13 @@ describe('a refused payout', () => {
 
   it('reminds the member once for two retries in a day', async () => {
     const { member, claimId } = await createRefusedPayout();
-    const previousCount = countMessages(member);
+    const previousCount = listSmsTexts(member).length;
 
     await postRetry('refused_payout', claimId).expect(204);
     await postRetry('refused_payout', claimId).expect(429);
     await runDueJobs();
 
-    expect(countMessages(member)).toBe(previousCount + 1);
+    expect(listSmsTexts(member).length).toBe(previousCount + 1);
   });
 });
 
@@ -140,19 +127,19 @@ it('sends a message again whose attempts are used up', async () => {
   await database.query(
     "SELECT graphile_worker.permanently_fail_jobs(array_agg(id), 'failed') FROM graphile_worker.jobs",
   );
-  const previousCount = countMessages(member);
+  const previousCount = listSmsTexts(member).length;
   const [{ id }] = await listItems('message');
 
   await postRetry('message', id).expect(204);
   await runDueJobs();
 
-  expect(countMessages(member)).toBe(previousCount + 1);
+  expect(listSmsTexts(member).length).toBe(previousCount + 1);
 });
 
 describe('a deletion request', () => {
   it('completes on a retry when it is overdue', async () => {
     const member = await createMember();
-    const { body: request } = await member.post('/deletion-requests', { pin: PIN });
+    const { body: request } = await postDeletion(member);
     await discardJobs();
     advanceClock(STUCK_AGE_SECONDS);
 
@@ -165,10 +152,9 @@ describe('a deletion request', () => {
   async function createWaitingClosure() {
     const member = await createPolicyholder();
     await submitClaim(member);
-    const { body } = await member.post('/deletion-requests', { pin: PIN, closesAccount: true }).expect(201);
-    await runDueJobs();
+    const id = await deleteData(member, { closesAccount: true });
     advanceClock(STUCK_AGE_SECONDS);
-    return body.id;
+    return id;
   }
 
   it('is not overdue while its closure waits for a claim', async () => {

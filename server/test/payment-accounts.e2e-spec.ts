@@ -82,6 +82,15 @@ describe('adding an account', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 201, 201, 201, 201, 429, 429]);
   });
 
+  it('makes at most 20 holder checks a day', async () => {
+    const member = await createMember();
+    await sendInParallel(20, () => postVerification(member, '110234569999').expect(422));
+
+    const { body } = await postVerification(member);
+
+    expect(body.code).toBe('ACCOUNT_VERIFICATION_LIMIT_REACHED');
+  });
+
   it("is 404 with another member's verification", async () => {
     const depositCode = await requestDepositCode(await createMember());
     const otherMember = await createMember();

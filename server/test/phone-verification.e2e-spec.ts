@@ -19,13 +19,13 @@ describe('POST /join/sms', () => {
     expect(fakeState.messages[0]).toMatchObject({ phone: person.phone, text: expect.stringMatching(/\[\d{6}\]/) });
   });
 
-  it('answers a member and a stranger alike', async () => {
+  it('gives a non-member the same response as a member', async () => {
     const member = await createMember();
 
     const memberResponse = await api.post('/join/sms').send(member.person);
-    const strangerResponse = await api.post('/join/sms').send(createPerson());
+    const nonMemberResponse = await api.post('/join/sms').send(createPerson());
 
-    expect(memberResponse.body).toEqual({ ...strangerResponse.body, verificationId: expect.any(String) });
+    expect(memberResponse.body).toEqual({ ...nonMemberResponse.body, verificationId: expect.any(String) });
   });
 
   it('refuses a person who turns 14 tomorrow', async () => {

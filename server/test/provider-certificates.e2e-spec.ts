@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createClient, createDevice, createMember, createPerson, listFailedSignInMethods } from './support/members.js';
-import { advanceClock, api, fakeState } from './support/stack.js';
+import { advanceClock, api, fakeState, sendInParallel } from './support/stack.js';
 
 const device = createDevice();
 
@@ -124,5 +124,14 @@ describe('a request without approval', () => {
     const { body } = await api.post('/auth/cert/requests').send({ providerCode: 'daon', person: createPerson() });
 
     expect(body).toMatchObject({ status: 503, code: 'CERTIFICATE_PROVIDER_UNAVAILABLE' });
+  });
+
+  it('is sent to one number at most 20 times a day', async () => {
+    const person = createPerson();
+    await sendInParallel(20, () => requestApproval({ person }));
+
+    const { body } = await api.post('/auth/cert/requests').send({ providerCode: 'moa', person });
+
+    expect(body.code).toBe('CERTIFICATE_REQUEST_LIMIT_REACHED');
   });
 });

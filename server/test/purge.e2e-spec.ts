@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { SECONDS_PER_DAY } from '../src/common/dates.js';
 import { PURGE_JOB } from '../src/purge/purge.service.js';
-import { createMember, createPerson, PIN, requestSignInChallenge, requestSmsCode } from './support/members.js';
+import { deleteData } from './support/deletion-requests.js';
+import { createMember, createPerson, postRefresh, requestSignInChallenge, requestSmsCode } from './support/members.js';
 import { createBorrower } from './support/payments.js';
 import { authorizeRegistration, startRegistration } from './support/security-devices.js';
-import { advanceClock, api, database, runDueJobs, runJob } from './support/stack.js';
+import { advanceClock, api, database, runJob } from './support/stack.js';
 import { createSignedInStaff } from './support/staff.js';
 
 const HOUR_SECONDS = 3600;
@@ -16,8 +17,7 @@ async function countRows(table: string) {
 }
 
 async function closeAccount() {
-  await (await createMember()).post('/deletion-requests', { pin: PIN, closesAccount: true });
-  await runDueJobs();
+  await deleteData(await createMember(), { closesAccount: true });
 }
 
 describe.each([
@@ -56,7 +56,7 @@ describe.each([
     expect(await countRows(table)).toBeGreaterThan(0);
   });
 
-  it('loses an expired row', async () => {
+  it('has an expired row deleted', async () => {
     await createRow();
     advanceClock(expiredAgeSeconds);
 
@@ -77,7 +77,6 @@ it('purges more rows than one batch holds', async () => {
 });
 
 it('still detects the reuse of an old refresh token', async () => {
-  const postRefresh = ({ refreshToken }) => api.post('/auth/refresh').send({ refreshToken });
   const firstTokens = await createMember();
   const { body: secondTokens } = await postRefresh(firstTokens);
   advanceClock(20 * SECONDS_PER_DAY);

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { createWholeLifePolicy } from '../dev/fixtures/insurance-contracts.js';
+import { ScheduleItem } from '../src/schedule/schedule-item.entity.js';
 import { createMember } from './support/members.js';
 import { createBorrower, createPayer, overrideContract, postPayment } from './support/payments.js';
-import { injectFault, sendInParallel } from './support/stack.js';
+import { database, injectFault, sendInParallel } from './support/stack.js';
 
 const RENT = { title: '월세', date: '2027-01-31', repeat: 'monthly', amountKrw: '650000' };
 
@@ -67,6 +68,19 @@ describe("the member's items", () => {
     await sendInParallel(3, () => member.post('/schedule', { ...RENT, id }).expect(201));
 
     expect(await listDates(member, ['2027-01'])).toEqual(['2027-01-31']);
+  });
+
+  it('refuses an item beyond 1,000', async () => {
+    const member = await createMember();
+    await database.insert(
+      ScheduleItem,
+      Array.from({ length: 999 }, () => ({ ...RENT, userId: member.userId })),
+    );
+    await member.post('/schedule', RENT).expect(201);
+
+    const { body } = await member.post('/schedule', RENT);
+
+    expect(body.code).toBe('ITEM_LIMIT_REACHED');
   });
 
   it.each([{ date: '2027-02-30' }, { date: '0000-01-01' }, { title: '' }, { amountKrw: '1.5' }])(

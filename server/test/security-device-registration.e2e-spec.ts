@@ -35,7 +35,7 @@ describe('registering a security device', () => {
     expect(body.code).toBe('REGISTRATION_EXPIRED');
   });
 
-  it('is authorized for one device only', async () => {
+  it('is authorized for one security device only', async () => {
     const borrower = await createBorrower();
     await registerOtp(borrower);
 
@@ -44,7 +44,7 @@ describe('registering a security device', () => {
     expect(body.code).toBe('REGISTRATION_EXPIRED');
   });
 
-  it('has no effect until a code is confirmed', async () => {
+  it('has no effect until it is completed', async () => {
     const borrower = await createBorrower();
     await authorizeRegistration(borrower);
 

@@ -1,10 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createClient, createMember, createPerson, PIN, postVerified } from './support/members.js';
+import { createClient, createMember, createPerson, PIN, postRefresh, postVerified } from './support/members.js';
 import { advanceClock, api } from './support/stack.js';
-
-function postRefresh({ refreshToken }) {
-  return api.post('/auth/refresh').send({ refreshToken });
-}
 
 describe('an access token', () => {
   it('expires after 10 minutes', async () => {

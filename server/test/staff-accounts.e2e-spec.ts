@@ -2,7 +2,7 @@ import { URI } from 'otpauth';
 import { describe, expect, it } from 'vitest';
 import { StaffAccount } from '../src/staff/staff-account.entity.js';
 import { advanceClock, api, database } from './support/stack.js';
-import { createEmail, createSignedInStaff, postStaffSignIn } from './support/staff.js';
+import { createEmail, createSignedInStaff, createStaffAccount, postStaffSignIn } from './support/staff.js';
 
 const NEW_PASSWORD = 'a long new password';
 
@@ -81,15 +81,22 @@ describe('staff administration', () => {
     expect((await reviewer.get('/staff/session')).status).toBe(401);
   });
 
-  it('invalidates the session and the password at a reset', async () => {
+  it('ends the session at a reset', async () => {
     const admin = await createSignedInStaff(['admin']);
     const reviewer = await createSignedInStaff();
 
-    await admin.post(`/staff/accounts/${reviewer.id}/reset`);
-    advanceClock(60);
+    await admin.post(`/staff/accounts/${reviewer.id}/reset`).expect(200);
 
     expect((await reviewer.get('/staff/session')).status).toBe(401);
-    expect((await postStaffSignIn(reviewer.email)).body.code).toBe('STAFF_CREDENTIALS_INCORRECT');
+  });
+
+  it('invalidates the credentials at a reset', async () => {
+    const admin = await createSignedInStaff(['admin']);
+    const { id, email } = await createStaffAccount();
+
+    await admin.post(`/staff/accounts/${id}/reset`).expect(200);
+
+    expect((await postStaffSignIn(email)).body.code).toBe('STAFF_CREDENTIALS_INCORRECT');
   });
 
   it('keeps the last admin', async () => {

@@ -1,8 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { createPension } from '../dev/fixtures/savings-contracts.js';
 import { ContractSyncState } from '../src/contracts/contract-sync-state.entity.js';
-import { createMember, PIN } from './support/members.js';
-import { database, runDueJobs } from './support/stack.js';
+import { deleteData } from './support/deletion-requests.js';
+import { createMember } from './support/members.js';
+import { database } from './support/stack.js';
 
 function createContributedPension(amountKrw: string, { year = 2027, ...overrides } = {}) {
   const { contract } = createPension();
@@ -73,11 +74,10 @@ describe('the tax credit', () => {
     expect((await member.get('/tax-credit')).body.code).toBe('CONTRACTS_NOT_SYNCED');
   });
 
-  it('forgets the band in a data deletion', async () => {
+  it('has no salary band after a data deletion', async () => {
     const member = await createSaver('lower');
 
-    await member.post('/deletion-requests', { pin: PIN }).expect(201);
-    await runDueJobs();
+    await deleteData(member);
 
     expect((await getEstimate(member)).salaryBand).toBeNull();
   });
@@ -102,7 +102,7 @@ describe('the preview of a monthly contribution', () => {
     expect(body).toEqual({ additionalCreditKrw: '0', isLimitReached });
   });
 
-  it('leaves room for the installments of other pensions', async () => {
+  it('counts the installments of other pensions first', async () => {
     const pension = createContributedPension('500000', { nextDueDate: '2027-02-05', nextDueAmount: '500000' });
 
     expect(await previewCreditKrw(await createSaver('lower', pension), '300000')).toBe('495000');

@@ -9,18 +9,19 @@ import { enqueueJob } from '../../src/jobs/enqueue-job.js';
 import { BANK, getOverview, postConsent } from '../support/assets.js';
 import { addCertificate, registerCertificate } from '../support/certificates.js';
 import { createApproval, getClaim, postDecision, submitClaim } from '../support/claims.js';
+import { postDeletion } from '../support/deletion-requests.js';
 import { createPerson, PIN, postPin, requestSmsCode } from '../support/members.js';
+import { listSmsTexts } from '../support/notifications.js';
 import { createPayer, postPayment, postQuote } from '../support/payments.js';
-import { api, app, database, fakeState, setServerUrl } from '../support/stack.js';
+import { api, app, database, setServerUrl } from '../support/stack.js';
 import { createSignedInStaff } from '../support/staff.js';
 import { type Cluster, startCluster } from './support/cluster.js';
+import { MAX_FAULT_COUNT } from './support/fault-injection.js';
 
 const GATEWAY_TIMEOUT_MS = 3000;
 const JOB_TIMEOUT_MS = 10_000;
 /** Enough stalled jobs to occupy every worker of both processes for longer than JOB_TIMEOUT_MS. */
 const BACKLOG_JOB_COUNT = 400;
-const MAX_FAULT_COUNT = 1_000_000;
-
 const ROUTES_BY_GATEWAY = {
   sms: ['POST /sms'],
   identity: ['POST /identity'],
@@ -81,8 +82,8 @@ const FEATURES = {
   readAssets: ({ member }) => getResult(member.get('/assets')),
   readRates: ({ member }) => getResult(member.get('/exchange-rates')),
   readCulture: () => getResult(api.get('/culture?language=ko')),
-  quote: ({ requester }) => getResult(postQuote(requester, { contractId: requester.contractIds[1] })),
-  async pay({ member }) {
+  requestQuote: ({ requester }) => getResult(postQuote(requester, { contractId: requester.contractIds[1] })),
+  async sendPayment({ member }) {
     const { body } = await postPayment(member, { contractId: member.contractIds[1] });
     return body.state === 'done' ? 'ok' : (body.code ?? body.state);
   },
@@ -99,14 +100,13 @@ const FEATURES = {
     return waitForResult(async () => (await getClaim(member, claimId)).state === 'paid');
   },
   async deleteData({ requester }) {
-    await requester.post('/deletion-requests', { pin: PIN });
+    await postDeletion(requester);
     return waitForResult(async () => (await requester.get('/deletion-requests')).body.items[0].state === 'done');
   },
   async sendNotice({ recipient }) {
-    const countMessages = () => fakeState.messages.filter(({ phone }) => phone === recipient.person.phone).length;
-    const previousCount = countMessages();
+    const previousCount = listSmsTexts(recipient).length;
     await recipient.post('/account-freeze');
-    return waitForResult(() => countMessages() > previousCount);
+    return waitForResult(() => listSmsTexts(recipient).length > previousCount);
   },
 };
 
@@ -139,7 +139,7 @@ async function listDegradedFeatures(context) {
 describe.each([
   ['sms', { sendCode: 'SMS_UNAVAILABLE', sendNotice: 'delayed' }],
   ['identity', { verifyIdentity: 'IDENTITY_SERVICE_UNAVAILABLE' }],
-  ['core', { quote: 'CORE_SYSTEM_UNAVAILABLE', pay: 'pending', payClaim: 'delayed' }],
+  ['core', { requestQuote: 'CORE_SYSTEM_UNAVAILABLE', sendPayment: 'pending', payClaim: 'delayed' }],
   ['certificateProvider', { requestApproval: 'CERTIFICATE_PROVIDER_UNAVAILABLE' }],
   ['revocationList', { registerCertificate: 'REVOCATION_LIST_UNAVAILABLE' }],
   ['myData', { linkInstitution: 'MYDATA_UNAVAILABLE' }],

@@ -1,9 +1,9 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import memberApi from '../../openapi.json' with { type: 'json' };
 import staffApi from '../../staff-openapi.json' with { type: 'json' };
-import { createSampleDocument } from '../../dev/fixtures/sample-documents.js';
 import { PHOTO } from '../support/claims.js';
 import { POEM } from '../support/culture.js';
+import { PDF } from '../support/pdf-files.js';
 import { api, setServerUrl } from '../support/stack.js';
 import { createSignedInStaff } from '../support/staff.js';
 import { type Cluster, startCluster } from './support/cluster.js';
@@ -19,7 +19,6 @@ import { arrangeOperation, createValidValue } from './support/valid-requests.js'
 
 const JSON_TYPE = 'application/json';
 const UPLOAD_TYPE = 'application/octet-stream';
-const PDF = await createSampleDocument('bill.pdf');
 /** The codes of a request that ended at validation, authentication or the lookup of an id. */
 const GUARD_CODES = ['INVALID_REQUEST', 'PAYLOAD_TOO_LARGE', 'NOT_FOUND', 'TOKEN_INVALID', 'STAFF_ROLE_REQUIRED'];
 

@@ -1,4 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { getRelativeDate } from '../../dev/fixtures/history.js';
 import { createDraft, createPolicyholder, postDocument } from '../support/claims.js';
@@ -13,12 +12,14 @@ import {
   createLargePng,
 } from './support/large-files.js';
 import { measurePeakMemory } from './support/memory.js';
+import { sampleUntilSettled } from './support/sampling.js';
 
 const MAX_SERVER_RSS_MB = 600;
 /** The watchdog's limit, and what a task allocates between two of its checks. */
 const MAX_PDF_PROCESS_RSS_MB = 500;
 const MAX_REFUSAL_MS = 10_000;
 const MAX_READ_MS = 2000;
+const READ_INTERVAL_MS = 50;
 const PARALLEL_UPLOAD_COUNT = 20;
 
 let cluster: Cluster;
@@ -39,18 +40,14 @@ async function createUploader() {
   return { member, claimId: await createDraft(member, { accidentDate: getRelativeDate({ days: -3 }) }) };
 }
 
-/** Reads the member's contracts again and again until `work` settles. */
+/** Reads the member's contracts repeatedly until `work` settles. */
 async function measureSlowestRead(member, work: Promise<unknown>) {
-  let slowestReadMs = 0;
-  let isSettled = false;
-  void Promise.allSettled([work]).then(() => (isSettled = true));
-  while (!isSettled) {
+  const durationsMs = await sampleUntilSettled(work, READ_INTERVAL_MS, async () => {
     const startedAt = Date.now();
     await member.get('/contracts').expect(200);
-    slowestReadMs = Math.max(slowestReadMs, Date.now() - startedAt);
-    await setTimeout(50);
-  }
-  return slowestReadMs;
+    return Date.now() - startedAt;
+  });
+  return Math.max(...durationsMs);
 }
 
 async function measureUploads(content: Buffer, uploadCount: number) {

@@ -22,3 +22,8 @@ export async function registerCertificate(holder, pin = PIN) {
   const { body } = await holder.post('/certificates/challenges');
   return holder.post('/certificates', { ...createProof(holder, body.challenge), pin });
 }
+
+export async function getCertificateId(member) {
+  const { body } = await member.get('/auth-methods').expect(200);
+  return body.items.find(({ kind }) => kind === 'joint_cert').id;
+}

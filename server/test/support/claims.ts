@@ -2,8 +2,12 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { createMedicalPolicy } from '../../dev/fixtures/insurance-contracts.js';
 import { createPayer } from './payments.js';
+import { createSignedInStaff } from './staff.js';
 
 const FRACTURE_BENEFIT = '골절 진단비';
+
+export const MORE_INFO_DECISION = { type: 'more_info', message: '진료비 세부내역서를 보내 주세요.' };
+export const REJECTION_DECISION = { type: 'rejected', message: '보장하지 않는 치료예요.' };
 
 export function createImage(width = 60, height = 40, background = 'white') {
   return sharp({ create: { width, height, channels: 3, background } });
@@ -72,4 +76,21 @@ export async function startReview(reviewer, claimId: string) {
 export async function postDecision(reviewer, claimId: string, decision) {
   const version = await startReview(reviewer, claimId);
   return reviewer.post(`/staff/claims/${claimId}/decision`, { version, decision });
+}
+
+export async function createClaimant() {
+  const member = await createPolicyholder();
+  return { member, claimId: await createDraft(member) };
+}
+
+export async function createReviewCase() {
+  const member = await createPolicyholder();
+  return { member, claimId: await submitClaim(member), reviewer: await createSignedInStaff() };
+}
+
+/** The claim is approved for 148,500 won, and its payout job has not run. */
+export async function createApprovedClaim() {
+  const { member, claimId, reviewer } = await createReviewCase();
+  const { body } = await postDecision(reviewer, claimId, createApproval('148500'));
+  return { member, claimId, claimNo: body.claimNo };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addCustomer, deriveCi, type Portfolio } from '../../dev/fake-server/state.js';
 import { createAccount } from '../../dev/fixtures/banks.js';
+import { createHttpClient } from './http-client.js';
 import { api, fakeState } from './stack.js';
 
 export const PIN = '135790';
@@ -51,15 +52,7 @@ export async function postVerified(path: string, person, overrides = {}) {
 }
 
 export function createClient(accessToken: string) {
-  return {
-    get: (path: string) => api.get(path).auth(accessToken, { type: 'bearer' }),
-    delete: (path: string) => api.delete(path).auth(accessToken, { type: 'bearer' }),
-    post: (path: string, body = {}) => api.post(path).auth(accessToken, { type: 'bearer' }).send(body),
-    put: (path: string, body = {}) => api.put(path).auth(accessToken, { type: 'bearer' }).send(body),
-    patch: (path: string, body = {}) => api.patch(path).auth(accessToken, { type: 'bearer' }).send(body),
-    upload: (path: string, content: Buffer) =>
-      api.post(path).auth(accessToken, { type: 'bearer' }).type('application/octet-stream').send(content),
-  };
+  return createHttpClient({ Authorization: `Bearer ${accessToken}` });
 }
 
 export async function createMember({ contracts = [], accounts = [createAccount()] }: Partial<Portfolio> = {}) {
@@ -71,6 +64,10 @@ export async function createMember({ contracts = [], accounts = [createAccount()
 
 export function postPin(member, pin: string) {
   return api.post('/auth/pin').send({ deviceToken: member.deviceToken, pin });
+}
+
+export function postRefresh({ refreshToken }) {
+  return api.post('/auth/refresh').send({ refreshToken });
 }
 
 /** Signs the member in on a further registered device. */

@@ -23,7 +23,7 @@ export function createBorrower(overrides = {}) {
   return createPayer(overrideContract(createPolicyLoan(), { balanceKrw: '5000000', ...overrides }));
 }
 
-function createPaymentBody({ contractId, paymentAccountId }, overrides) {
+export function createPaymentBody({ contractId, paymentAccountId }, overrides = {}) {
   return { contractId, paymentAccountId, kind: 'repayment', amountKrw: '200000', feeKrw: '0', pin: PIN, ...overrides };
 }
 

@@ -67,6 +67,10 @@ export async function retryFailedJobs() {
   await runDueJobs();
 }
 
+export function discardJobs() {
+  return database.query('SELECT graphile_worker.complete_jobs(array_agg(id)) FROM graphile_worker.jobs');
+}
+
 /** Marks every job as running in another process. */
 export function lockJobs() {
   return database.query('UPDATE graphile_worker._private_jobs SET locked_at = $1, locked_by = $2', [

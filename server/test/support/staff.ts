@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TOTP } from 'otpauth';
 import { STAFF_PASSWORD, STAFF_TOTP_SECRET } from '../../dev/fixtures/staff-logins.js';
 import { createTestStaff } from '../../dev/fixtures/test-accounts.js';
+import { createHttpClient } from './http-client.js';
 import { api, app } from './stack.js';
 
 export function createEmail() {
@@ -21,16 +22,5 @@ export async function createSignedInStaff(roles = ['reviewer']) {
   const { id, email } = await createStaffAccount(roles);
   const { headers } = await postStaffSignIn(email).expect(201);
   const [cookie] = headers['set-cookie'][0].split(';');
-  return {
-    id,
-    email,
-    cookie,
-    get: (path: string) => api.get(path).set('Cookie', cookie),
-    delete: (path: string) => api.delete(path).set('Cookie', cookie),
-    post: (path: string, body = {}) => api.post(path).set('Cookie', cookie).send(body),
-    put: (path: string, body = {}) => api.put(path).set('Cookie', cookie).send(body),
-    upload: (path: string, content: Buffer) =>
-      api.post(path).set('Cookie', cookie).type('application/octet-stream').send(content),
-    patch: (path: string, body = {}) => api.patch(path).set('Cookie', cookie).send(body),
-  };
+  return { id, email, cookie, ...createHttpClient({ Cookie: cookie }) };
 }

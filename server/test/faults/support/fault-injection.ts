@@ -5,7 +5,7 @@ import type { Cluster } from './cluster.js';
 import { createRandom } from './random.js';
 
 const FAULT_MODES: Fault['mode'][] = ['error', 'delay', 'lost_response'];
-const MAX_FAULT_COUNT = 1_000_000;
+export const MAX_FAULT_COUNT = 1_000_000;
 const MAX_KILL_COUNT = 200;
 const KILL_DELAY_MS = 2000;
 

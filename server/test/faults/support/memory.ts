@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
-import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { sampleUntilSettled } from './sampling.js';
 
 const SAMPLE_INTERVAL_MS = 20;
 
@@ -16,15 +16,10 @@ async function readRssMb(processId: number) {
 
 /** Samples the resident memory of a server and its PDF process until `work` settles. */
 export async function measurePeakMemory(processId: number, work: Promise<unknown>) {
-  const peak = { serverMb: 0, pdfProcessMb: 0, totalMb: 0 };
-  let isSettled = false;
-  void Promise.allSettled([work]).then(() => (isSettled = true));
-  while (!isSettled) {
-    const { serverMb, pdfProcessMb } = await readRssMb(processId);
-    peak.serverMb = Math.max(peak.serverMb, serverMb);
-    peak.pdfProcessMb = Math.max(peak.pdfProcessMb, pdfProcessMb);
-    peak.totalMb = Math.max(peak.totalMb, serverMb + pdfProcessMb);
-    await setTimeout(SAMPLE_INTERVAL_MS);
-  }
-  return peak;
+  const samples = await sampleUntilSettled(work, SAMPLE_INTERVAL_MS, () => readRssMb(processId));
+  return {
+    serverMb: Math.max(...samples.map(({ serverMb }) => serverMb)),
+    pdfProcessMb: Math.max(...samples.map(({ pdfProcessMb }) => pdfProcessMb)),
+    totalMb: Math.max(...samples.map(({ serverMb, pdfProcessMb }) => serverMb + pdfProcessMb)),
+  };
 }

@@ -15,8 +15,12 @@ export function createRetryingClient({ servers }: Cluster) {
   const getRandom = createRandom('routing');
   const retryCountsByCause: Record<string, number> = {};
 
-  function sendAttempt(createRequest) {
+  /** Resolves to null without a response, which includes the time in which no process is running. */
+  async function sendAttempt(createRequest) {
     const runningServers = servers.filter((server) => server.isRunning());
+    if (runningServers.length === 0) {
+      return null;
+    }
     setServerUrl(runningServers[Math.floor(getRandom() * runningServers.length)].url);
     return createRequest()
       .timeout(REQUEST_TIMEOUT_MS)

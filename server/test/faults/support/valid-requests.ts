@@ -6,7 +6,7 @@ import { createPolicyLoan } from '../../../dev/fixtures/loan-contracts.js';
 import { Claim } from '../../../src/claims/claim.entity.js';
 import { getToday } from '../../../src/common/dates.js';
 import { BANK, postAsset, postConsent } from '../../support/assets.js';
-import { addCertificate, registerCertificate } from '../../support/certificates.js';
+import { addCertificate, getCertificateId, registerCertificate } from '../../support/certificates.js';
 import {
   createApproval,
   createDraft,
@@ -18,6 +18,7 @@ import {
   submitDocument,
 } from '../../support/claims.js';
 import { createItem } from '../../support/culture.js';
+import { postDeletion } from '../../support/deletion-requests.js';
 import { postIrpDraft, submitIrpApplication } from '../../support/irp.js';
 import { addDevice, PIN, requestSmsCode, verifyIdentity } from '../../support/members.js';
 import { requestDepositCode } from '../../support/payment-accounts.js';
@@ -67,13 +68,12 @@ async function createClaimDraft({ member }) {
 
 async function createCertificate({ member }) {
   await registerCertificate(await addCertificate(member));
-  const { body } = await member.get('/auth-methods');
-  return { id: body.items.find(({ kind }) => kind === 'joint_cert').id };
+  return { id: await getCertificateId(member) };
 }
 
 async function createWaitingClosure({ member }) {
   await submitClaim(member, { accidentDate: ACCIDENT_DATE });
-  return { id: await getId(member.post('/deletion-requests', { pin: PIN, closesAccount: true })) };
+  return { id: await getId(postDeletion(member, { closesAccount: true })) };
 }
 
 async function createRefusedPayout({ member, staff }) {

@@ -7,8 +7,9 @@ import { createPolicyLoan } from '../../../dev/fixtures/loan-contracts.js';
 import { Connection } from '../../../src/connections/connection.entity.js';
 import { postAsset, postConsent } from '../../support/assets.js';
 import { createApproval, startReview, submitClaim } from '../../support/claims.js';
+import { postDeletion } from '../../support/deletion-requests.js';
 import { postIrpDecision, submitIrpApplication } from '../../support/irp.js';
-import { createMember, PIN } from '../../support/members.js';
+import { createMember } from '../../support/members.js';
 import { createPayer, overrideContract, postPayment } from '../../support/payments.js';
 import { database } from '../../support/stack.js';
 import { createSignedInStaff } from '../../support/staff.js';
@@ -69,11 +70,7 @@ export async function runWorkload({ reviewer, payers, requesters }: Workload, se
       () => postIrpDecision(reviewer, payer.applicationId),
       () => postConsent(payer),
     ]),
-    ...requesters.map(
-      ({ post, closesAccount }) =>
-        () =>
-          post('/deletion-requests', { pin: PIN, closesAccount }),
-    ),
+    ...requesters.map((requester) => () => postDeletion(requester, { closesAccount: requester.closesAccount })),
   ];
 
   const tasks = [...loanTasks, ...otherRequests.map((createRequest) => () => sendRequest(createRequest))];
