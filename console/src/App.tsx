@@ -17,7 +17,7 @@ export function App(): ReactElement {
       <QueryClientProvider client={queryClient}>
         <MantineProvider theme={theme} cssVariablesResolver={resolveCssVariables} defaultColorScheme="auto">
           <link rel="icon" href={faviconUrl} />
-          <Notifications position="bottom-left" limit={2} containerWidth={380} />
+          <Notifications position="bottom-left" containerWidth={380} />
           <RouterProvider router={router} />
         </MantineProvider>
       </QueryClientProvider>

@@ -2,8 +2,12 @@ import { notifications } from '@mantine/notifications';
 import { IoAlertCircle, IoCheckmarkCircle } from 'react-icons/io5';
 import { getColor } from '../../theme/cssVariables';
 
+let successToastId = '';
+
+/** Replaces the previous success, so that a fast reviewer reads the latest decision and no failure waits in a queue. */
 export function showSuccess(message: string): void {
-  notifications.show({
+  notifications.hide(successToastId);
+  successToastId = notifications.show({
     message,
     role: 'status',
     color: 'transparent',
