@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { runJobs } from '../../dev/testing/backend';
 import { decideClaim } from '../../dev/testing/claims';
 import { enqueueClaim, resubmitClaim } from '../../dev/testing/staff';
+import { listAccessibilityViolations } from '../support/accessibility';
 import { test } from '../support/consoleTest';
 
 async function openClaimInReview(staff) {
@@ -170,6 +171,17 @@ test('keeps the typed amount after a network failure', async ({ page, staff }) =
   await expect(staff.getField('Amount to pay')).toHaveValue('148,500');
 });
 
+test('asks before closing the tab discards a typed message', async ({ page, staff }) => {
+  await openClaimInReview(staff);
+  await staff.pressButton('Reject');
+  await staff.getField('Reason for rejection').fill('The receipt is for another patient.');
+  const dialog = page.waitForEvent('dialog');
+
+  await page.close({ runBeforeUnload: true });
+
+  expect((await dialog).type()).toBe('beforeunload');
+});
+
 test('focuses a message that is opened again, so that typing runs no shortcut', async ({ staff }) => {
   await openClaimInReview(staff);
   await staff.pressButton('Ask for more');
@@ -219,5 +231,5 @@ test('has no accessibility violations on the review screen', async ({ staff }) =
   await openClaimInReview(staff);
   await expect(staff.getButton('Approve')).toBeEnabled();
 
-  expect(await staff.listAccessibilityViolations()).toEqual([]);
+  expect(await listAccessibilityViolations(staff.page)).toEqual([]);
 });

@@ -6,6 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { hasErrorCode } from '../lib/apiError';
+import { clearAllDecisionDrafts } from '../state/decisionDraftStore';
 import { useSessionStore } from '../state/sessionStore';
 import { apiClient, readData } from './apiClient';
 import type { Credentials, StaffAccount } from './types';
@@ -43,7 +44,10 @@ export function useSignIn(): UseMutationResult<StaffAccount, Error, Credentials>
 export function useSignOut(): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => readData(apiClient.DELETE('/staff/session')).catch(ignoreMissingSession),
-    // A page load erases every claim, document and draft from memory.
-    onSuccess: () => window.location.replace(import.meta.env.BASE_URL),
+    onSuccess() {
+      // An unsent message would make the browser ask before the page load, which erases every claim from memory.
+      clearAllDecisionDrafts();
+      window.location.replace(import.meta.env.BASE_URL);
+    },
   });
 }

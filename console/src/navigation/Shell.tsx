@@ -1,4 +1,5 @@
 import { Flex } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import type { ReactElement } from 'react';
 import { Outlet } from 'react-router';
 import { useSession } from '../api/session';
@@ -8,14 +9,22 @@ import { ErrorState } from '../components/shared/ErrorState';
 import { Spinner } from '../components/shared/Spinner';
 import { SignInPage } from '../pages/SignInPage';
 import { AccountContext } from '../state/AccountContext';
+import { hasUnsentMessage } from '../state/decisionDraftStore';
 import { useSessionStore } from '../state/sessionStore';
 import classes from './Shell.module.css';
 import { Sidebar } from './Sidebar';
+
+function confirmUnsentMessage(event: BeforeUnloadEvent): void {
+  if (hasUnsentMessage()) {
+    event.preventDefault();
+  }
+}
 
 /** Without a session it shows the sign-in page at the requested URL, which then opens. */
 export function Shell(): ReactElement {
   const { data: account, error, refetch } = useSession();
   const isExpired = useSessionStore((session) => session.isExpired);
+  useWindowEvent('beforeunload', confirmUnsentMessage);
 
   if (account === undefined) {
     return error ? (

@@ -29,3 +29,11 @@ export function useDecisionDraft(id: string): [DecisionDraft, (changes: Partial<
 export function clearDecisionDraft(id: string): void {
   useDraftStore.setState({ [id]: EMPTY_DRAFT });
 }
+
+export function clearAllDecisionDrafts(): void {
+  useDraftStore.setState({}, true);
+}
+
+export function hasUnsentMessage(): boolean {
+  return Object.values(useDraftStore.getState()).some(({ messages }) => Object.values(messages).some(Boolean));
+}
