@@ -9,6 +9,7 @@ const PREFETCH_ITEM_COUNT = 5;
 
 interface QueueNavigation {
   selectedId: string | undefined;
+  queueLocation: To;
   getItemLocation: (id: string) => To;
   /** Closes the current item when no other is available. */
   openNextAvailableItem: () => void;
@@ -22,6 +23,7 @@ export function useQueueNavigation(
   const navigate = useNavigate();
   const { search } = useLocation();
   const { id: selectedId } = useParams();
+  const queueLocation = { pathname: `/${queueName}`, search };
 
   function getItemLocation(id: string): To {
     return { pathname: `/${queueName}/${id}`, search };
@@ -46,11 +48,11 @@ export function useQueueNavigation(
     if (item) {
       openItem(item);
     } else {
-      void navigate({ pathname: `/${queueName}`, search });
+      void navigate(queueLocation);
     }
   }
 
   useShortcut('nextItem', () => moveSelection(1));
   useShortcut('previousItem', () => moveSelection(-1));
-  return { selectedId, getItemLocation, openNextAvailableItem };
+  return { selectedId, queueLocation, getItemLocation, openNextAvailableItem };
 }

@@ -23,7 +23,7 @@ export function AccountMenu(): ReactElement {
       <Menu.Target>
         <UnstyledButton className={classes.item} aria-label={t('settings.menu', { name })}>
           <IoPersonCircleOutline size={20} aria-hidden />
-          <span className={classes.label}>
+          <span className={`${classes.label} ${classes.accountName}`}>
             {name}
             <Text component="span" display="block" fz={12} fw={400} c="dimmed" truncate>
               {roles.map((role) => t(`accounts.roleNames.${role}`)).join(', ')}

@@ -11,3 +11,9 @@
   min-width: 0;
   overflow: auto;
 }
+
+@media (width < 48em) {
+  .shell {
+    flex-direction: column;
+  }
+}

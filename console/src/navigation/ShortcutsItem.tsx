@@ -14,7 +14,7 @@ export function ShortcutsItem(): ReactElement {
 
   return (
     <>
-      <UnstyledButton className={classes.item} onClick={() => setIsOpen(true)}>
+      <UnstyledButton className={`${classes.item} ${classes.shortcuts}`} onClick={() => setIsOpen(true)}>
         <IoKeypadOutline size={20} aria-hidden />
         <span className={classes.label}>{t('shortcuts.names.showHelp')}</span>
         <span className={classes.label}>

@@ -49,7 +49,7 @@
   white-space: nowrap;
 }
 
-@media (width < 1240px) {
+@media (48em <= width < 77.5em) {
   .sidebar {
     width: 69px;
   }
@@ -59,5 +59,39 @@
     position: absolute;
     width: 1px;
     clip-path: inset(50%);
+  }
+}
+
+@media (width < 48em) {
+  .sidebar {
+    flex-direction: row;
+    gap: 4px;
+    width: auto;
+    padding: 6px 8px 6px 0;
+    border-right: 0;
+    border-bottom: 1px solid var(--color-border);
+  }
+
+  .logo,
+  .shortcuts,
+  .accountName {
+    display: none;
+  }
+
+  .links {
+    display: flex;
+    padding-inline: 12px;
+    overflow-x: auto;
+    scroll-padding-inline: 12px;
+    mask-image: linear-gradient(to right, transparent, black 12px calc(100% - 12px), transparent);
+  }
+
+  .item {
+    flex: none;
+    gap: 8px;
+
+    &[aria-current='page'] {
+      scroll-initial-target: nearest;
+    }
   }
 }

@@ -1,15 +1,14 @@
-import { Button, SimpleGrid } from '@mantine/core';
+import { SimpleGrid } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoSearchOutline } from 'react-icons/io5';
 import { useAuditLog } from '../api/auditLog';
 import type { AuditEntry } from '../api/types';
 import { AuditTable } from '../components/audit-log/AuditTable';
-import { EmptyState } from '../components/shared/EmptyState';
 import { ErrorAlert } from '../components/shared/ErrorAlert';
 import { ErrorState } from '../components/shared/ErrorState';
 import { FilterSelect } from '../components/shared/FilterSelect';
 import { LoadMoreButton } from '../components/shared/LoadMoreButton';
+import { NoMatches } from '../components/shared/NoMatches';
 import { SearchField } from '../components/shared/SearchField';
 import { SkeletonList } from '../components/shared/SkeletonList';
 import { TablePage } from '../components/shared/TablePage';
@@ -51,13 +50,7 @@ export function AuditLogPage(): ReactElement {
       );
     }
     if (query.data.length === 0) {
-      return (
-        <EmptyState icon={IoSearchOutline} title={t('common.noMatches.title')} message={t('common.noMatches.message')}>
-          <Button variant="light" onClick={() => updateFilters({ search: null, action: null })}>
-            {t('common.clearFilters')}
-          </Button>
-        </EmptyState>
-      );
+      return <NoMatches onClearFilters={() => updateFilters({ search: null, action: null })} />;
     }
     return (
       <>
@@ -70,7 +63,7 @@ export function AuditLogPage(): ReactElement {
 
   return (
     <TablePage title={t('auditLog.title')} description={t('auditLog.description')}>
-      <SimpleGrid cols={2} spacing={8} maw={680}>
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing={8} maw={680}>
         <SearchField
           label={t('auditLog.search')}
           search={search}

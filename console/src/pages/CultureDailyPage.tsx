@@ -47,7 +47,7 @@ export function CultureDailyPage(): ReactElement {
 
   return (
     <>
-      <Group wrap="nowrap">
+      <Group>
         <SegmentedControl
           w={200}
           flex="none"
@@ -56,7 +56,7 @@ export function CultureDailyPage(): ReactElement {
           value={language}
           onChange={(value) => updateFilters({ language: value })}
         />
-        <Text size="sm" c="dimmed">
+        <Text size="sm" c="dimmed" flex="1 1 16rem">
           {t('culture.daily.description')}
         </Text>
       </Group>

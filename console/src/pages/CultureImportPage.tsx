@@ -34,7 +34,7 @@ export function CultureImportPage(): ReactElement {
 
   return (
     <>
-      <SimpleGrid cols={2} spacing="xl">
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="xl">
         <form noValidate onSubmit={form.onSubmit(submitFile)}>
           <Stack>
             <Text size="sm" c="dimmed">

@@ -1,7 +1,7 @@
 import { Button, SimpleGrid } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoBookOutline, IoSearchOutline } from 'react-icons/io5';
+import { IoBookOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { useCultureItems } from '../api/culture';
 import { ItemTable } from '../components/culture/ItemTable';
@@ -10,6 +10,7 @@ import { ErrorAlert } from '../components/shared/ErrorAlert';
 import { ErrorState } from '../components/shared/ErrorState';
 import { FilterSelect } from '../components/shared/FilterSelect';
 import { LoadMoreButton } from '../components/shared/LoadMoreButton';
+import { NoMatches } from '../components/shared/NoMatches';
 import { SearchField } from '../components/shared/SearchField';
 import { SkeletonList } from '../components/shared/SkeletonList';
 import { useUrlFilters } from '../hooks/useUrlFilters';
@@ -45,14 +46,7 @@ export function CultureListPage(): ReactElement {
     }
     if (Object.values(filters).some(Boolean)) {
       return (
-        <EmptyState icon={IoSearchOutline} title={t('common.noMatches.title')} message={t('common.noMatches.message')}>
-          <Button
-            variant="light"
-            onClick={() => updateFilters({ search: null, kind: null, language: null, state: null })}
-          >
-            {t('common.clearFilters')}
-          </Button>
-        </EmptyState>
+        <NoMatches onClearFilters={() => updateFilters({ search: null, kind: null, language: null, state: null })} />
       );
     }
     return (
@@ -66,13 +60,13 @@ export function CultureListPage(): ReactElement {
 
   return (
     <>
-      <SimpleGrid cols={2} spacing={8}>
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing={8}>
         <SearchField
           label={t('culture.list.search')}
           search={search}
           onSearch={(text) => updateFilters({ search: text })}
         />
-        <SimpleGrid cols={3} spacing={8}>
+        <SimpleGrid cols={{ base: 1, sm: 3 }} spacing={8}>
           <FilterSelect
             name="kind"
             label={t('culture.fields.kind')}

@@ -25,6 +25,7 @@
   border-color: transparent;
   background: var(--color-surfaceVariant);
   color: var(--color-onSurface);
+  text-overflow: ellipsis;
 
   &[data-error] {
     border-color: var(--color-error);
@@ -124,4 +125,45 @@
   color: var(--color-caption);
   font-size: var(--mantine-font-size-xs);
   font-weight: 600;
+}
+
+/* On a phone, a row wraps its cells below the first one. */
+@media (width < 48em) {
+  .table {
+    display: block;
+
+    thead,
+    td:empty {
+      display: none;
+    }
+
+    tbody {
+      display: block;
+    }
+
+    tr {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      gap: 4px 12px;
+      padding-block: 10px;
+    }
+
+    td {
+      min-width: 0;
+      padding: 0;
+
+      &:first-child {
+        flex-basis: 100%;
+      }
+
+      &:last-child:has(button) {
+        margin-left: auto;
+      }
+    }
+  }
+
+  .segments {
+    flex-wrap: wrap;
+  }
 }

@@ -76,7 +76,7 @@ export const theme = createTheme({
     },
     Skeleton: { classNames: { root: classes.skeleton } },
     Table: {
-      classNames: { th: classes.tableHeader },
+      classNames: { table: classes.table, th: classes.tableHeader },
       defaultProps: { borderColor: getColor('border'), verticalSpacing: 'sm', horizontalSpacing: 'md' },
     },
     Tooltip: { defaultProps: { openDelay: 300, events: { hover: true, focus: true, touch: false } } },

@@ -35,7 +35,7 @@ export function AccountTable({ accounts }: { accounts: StaffAccount[] }): ReactE
         {accounts.map((account) => (
           <Table.Tr key={account.id}>
             <Table.Td fw={600}>{account.name}</Table.Td>
-            <Table.Td>{account.email}</Table.Td>
+            <Table.Td w={{ base: '100%', sm: 'auto' }}>{account.email}</Table.Td>
             <Table.Td>{account.roles.map((role) => t(`accounts.roleNames.${role}`)).join(', ')}</Table.Td>
             <Table.Td>
               <AccountStatus account={account} />

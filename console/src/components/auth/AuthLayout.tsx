@@ -24,7 +24,7 @@ export function AuthLayout({ children }: { children: ReactNode }): ReactElement 
             onChange={selectLanguage}
           />
         </Group>
-        <Paper radius="xl" p={28} bd={`1px solid ${getColor('border')}`}>
+        <Paper radius="xl" p={{ base: 16, xs: 28 }} bd={`1px solid ${getColor('border')}`}>
           {children}
         </Paper>
       </Stack>

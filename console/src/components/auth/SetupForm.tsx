@@ -64,9 +64,9 @@ export function SetupForm({ setupToken, details }: { setupToken: string; details
           {...passwordProps}
           {...form.getInputProps('confirmation')}
         />
-        <Group wrap="nowrap">
+        <Group justify="center">
           <QRCodeSVG value={totpUri} size={148} marginSize={4} title={t('setup.qrCode')} />
-          <Stack flex={1} gap={6}>
+          <Stack flex="1 1 10rem" gap={6}>
             <Text size="sm">{t('setup.scan')}</Text>
             <Text component="code" size="xs" fw={600} ff="monospace">
               {splitIntoGroups(getOtpSetupKey(totpUri), 4)}

@@ -7,8 +7,4 @@
   label {
     margin: 0;
   }
-
-  input {
-    text-overflow: ellipsis;
-  }
 }

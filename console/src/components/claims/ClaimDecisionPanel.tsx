@@ -73,7 +73,7 @@ export function ClaimDecisionPanel({ claim, onDecided }: ClaimDecisionPanelProps
     return (
       <>
         <ApprovalForm claim={claim} isPending={isPending} onSubmit={sendDecision} />
-        <Group gap={8} grow preventGrowOverflow={false} wrap="nowrap">
+        <Group gap={8} grow preventGrowOverflow={false}>
           <ShortcutButton
             shortcut="requestInformation"
             variant="light"

@@ -35,7 +35,7 @@ export function ContentFields({ form }: { form: CultureForm }): ReactElement {
           onChange={(option) => form.setFieldValue('language', option)}
         />
       </div>
-      <SimpleGrid cols={2} spacing="sm">
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
         <TextInput label={t('culture.fields.title')} {...form.getInputProps('title')} />
         <TextInput
           label={kind === 'book' ? authorLabel : markOptional(authorLabel)}
@@ -43,14 +43,14 @@ export function ContentFields({ form }: { form: CultureForm }): ReactElement {
         />
       </SimpleGrid>
       {isEvent(kind) && (
-        <SimpleGrid cols={3} spacing="sm">
+        <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="sm">
           <TextInput label={t('culture.fields.venue')} {...form.getInputProps('venue')} />
           <DateField label={t('culture.fields.startDate')} {...form.getInputProps('startDate')} />
           <DateField label={markOptional(t('culture.fields.endDate'))} {...form.getInputProps('endDate')} />
         </SimpleGrid>
       )}
       {kind === 'book' && (
-        <SimpleGrid cols={2} spacing="sm">
+        <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
           <DateField label={markOptional(t('culture.editor.releaseDate'))} {...form.getInputProps('startDate')} />
         </SimpleGrid>
       )}

@@ -1,9 +1,10 @@
 import { ThemeIcon } from '@mantine/core';
 import type { Tone } from '@ondam/app/src/theme/colors';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { IconType } from 'react-icons';
 import { IoBookOutline, IoColorPaletteOutline, IoMusicalNotesOutline, IoReaderOutline } from 'react-icons/io5';
 import type { CultureKind } from '../../api/types';
+import { useImageFileRef } from '../../hooks/useImageFileRef';
 import classes from './CoverImage.module.css';
 
 const FALLBACKS: Record<CultureKind, { icon: IconType; tone: Tone }> = {
@@ -25,17 +26,7 @@ interface CoverImageProps {
 
 export function CoverImage({ source, kind, width, aspectRatio = 4 / 3 }: CoverImageProps): ReactElement {
   const [failedSource, setFailedSource] = useState<CoverSource>(null);
-  const attachFile = useCallback(
-    (image: HTMLImageElement) => {
-      if (!(source instanceof File)) {
-        return undefined;
-      }
-      const objectUrl = URL.createObjectURL(source);
-      image.src = objectUrl;
-      return () => URL.revokeObjectURL(objectUrl);
-    },
-    [source],
-  );
+  const imageRef = useImageFileRef(source instanceof File ? source : null);
 
   if (source === null || source === failedSource) {
     const { icon: Icon, tone } = FALLBACKS[kind];
@@ -47,7 +38,7 @@ export function CoverImage({ source, kind, width, aspectRatio = 4 / 3 }: CoverIm
   }
   return (
     <img
-      ref={attachFile}
+      ref={imageRef}
       className={classes.cover}
       style={{ width, aspectRatio }}
       src={typeof source === 'string' ? source : undefined}

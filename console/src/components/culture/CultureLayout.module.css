@@ -4,7 +4,7 @@
 }
 
 .tab {
-  padding: 12px 16px;
+  padding: 12px clamp(6px, 2.5vw, 16px);
   color: var(--color-onSurfaceVariant);
   font-size: 0.9375rem;
   font-weight: 600;

@@ -28,9 +28,9 @@ export function ImageField({ cover, kind, error, onChange }: ImageFieldProps): R
   }
 
   return (
-    <Group ref={error && revealElement} gap="sm" wrap="nowrap">
+    <Group ref={error && revealElement} gap="sm">
       <CoverImage source={cover} kind={kind} width={80} />
-      <Input.Wrapper flex={1} label={t('culture.image.label')} labelElement="div" error={error && errorMessage}>
+      <Input.Wrapper flex="1 1 8rem" label={t('culture.image.label')} labelElement="div" error={error && errorMessage}>
         <Text size="xs" c="dimmed">
           {cover instanceof File ? cover.name : t('culture.image.hint')}
         </Text>

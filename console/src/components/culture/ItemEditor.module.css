@@ -44,3 +44,29 @@
   border-left: 1px solid var(--color-border);
   background: var(--color-surfaceVariant);
 }
+
+@media (width < 48em) {
+  .editor {
+    display: block;
+    height: auto;
+  }
+
+  .form {
+    min-width: 0;
+  }
+
+  .fields,
+  .actions {
+    padding: 16px;
+  }
+
+  .choices {
+    grid-template-columns: 100%;
+  }
+
+  .preview {
+    width: auto;
+    padding: 16px;
+    border-left: 0;
+  }
+}

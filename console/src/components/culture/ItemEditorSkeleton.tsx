@@ -5,7 +5,7 @@ import previewClasses from './ItemPreview.module.css';
 
 export function ItemEditorSkeleton(): ReactElement {
   return (
-    <div className={classes.editor}>
+    <div className={classes.editor} style={{ overflow: 'hidden' }}>
       <div className={classes.form}>
         <div className={classes.fields}>
           <SkeletonList rowCount={7} rowHeight={68} />

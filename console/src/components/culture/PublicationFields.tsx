@@ -25,7 +25,7 @@ export function PublicationFields({ form }: { form: CultureForm }): ReactElement
         </Text>
       </div>
       {(state === 'scheduled' || hasDailyDate) && (
-        <SimpleGrid cols={2} spacing="sm">
+        <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="sm">
           {state === 'scheduled' && (
             <DateField label={t('culture.fields.publishDate')} {...form.getInputProps('publishDate')} />
           )}

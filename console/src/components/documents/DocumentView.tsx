@@ -49,8 +49,8 @@ export function DocumentView({ document }: { document: ViewerDocument }): ReactE
 
   return (
     <>
-      <Group gap={6} wrap="nowrap">
-        <Title order={2} size="1rem" lineClamp={1} title={fileName}>
+      <Group gap={6}>
+        <Title order={2} size="1rem" lineClamp={1} maw="100%" title={fileName}>
           {fileName}
         </Title>
         {isNew && <StatusBadge tone="primary">{t('documents.new')}</StatusBadge>}

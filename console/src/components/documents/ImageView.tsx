@@ -1,4 +1,5 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useImageFileRef } from '../../hooks/useImageFileRef';
 import { getImageLayout, type Size } from '../../lib/imageLayout';
 import { Spinner } from '../shared/Spinner';
 import type { FileViewProps } from './documentTypes';
@@ -8,14 +9,7 @@ import { UnreadableFile } from './UnreadableFile';
 export function ImageView({ file, fileName, viewport, zoom, rotationDegrees }: FileViewProps): ReactElement {
   const [naturalSize, setNaturalSize] = useState<Size | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
-  const attachFile = useCallback(
-    (image: HTMLImageElement) => {
-      const objectUrl = URL.createObjectURL(file);
-      image.src = objectUrl;
-      return () => URL.revokeObjectURL(objectUrl);
-    },
-    [file],
-  );
+  const imageRef = useImageFileRef(file);
 
   if (hasFailed) {
     return <UnreadableFile />;
@@ -27,7 +21,7 @@ export function ImageView({ file, fileName, viewport, zoom, rotationDegrees }: F
       {!layout && <Spinner />}
       <div className={classes.content} style={layout?.boundingBox} hidden={!layout}>
         <img
-          ref={attachFile}
+          ref={imageRef}
           alt={fileName}
           draggable={false}
           className={classes.image}

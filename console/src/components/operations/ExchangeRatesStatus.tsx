@@ -28,14 +28,14 @@ export function ExchangeRatesStatus({ rates }: { rates: Operations['exchangeRate
 
   return (
     <Paper component="section" px="md" py="sm" bg={getColor('background')}>
-      <Group gap="sm" wrap="nowrap">
+      <Group gap="sm">
         <Title order={2} size="h3" flex="none">
           {t('operations.kinds.exchange_rates.title')}
         </Title>
         <StatusBadge tone={isCurrent ? 'success' : 'warning'}>
           {t(isCurrent ? 'operations.rates.current' : 'operations.rates.stale')}
         </StatusBadge>
-        <Text size="sm" c="dimmed" flex={1}>
+        <Text size="sm" c="dimmed" flex="1 1 12rem">
           {describeRates()}
         </Text>
         <RetryButton target={{ kind: 'exchange_rates' }} />

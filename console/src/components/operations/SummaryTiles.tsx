@@ -7,7 +7,7 @@ import { getColor } from '../../theme/cssVariables';
 export function SummaryTiles({ groups }: { groups: StuckWorkGroup[] }): ReactElement {
   const { t, i18n } = useTranslation();
   return (
-    <SimpleGrid component="dl" cols={{ base: 3, md: groups.length }} spacing={8} m={0}>
+    <SimpleGrid component="dl" cols={{ base: 2, xs: 3, md: groups.length }} spacing={8} m={0}>
       {groups.map(({ kind, totalCount }) => (
         <Paper key={kind} px="md" py="sm" bg={getColor(totalCount > 0 ? 'warningContainer' : 'background')}>
           <Text component="dt" size="sm" c={getColor('onSurfaceVariant')}>

@@ -1,12 +1,13 @@
 import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoCheckmarkDoneOutline, IoSearchOutline } from 'react-icons/io5';
+import { IoCheckmarkDoneOutline } from 'react-icons/io5';
 import { useSearchParams } from 'react-router';
 import { useRefreshQueue } from '../../api/reviews';
 import type { QueueName } from '../../api/types';
 import { useQueueView } from '../../hooks/useQueueView';
 import { EmptyState } from '../shared/EmptyState';
+import { NoMatches } from '../shared/NoMatches';
 
 export function EmptyQueue({ queueName }: { queueName: QueueName }): ReactElement {
   const { t } = useTranslation();
@@ -34,11 +35,5 @@ export function EmptyQueue({ queueName }: { queueName: QueueName }): ReactElemen
       </EmptyState>
     );
   }
-  return (
-    <EmptyState icon={IoSearchOutline} title={t('common.noMatches.title')} message={t('common.noMatches.message')}>
-      <Button variant="light" onClick={clearFilters}>
-        {t('common.clearFilters')}
-      </Button>
-    </EmptyState>
-  );
+  return <NoMatches onClearFilters={clearFilters} />;
 }

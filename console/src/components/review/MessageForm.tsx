@@ -70,7 +70,9 @@ export function MessageForm({ id, type, subject, isRestored, isPending, onSubmit
           onChange={(event) => updateDraft({ messages: { ...draft.messages, [type]: event.currentTarget.value } })}
         />
         <Group justify="space-between" c="dimmed">
-          <Text fz={12}>{t('review.message.submitHint')}</Text>
+          <Text fz={12} visibleFrom="sm">
+            {t('review.message.submitHint')}
+          </Text>
           <Text fz={12}>{t('review.message.length', { characterCount, maxLength: MAX_MESSAGE_LENGTH })}</Text>
         </Group>
         <Group gap={8}>

@@ -25,6 +25,7 @@
 .header {
   display: flex;
   align-items: center;
+  flex-wrap: wrap;
   justify-content: space-between;
   gap: 8px;
   padding: 21px 20px 8px;
@@ -63,5 +64,12 @@
 
   .panel {
     width: auto;
+  }
+}
+
+@media (width < 48em) {
+  .documents {
+    min-height: 60dvh;
+    padding-top: 0;
   }
 }

@@ -1,6 +1,5 @@
 .workspace {
   display: flex;
-  min-width: 640px;
   height: 100%;
   background: var(--color-surfaceVariant);
 }
@@ -49,4 +48,26 @@
   border-top: 1px solid var(--color-border);
   color: var(--color-caption);
   font-size: 0.75rem;
+}
+
+@media (width < 48em) {
+  .workspace {
+    flex-direction: column;
+  }
+
+  .queue {
+    flex: 1;
+    width: auto;
+    border-right: 0;
+  }
+
+  .list {
+    flex: none;
+    overflow-y: visible;
+  }
+
+  .workspace[data-has-selection='true'] .queue,
+  .hints {
+    display: none;
+  }
 }

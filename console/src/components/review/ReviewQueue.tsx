@@ -1,7 +1,8 @@
-import { Button, Stack } from '@mantine/core';
+import { Button, Flex, Stack } from '@mantine/core';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoDocumentsOutline } from 'react-icons/io5';
+import { IoChevronBack, IoDocumentsOutline } from 'react-icons/io5';
+import { Link } from 'react-router';
 import type { PagedList } from '../../api/pagedList';
 import type { QueueName } from '../../api/types';
 import { useQueueNavigation } from '../../hooks/useQueueNavigation';
@@ -30,10 +31,14 @@ interface ReviewQueueProps {
   review: ComponentType<ReviewProps>;
 }
 
-/** A queue beside the review of its selected item. */
+/** A queue beside the review of its selected item. A phone shows one of the two. */
 export function ReviewQueue({ queueName, query, items, filters, review: Review }: ReviewQueueProps): ReactElement {
   const { t } = useTranslation();
-  const { selectedId, getItemLocation, openNextAvailableItem } = useQueueNavigation(queueName, items, query);
+  const { selectedId, queueLocation, getItemLocation, openNextAvailableItem } = useQueueNavigation(
+    queueName,
+    items,
+    query,
+  );
 
   function renderList(): ReactElement {
     if (query.isPending) {
@@ -60,7 +65,7 @@ export function ReviewQueue({ queueName, query, items, filters, review: Review }
   }
 
   return (
-    <div className={classes.workspace}>
+    <div className={classes.workspace} data-has-selection={selectedId !== undefined}>
       <div className={classes.queue}>
         <QueueHeader queueName={queueName} filters={filters} />
         <div className={classes.list}>{renderList()}</div>
@@ -74,17 +79,32 @@ export function ReviewQueue({ queueName, query, items, filters, review: Review }
         </div>
       </div>
       {selectedId ? (
-        <Review key={selectedId} id={selectedId} onDecided={openNextAvailableItem} />
+        <>
+          <Button
+            component={Link}
+            to={queueLocation}
+            hiddenFrom="sm"
+            variant="subtle"
+            flex="none"
+            mr="auto"
+            leftSection={<IoChevronBack size={18} aria-hidden />}
+          >
+            {t('queue.backToList')}
+          </Button>
+          <Review key={selectedId} id={selectedId} onDecided={openNextAvailableItem} />
+        </>
       ) : (
-        <EmptyState
-          icon={IoDocumentsOutline}
-          title={t(`${queueName}.unselected.title`)}
-          message={t(`${queueName}.unselected.message`)}
-        >
-          {items.some(({ isAvailable }) => isAvailable) && (
-            <Button onClick={openNextAvailableItem}>{t('queue.openFirst')}</Button>
-          )}
-        </EmptyState>
+        <Flex flex={1} visibleFrom="sm">
+          <EmptyState
+            icon={IoDocumentsOutline}
+            title={t(`${queueName}.unselected.title`)}
+            message={t(`${queueName}.unselected.message`)}
+          >
+            {items.some(({ isAvailable }) => isAvailable) && (
+              <Button onClick={openNextAvailableItem}>{t('queue.openFirst')}</Button>
+            )}
+          </EmptyState>
+        </Flex>
       )}
     </div>
   );

@@ -33,7 +33,7 @@ export function ShortcutsDialog({ onClose }: { onClose: () => void }): ReactElem
 
   return (
     <Modal opened size={760} title={t('shortcuts.title')} onClose={onClose}>
-      <SimpleGrid cols={3} spacing="xl">
+      <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="xl">
         {groups.map(({ title, rows }) => (
           <Stack key={title} gap={10}>
             <Title order={3}>{title}</Title>

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 export function DialogActions({ onCancel, children }: { onCancel: () => void; children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Group grow gap={8}>
+    <Group grow preventGrowOverflow={false} gap={8}>
       <Button variant="light" color="neutral" onClick={onCancel}>
         {t('common.cancel')}
       </Button>

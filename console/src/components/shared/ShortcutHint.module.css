@@ -6,3 +6,9 @@
   font: 600 0.6875rem/16px var(--font-text);
   text-align: center;
 }
+
+@media (width < 48em) {
+  .hint {
+    display: none;
+  }
+}

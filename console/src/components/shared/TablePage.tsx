@@ -12,7 +12,7 @@ interface TablePageProps {
 
 export function TablePage({ title, description, action, children }: TablePageProps): ReactElement {
   return (
-    <Stack w="100%" maw={1180} mx="auto" p={24}>
+    <Stack w="100%" maw={1180} mx="auto" p={{ base: 12, sm: 24 }}>
       <Group justify="space-between">
         <div>
           <PageTitle title={title} />

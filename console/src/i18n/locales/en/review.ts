@@ -4,6 +4,7 @@ export const queue = {
   anyState: 'Any status',
   toReview: 'To review',
   waiting: 'Waiting',
+  backToList: 'Back to the list',
   refresh: 'Refresh the list',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -6,6 +6,7 @@ export const queue: Translation['queue'] = {
   anyState: '모든 상태',
   toReview: '심사 대상',
   waiting: '보완 대기',
+  backToList: '목록으로',
   refresh: '목록 새로 고침',
   today: '오늘까지',
   tomorrow: '내일까지',
