@@ -1,12 +1,11 @@
 import { randomInt } from 'node:crypto';
-import { getSeoulDate } from '../../app/src/lib/dates';
+import { addDays, getToday } from '../../app/src/lib/dates';
 import { loadSampleCulture, publishCultureItem } from '../../dev/testing/culture';
 import { createPdf } from '../../dev/testing/sampleDocuments';
 import { createJsonFile } from '../support/ConsoleCultureDriver';
 import { test } from '../support/consoleScreenshotTest';
 import { matchTemplate } from '../support/screenshotTest';
 
-const MS_PER_DAY = 86_400_000;
 const EMPTY_PAGE = { json: { items: [], nextCursor: null } };
 
 const POEMS = {
@@ -22,7 +21,12 @@ const POEMS = {
 
 function createPoemFields(locale: string | undefined) {
   const language = locale === 'ko-KR' ? 'ko' : 'en';
-  return { kind: 'literature', language, ...POEMS[language], title: `${POEMS[language].title} ${randomInt(1000)}` };
+  return {
+    kind: 'literature',
+    language,
+    ...POEMS[language],
+    title: `${POEMS[language].title} ${randomInt(1_000_000)}`,
+  };
 }
 
 test.beforeEach(loadSampleCulture);
@@ -56,12 +60,12 @@ test('new culture item', async ({ page, staff, editor, locale, captureScreen }) 
   await editor.selectSegment(culture.kinds.literature);
   await staff.getField(culture.fields.title).fill(title);
   await staff.getField(culture.fields.body).fill(body);
-  await staff.getField(culture.fields.publishDate).fill(getSeoulDate(Date.now() + 3 * MS_PER_DAY));
+  await staff.getField(culture.fields.publishDate).fill(addDays(getToday(), 3));
   await editor.selectFile(createPdf());
   await editor.submitState('scheduled');
   await captureScreen('culture-new-3-image-refused', errors.PHOTO_REQUIRED);
   await staff.pressButton(culture.image.remove);
-  await editor.getOptionalField(culture.fields.dailyDate).fill(getSeoulDate(Date.now() + MS_PER_DAY));
+  await editor.getOptionalField(culture.fields.dailyDate).fill(addDays(getToday(), 1));
   await editor.submitState('scheduled');
   await captureScreen('culture-new-4-date-refused', culture.problems.before_publish_date);
   await staff.pressButton(common.back);
@@ -99,9 +103,11 @@ test('existing culture item', async ({ page, staff, editor, locale, captureScree
   await captureScreen('culture-edit-4-loading', page.getByRole('main').getByRole('progressbar'));
 });
 
-test('daily literature', async ({ page, staff, locale, captureScreen }) => {
+test('daily literature', async ({ page, staff, locale, captureScreen }, { config, project }) => {
   const { culture } = staff.text;
-  await publishCultureItem({ ...createPoemFields(locale), dailyDate: getSeoulDate(Date.now() + 6 * MS_PER_DAY) });
+  // The configurations share one server, on which a date has one piece.
+  const dayOffset = 1 + config.projects.findIndex(({ name }) => name === project.name);
+  await publishCultureItem({ ...createPoemFields(locale), dailyDate: addDays(getToday(), dayOffset) });
   await staff.signInNewStaff(['editor'], 'culture/daily');
   await captureScreen('culture-daily-1', culture.daily.today);
   await page.route('**/api/staff/culture/daily?*', (route) => route.fulfill(EMPTY_PAGE));

@@ -15,7 +15,7 @@ test('claim review', async ({ page, staff, captureScreen }) => {
     await enqueueClaim();
   }
   await staff.signInNewStaff(['reviewer', 'admin']);
-  await captureScreen('claim-1-queue', claims.unselected.title);
+  await captureScreen('claim-1-queue', staff.getClaimRows().first());
   await page.keyboard.press('Shift+Slash');
   await captureScreen('claim-2-shortcuts', shortcuts.title);
   await page.goto(`/console/claims/${id}`);
@@ -23,7 +23,7 @@ test('claim review', async ({ page, staff, captureScreen }) => {
   await staff.requestInformation(REQUEST_MESSAGE);
   await captureScreen('claim-4-next', staff.getText(matchTemplate(review.decided.more_info)));
 
-  await page.goto(`/console/claims/${id}`);
+  await page.goto('/console/claims');
   await staff.getField(common.status).click();
   const waitingOption = page.getByRole('option', { name: review.states.more_info });
   await captureScreen('claim-4-status-filter', waitingOption);
@@ -32,8 +32,9 @@ test('claim review', async ({ page, staff, captureScreen }) => {
 
   await resubmitClaim(member, '진단서 (1).pdf');
   await page.goto(`/console/claims/${id}`);
+  await captureScreen('claim-5-resubmitted', 'HANBIT ORTHOPEDIC CLINIC');
   await staff.startReview();
-  await captureScreen('claim-5-in-review', 'HANBIT ORTHOPEDIC CLINIC');
+  await captureScreen('claim-5-in-review', review.approve);
   await staff.submitAmount('90000000');
   await captureScreen('claim-6-amount-error', staff.getText(matchTemplate(claims.amount.problems.overLimit)));
   await staff.submitAmount('148500');
@@ -54,7 +55,7 @@ test('claim filed on two policies', async ({ staff, captureScreen }) => {
 });
 
 test('claim conflicts and warnings', async ({ page, context, staff, captureScreen }) => {
-  const { auth, claims, errors, queue, review } = staff.text;
+  const { auth, claims, errors, review } = staff.text;
   const { id, member } = await enqueueClaim();
   await staff.signInNewReviewer(`claims/${id}`);
   await staff.startReview();
@@ -72,11 +73,10 @@ test('claim conflicts and warnings', async ({ page, context, staff, captureScree
   await decideClaim(member, { decision: 'in_review' });
   await page.goto(`/console/claims/${duplicate.id}`);
   await captureScreen('review-4-duplicate', claims.warnings.duplicate);
-  await page.setViewportSize({ width: 1024, height: 768 });
   await page.keyboard.type('=r');
-  await captureScreen('review-5-narrow-rotated', '150%');
+  await captureScreen('review-5-rotated', '150%');
   await context.clearCookies();
-  await staff.pressButton(queue.refresh);
+  await page.keyboard.press(']');
   await captureScreen('review-6-session-expired', auth.expired.title);
 });
 
@@ -98,7 +98,7 @@ test('queue states', async ({ page, staff, captureScreen }) => {
   await captureScreen('queue-4-error', common.loadFailed);
   await page.route(/api\/staff\/claims/, () => undefined);
   await page.reload();
-  await captureScreen('queue-5-loading', queue.tabs.mine);
+  await captureScreen('queue-5-loading', page.getByRole('progressbar').last());
 });
 
 test('IRP review', async ({ page, staff, captureScreen }) => {

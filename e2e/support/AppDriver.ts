@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { Translation } from '../../app/src/i18n/locales/en';
 import {
@@ -21,15 +20,19 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  getSidebarLink(name: string): Locator {
+    return this.page.getByRole('navigation').getByRole('link', { name });
+  }
+
   getText(text: string | RegExp): Locator {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
-  /** The last match is the one in an open dialog. */
   async scrollToCenter(locator: Locator): Promise<void> {
     await locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   }
 
+  /** The last match is the one in an open dialog. */
   async pressButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).last().click();
   }
@@ -106,13 +109,6 @@ export class AppDriver {
       localStorage.setItem('ondam.userId', id);
       localStorage.setItem('ondam.isDeviceRegistered', 'true');
     }, userId);
-  }
-
-  async listAccessibilityViolations(): Promise<string[]> {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-      .analyze();
-    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   }
 
   private async postFromPage(request: Request): Promise<Response> {

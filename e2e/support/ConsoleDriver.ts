@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { generateOtpCode } from '../../app/src/lib/otp';
 import type { Translation } from '../../console/src/i18n/locales/en';
@@ -150,13 +149,6 @@ export class ConsoleDriver {
 
   readSetupUrl(): Promise<string> {
     return this.getField(this.text.accounts.invitation.link).inputValue();
-  }
-
-  async listAccessibilityViolations(): Promise<string[]> {
-    const { violations } = await new AxeBuilder({ page: this.page })
-      .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
-      .analyze();
-    return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
   }
 
   private async sendPost(path: string, data: object): Promise<void> {

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { expect } from '@playwright/test';
+import { listAccessibilityViolations } from './accessibility';
 import { enlargeText, overrideFontScale } from './largeText';
 import { test as base } from './test';
 
@@ -31,7 +32,7 @@ export const test = base.extend<{ captureScreen: CaptureScreen }>({
         path: resolve(__dirname, '../../screenshots', configuration, `${name}.png`),
         animations: 'disabled',
       });
-      expect.soft(await app.listAccessibilityViolations(), name).toEqual([]);
+      expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
     });
   },
 });

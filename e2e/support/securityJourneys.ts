@@ -2,9 +2,9 @@ import { type Customer, PIN } from '../../dev/testing/backend';
 import type { AppDriver } from './AppDriver';
 
 export async function chooseCertificateFile(app: AppDriver, buffer: Buffer): Promise<void> {
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.pressButton(app.text.certificates.file.choose);
-  await (await fileChooser).setFiles({ name: '인증서.pfx', mimeType: 'application/x-pkcs12', buffer });
+  await app.chooseFiles(app.text.certificates.file.choose, [
+    { name: '인증서.pfx', mimeType: 'application/x-pkcs12', buffer },
+  ]);
 }
 
 /** The PIN and the 1-won code that start a security device's registration. */

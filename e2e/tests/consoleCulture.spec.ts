@@ -40,13 +40,12 @@ test('hides an unpublished item from readers', async ({ page, staff, editor }) =
   expect((await page.request.get(`/api/culture/${id}`)).status()).toBe(404);
 });
 
-test('names the invalid row of an import, and adds nothing the second time', async ({ page, staff, editor }) => {
-  const file = createJsonFile(
-    JSON.stringify([createBookFields(), { ...createBookFields(), title: 'Anonymous', author: null }]),
-  );
+test('names the invalid row of an import', async ({ page, staff, editor }) => {
+  const rows = [createBookFields(), { ...createBookFields(), title: 'Anonymous', author: null }];
   await staff.signInNewStaff(['editor'], 'culture/import');
 
-  await editor.importFile(file);
+  await editor.importFile(createJsonFile(JSON.stringify(rows)));
+
   await expect(page.getByRole('row', { name: 'Anonymous' }).getByRole('cell')).toHaveText([
     '2',
     'Anonymous',
@@ -54,8 +53,16 @@ test('names the invalid row of an import, and adds nothing the second time', asy
     'Author (author): This is required.',
   ]);
   await expect(staff.getText('Added 1')).toBeVisible();
+});
+
+test('adds nothing when a file is imported again', async ({ staff, editor }) => {
+  const file = createJsonFile(JSON.stringify([createBookFields()]));
+  await staff.signInNewStaff(['editor'], 'culture/import');
+  await editor.importFile(file);
+  await expect(staff.getText('Added 1')).toBeVisible();
 
   await editor.importFile(file);
+
   await expect(staff.getText('Already exists 1')).toBeVisible();
   await expect(staff.getText('Added 0')).toBeVisible();
 });

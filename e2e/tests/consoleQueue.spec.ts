@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { decideClaim } from '../../dev/testing/claims';
 import { enqueueClaim } from '../../dev/testing/staff';
+import { PHONE } from '../playwright.config';
 import { test } from '../support/consoleTest';
 
 /** Other tests share the open queue, but "Mine" lists only this reviewer's claims. Returns them in its order. */
@@ -145,6 +146,28 @@ test('reads shortcuts under a Korean keyboard layout', async ({ page, context, s
   await devTools.send('Input.dispatchKeyEvent', { type: 'keyDown', key: 'ㅓ', code: 'KeyJ' });
 
   await expect(staff.getHeading(first.claimNo)).toBeVisible();
+});
+
+test('returns from a claim to the queue on a phone', async ({ page, staff }) => {
+  await page.setViewportSize(PHONE.viewport);
+  await openTwoAssignedClaims(staff);
+  await staff.getClaimRows().first().click();
+  await expect(staff.getClaimRows()).toHaveCount(0);
+
+  await page.getByRole('link', { name: 'Back to the list' }).click();
+
+  await expect(staff.getClaimRows()).toHaveCount(2);
+});
+
+test('confirms only the latest of two decisions', async ({ page, staff }) => {
+  const [, second] = await openTwoAssignedClaims(staff);
+  await staff.getClaimRows().first().click();
+  await staff.approveClaim('148500');
+  await expect(staff.getHeading(second.claimNo)).toBeVisible();
+
+  await staff.approveClaim('148500');
+
+  await expect(page.getByText(/^C-[\d-]+ approved$/)).toHaveText([`${second.claimNo} approved`]);
 });
 
 test('opens the next claim after a decision', async ({ staff }) => {

@@ -7,6 +7,7 @@ import {
   PIN,
   runJobs,
 } from '../../dev/testing/backend';
+import { listAccessibilityViolations } from '../support/accessibility';
 import { test } from '../support/test';
 
 async function confirmRepayment(app, typedAmount: string) {
@@ -106,6 +107,6 @@ for (const [path, expectedText] of [
     await page.goto(path);
     await expect(app.getText(expectedText)).toBeVisible();
 
-    expect(await app.listAccessibilityViolations()).toEqual([]);
+    expect(await listAccessibilityViolations(page)).toEqual([]);
   });
 }
