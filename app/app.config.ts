@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'kr.ondam.app';
 const FACE_ID_USAGE = {
@@ -14,9 +15,17 @@ const PHOTOS_USAGE = {
   ko: '직접 고른 사진을 보험금 청구, 가입 신청, 프로필에 사용합니다.',
 };
 
+/** expo-notifications adds it, but every notification is local, and a team without the capability could not sign. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
 /** `assetsDirectory` is relative to the Expo project that uses this configuration. */
 export function createAppConfig(assetsDirectory: string): ExpoConfig {
-  return {
+  return removePushEntitlement({
     name: 'Ondam',
     slug: 'ondam',
     scheme: 'ondam',
@@ -85,7 +94,7 @@ export function createAppConfig(assetsDirectory: string): ExpoConfig {
         },
       ],
     ],
-  };
+  });
 }
 
 export default createAppConfig('./assets');
