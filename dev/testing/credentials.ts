@@ -13,7 +13,7 @@ export function issueSecurityCard({ ci }: Customer): Promise<SecurityCard> {
 
 /** Reads the card as a member would, for the question on screen in either language. */
 export function answerCardQuestion({ codes }: SecurityCard, question: string): string {
-  const [firstCode = '', secondCode = ''] = (question.match(/(?<=no\. )\d+|\d+(?=번)/g) ?? []).map(
+  const [firstCode = '', secondCode = ''] = (question.match(/(?<=no\.\s)\d+|\d+(?=번)/g) ?? []).map(
     (position) => codes[Number(position) - 1],
   );
   return firstCode.slice(0, 2) + secondCode.slice(2);

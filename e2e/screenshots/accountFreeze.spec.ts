@@ -40,6 +40,7 @@ test('a freeze that fails, and one on hold', async ({ page, app, captureScreen }
   await app.getButton(accountFreeze.lift.action).waitFor();
   await page.goto('/reset-password');
   await app.verifyIdentity(customer);
+  await app.pressButton(app.text.auth.reset.submit);
   await app.createPin('402817');
   await app.getText(app.text.auth.pinWasReset).waitFor();
   await page.goto('/security/freeze');

@@ -1,5 +1,6 @@
-import { createCustomer, PIN, WRONG_PIN } from '../../dev/testing/backend';
+import { createCustomer, enrollCustomer, PIN, WRONG_PIN } from '../../dev/testing/backend';
 import { matchTemplate, test } from '../support/screenshotTest';
+import { confirmLargeRepayment } from '../support/securityJourneys';
 
 test('guest', async ({ page, app, captureScreen }) => {
   const { auth, common, terms } = app.text;
@@ -7,6 +8,8 @@ test('guest', async ({ page, app, captureScreen }) => {
   await captureScreen('contracts-guest', auth.prompt.title);
   await page.goto('/terms/privacy');
   await captureScreen('terms', terms.privacy.title);
+  await page.goto('/settings');
+  await captureScreen('settings-guest', app.text.settings.language.title);
   await page.goto('/unknown');
   await captureScreen('not-found', common.notFound.title);
 });
@@ -47,4 +50,26 @@ test('sign-in', async ({ app, captureScreen }) => {
   await captureScreen('sign-in-wrong-pin', matchTemplate(errors.PIN_INCORRECT));
   await app.pressDigits(WRONG_PIN.repeat(4));
   await captureScreen('sign-in-locked', auth.intro.resetPin);
+});
+
+test('a new phone, a new number and a forgotten PIN', async ({ page, app, captureScreen }) => {
+  const { auth, payments, signIn } = app.text;
+  const customer = await createCustomer('loan');
+  await enrollCustomer(customer);
+  const { phone } = await createCustomer('empty');
+  await page.goto('/');
+  await app.pressButton(auth.signIn);
+  await app.getText(signIn.methods.pin).click();
+  await captureScreen('new-phone-1-identity', auth.intro.signIn);
+  await app.verifyIdentity({ ...customer, phone });
+  await captureScreen('new-phone-2-pin', auth.pin.forgot);
+  await app.pressButton(auth.pin.forgot);
+  await captureScreen('new-phone-3-reset-notice', auth.reset.question);
+  await app.pressButton(auth.reset.submit);
+  await app.createPin('402817');
+  await captureScreen('new-phone-4-signed-in', auth.pinWasReset);
+  await confirmLargeRepayment(app);
+  await captureScreen('new-phone-5-hold', payments.securityDeviceOnHold);
+  await app.pressButton(payments.amount.change);
+  await captureScreen('new-phone-6-amount', payments.amount.question.repayment);
 });

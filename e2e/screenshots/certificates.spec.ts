@@ -22,17 +22,21 @@ test('provider certificate', async ({ page, app, captureScreen }) => {
   }
   await decideApproval(customer, 'approved');
   await app.getText(assets.netWorth).waitFor();
+  await page.clock.install();
   await page.goto('/security/certificates');
-  await captureScreen('certificates-empty', certificates.empty.title);
+  await captureScreen('certificates-providers', certificates.empty.title);
   await app.pressButton(certificates.transfer.send);
   await chooseCertificateFile(app, await downloadCertificate(customer));
   await captureScreen('certificates-transfer-code', certificates.transfer.enterOnPhone);
+  await page.clock.fastForward('05:00');
+  await captureScreen('certificates-transfer-expired', certificates.transfer.expired);
 });
 
 test('joint certificate on a phone', async ({ page, app, captureScreen }) => {
   const { auth, certificates, common, errors, signIn } = app.text;
   const customer = await app.signInOnFakePhone('loan');
   await page.goto('/security/certificates');
+  await captureScreen('certificates-empty', certificates.empty.title);
   await app.pressButton(certificates.import.title);
   await app.pressButton(certificates.transfer.receive);
   await captureScreen('certificates-receive', certificates.transfer.question);
@@ -45,6 +49,8 @@ test('joint certificate on a phone', async ({ page, app, captureScreen }) => {
   await captureScreen('certificates-registered', certificates.import.done);
   await app.pressButton(common.done);
   await captureScreen('certificates-list', certificates.stored);
+  await app.pressButton(certificates.remove.action);
+  await captureScreen('certificates-remove', certificates.remove.title);
   await app.signOut();
   await app.pressButton(auth.signIn);
   await app.pressButton(signIn.otherMethods);

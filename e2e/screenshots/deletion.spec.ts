@@ -45,5 +45,5 @@ test('a closure', async ({ page, app, captureScreen }) => {
   await app.pressDigits(PIN);
   await app.getText(deletion.keptUnderLaw).waitFor();
   await runJobs(customer);
-  await captureScreen('closure-farewell', deletion.farewell.title);
+  await captureScreen('closure-done', deletion.closed.title);
 });

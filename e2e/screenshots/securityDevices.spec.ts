@@ -24,6 +24,7 @@ test('OTP in a browser, and the hold after a PIN reset', async ({ page, app, cap
   await captureScreen('otp-5-authenticator', authenticator.question);
   await page.goto('/reset-password');
   await app.verifyIdentity(customer);
+  await app.pressButton(app.text.auth.reset.submit);
   await app.createPin('402817');
   await app.getText(app.text.auth.pinWasReset).waitFor();
   await page.goto('/security/digital_otp/register');
@@ -54,4 +55,20 @@ test('security card', async ({ page, app, captureScreen }) => {
   await payWithWrongAnswer();
   await payWithWrongAnswer();
   await captureScreen('card-4-suspended', securityDevices.replace);
+});
+
+test('an OTP on another phone', async ({ page, app, captureScreen }) => {
+  const { otp, registration } = app.text.securityDevices;
+  const customer = await app.signInOnFakePhone('loan');
+  await page.goto('/security/digital_otp/register');
+  await authorizeRegistration(app, customer);
+  await app.getText(registration.doneMessage).waitFor();
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter((key) => key.startsWith('ondam.otp.'))
+      .forEach((key) => localStorage.removeItem(key)),
+  );
+
+  await confirmLargeRepayment(app);
+  await captureScreen('otp-7-other-phone', otp.unavailable);
 });

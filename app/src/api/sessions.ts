@@ -6,7 +6,6 @@ interface SessionApi {
   /** Starts the session and remembers `method` for the next sign-in. */
   completeSignIn: (tokens: Tokens, method: SignInMethod) => Promise<void>;
   signInWithPin: (pin: string) => Promise<void>;
-  signOut: () => Promise<void>;
 }
 
 export function useSessionApi(): SessionApi {
@@ -27,6 +26,5 @@ export function useSessionApi(): SessionApi {
       const body = { ...(await credentials.readSignInContext()), pin };
       await completeSignIn(await readData(publicApi.POST('/auth/pin', { body })), 'pin');
     },
-    signOut: () => sessionManager.signOut(),
   };
 }

@@ -10,6 +10,8 @@ type Attempt = () => Promise<void>;
 
 interface PinEntry {
   enteredCount: number;
+  /** Stays true after a failed attempt has cleared the digits. */
+  hasTyped: boolean;
   isSubmitting: boolean;
   /** The failure of the latest attempt. A canceled biometric prompt is none. */
   error: Error | null;
@@ -24,6 +26,7 @@ interface PinEntry {
 export function usePinEntry(onSubmit: (pin: string) => Promise<void>): PinEntry {
   const { haptics } = useRuntime().services;
   const [pin, setPin] = useState('');
+  const [hasTyped, setHasTyped] = useState(false);
   const { mutate, isPending, error, variables } = useMutation({
     mutationFn: (attempt: Attempt) => attempt(),
     onError: haptics.signalError,
@@ -37,6 +40,7 @@ export function usePinEntry(onSubmit: (pin: string) => Promise<void>): PinEntry 
     }
     haptics.signalKeyPress();
     setPin(newPin);
+    setHasTyped(true);
     if (newPin.length === PIN_LENGTH) {
       mutate(() => onSubmit(newPin));
     }
@@ -54,6 +58,7 @@ export function usePinEntry(onSubmit: (pin: string) => Promise<void>): PinEntry 
 
   return {
     enteredCount: pin.length,
+    hasTyped,
     isSubmitting,
     error: hasErrorCode(error, 'BIOMETRICS_CANCELED') ? null : error,
     appendDigit,

@@ -21,13 +21,14 @@ export function formatKrw(amountKrw: string, language: Language): string {
   return language === 'ko' ? `${sign}${digits}원` : `${sign}₩${digits}`;
 }
 
-/** Formats 1234000 as `123만 4,000원`. */
+/** Formats 1234000 as `123만 4,000원`, and 3000000 as `300만 원`. */
 export function formatKoreanUnits(amountKrw: string): string {
   const groups = amountKrw.split(/(?=(?:\d{4})+$)/).map((group) => group.replace(/^0+/, ''));
   const terms = groups.map(
     (group, index) => group && `${groupDigits(group)}${KOREAN_UNITS[groups.length - 1 - index]}`,
   );
-  return `${terms.filter(Boolean).join(' ') || '0'}원`;
+  const text = terms.filter(Boolean).join(' ') || '0';
+  return /\d$/.test(text) ? `${text}원` : `${text} 원`;
 }
 
 /** Shortens an amount that is not negative: 319313400 is `3.2억` or `₩319M`. */

@@ -28,7 +28,7 @@ export const PAGE_TITLE_KEYS = {
   Schedule: 'schedule.title',
   Retirement: 'retirement.title',
   DataDeletion: 'deletion.title',
-  AccountClosed: 'deletion.farewell.title',
+  AccountClosed: 'deletion.closed.title',
   Culture: 'culture.title',
   CultureDetail: 'culture.title',
   Security: 'security.title',

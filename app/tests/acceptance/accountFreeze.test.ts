@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { API_URL, listExecutedAmounts, PIN } from '../../../dev/testing/backend';
 import { pressButton, pressDigits } from '../support/app';
 import { expectRole, expectText } from '../support/expectations';
-import { createPin, enterRepayment, launchAsMember, verifyIdentity } from '../support/journeys';
+import { enterRepayment, launchAsMember, resetPin, verifyIdentity } from '../support/journeys';
 
 async function freezeAccount() {
-  await pressButton('Freeze my account');
+  await pressButton('Freeze account');
   await pressButton('Freeze');
   await screen.findByText('Your account is frozen');
 }
@@ -56,7 +56,7 @@ it('says until when a PIN reset delays the lift', async () => {
 
   await pressButton(/^Forgot/);
   await verifyIdentity(customer);
-  await createPin('402817');
+  await resetPin();
 
   await expectText(/^You can lift the freeze from /);
   expect(screen.getByRole('button', { name: 'Lift the freeze' })).toBeDisabled();

@@ -2,8 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createCustomer, PIN, WRONG_PIN } from '../../../dev/testing/backend';
 import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
-import { expectText } from '../support/expectations';
+import { expectAlert, expectText } from '../support/expectations';
 import { acceptTerms, createPin, enterRepayment, signOut, verifyIdentity } from '../support/journeys';
+import { createDeferred } from '../support/stubApi';
 import { createTestDevice } from '../support/testDevice';
 
 async function joinUntilOffer(kind = 'fingerprint') {
@@ -70,6 +71,30 @@ it('approves a payment without the PIN', async () => {
   await expectText('₩200,000 repaid');
 });
 
+it('does not prompt when the key becomes available after a failed PIN attempt', async () => {
+  const { network, biometrics } = await joinWithBiometrics();
+  const signText = jest.spyOn(biometrics, 'signText');
+  const authMethodsDelay = createDeferred();
+  network.fetchResponse = async (url, init) => {
+    if (url.endsWith('/api/auth-methods')) {
+      await authMethodsDelay.promise;
+    }
+    return fetch(url, init);
+  };
+  await pressControl('tab', 'Contracts');
+  await enterRepayment('200000');
+  await pressButton('Repay ₩200,000');
+  await pressDigits(WRONG_PIN);
+  await expectAlert(/Attempts left: 4/);
+
+  authMethodsDelay.resolve();
+  await screen.findByRole('button', { name: 'Fingerprint' });
+  await pressDigits(PIN);
+
+  await expectText('₩200,000 repaid');
+  expect(signText).not.toHaveBeenCalled();
+});
+
 it('still works after a canceled prompt', async () => {
   const { biometrics } = await joinWithBiometrics();
   await signOut();
@@ -115,7 +140,7 @@ it('points to the PIN when the sensor is locked out', async () => {
 
   await pressButton('Fingerprint');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Use your simple password for now/);
+  await expectAlert(/Use your simple password\./);
 });
 
 it('is refused once the PIN has locked', async () => {
@@ -130,5 +155,5 @@ it('is refused once the PIN has locked', async () => {
 
   await pressButton('Fingerprint');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/Biometrics were turned off/);
+  await expectAlert(/Biometrics were turned off/);
 });

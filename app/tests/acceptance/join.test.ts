@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer, getMemberRecords, PIN } from '../../../dev/testing/backend';
 import { fillField, launchApp, pressButton, pressDigits } from '../support/app';
-import { expectRole, expectText } from '../support/expectations';
+import { expectAlert, expectRole, expectText } from '../support/expectations';
 import { acceptTerms, createPin, verifyIdentity } from '../support/journeys';
 import { createTestDevice } from '../support/testDevice';
 
@@ -11,7 +10,7 @@ async function startJoin(customer) {
   await verifyIdentity(customer);
 }
 
-it('creates a user and shows the empty contracts state', async () => {
+it('check 2: creates a user and shows the empty contracts state', async () => {
   const customer = await createCustomer('empty');
   await startJoin(customer);
   await acceptTerms();
@@ -33,13 +32,13 @@ it('shows a policyholder their contracts after joining', async () => {
   }
 });
 
-it('rejects PIN 123456 at its first entry', async () => {
+it('check 3: rejects PIN 123456 at its first entry', async () => {
   await startJoin(await createCustomer('empty'));
   await acceptTerms();
 
   await pressDigits('123456');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Don’t use sequential digits, like 123456.');
+  await expectAlert('Don’t use sequential digits, like 123456.');
 });
 
 it('refuses a person under 14 at the birth date', async () => {
@@ -50,7 +49,7 @@ it('refuses a person under 14 at the birth date', async () => {
 
   await pressButton('Next');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/must be 14 or older/);
+  await expectAlert(/must be 14 or older/);
 });
 
 it('signs in an existing member who chose Join', async () => {

@@ -1,8 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { enrollCustomer, PIN } from '../../../dev/testing/backend';
 import { CERTIFICATE_PASSWORD, downloadCertificate } from '../../../dev/testing/credentials';
 import { fillField, pressButton, pressDigits } from '../support/app';
-import { expectText } from '../support/expectations';
+import { expectAlert, expectText } from '../support/expectations';
 import { launchAsMember, openSignInMethod, signOut } from '../support/journeys';
 
 async function chooseFile({ device }, file: Buffer) {
@@ -64,7 +63,7 @@ it.each([
 
   await pressButton('Sign in');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+  await expectAlert(expectedMessage);
 });
 
 it('refuses a file that is not a certificate', async () => {
@@ -72,7 +71,7 @@ it('refuses a file that is not a certificate', async () => {
 
   await chooseFile(member, Buffer.from('<html></html>'));
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/isn’t a certificate/);
+  await expectAlert(/isn’t a certificate/);
 });
 
 it('refuses an unknown transfer code', async () => {
@@ -82,5 +81,5 @@ it('refuses an unknown transfer code', async () => {
 
   await pressButton('Next');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/wrong or no longer valid/);
+  await expectAlert(/wrong or no longer valid/);
 });

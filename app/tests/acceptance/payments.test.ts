@@ -4,7 +4,7 @@ import { fillField, pressButton, pressDigits } from '../support/app';
 import { expectRole, expectText } from '../support/expectations';
 import { enterReceivedCode, enterRepayment, launchAsMember } from '../support/journeys';
 
-it('blocks a repayment of 1,500,000 won with the register prompt', async () => {
+it('check 5: blocks a repayment of 1,500,000 won with the register prompt', async () => {
   const { customer } = await launchAsMember('loan', 'contracts');
   await enterRepayment('1500000');
 
@@ -14,7 +14,7 @@ it('blocks a repayment of 1,500,000 won with the register prompt', async () => {
   expect(await getMemberRecords(customer)).toMatchObject({ requestedTransactions: [] });
 });
 
-it('lowers the loan balance by a repayment of 200,000 won', async () => {
+it('check 6: lowers the loan balance by a repayment of 200,000 won', async () => {
   const { customer } = await launchAsMember('loan', 'contracts');
   await screen.findByText('₩12,400,000');
   await enterRepayment('200000');
@@ -27,6 +27,24 @@ it('lowers the loan balance by a repayment of 200,000 won', async () => {
   expect(await getMemberRecords(customer)).toMatchObject({
     requestedTransactions: [{ amountKrw: '200000', state: 'done' }],
   });
+});
+
+it('shows the account and the fee before a repayment is approved', async () => {
+  await launchAsMember('loan', 'contracts');
+
+  await enterRepayment('200000');
+
+  await expectText('Hanbit Bank ···4821');
+  await expectText('Fee');
+  await expectText(/^₩\d{3}$/);
+});
+
+it("lists every premium in a contract's history", async () => {
+  await launchAsMember('full', 'contracts');
+
+  await pressButton(/^Ondam Whole Life/);
+
+  expect(await screen.findAllByText('−₩128,000')).toHaveLength(12);
 });
 
 it('pays a premium from the action menu', async () => {
@@ -67,7 +85,7 @@ it.each([
     await pressButton(name);
   }
   await fillField('Account number', '356-0912-271234');
-  await pressButton('Send ₩1');
+  await pressButton('Send me ₩1');
   await enterReceivedCode('4-digit code', customer);
 
   await pressButton('Done');

@@ -3,18 +3,28 @@ import { PIN } from '../../../dev/testing/backend';
 import { answerCardQuestion, issueSecurityCard } from '../../../dev/testing/credentials';
 import { fillField, pressButton, pressDigits } from '../support/app';
 import { expectText } from '../support/expectations';
-import { createPin, enterReceivedCode, enterRepayment, launchAsMember, verifyIdentity } from '../support/journeys';
+import { enterReceivedCode, enterRepayment, launchAsMember, resetPin, verifyIdentity } from '../support/journeys';
 
 /** From the register prompt of a 1,500,000 won repayment, through the PIN and the 1-won code. */
 async function authorizeRegistration(deviceName: string) {
   const { customer, device } = await launchAsMember('loan', 'contracts');
   await enterRepayment('1500000');
-  for (const name of ['Repay ₩1,500,000', deviceName, 'Send ₩1']) {
+  for (const name of ['Repay ₩1,500,000', deviceName, 'Send me ₩1']) {
     await pressButton(name);
   }
   await pressDigits(PIN);
   await enterReceivedCode('4-digit code', customer);
   return { customer, device };
+}
+
+/** From the first step of an OTP's registration to the result of the repayment that opened it. */
+async function payWithNewOtp(customer) {
+  await pressButton('Send me ₩1');
+  await pressDigits(PIN);
+  await enterReceivedCode('4-digit code', customer);
+  await pressButton('Done');
+  await pressButton('Use this code');
+  await pressDigits(PIN);
 }
 
 async function readCardAnswer(card) {
@@ -30,7 +40,7 @@ async function registerCard() {
   await fillField('4 digits, in that order', await readCardAnswer(card));
   await pressButton('Register');
   await pressButton('Done');
-  return card;
+  return { customer, card };
 }
 
 async function payWithCardAnswer(answer: string) {
@@ -54,15 +64,24 @@ it('registers an OTP from the prompt and pays the kept amount with one tap', asy
 });
 
 it('registers a security card from the prompt and pays the kept amount with it', async () => {
-  const card = await registerCard();
+  const { card } = await registerCard();
 
   await payWithCardAnswer(await readCardAnswer(card));
 
   await expectText('₩1,500,000 repaid');
 });
 
+it('pays with a new OTP when the card is not at hand', async () => {
+  const { customer } = await registerCard();
+
+  await pressButton('No card at hand? Register an OTP');
+  await payWithNewOtp(customer);
+
+  await expectText('₩1,500,000 repaid');
+});
+
 it('returns to the card with the attempts left after a wrong answer', async () => {
-  const card = await registerCard();
+  const { card } = await registerCard();
 
   await payWithWrongCardAnswer(card);
 
@@ -71,7 +90,7 @@ it('returns to the card with the attempts left after a wrong answer', async () =
 });
 
 it('offers to replace a card that 3 wrong answers suspended', async () => {
-  const card = await registerCard();
+  const { card } = await registerCard();
 
   for (let attemptCount = 0; attemptCount < 3; attemptCount++) {
     await payWithWrongCardAnswer(card);
@@ -83,7 +102,7 @@ it('offers to replace a card that 3 wrong answers suspended', async () => {
 it('shows the time left when a PIN reset holds registration', async () => {
   const { customer } = await launchAsMember('loan', 'reset-password');
   await verifyIdentity(customer);
-  await createPin('402817');
+  await resetPin();
   await pressButton('Settings');
   await pressButton('Security');
 
@@ -94,13 +113,14 @@ it('shows the time left when a PIN reset holds registration', async () => {
 
 describe('an OTP that this phone does not hold', () => {
   async function openCodeEntry() {
-    const { device } = await authorizeRegistration('Digital OTP');
+    const { customer, device } = await authorizeRegistration('Digital OTP');
     await pressButton('Done');
     await pressButton('Back');
     await device.secureStorage.removeItem(
       [...device.secureStorage.values.keys()].find((key) => key.startsWith('ondam.otp.')),
     );
     await pressButton('Repay ₩1,500,000');
+    return customer;
   }
 
   async function payWithWrongCode() {
@@ -116,6 +136,15 @@ describe('an OTP that this phone does not hold', () => {
 
     await screen.findByLabelText('OTP code');
     expect(screen.getByRole('alert')).toHaveTextContent('That code wasn’t right. Attempts left: 4');
+  });
+
+  it('is replaced from the code entry', async () => {
+    const customer = await openCodeEntry();
+
+    await pressButton('No access to it? Register a new OTP');
+    await payWithNewOtp(customer);
+
+    await expectText('₩1,500,000 repaid');
   });
 
   it('offers a replacement after 5 wrong codes', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer, getMemberRecords, PIN, WRONG_PIN } from '../../../dev/testing/backend';
 import { launchApp, pressButton, pressDigits } from '../support/app';
 import { expectText } from '../support/expectations';
-import { createPin, launchAsMember, signOut, verifyIdentity } from '../support/journeys';
+import { launchAsMember, resetPin, signOut, verifyIdentity } from '../support/journeys';
 
 async function openSignIn() {
   const member = await launchAsMember('loan');
@@ -19,7 +19,7 @@ it('signs in with the PIN on a registered device', async () => {
   await expectText('Hello, 서연');
 });
 
-it('locks the PIN and opens re-verification after 5 recorded failures', async () => {
+it('check 4: locks the PIN and opens re-verification after 5 recorded failures', async () => {
   const { customer } = await openSignIn();
 
   for (let attemptCount = 0; attemptCount < 5; attemptCount++) {
@@ -31,12 +31,24 @@ it('locks the PIN and opens re-verification after 5 recorded failures', async ()
   expect(await getMemberRecords(customer)).toMatchObject({ failedLoginCount: 5 });
 });
 
+it('lists a failed attempt in the login history', async () => {
+  await openSignIn();
+  await pressDigits(WRONG_PIN);
+  await pressDigits(PIN);
+
+  for (const name of ['Settings', 'Security', 'Login history']) {
+    await pressButton(name);
+  }
+
+  await expectText('Failed');
+});
+
 it('signs in after a forgotten PIN is reset', async () => {
   const { customer } = await openSignIn();
   await pressButton('Forgot it?');
   await verifyIdentity(customer);
 
-  await createPin('402817');
+  await resetPin();
 
   await expectText('Hello, 서연');
 });

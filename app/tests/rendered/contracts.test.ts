@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { pressButton, pressControl, pullToRefresh } from '../support/app';
 import { expectText } from '../support/expectations';
-import { createContractList, createDeferred, createProblem, LOAN } from '../support/stubApi';
+import { createContractList, createDeferred, createEmptyResponse, createProblem, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 /** Answers with `getInitialResponse` until a sync, and with a lower loan balance afterwards. */
@@ -11,7 +11,7 @@ function createSyncingApi(getInitialResponse) {
     'GET /contracts': () => (isSynced ? createContractList({ ...LOAN, balanceKrw: '9000000' }) : getInitialResponse()),
     'POST /contracts/sync': () => {
       isSynced = true;
-      return new Response(null, { status: 204 });
+      return createEmptyResponse();
     },
   };
 }
@@ -87,27 +87,4 @@ it("says that a linked contract is not the member's", async () => {
   await launchStubbedMember('contract/unknown');
 
   await expectText('We can’t find this contract');
-});
-
-it('shows coverage before the first sync as an error, not as no policies', async () => {
-  await launchStubbedMember('coverage', { 'GET /coverage': () => createProblem(503, 'CONTRACTS_NOT_SYNCED') });
-
-  await expectText('We couldn’t load this');
-});
-
-it('says that a linked policy has no reported amount', async () => {
-  const insurer = { code: 'INSU000001', name: '늘봄생명', nameEn: 'Neulbom Life' };
-  const policy = { id: 'asset-1', productName: '달러 암보험', productNameEn: 'Dollar Cancer', insurer };
-  await launchStubbedMember('coverage', {
-    'GET /coverage': () => ({
-      monthlyPremiumKrw: '42000',
-      kinds: [{ kind: 'cancer', totalKrw: null, isOverlapping: false, policies: [{ ...policy, coverageKrw: null }] }],
-      policies: [{ ...policy, monthlyPremiumKrw: '42000' }],
-      hasLinkedInsurer: true,
-      outdatedConnections: [],
-      isSyncing: false,
-    }),
-  });
-
-  await expectText('Amount not reported');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
 import { expectRole, expectText } from '../support/expectations';
-import { createContractList, createProblem, createStubApi, LOAN } from '../support/stubApi';
+import { createContractList, createEmptyResponse, createProblem, createStubApi, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 const RECEIVED_REQUEST = {
@@ -45,7 +45,7 @@ it('cancels a waiting closure', async () => {
     'GET /deletion-requests': () => ({ items: [request], closureBlockers: ['open_claim'] }),
     'DELETE /deletion-requests/request-1/closure': () => {
       request = { ...WAITING_CLOSURE, closesAccount: false, state: 'done' };
-      return new Response(null, { status: 204 });
+      return createEmptyResponse();
     },
   });
 
@@ -54,7 +54,7 @@ it('cancels a waiting closure', async () => {
   await expectText('Your data is deleted');
 });
 
-it('says farewell at the next launch after a waiting closure has finished', async () => {
+it('reports the closed account at the next launch after a waiting closure has finished', async () => {
   const device = await launchStubbedMember('security/deletion', {
     'GET /deletion-requests': () => ({ items: [WAITING_CLOSURE], closureBlockers: ['open_claim'] }),
   });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
-import { expectText } from '../support/expectations';
+import { expectAlert, expectText } from '../support/expectations';
 import { acceptTerms } from '../support/journeys';
-import { createProblem } from '../support/stubApi';
+import { createEmptyResponse, createProblem } from '../support/stubApi';
 import { launchStubbedGuest } from '../support/stubbedApp';
 
 const JOIN_API = {
@@ -14,7 +14,7 @@ const JOIN_API = {
     codeLength: 6,
   }),
   'POST /join/verify': () => ({ verificationToken: 'token-1', isMember: false }),
-  'POST /join/validate-pin': () => new Response(null, { status: 204 }),
+  'POST /join/validate-pin': createEmptyResponse,
 };
 
 async function openCodeStep(handlers = {}) {
@@ -72,7 +72,7 @@ it('reports the code as expired after 3 minutes', async () => {
 
   advanceClock(180);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('This code has expired. Ask for a new one.');
+  await expectAlert('This code has expired. Ask for a new one.');
 });
 
 it('shows the attempts left after a wrong code', async () => {
@@ -80,7 +80,7 @@ it('shows the attempts left after a wrong code', async () => {
 
   await fillField('6-digit code', '482 913');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('That code isn’t right. Attempts left: 4');
+  await expectAlert('That code isn’t right. Attempts left: 4');
 });
 
 it('requires every consent', async () => {
@@ -100,7 +100,7 @@ it('starts the PIN again when the two entries differ', async () => {
 
   await pressDigits('135791');
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('The two didn’t match. Start again.');
+  await expectAlert('The two didn’t match. Start again.');
 });
 
 it('verifies again with the details kept when the verification has expired', async () => {

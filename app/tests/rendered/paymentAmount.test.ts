@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 import { fillField, pressButton, pressDigits } from '../support/app';
-import { expectRole, expectText } from '../support/expectations';
+import { expectAlert, expectRole, expectText } from '../support/expectations';
 import { createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -25,7 +25,7 @@ it.each([
 
   await fillField('Amount', text);
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(message);
+  await expectAlert(message);
   expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
 });
 

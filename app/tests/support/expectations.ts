@@ -17,3 +17,7 @@ export function expectRole(role: string, options = {}) {
 export function expectDisplayValue(value: string | RegExp) {
   return waitFor(() => expect(screen.getByDisplayValue(value)).toBeOnTheScreen());
 }
+
+export function expectAlert(text: string | RegExp) {
+  return waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(text));
+}

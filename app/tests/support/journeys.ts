@@ -3,6 +3,8 @@ import { createCustomer, enrollCustomer, fakeServer, type PortfolioName } from '
 import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from './app';
 import { createTestDevice } from './testDevice';
 
+export const NEW_PIN = '402817';
+
 /** Starts the app on the phone of a new, signed-in member. */
 export async function launchAsMember(portfolio: PortfolioName, path?: string) {
   const customer = await createCustomer(portfolio);
@@ -45,6 +47,12 @@ export async function createPin(pin: string) {
   await pressDigits(pin);
   await screen.findByText('Enter it once more');
   await pressDigits(pin);
+}
+
+/** The steps of a PIN reset that follow the identity verification. */
+export async function resetPin() {
+  await pressButton('Set a new password');
+  await createPin(NEW_PIN);
 }
 
 export async function signOut() {

@@ -50,6 +50,10 @@ export function createProblem(status: number, code: string, extensions = {}) {
   return Response.json({ status, code, detail: code, ...extensions }, { status });
 }
 
+export function createEmptyResponse() {
+  return new Response(null, { status: 204 });
+}
+
 export function createDeferred() {
   let resolve;
   const promise = new Promise((resolvePromise) => (resolve = resolvePromise));

@@ -16,6 +16,7 @@ it.each([
   ['0', '0원'],
   ['9999', '9,999원'],
   ['1234000', '123만 4,000원'],
+  ['3000000', '300만 원'],
   ['100000005', '1억 5원'],
 ])('writes %s won in Korean units as %s', (amountKrw, expected) => {
   expect(formatKoreanUnits(amountKrw)).toBe(expected);

@@ -33,13 +33,13 @@ export function FrozenStatus({ frozenAt }: { frozenAt: string }): ReactNode {
         />
       }
     >
+      {holdEndsAt ? <LiftHoldBanner holdEndsAt={holdEndsAt} onEnded={refetch} /> : null}
       <StatusCard
         badge={<Badge label={t('accountFreeze.frozen.badge')} tone="warning" />}
         caption={t('accountFreeze.frozen.since', { time: formatRecentTime(frozenAt) })}
         title={t('accountFreeze.frozen.title')}
         message={t('accountFreeze.frozen.message')}
       />
-      {holdEndsAt ? <LiftHoldBanner holdEndsAt={holdEndsAt} onEnded={refetch} /> : null}
     </Screen>
   );
 }

@@ -11,8 +11,9 @@ import { ConsentStep } from './ConsentStep';
 import type { IdentityPurpose } from './IdentityFlow';
 import { NewPinSteps } from './NewPinSteps';
 import { PinStep } from './PinStep';
+import { ResetNoticeStep } from './ResetNoticeStep';
 
-type EnrollmentStep = 'consent' | 'currentPin' | 'newPin' | 'newPinAfterLock';
+type EnrollmentStep = 'consent' | 'currentPin' | 'resetNotice' | 'lockNotice' | 'newPin';
 
 interface EnrollmentStepsProps {
   header: StepHeader;
@@ -40,7 +41,7 @@ export function EnrollmentSteps({
     if (hasErrorCode(error, 'VERIFICATION_TOKEN_INVALID', 'ALREADY_MEMBER', 'NOT_A_MEMBER')) {
       onVerificationRejected(error);
     } else if (hasErrorCode(error, 'PIN_LOCKED')) {
-      setStep('newPinAfterLock');
+      setStep('lockNotice');
     }
     throw error;
   }
@@ -73,15 +74,23 @@ export function EnrollmentSteps({
         <PinStep
           title={t('auth.pin.enter')}
           description={purpose === 'join' ? t('auth.pin.alreadyMember') : t('auth.pin.toSignIn')}
-          secondaryActions={[{ label: t('auth.pin.forgot'), onPress: () => setStep('newPin') }]}
+          secondaryActions={[{ label: t('auth.pin.forgot'), onPress: () => setStep('resetNotice') }]}
           onSubmit={(pin) => api.registerDevice(pin).catch(handleError)}
         />
       );
+    case 'resetNotice':
+      return (
+        <ResetNoticeStep
+          header={header}
+          onAccept={() => setStep('newPin')}
+          onCancel={purpose === 'resetPin' ? undefined : () => setStep('currentPin')}
+        />
+      );
+    case 'lockNotice':
+      return <ResetNoticeStep header={header} notice={t('errors.PIN_LOCKED')} onAccept={() => setStep('newPin')} />;
     case 'newPin':
-    case 'newPinAfterLock':
       return (
         <NewPinSteps
-          initialErrorMessage={step === 'newPinAfterLock' ? t('errors.PIN_LOCKED') : undefined}
           onValidate={(pin) => api.validatePin(pin).catch(handleError)}
           onSubmit={(pin) => saveNewPin(pin).catch(handleError)}
         />
@@ -93,5 +102,5 @@ function getFirstStep(purpose: IdentityPurpose, { isMember }: VerificationResult
   if (!isMember) {
     return 'consent';
   }
-  return purpose === 'resetPin' ? 'newPin' : 'currentPin';
+  return purpose === 'resetPin' ? 'resetNotice' : 'currentPin';
 }

@@ -3,17 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { PinStep } from './PinStep';
 
 interface NewPinStepsProps {
-  initialErrorMessage?: string;
   /** Rejects a weak PIN at its first entry. */
   onValidate: (pin: string) => Promise<void>;
   onSubmit: (pin: string) => Promise<void>;
 }
 
 /** Takes a new PIN twice. */
-export function NewPinSteps({ initialErrorMessage, onValidate, onSubmit }: NewPinStepsProps): ReactNode {
+export function NewPinSteps({ onValidate, onSubmit }: NewPinStepsProps): ReactNode {
   const { t } = useTranslation();
   const [firstPin, setFirstPin] = useState<string | null>(null);
-  const [errorMessage, setErrorMessage] = useState(initialErrorMessage);
+  const [errorMessage, setErrorMessage] = useState<string>();
 
   async function acceptFirstPin(pin: string): Promise<void> {
     await onValidate(pin);

@@ -17,6 +17,7 @@ import { IconTile } from '../shared/IconTile';
 import { Keypad } from '../shared/Keypad';
 import { Screen } from '../shared/Screen';
 import { PinDots } from './PinDots';
+import { RetryStep } from './RetryStep';
 import { SIGN_IN_METHOD_ICONS } from './signInMethodIcons';
 
 export interface PinStepProps {
@@ -24,7 +25,7 @@ export interface PinStepProps {
   description: string;
   /** A problem from an earlier step, shown until the member types. */
   initialErrorMessage?: string;
-  /** Replaces the description while a retry is offered. */
+  /** Shown with the retry of an attempt whose outcome is unknown. */
   retryHint?: string;
   secondaryActions?: ButtonProps[];
   /** Called at the sixth digit. A rejection is shown and clears the digits. */
@@ -60,16 +61,19 @@ export function PinStep({
     onPress: () => entry.runAttempt(onUseBiometrics),
   };
   const hasBiometrics = onUseBiometrics !== undefined;
-  const isIdle = entry.enteredCount === 0 && !entry.isSubmitting;
-  const promptIfIdle = useEffectEvent(() => {
-    if (promptsOnOpen && isIdle) {
+  const promptUnlessTyped = useEffectEvent(() => {
+    if (promptsOnOpen && !entry.hasTyped) {
       biometricKey?.onPress();
     }
   });
-  useEffect(() => promptIfIdle(), [hasBiometrics]);
+  useEffect(() => promptUnlessTyped(), [hasBiometrics]);
+
+  const isIdle = entry.enteredCount === 0 && !entry.isSubmitting;
+  if (isIdle && isRetryableError(entry.error)) {
+    return <RetryStep error={entry.error} hint={retryHint} onRetry={entry.retryAttempt} />;
+  }
 
   const errorMessage = entry.error ? getErrorMessage(entry.error) : initialErrorMessage;
-  const canRetry = isIdle && isRetryableError(entry.error);
   return (
     <Screen
       exitIcon="close"
@@ -90,22 +94,19 @@ export function PinStep({
           {title}
         </AppText>
         <AppText variant="secondary" color="onSurfaceVariant" align="center">
-          {canRetry && retryHint ? retryHint : description}
+          {description}
         </AppText>
         <PinDots length={PIN_LENGTH} enteredCount={entry.enteredCount} />
         <View style={styles.feedback}>
           {entry.isSubmitting && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
           {isIdle && errorMessage !== undefined && <ErrorText message={errorMessage} align="center" />}
         </View>
-        {canRetry ? (
-          <Button label={t('common.retry')} variant="tonal" size="small" onPress={entry.retryAttempt} />
-        ) : (
-          <View style={styles.actions}>
-            {secondaryActions.map((action) => (
-              <Button key={action.label} {...action} variant="text" size="small" isDisabled={entry.isSubmitting} />
-            ))}
-          </View>
-        )}
+
+        <View style={styles.actions}>
+          {secondaryActions.map((action) => (
+            <Button key={action.label} {...action} variant="text" size="small" isDisabled={entry.isSubmitting} />
+          ))}
+        </View>
       </View>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLaunchState } from '../../state/launchStore';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../shared/Button';
@@ -9,6 +10,7 @@ import { StatusView } from '../shared/StatusView';
 /** Replaces the whole app when the launch check fails. */
 export function LaunchGuard({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { result, storeUrl } = useLaunchState();
   if (result === 'passed') {
     return children;
@@ -16,7 +18,7 @@ export function LaunchGuard({ children }: { children: ReactNode }): ReactNode {
 
   const isModified = result === 'modified';
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <StatusView
         icon={isModified ? 'warning' : 'arrow-up-circle'}
         tone={isModified ? 'error' : 'primary'}
@@ -32,5 +34,5 @@ export function LaunchGuard({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.huge },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

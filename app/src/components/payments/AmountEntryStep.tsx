@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLanguage';
 import { increaseAmount } from '../../lib/amountInput';
-import { groupDigits } from '../../lib/money';
+import { formatCompactKrw, groupDigits } from '../../lib/money';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import { spacing } from '../../theme/tokens';
 import { Button } from '../shared/Button';
@@ -48,6 +49,7 @@ export function AmountEntryStep({
 }: AmountEntryStepProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useRuntime().services;
+  const isKorean = useLanguage() === 'ko';
 
   function enterText(newText: string): void {
     haptics.signalKeyPress();
@@ -77,7 +79,7 @@ export function AmountEntryStep({
           {incrementsKrw.map((incrementKrw) => (
             <Chip
               key={incrementKrw}
-              label={`+${groupDigits(incrementKrw)}`}
+              label={`+${isKorean ? formatCompactKrw(incrementKrw, 'ko') : groupDigits(incrementKrw)}`}
               onPress={() => enterText(increaseAmount(text, incrementKrw))}
             />
           ))}

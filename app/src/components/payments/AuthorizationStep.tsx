@@ -89,7 +89,9 @@ export function AuthorizationStep({
   }
 
   if (quote.requiresSecurityDevice && !codeEntry) {
-    return <SecurityCodeStep rejection={codeRejection} onSubmit={setCodeEntry} onStepBack={onCancel} />;
+    return (
+      <SecurityCodeStep payment={payment} rejection={codeRejection} onSubmit={setCodeEntry} onStepBack={onCancel} />
+    );
   }
   return (
     <MemberPinStep

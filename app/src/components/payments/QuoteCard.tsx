@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Payment, PaymentAccount, Quote } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { isPaidToMember } from '../../lib/transactions';
+import { AccountRow } from '../payment-accounts/AccountRow';
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';
 
@@ -16,17 +17,9 @@ interface QuoteCardProps {
 
 export function QuoteCard({ payment: { kind, dueDate }, account, quote, onChangeAccount }: QuoteCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatDate, formatAccount } = useFormatters();
+  const { formatKrw, formatDate } = useFormatters();
   const accountRow = (
-    <DetailRow
-      label={isPaidToMember(kind) ? t('payments.confirm.to') : t('payments.confirm.from')}
-      value={formatAccount(account)}
-      action={{
-        label: t('payments.confirm.change'),
-        accessibilityLabel: t('payments.confirm.changeAccount'),
-        onPress: onChangeAccount,
-      }}
-    />
+    <AccountRow direction={isPaidToMember(kind) ? 'to' : 'from'} account={account} onChange={onChangeAccount} />
   );
   if (!quote) {
     return <Card>{accountRow}</Card>;

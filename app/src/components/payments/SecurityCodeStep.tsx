@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSecurityDevices } from '../../api/securityDevices';
-import type { SecurityDevice } from '../../api/types';
+import type { Payment, SecurityDevice } from '../../api/types';
 import { useCaptureBlock } from '../../hooks/useCaptureBlock';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { CardChallengeStep } from '../security-devices/CardChallengeStep';
@@ -24,18 +25,25 @@ export interface SecurityCodeRejection {
 }
 
 interface SecurityCodeStepProps {
+  payment: Payment;
   rejection: SecurityCodeRejection | null;
   onSubmit: (entry: SecurityCodeEntry) => void;
   onStepBack: () => void;
 }
 
 /** Takes an OTP or security card code, or prompts for a device when the member has no active one. */
-export function SecurityCodeStep({ rejection, onSubmit, onStepBack }: SecurityCodeStepProps): ReactNode {
+export function SecurityCodeStep({ payment, rejection, onSubmit, onStepBack }: SecurityCodeStepProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const getErrorMessage = useErrorMessage();
   const { data, error, isFetchedAfterMount, refetch } = useSecurityDevices();
   const [selectedKind, setSelectedKind] = useState(rejection?.securityDevice.kind);
   useCaptureBlock();
+
+  function registerOtp(): void {
+    setSelectedKind('digital_otp');
+    navigation.navigate('RegisterSecurityDevice', { kind: 'digital_otp' });
+  }
 
   // Cached positions may be outdated, and answering those would count as a failure.
   if (!data || error || !isFetchedAfterMount) {
@@ -56,30 +64,41 @@ export function SecurityCodeStep({ rejection, onSubmit, onStepBack }: SecurityCo
   const activeDevices = data.items.filter(({ status }) => status === 'active');
   const securityDevice = activeDevices.find(({ kind }) => kind === selectedKind) ?? activeDevices[0];
   if (!securityDevice) {
-    return <SecurityDevicePrompt notice={errorMessage} onStepBack={onStepBack} />;
+    return <SecurityDevicePrompt payment={payment} notice={errorMessage} onStepBack={onStepBack} />;
   }
 
   const otherDevice = activeDevices.find(({ id }) => id !== securityDevice.id);
   const stepProps = {
     initialErrorMessage: otherDevice?.id === rejection?.securityDevice.id ? undefined : errorMessage,
     onStepBack,
-    children: otherDevice && (
-      <Button
-        label={t(`securityDevices.useInstead.${otherDevice.kind}`)}
-        variant="text"
-        size="small"
-        onPress={() => setSelectedKind(otherDevice.kind)}
-      />
-    ),
   };
+  const switchButton = otherDevice && (
+    <Button
+      label={t(`securityDevices.useInstead.${otherDevice.kind}`)}
+      variant="text"
+      size="small"
+      onPress={() => setSelectedKind(otherDevice.kind)}
+    />
+  );
   return securityDevice.kind === 'digital_otp' ? (
-    <OtpCodeStep {...stepProps} otp={securityDevice} onSubmit={(getCode) => onSubmit({ securityDevice, getCode })} />
+    <OtpCodeStep
+      {...stepProps}
+      otp={securityDevice}
+      onReplace={registerOtp}
+      onSubmit={(getCode) => onSubmit({ securityDevice, getCode })}
+    >
+      {switchButton}
+    </OtpCodeStep>
   ) : (
     <CardChallengeStep
       {...stepProps}
       card={securityDevice}
       submitLabel={t('common.next')}
       onSubmit={(answer) => onSubmit({ securityDevice, getCode: () => answer })}
-    />
+    >
+      {switchButton ?? (
+        <Button label={t('securityDevices.card.unavailable')} variant="text" size="small" onPress={registerOtp} />
+      )}
+    </CardChallengeStep>
   );
 }

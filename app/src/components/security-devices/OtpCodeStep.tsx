@@ -17,12 +17,21 @@ interface OtpCodeStepProps {
   initialErrorMessage?: string;
   /** `getCode` is called when the request is sent, so this phone's code cannot expire while the PIN is typed. */
   onSubmit: (getCode: () => string) => void;
+  /** Offered where the code must be typed, because the phone that holds the OTP may be gone. */
+  onReplace: () => void;
   onStepBack: () => void;
   children?: ReactNode;
 }
 
 /** One tap on the phone that holds the OTP; a typed code anywhere else. */
-export function OtpCodeStep({ otp, initialErrorMessage, onSubmit, onStepBack, children }: OtpCodeStepProps): ReactNode {
+export function OtpCodeStep({
+  otp,
+  initialErrorMessage,
+  onSubmit,
+  onReplace,
+  onStepBack,
+  children,
+}: OtpCodeStepProps): ReactNode {
   const { t } = useTranslation();
   const { data: uri, isPending } = useInstalledOtp(otp.id);
   const clock = useServerClock();
@@ -47,6 +56,7 @@ export function OtpCodeStep({ otp, initialErrorMessage, onSubmit, onStepBack, ch
       >
         {usedCodeNotice}
         {children}
+        <Button label={t('securityDevices.otp.unavailable')} variant="text" size="small" onPress={onReplace} />
       </TextStep>
     );
   }

@@ -2,13 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRegistrationApi } from '../../api/securityDevices';
 import type { PaymentAccount, SecurityDeviceKind, Verification } from '../../api/types';
-import { useFormatters } from '../../hooks/useFormatters';
 import { MemberPinStep } from '../auth/MemberPinStep';
+import { AccountRow } from '../payment-accounts/AccountRow';
 import { DepositCodeStep } from '../payment-accounts/DepositCodeStep';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
-import { DetailRow } from '../shared/DetailRow';
 import { StepScreen } from '../shared/StepScreen';
 import { SECURITY_DEVICE_ICONS } from './securityDeviceIcons';
 
@@ -33,7 +32,6 @@ export function RegistrationAuthorizationSteps({
   onAuthorized,
 }: RegistrationAuthorizationStepsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatAccount } = useFormatters();
   const api = useRegistrationApi();
   const [step, setStep] = useState<Step>({ name: 'account' });
   const header = { title: t(`securityDevices.kinds.${kind}`) };
@@ -54,15 +52,7 @@ export function RegistrationAuthorizationSteps({
         >
           {notice !== undefined && <Banner tone="warning" icon="alert-circle" message={notice} />}
           <Card>
-            <DetailRow
-              label={t('payments.confirm.to')}
-              value={formatAccount(account)}
-              action={{
-                label: t('payments.confirm.change'),
-                accessibilityLabel: t('payments.confirm.changeAccount'),
-                onPress: onChangeAccount,
-              }}
-            />
+            <AccountRow direction="to" account={account} onChange={onChangeAccount} />
           </Card>
           <Banner icon={SECURITY_DEVICE_ICONS[kind]} message={t(`securityDevices.explanations.${kind}`)} />
         </StepScreen>

@@ -5,7 +5,14 @@ import { splitDuration } from '../../lib/dates';
 import { AppText } from '../shared/AppText';
 import { StatusView } from '../shared/StatusView';
 
-export function RegistrationHold({ holdSeconds, onEnded }: { holdSeconds: number; onEnded: () => unknown }): ReactNode {
+interface RegistrationHoldProps {
+  title: string;
+  holdSeconds: number;
+  onEnded: () => unknown;
+}
+
+/** Counts down the hold that follows a PIN reset. Key it by the time at which `holdSeconds` was read. */
+export function RegistrationHold({ title, holdSeconds, onEnded }: RegistrationHoldProps): ReactNode {
   const { t } = useTranslation();
   const remainingSeconds = useCountdown(holdSeconds);
   const duration = splitDuration(remainingSeconds);
@@ -16,12 +23,7 @@ export function RegistrationHold({ holdSeconds, onEnded }: { holdSeconds: number
   }, [remainingSeconds, onEnded]);
 
   return (
-    <StatusView
-      icon="hourglass-outline"
-      tone="warning"
-      title={t('securityDevices.hold.title')}
-      message={t('errors.REGISTRATION_ON_HOLD')}
-    >
+    <StatusView icon="hourglass-outline" tone="warning" title={title} message={t('securityDevices.hold.message')}>
       <AppText variant="cardTitle" color="warning" align="center">
         {duration.hours > 0
           ? t('securityDevices.hold.hoursLeft', duration)

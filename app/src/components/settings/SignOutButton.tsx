@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSessionApi } from '../../api/sessions';
+import { useRuntime } from '../../runtime/RuntimeContext';
 import { Button } from '../shared/Button';
 import { ConfirmActionDialog } from '../shared/ConfirmActionDialog';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { signOut } = useSessionApi();
+  const { sessionManager } = useRuntime();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -18,7 +18,7 @@ export function SignOutButton(): ReactNode {
           title={t('settings.signOut.title')}
           message={t('settings.signOut.message')}
           actionLabel={t('settings.signOut.action')}
-          onConfirm={() => signOut().then(() => navigation.reset({ routes: [{ name: 'Tabs' }] }))}
+          onConfirm={() => sessionManager.signOut().then(() => navigation.reset({ routes: [{ name: 'Tabs' }] }))}
           onClose={() => setIsConfirming(false)}
         />
       )}

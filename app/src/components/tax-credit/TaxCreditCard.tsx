@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTaxCredit } from '../../api/taxCredit';
 import type { TaxCredit } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
+import { subtractKrw } from '../../lib/money';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
@@ -69,7 +70,7 @@ function CreditProgress({ taxCredit }: { taxCredit: TaxCredit }): ReactNode {
         </AppText>
       </SplitRow>
       <ProgressBar
-        value={Number(limitKrw) - Number(remainingKrw)}
+        value={Number(subtractKrw(limitKrw, remainingKrw))}
         maxValue={Number(limitKrw)}
         caption={t('taxCredit.progress', { contributed: formatKrw(contributedKrw), limit: formatKrw(limitKrw) })}
       />

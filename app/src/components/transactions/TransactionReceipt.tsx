@@ -5,6 +5,7 @@ import type { Contract, Transaction } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getContractGroup } from '../../lib/contracts';
 import { isPaidToMember } from '../../lib/transactions';
+import { AccountRow } from '../payment-accounts/AccountRow';
 import { Card } from '../shared/Card';
 import { DetailRow } from '../shared/DetailRow';
 
@@ -16,18 +17,13 @@ export function TransactionReceipt({
   contract: Contract;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatDate, formatProductName, formatAccount } = useFormatters();
+  const { formatKrw, formatDate, formatProductName } = useFormatters();
   const account = usePaymentAccounts().data?.items.find(({ id }) => id === transaction.paymentAccountId);
   const { kind, state, feeKrw, dueDate, balanceAfterKrw, receiptNo } = transaction;
   return (
     <Card>
       <DetailRow label={t('payments.result.contract')} value={formatProductName(contract)} />
-      {account && (
-        <DetailRow
-          label={isPaidToMember(kind) ? t('payments.confirm.to') : t('payments.confirm.from')}
-          value={formatAccount(account)}
-        />
-      )}
+      {account && <AccountRow direction={isPaidToMember(kind) ? 'to' : 'from'} account={account} />}
       {feeKrw !== '0' && state !== 'failed' && (
         <DetailRow label={t('payments.confirm.fee')} value={formatKrw(feeKrw)} />
       )}

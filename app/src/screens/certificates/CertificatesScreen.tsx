@@ -5,6 +5,7 @@ import type { AuthMethod } from '../../api/types';
 import { CertificateGuide } from '../../components/certificates/CertificateGuide';
 import { RegisteredCertificate } from '../../components/certificates/RegisteredCertificate';
 import { Avatar } from '../../components/shared/Avatar';
+import { Banner } from '../../components/shared/Banner';
 import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';
 import { ListRow } from '../../components/shared/ListRow';
@@ -55,17 +56,27 @@ function CertificateList({ methods }: { methods: AuthMethod[] }): ReactNode {
   const { selectTranslation, formatRecentTime } = useFormatters();
   const jointCertificates = methods.filter(({ kind }) => kind === 'joint_cert');
   const usedProviders = methods.filter(({ kind }) => kind === 'third_party_cert' || kind === 'financial_cert');
+  if (jointCertificates.length + usedProviders.length === 0) {
+    return (
+      <WideCard>
+        <StatusView
+          icon="ribbon"
+          tone="primary"
+          title={t('certificates.empty.title')}
+          message={t('certificates.empty.message')}
+        />
+      </WideCard>
+    );
+  }
   return (
     <>
       {jointCertificates.length === 0 && (
-        <WideCard>
-          <StatusView
-            icon="ribbon"
-            tone="primary"
-            title={t('certificates.empty.title')}
-            message={t('certificates.empty.message')}
-          />
-        </WideCard>
+        <Banner
+          icon="ribbon"
+          tone="primary"
+          title={t('certificates.empty.title')}
+          message={t('certificates.empty.message')}
+        />
       )}
       {jointCertificates.map((method) => (
         <RegisteredCertificate key={method.id} method={method} />

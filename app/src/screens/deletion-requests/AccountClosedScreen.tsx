@@ -6,7 +6,7 @@ import { SuccessScreen } from '../../components/shared/SuccessScreen';
 export function AccountClosedScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SuccessScreen title={t('deletion.farewell.title')} message={t('deletion.farewell.message')}>
+    <SuccessScreen title={t('deletion.closed.title')} message={t('deletion.closed.message')}>
       <RetainedRecords />
     </SuccessScreen>
   );

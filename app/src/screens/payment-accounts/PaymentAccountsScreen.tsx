@@ -28,7 +28,7 @@ export function PaymentAccountsScreen({ navigation }: RootScreenProps<'PaymentAc
   return (
     <Screen
       title={t('paymentAccounts.title')}
-      aside={isWide && <AccountGuide />}
+      aside={(isWide || hasAccounts) && <AccountGuide />}
       footer={hasAccounts && <Button label={t('paymentAccounts.add')} isDisabled={isOffline} onPress={addAccount} />}
     >
       {query.data && <OfflineBanner updatedAt={query.dataUpdatedAt} />}

@@ -22,7 +22,12 @@ export function RegisterSecurityDeviceScreen({ route }: RootScreenProps<'Registe
     <Screen title={t(`securityDevices.kinds.${kind}`)} background="surface">
       <QueryView query={query} skeleton={<Skeleton rowCounts={[2]} />}>
         {({ registrationHoldSeconds }) => (
-          <RegistrationHold key={query.dataUpdatedAt} holdSeconds={registrationHoldSeconds} onEnded={query.refetch} />
+          <RegistrationHold
+            key={query.dataUpdatedAt}
+            title={t('securityDevices.hold.title')}
+            holdSeconds={registrationHoldSeconds}
+            onEnded={query.refetch}
+          />
         )}
       </QueryView>
     </Screen>

@@ -26,11 +26,13 @@ export function SecurityDeviceScreen({ route, navigation }: RootScreenProps<'Sec
       title={t(`securityDevices.kinds.${kind}`)}
       aside={<Banner message={t(`securityDevices.explanations.${kind}`)} />}
       footer={
-        <Button
-          label={securityDevice ? t('securityDevices.replace') : t('securityDevices.register')}
-          variant={securityDevice?.status === 'active' ? 'tonal' : 'filled'}
-          onPress={() => navigation.navigate('RegisterSecurityDevice', { kind })}
-        />
+        query.data && (
+          <Button
+            label={securityDevice ? t('securityDevices.replace') : t('securityDevices.register')}
+            variant={securityDevice?.status === 'active' ? 'tonal' : 'filled'}
+            onPress={() => navigation.navigate('RegisterSecurityDevice', { kind })}
+          />
+        )
       }
     >
       <QueryView query={query} skeleton={<Skeleton hasHeaderCard rowCounts={[1]} />}>

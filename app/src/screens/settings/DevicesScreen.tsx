@@ -2,13 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevices, useRemoveDevice } from '../../api/devices';
 import type { Device } from '../../api/types';
+import { SettingsRow } from '../../components/settings/SettingsRow';
 import { Badge } from '../../components/shared/Badge';
 import { Banner } from '../../components/shared/Banner';
 import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';
 import { ConfirmActionDialog } from '../../components/shared/ConfirmActionDialog';
-import { IconTile } from '../../components/shared/IconTile';
-import { ListRow } from '../../components/shared/ListRow';
 import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
 import { Skeleton } from '../../components/shared/Skeleton';
@@ -57,10 +56,9 @@ function DeviceRow({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   return (
-    <ListRow
-      leading={
-        <IconTile icon={platform === 'web' ? 'desktop' : 'phone-portrait'} tone={isCurrent ? 'primary' : 'neutral'} />
-      }
+    <SettingsRow
+      icon={platform === 'web' ? 'desktop' : 'phone-portrait'}
+      tone={isCurrent ? 'primary' : 'neutral'}
       title={deviceName}
       subtitle={t('security.devices.addedOn', { date: formatDate(getSeoulDate(registeredAt), 'full') })}
       trailing={

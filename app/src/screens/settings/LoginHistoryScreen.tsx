@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useLoginRecords } from '../../api/devices';
 import { FreezeRow } from '../../components/account-freeze/FreezeRow';
 import { SIGN_IN_METHOD_ICONS } from '../../components/auth/signInMethodIcons';
+import { SettingsRow } from '../../components/settings/SettingsRow';
 import { Badge } from '../../components/shared/Badge';
 import { Banner } from '../../components/shared/Banner';
+import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';
-import { IconTile } from '../../components/shared/IconTile';
-import { ListRow } from '../../components/shared/ListRow';
 import { PagedListScreen } from '../../components/shared/PagedListScreen';
 import { useFormatters } from '../../hooks/useFormatters';
+import type { RootScreenProps } from '../../navigation/routes';
 
-export function LoginHistoryScreen(): ReactNode {
+export function LoginHistoryScreen({ navigation }: RootScreenProps<'LoginHistory'>): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const query = useLoginRecords();
@@ -21,8 +22,9 @@ export function LoginHistoryScreen(): ReactNode {
       query={query}
       header={<Banner message={t('security.history.notice')} />}
       renderItem={({ method, deviceName, success, at }) => (
-        <ListRow
-          leading={<IconTile icon={SIGN_IN_METHOD_ICONS[method]} tone={success ? 'neutral' : 'error'} />}
+        <SettingsRow
+          icon={SIGN_IN_METHOD_ICONS[method]}
+          tone={success ? 'neutral' : 'error'}
           title={t(`signIn.methods.${method}`)}
           subtitle={`${deviceName}\n${formatDateTime(at)}`}
           trailing={
@@ -34,6 +36,13 @@ export function LoginHistoryScreen(): ReactNode {
           }
         />
       )}
+      footer={
+        <Button
+          label={t('security.history.manageDevices')}
+          variant="tonal"
+          onPress={() => navigation.navigate('Devices')}
+        />
+      }
       wideAside={
         <Card>
           <FreezeRow />

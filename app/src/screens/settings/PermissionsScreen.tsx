@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PERMISSION_ICONS } from '../../components/permissions/permissionIcons';
+import { SettingsRow } from '../../components/settings/SettingsRow';
 import { Badge } from '../../components/shared/Badge';
 import { Banner } from '../../components/shared/Banner';
 import { Button } from '../../components/shared/Button';
 import { Card } from '../../components/shared/Card';
-import { IconTile } from '../../components/shared/IconTile';
-import { ListRow } from '../../components/shared/ListRow';
 import { Screen } from '../../components/shared/Screen';
 import { CERTIFICATE_PERMISSIONS, usePermissions } from '../../hooks/usePermissions';
 import type { PermissionName, PermissionStatus } from '../../services/permissions';
@@ -35,9 +34,10 @@ export function PermissionsScreen(): ReactNode {
     >
       <Card>
         {PERMISSION_NAMES.map((name) => (
-          <ListRow
+          <SettingsRow
             key={name}
-            leading={<IconTile icon={PERMISSION_ICONS[name]} tone="primary" />}
+            icon={PERMISSION_ICONS[name]}
+            tone="primary"
             title={t(`permissions.${name}.title`)}
             subtitle={t(`permissions.${name}.purpose`)}
             trailing={
@@ -47,8 +47,9 @@ export function PermissionsScreen(): ReactNode {
             }
           />
         ))}
-        <ListRow
-          leading={<IconTile icon="images" tone="primary" />}
+        <SettingsRow
+          icon="images"
+          tone="primary"
           title={t('permissions.photos.title')}
           subtitle={t('permissions.photos.purpose')}
           trailing={<Badge label={t('permissions.statuses.notApplicable')} tone={STATUS_TONES.notApplicable} />}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAuthMethods } from '../../api/authMethods';
 import { FreezeRow } from '../../components/account-freeze/FreezeRow';
+import { PermissionsRow } from '../../components/permissions/PermissionsRow';
 import { SecurityDevicesCard } from '../../components/security-devices/SecurityDevicesCard';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SignInMethodsCard } from '../../components/settings/SignInMethodsCard';
@@ -36,12 +37,7 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>): Rea
               title={t('security.history.title')}
               onPress={() => navigation.navigate('LoginHistory')}
             />
-            <SettingsRow
-              icon="options"
-              tone="neutral"
-              title={t('permissions.title')}
-              onPress={() => navigation.navigate('Permissions')}
-            />
+            <PermissionsRow />
             <SettingsRow
               icon="trash"
               tone="error"

@@ -4,6 +4,7 @@ import { FreezeRow } from '../../components/account-freeze/FreezeRow';
 import { TERMS_DOCUMENTS } from '../../components/auth/termsDocuments';
 import { DailyLiteratureCard } from '../../components/daily-literature/DailyLiteratureCard';
 import { DueRemindersCard } from '../../components/due-reminders/DueRemindersCard';
+import { PermissionsRow } from '../../components/permissions/PermissionsRow';
 import { DisplaySettings } from '../../components/settings/DisplaySettings';
 import { SettingsRow } from '../../components/settings/SettingsRow';
 import { SignOutButton } from '../../components/settings/SignOutButton';
@@ -36,12 +37,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             <>
               <GroupTitle title={t('security.sections.privacy')} />
               <Card>
-                <SettingsRow
-                  icon="options"
-                  tone="neutral"
-                  title={t('permissions.title')}
-                  onPress={() => navigation.navigate('Permissions')}
-                />
+                <PermissionsRow />
               </Card>
             </>
           )}

@@ -1,13 +1,13 @@
 export const accountFreeze = {
   title: 'Account freeze',
-  summary: 'Stop transactions if you suspect a scam',
+  summary: 'Use it if you suspect a scam',
   suspiciousCall: 'On a suspicious call?',
   offer: {
     badge: 'Scam protection',
     title: 'Hang up first',
     message:
       'Ondam, the police and prosecutors never call to ask for money or a code. If you’re unsure, freeze your account. You can lift it later.',
-    action: 'Freeze my account',
+    action: 'Freeze account',
   },
   confirm: {
     title: 'Freeze your account now?',
@@ -16,7 +16,7 @@ export const accountFreeze = {
   },
   frozen: {
     badge: 'Frozen',
-    since: 'Frozen {{time}}',
+    since: 'Since {{time}}',
     title: 'Your account is frozen',
     summary: 'Transactions and security changes are blocked',
     message: 'Anyone who tells you to lift the freeze is a scammer. Hang up, and report the call.',
@@ -29,12 +29,12 @@ export const accountFreeze = {
   },
   effects: {
     title: 'What a freeze does',
-    transactions: { title: 'Blocks transactions', detail: 'Payments, repayments, purchases and redemptions' },
+    transactions: { title: 'Blocks transactions', detail: 'Premiums, repayments and fund orders' },
     securityChanges: {
       title: 'Blocks security changes',
       detail: 'Password, certificates, OTP, new accounts and links',
     },
-    devices: { title: 'Signs out other devices', detail: 'You can still view contracts and file claims here' },
+    devices: { title: 'Signs out other devices', detail: 'Here you can still view and claim' },
     exceptions:
       'A transaction already in progress still completes. Accounts at other companies aren’t frozen, so call them too.',
   },

@@ -21,7 +21,7 @@ export const auth = {
   },
   phone: {
     question: 'What’s your mobile number?',
-    description: 'We’ll text you a code, then confirm your name and birth date with your carrier.',
+    description: 'Use the number you have now. We’ll text it a code and confirm your details with your carrier.',
     label: 'Mobile number',
     placeholder: '010-0000-0000',
   },
@@ -46,7 +46,22 @@ export const auth = {
     mismatch: 'The two didn’t match. Start again.',
     startOver: 'Start again',
     forgot: 'Forgot it?',
+    outcomeUnknown: 'We couldn’t get the result',
     progress: '{{enteredCount}} of {{length}} digits entered',
+  },
+  reset: {
+    question: 'Before you set a new one',
+    description: 'These steps protect you in case someone else has your phone.',
+    effects: {
+      devices: { title: 'Other devices are signed out', detail: 'Biometrics turn off on every device' },
+      otp: { title: 'Your digital OTP is removed', detail: 'A security card keeps working' },
+      hold: {
+        title: 'Some things wait up to 24 hours',
+        detail: 'Registering the OTP or card that ₩1,000,000 or more needs, and lifting an account freeze',
+      },
+    },
+    submit: 'Set a new password',
+    cancel: 'I remember my password',
   },
   joined: 'Welcome to Ondam.',
   pinWasReset: 'Password changed. Other devices were signed out.',

@@ -62,7 +62,7 @@ export const certificates = {
     sendDescription: 'It travels encrypted. You enter its password only on your phone.',
     enterOnPhone: 'Enter this code on your phone',
     phoneInstructions: 'In the app, open Security, Certificates, Add joint certificate, then Receive from my PC.',
-    question: 'Enter the code on your PC',
+    question: 'Enter the code shown on your PC',
     receiveDescription: 'Sign in to Ondam on your PC and open Security, Certificates, then Send to my phone.',
     codeLabel: '13-digit code',
     expired: 'This code has expired',

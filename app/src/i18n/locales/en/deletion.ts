@@ -15,7 +15,7 @@ export const deletion = {
     pinPurpose: 'To close your account',
   },
   lastDeleted: 'Your data was deleted on {{time}}.',
-  removedTitle: 'Removed',
+  removedTitle: 'What we delete',
   removed: {
     account: { title: 'Sign-in methods and devices', detail: 'Certificates, OTP and security card too' },
     assets: { title: 'Assets, their history and linked institutions', detail: 'Every consent is withdrawn at once' },
@@ -31,7 +31,7 @@ export const deletion = {
   },
   retainedContract:
     'You asked us to delete your data. The law requires us to keep this contract’s records for 10 years.',
-  blockersTitle: 'Must finish before it closes',
+  blockersTitle: 'Needs to finish first',
   blockers: {
     pending_transaction: 'A payment in progress',
     open_claim: 'An open claim',
@@ -52,7 +52,7 @@ export const deletion = {
       badge: 'Waiting',
       title: 'Your account is waiting to close',
       message:
-        'It closes by itself when the listed items are finished. You can keep it until then, but deleted data won’t return.',
+        'It closes automatically once the listed items are finished. You can keep it until then, but deleted data won’t return.',
     },
     done: {
       badge: 'Completed',
@@ -63,7 +63,7 @@ export const deletion = {
   timeline: { received: 'Request received', deleted: 'Data deleted', closed: 'Account closed' },
   cancelClosure: 'Keep my account',
   closureCanceled: 'Your account stays open.',
-  farewell: {
+  closed: {
     title: 'Your account is closed',
     message: 'Thank you for being with Ondam. Your data and sign-in methods are deleted. You’re welcome to join again.',
   },

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '../../../lib/apiError';
 
 export const errors: Record<ErrorCode, string> = {
-  NETWORK_ERROR: 'We can’t reach Ondam. Check your connection and try again.',
+  NETWORK_ERROR: 'We can’t reach Ondam. Check your connection.',
   TIMEOUT: 'This is taking too long. Please try again.',
   SESSION_ENDED: 'You were signed out. Please sign in again.',
   INVALID_REQUEST: 'Something you entered isn’t valid. Check it and try again.',
@@ -17,7 +17,7 @@ export const errors: Record<ErrorCode, string> = {
   NAME_INVALID: 'Enter your full name as it appears on your ID.',
   BIRTH_DATE_INVALID: 'Enter a real date as year, month and day, like 19850301.',
   PHONE_INVALID: 'Enter a Korean mobile number, like 010-1234-5678.',
-  UNDER_MINIMUM_AGE: 'You must be 14 or older to join. Younger children need a guardian’s consent by law.',
+  UNDER_MINIMUM_AGE: 'You must be 14 or older to join.',
   IDENTITY_MISMATCH: 'Your carrier has different details for this number. Check your name, birth date and number.',
   SMS_RESEND_TOO_SOON: 'We just sent a code to this number. Try again in {{retryAfterSeconds}} sec.',
   SMS_DAILY_LIMIT_REACHED: 'This number has reached its daily limit of codes. Try again tomorrow.',
@@ -67,7 +67,7 @@ export const errors: Record<ErrorCode, string> = {
   BIOMETRICS_NOT_ENABLED: 'Biometrics were turned off for your safety. Enter your simple password.',
   BIOMETRICS_CHANGED: 'This phone’s biometrics changed, so we turned them off. Enter your simple password.',
   BIOMETRICS_CANCELED: 'You canceled the check.',
-  BIOMETRICS_FAILED: 'Biometrics aren’t working right now. Use your simple password for now.',
+  BIOMETRICS_FAILED: 'Biometrics aren’t working right now. Use your simple password.',
   DEVICE_NOT_REGISTERED: 'Sign in here with your simple password first.',
 
   NOT_A_CERTIFICATE: 'That file isn’t a certificate. Choose a .pfx or .p12 file, or signCert.der with signPri.key.',
@@ -90,7 +90,7 @@ export const errors: Record<ErrorCode, string> = {
   SECURITY_CODE_REQUIRED: 'Enter your OTP or security card code.',
   SECURITY_CODE_INCORRECT: 'That code wasn’t right. Attempts left: {{remainingAttempts}}',
   SECURITY_CODE_USED: 'That code was already used. Use the next one.',
-  SECURITY_DEVICE_SUSPENDED: 'The OTP or card you used is suspended after too many wrong codes. It needs replacing.',
+  SECURITY_DEVICE_SUSPENDED: 'Too many wrong codes suspended that OTP or card. Register a new one.',
   SECURITY_CARD_NOT_FOUND: 'No card with that serial number was issued to you.',
   REGISTRATION_ON_HOLD: 'Your simple password was reset recently. The wait protects you in case it wasn’t you.',
   ACCOUNT_FROZEN: 'Your account is frozen. To continue, lift the freeze in Settings.',

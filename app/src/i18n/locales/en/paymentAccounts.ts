@@ -15,7 +15,7 @@ export const paymentAccounts = {
     description: 'We’ll deposit ₩1 to check that it’s yours.',
     label: 'Account number',
     placeholder: '10 to 14 digits',
-    submit: 'Send ₩1',
+    submit: 'Send me ₩1',
   },
   code: {
     question: 'We deposited ₩1',

@@ -26,6 +26,8 @@ export const payments = {
     remaining: '{{amount}} left after this',
     remainingLimit: '{{amount}} of this year’s limit left after this',
     all: 'All',
+    max: 'Max',
+    change: 'Change amount',
     installment: 'Use the amount due, {{amount}}',
     problems: {
       notANumber: 'Enter the amount in digits, like 200,000.',
@@ -48,7 +50,7 @@ export const payments = {
     estimatedProceeds: 'Estimated proceeds',
     leftAfter: 'Left after this',
     balanceAfter: 'Balance after this',
-    redemptionNotice: 'The price is set after you ask, so what you receive may differ.',
+    redemptionNotice: 'The price is set after your request, so what you receive may differ.',
     submit: '{{action}} {{amount}}',
     pinPurpose: {
       premium: 'To pay {{amount}}',
@@ -84,5 +86,6 @@ export const payments = {
     receiptNo: 'Receipt number',
     viewContract: 'View contract',
   },
+  securityDeviceOnHold: '₩1,000,000 or more has to wait',
   registerSecurityDevice: 'Register OTP or security card',
 };

@@ -2,7 +2,7 @@ export const security = {
   title: 'Security',
   summary: 'Sign-in methods, OTP and devices',
   sections: { signInMethods: 'Sign-in methods', securityDevices: 'For ₩1,000,000 or more', privacy: 'Privacy' },
-  pinSetOn: 'Changed {{date}}',
+  pinSetOn: 'Set on {{date}}',
   pinLocked: 'Locked',
   toChangePin: 'Your current one, before you change it',
   pinChanged: 'Simple password changed',
@@ -21,6 +21,7 @@ export const security = {
   history: {
     title: 'Login history',
     notice: 'If one of these wasn’t you, change your simple password and sign that device out.',
+    manageDevices: 'Manage devices',
     success: 'Signed in',
     failure: 'Failed',
   },

@@ -4,12 +4,15 @@ export const securityDevices = {
   register: 'Register',
   replace: 'Replace',
   explanations: {
-    digital_otp: 'A new code every 30 seconds approves transactions of ₩1,000,000 or more, on your PC too.',
-    security_card: 'Two positions on the card that Ondam issued to you approve transactions of ₩1,000,000 or more.',
+    digital_otp:
+      'Approve transactions of ₩1,000,000 or more with a code that changes every 30 seconds. It works for your PC too.',
+    security_card: 'Approve transactions of ₩1,000,000 or more with digits from the card that Ondam issued to you.',
   },
   useInstead: { digital_otp: 'Use my digital OTP instead', security_card: 'Use my security card instead' },
   hold: {
     title: 'You can’t register just yet',
+    message:
+      'For your safety, an OTP or security card can’t be registered right after a password reset. Amounts under ₩1,000,000 work as usual.',
     hoursLeft: '{{hours}} hr {{minutes}} min left',
     minutesLeft: '{{minutes}} min left',
   },
@@ -27,8 +30,9 @@ export const securityDevices = {
     installedQuestion: 'Approve with your OTP',
     installedDescription: 'This phone holds your OTP, so there’s nothing to type.',
     useCode: 'Use this code',
+    unavailable: 'No access to it? Register a new OTP',
     onThisPhone: 'On this phone',
-    elsewhere: 'On your phone or authenticator app',
+    elsewhere: 'On another phone or in an authenticator app',
   },
   authenticator: {
     question: 'Add Ondam to your authenticator app',
@@ -37,9 +41,10 @@ export const securityDevices = {
     setupKey: 'Can’t scan it? Enter this key instead.',
   },
   card: {
-    question: 'First 2 digits of no. {{firstPosition}},\nthen last 2 of no. {{secondPosition}}',
+    question: 'First 2 digits of no.\u00a0{{firstPosition}},\nthen last 2 of no.\u00a0{{secondPosition}}',
     warning: 'Ondam never asks for the whole card.',
     answerLabel: '4 digits, in that order',
+    unavailable: 'No card at hand? Register an OTP',
     serialQuestion: 'What’s your card’s serial number?',
     serialDescription: 'It’s printed above the table of codes.',
     serialLabel: 'Serial number',

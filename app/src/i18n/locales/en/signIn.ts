@@ -1,6 +1,6 @@
 export const signIn = {
   question: 'How will you sign in?',
-  description: 'Next time we’ll start with the same way.',
+  description: 'We’ll remember your choice for next time.',
   otherMethods: 'Other ways to sign in',
   failed: 'We couldn’t sign you in',
   methods: {

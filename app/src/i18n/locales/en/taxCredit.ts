@@ -1,9 +1,9 @@
 export const taxCredit = {
   title: 'Estimated {{year}} tax credit',
   progress: '{{contributed}} contributed · Limit {{limit}}',
-  additional: '{{amount}} more adds {{credit}}',
+  additional: 'Add {{amount}} for {{credit}} more credit',
   contribute: 'Contribute {{amount}}',
-  limitReached: 'You’ve reached this year’s limit. More adds no credit.',
+  limitReached: 'You’ve reached this year’s limit. Paying in more won’t raise the credit.',
   salary: 'Your yearly salary',
   salaryBands: { lower: 'Up to ₩55M', higher: 'Over ₩55M' },
   rate: 'Estimated at {{ratePct}}%.',

@@ -46,7 +46,7 @@ export const terms = {
     articles: [
       {
         heading: 'Approving a transaction',
-        body: 'We show the amount, account and fee before you approve a transaction with your simple password. From ₩1,000,000 you also need a digital OTP or a security card.',
+        body: 'We show the amount, account and fee before you approve a transaction with your simple password or biometrics. From ₩1,000,000 you also need a digital OTP or a security card.',
       },
       {
         heading: 'When a result is delayed',

@@ -2,7 +2,7 @@ import type { Translation } from '../en';
 
 export const accountFreeze: Translation['accountFreeze'] = {
   title: '계정 잠금',
-  summary: '보이스피싱이 의심되면 거래를 막아요',
+  summary: '보이스피싱이 의심되면 바로 잠그세요',
   suspiciousCall: '수상한 전화를 받고 계신가요?',
   offer: {
     badge: '보이스피싱 예방',
@@ -27,7 +27,7 @@ export const accountFreeze: Translation['accountFreeze'] = {
     title: '신고와 상담',
     police: '경찰청 {{phone}}',
     supervisor: '금융감독원 {{phone}}',
-    cannotCall: '이 기기에서는 전화를 걸 수 없어요. 휴대폰으로 {{phone}}번에 걸어 주세요.',
+    cannotCall: '이 기기에서는 전화를 걸 수 없어요. 휴대폰으로 {{phone}}번으로 걸어 주세요.',
   },
   effects: {
     title: '계정을 잠그면',
@@ -38,7 +38,7 @@ export const accountFreeze: Translation['accountFreeze'] = {
   },
   hold: {
     title: '{{time}}부터 풀 수 있어요',
-    message: '최근에 간편비밀번호를 재설정했어요. 다른 사람의 시도일 수도 있어 잠시 잠금을 유지해요.',
+    message: '최근에 간편비밀번호를 재설정했어요. 다른 사람의 시도일 수도 있어 그때까지 잠금을 유지해요.',
   },
   blocked: {
     title: '잠금 중에는 이용할 수 없어요',

@@ -1,7 +1,7 @@
 import type { Translation } from '../en';
 
 export const biometrics: Translation['biometrics'] = {
-  offer: { fingerprint: '다음부터 지문으로 할까요?', face: '다음부터 얼굴로 할까요?' },
+  offer: { fingerprint: '다음부터 지문으로 인증할까요?', face: '다음부터 얼굴로 인증할까요?' },
   offerMessage: '입력 없이 로그인하고 거래해요. 생체 정보는 이 휴대폰 밖으로 나가지 않아요.',
   turnOn: '사용하기',
   notNow: '다음에 할게요',

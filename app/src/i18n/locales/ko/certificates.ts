@@ -12,7 +12,7 @@ export const certificates: Translation['certificates'] = {
   lastUsed: '마지막 사용 {{time}}',
   empty: {
     title: '등록한 공동인증서가 없어요',
-    message: '등록하면 공동인증서로 로그인할 수 있어요. 간편인증서와 금융인증서는 등록 없이 써요.',
+    message: '등록하면 공동인증서로 로그인할 수 있어요. 간편인증서와 금융인증서는 등록 없이 쓸 수 있어요.',
   },
   guide: {
     title: '로그인에 쓸 수 있는 인증서',

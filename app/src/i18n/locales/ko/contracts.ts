@@ -6,7 +6,7 @@ export const contracts: Translation['contracts'] = {
   groups: { insurance: '보험', pension: '퇴직연금', loan: '대출', investment: '펀드·신탁' },
   status: { active: '정상', lapsed: '실효', matured: '만기', closed: '종료' },
   statusNotice: {
-    lapsed: '납입이 밀려 효력을 잃은 계약이에요. 부활하기 전에는 납입할 수 없어요.',
+    lapsed: '납입이 밀려 효력을 잃은 계약이에요. 계약 부활 전까지는 납입할 수 없어요.',
     matured: '만기가 된 계약이에요.',
     closed: '종료된 계약이에요. 거래 내역은 계속 볼 수 있어요.',
   },
@@ -17,7 +17,7 @@ export const contracts: Translation['contracts'] = {
   returnSinceStart: '누적 수익률 {{percentage}}%',
   paidIn: '납입 원금',
   empty: {
-    title: '아직 계약이 없어요.',
+    title: '아직 계약이 없어요',
     refresh: '다시 조회하기',
     insurance: '온담 보험에 가입하면 보장과 보험료를 여기서 볼 수 있어요.',
     pension: '개인형 퇴직연금(IRP)으로 노후를 준비하면서 세금도 줄일 수 있어요.',
@@ -25,7 +25,7 @@ export const contracts: Translation['contracts'] = {
     investment: '온담 펀드나 신탁에 가입하면 평가 금액을 여기서 볼 수 있어요.',
   },
   upToDate: '최신 계약 정보예요.',
-  notFound: { title: '계약을 찾을 수 없어요', message: '내 이름으로 가입한 계약이 아니에요.' },
+  notFound: { title: '계약을 찾을 수 없어요', message: '본인 명의의 계약만 볼 수 있어요.' },
   terms: {
     contractNo: '계약 번호',
     surrenderValue: '해약환급금',

@@ -32,7 +32,7 @@ export const deletion: Translation['deletion'] = {
     claims: { title: '제출한 청구와 신청', detail: '첨부 서류와 함께 보관' },
   },
   retainedContract: '데이터 삭제를 요청하셨지만, 이 계약의 기록은 법령에 따라 10년 동안 보관해요.',
-  blockersTitle: '탈퇴 전에 끝나야 하는 일',
+  blockersTitle: '탈퇴 전에 마무리할 일',
   blockers: {
     pending_transaction: '처리 중인 거래',
     open_claim: '진행 중인 보험금 청구',
@@ -51,7 +51,7 @@ export const deletion: Translation['deletion'] = {
     },
     waiting: {
       badge: '대기 중',
-      title: '남은 일이 끝나면 탈퇴돼요',
+      title: '진행 중인 일이 끝나면 탈퇴돼요',
       message: '그전까지는 탈퇴를 취소할 수 있어요. 이미 삭제한 데이터는 되돌릴 수 없어요.',
     },
     done: {
@@ -63,8 +63,8 @@ export const deletion: Translation['deletion'] = {
   timeline: { received: '요청 접수', deleted: '데이터 삭제', closed: '탈퇴 완료' },
   cancelClosure: '탈퇴 취소하기',
   closureCanceled: '탈퇴를 취소했어요.',
-  farewell: {
-    title: '탈퇴가 끝났어요',
+  closed: {
+    title: '탈퇴가 완료됐어요',
     message:
       '그동안 온담과 함께해 주셔서 고마워요. 데이터와 로그인 수단은 모두 지웠어요. 언제든 다시 가입할 수 있어요.',
   },

@@ -2,8 +2,8 @@ import type { Translation } from '../en';
 
 export const launch: Translation['launch'] = {
   modified: {
-    title: '변조된 기기에서는 앱을 실행할 수 없어요.',
-    message: '자산 보호를 위해 루팅이나 탈옥하지 않은 휴대폰에서 공식 앱을 이용해 주세요.',
+    title: '변조된 기기에서는 앱을 실행할 수 없어요',
+    message: '자산 보호를 위해 루팅하거나 탈옥하지 않은 휴대폰에서 공식 앱을 이용해 주세요.',
     action: '공식 앱 받기',
   },
   update_required: {

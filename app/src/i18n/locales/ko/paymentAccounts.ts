@@ -4,10 +4,10 @@ export const paymentAccounts: Translation['paymentAccounts'] = {
   title: '거래 계좌',
   add: '계좌 추가',
   choose: '어떤 계좌로 할까요?',
-  empty: { title: '등록한 계좌가 없어요', message: '돈을 내고 받을 본인 명의 계좌를 추가해 주세요.' },
+  empty: { title: '등록한 계좌가 없어요', message: '입출금에 쓸 본인 명의 계좌를 추가해 주세요.' },
   guide: {
     title: '거래 계좌는 이렇게 써요',
-    paying: { title: '돈을 낼 때', detail: '보험료 납입, 대출 상환, 추가 납입, 펀드 매수' },
+    paying: { title: '돈을 낼 때', detail: '보험료 납입, 대출 상환, 연금 입금, 펀드 매수' },
     receiving: { title: '돈을 받을 때', detail: '보험금, 펀드 환매 대금' },
     verification: { title: '본인 명의 계좌만', detail: '추가할 때 1원을 보내 확인해요' },
   },

@@ -4,7 +4,7 @@ export const security: Translation['security'] = {
   title: '보안',
   summary: '로그인 방법, OTP, 기기 관리',
   sections: { signInMethods: '로그인 방법', securityDevices: '100만 원 이상 거래', privacy: '개인정보 보호' },
-  pinSetOn: '{{date}} 변경',
+  pinSetOn: '{{date}} 설정',
   pinLocked: '잠김',
   toChangePin: '바꾸기 전에 지금 비밀번호를 확인할게요',
   pinChanged: '간편비밀번호를 바꿨어요',
@@ -23,6 +23,7 @@ export const security: Translation['security'] = {
   history: {
     title: '로그인 기록',
     notice: '내가 하지 않은 로그인이 있다면 간편비밀번호를 바꾸고 그 기기를 로그아웃해 주세요.',
+    manageDevices: '기기 관리하기',
     success: '성공',
     failure: '실패',
   },

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PaymentAccount } from '../../api/types';
+import { useFormatters } from '../../hooks/useFormatters';
+import { DetailRow } from '../shared/DetailRow';
+
+interface AccountRowProps {
+  direction: 'from' | 'to';
+  account: PaymentAccount;
+  /** Adds the button that chooses another account. */
+  onChange?: () => void;
+}
+
+export function AccountRow({ direction, account, onChange }: AccountRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatAccount } = useFormatters();
+  const changeAction = onChange && {
+    label: t('payments.confirm.change'),
+    accessibilityLabel: t('payments.confirm.changeAccount'),
+    onPress: onChange,
+  };
+  return <DetailRow label={t(`payments.confirm.${direction}`)} value={formatAccount(account)} action={changeAction} />;
+}
