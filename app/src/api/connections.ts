@@ -77,7 +77,8 @@ export function useUnlinkConnection(id: string): () => Promise<void> {
 }
 
 function replaceConnections(overview: AssetOverview, connections: Connection[]): AssetOverview {
-  const getNetKrw = (id: string): string => overview.connections.find((known) => known.id === id)?.netKrw ?? '0';
+  const getNetKrw = (id: string): string =>
+    overview.connections.find((connection) => connection.id === id)?.netKrw ?? '0';
   return {
     ...overview,
     connections: connections.map((connection) => ({ ...connection, netKrw: getNetKrw(connection.id) })),

@@ -7,6 +7,7 @@ import { readData } from './http/apiClient';
 import type { UploadOptions } from './http/FileClient';
 import { useScreenQuery } from './screenQueries';
 import type { IrpApplication, IrpDetails, IrpOverview } from './types';
+import { reloadAfterWrite } from './writes';
 
 const OPENING_POLL_INTERVAL_MS = 5000;
 
@@ -42,17 +43,8 @@ export function useCurrentIrpApplication(): IrpApplication | undefined {
 export function useIrpDraftApi(): IrpDraftApi {
   const { memberApi, memberFiles, queryClient } = useRuntime();
 
-  async function reloadAfter(write: Promise<unknown>): Promise<void> {
-    const reloadOverview = (): Promise<void> => queryClient.invalidateQueries({ queryKey: IRP_KEY });
-    try {
-      await write;
-    } catch (error) {
-      // After a timeout the write may have taken effect.
-      void reloadOverview();
-      throw error;
-    }
-    await reloadOverview();
-  }
+  const reloadAfter = (write: Promise<unknown>): Promise<void> =>
+    reloadAfterWrite(write, () => queryClient.invalidateQueries({ queryKey: IRP_KEY }));
 
   return {
     saveDraft: (body) => reloadAfter(readData(memberApi.POST('/irp', { body }))),

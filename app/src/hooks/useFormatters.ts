@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Bank, Contract, PaymentAccount } from '../api/types';
+import type { Bank, Connection, Contract, PaymentAccount } from '../api/types';
 import { type DateStyle, formatDate, formatSeoulTime } from '../lib/dateFormats';
 import { getSeoulDate, getToday, type Instant } from '../lib/dates';
 import { AMOUNT_MASK, formatCompactKrw, formatDecimal, formatKrw } from '../lib/money';
@@ -15,6 +15,7 @@ interface Formatters {
   /** Omits the year, and says "today" where it applies. */
   formatRecentTime: (instant: Instant) => string;
   formatProductName: (contract: Pick<Contract, 'productName' | 'productNameEn'>) => string;
+  formatInstitutionName: (connection: Pick<Connection, 'institutionName' | 'institutionNameEn'>) => string;
   formatBankName: (bank: Bank) => string;
   formatAccount: (account: PaymentAccount) => string;
   selectTranslation: (koreanText: string, englishText: string) => string;
@@ -47,6 +48,7 @@ export function useFormatters(): Formatters {
       return t('common.dateTime', { date: dateText, time: formatSeoulTime(instant, language) });
     },
     formatProductName: (contract) => selectTranslation(contract.productName, contract.productNameEn),
+    formatInstitutionName: (connection) => selectTranslation(connection.institutionName, connection.institutionNameEn),
     formatBankName,
     formatAccount: (account) => `${formatBankName(account)} ···${account.lastFourDigits}`,
     selectTranslation,

@@ -10,15 +10,16 @@ dayjs.extend(utc);
 
 const LOCALES = { ko: koreanLocale, en: englishLocale };
 
+// A no-break space keeps a short date or a time on one line.
 const DATE_PATTERNS = {
   month: { ko: 'M월', en: 'MMM' },
   yearMonth: { ko: 'YYYY년 M월', en: 'MMMM YYYY' },
   shortWeekday: { ko: 'dd', en: 'dd' },
-  monthDay: { ko: 'M월 D일', en: 'MMM D' },
+  monthDay: { ko: 'M월 D일', en: 'MMM\u00a0D' },
   weekday: { ko: 'M월 D일 dddd', en: 'dddd, MMM D' },
   full: { ko: 'YYYY년 M월 D일', en: 'MMM D, YYYY' },
 };
-const TIME_PATTERNS = { ko: 'A h:mm', en: 'h:mm A' };
+const TIME_PATTERNS = { ko: 'A h:mm', en: 'h:mm\u00a0A' };
 const HOUR_PATTERNS = { ko: 'A h시', en: 'h A' };
 
 export type DateStyle = keyof typeof DATE_PATTERNS;

@@ -51,16 +51,26 @@ it('stores a profile photo from the library', async () => {
   await expectRole('button', { name: 'Change your profile photo' });
 });
 
-it('shows cached assets with their time and disables changes after a cold start offline', async () => {
+async function restartHubOffline() {
   const { device } = await launchAsMember('loan', 'asset-hub');
   await waitFor(async () => expect(await readOfflineCache(device)).toContain('netWorthKrw'));
   screen.unmount();
   device.network.disconnect();
 
   await launchApp(device, 'asset-hub');
+}
+
+it('shows cached assets with their time after a cold start offline', async () => {
+  await restartHubOffline();
 
   await expectText('−₩12,400,000');
   expect(screen.getByText(/^Last updated .+ at \d+:\d\d/)).toBeOnTheScreen();
+});
+
+it('disables linking and adding while offline', async () => {
+  await restartHubOffline();
+
+  await screen.findByText(/^Last updated/);
   expect(screen.getByRole('button', { name: 'Link institution' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Add manual asset' })).toBeDisabled();
 });

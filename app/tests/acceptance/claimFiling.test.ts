@@ -80,6 +80,25 @@ it('disables Submit while the claim has no document', async () => {
   expect(screen.getByRole('button', { name: 'Submit claim' })).toBeDisabled();
 });
 
+it('returns to the documents from a review that has none', async () => {
+  await reachDocumentsWithCameraDenied();
+  await pressButton('Review claim');
+
+  await pressButton('Add your documents');
+
+  await expectText('0 of 10 added');
+});
+
+it('leads a member without an account from the review to adding one', async () => {
+  await launchAsMember('insurance', 'claims/new');
+  await enterAccident();
+  await pressButton('Review claim');
+
+  await pressButton('Add an account for your payout');
+
+  await expectText('Hanbit Bank');
+});
+
 it('does not open a denied camera', async () => {
   const device = await reachDocumentsWithCameraDenied();
 

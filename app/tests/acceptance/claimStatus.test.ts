@@ -69,6 +69,15 @@ it('shows the reason for a rejection', async () => {
   await expectText('Cosmetic care isn’t covered.');
 });
 
+it('starts a new claim from a rejected one', async () => {
+  const { device, claim } = await createDecidedClaim({ decision: 'rejected', message: 'The receipt is missing.' });
+  await launchApp(device, `claims/${claim.id}`);
+
+  await pressButton('File a new claim');
+
+  await expectText('What treatment did you have?');
+});
+
 it('shows the payout on the contract once the claim is paid', async () => {
   const { customer, device, claim } = await createDecidedClaim({ decision: 'approved', amountKrw: '184000' });
   await launchApp(device, `claims/${claim.id}`);

@@ -1,22 +1,30 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
-import { finishSyncs, getPersonalData, setInstitutionFailure } from '../../../dev/testing/assets';
+import {
+  finishSyncs,
+  getPersonalData,
+  linkInstitutions,
+  setConsentEnd,
+  setInstitutionFailure,
+} from '../../../dev/testing/assets';
 import { createCustomer, enrollCustomer, PIN, runJobs } from '../../../dev/testing/backend';
 import { CERTIFICATE_PASSWORD, downloadCertificate } from '../../../dev/testing/credentials';
-import { fillField, launchApp, pressButton, pressControl, pressDigits, storeSignIn } from '../support/app';
+import { COLORS } from '../../src/theme/colors';
+import { fillField, launchApp, pressButton, pressControl, pressDigits, restartApp, storeSignIn } from '../support/app';
+import { createMember } from '../support/claimJourneys';
 import { expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
 import { createDeferred } from '../support/stubApi';
 import { createTestDevice } from '../support/testDevice';
 
 async function openConsentAfterRestart(device) {
-  screen.unmount();
-  await launchApp(device, 'connections/new');
+  await restartApp(device, 'connections/new');
   await pressControl('checkbox', 'Hanbit Bank');
   await pressButton('Link 1 institution');
 }
 
-it('links eight institutions with one consent, and retries the one that failed', async () => {
+/** Gives one consent for eight institutions, of which Garam Bank fails. */
+async function linkEightInstitutions() {
   const { customer } = await launchAsMember('empty', 'connections/new');
   await setInstitutionFailure(customer, 'BANK000903', '50001');
   await pressButton('Select all');
@@ -29,7 +37,23 @@ it('links eight institutions with one consent, and retries the one that failed',
   await screen.findByText(/of 8 linked/);
   await finishSyncs(customer);
   await screen.findByText('Not everything came through');
+  return customer;
+}
+
+it('links seven institutions although the eighth fails', async () => {
+  await linkEightInstitutions();
+
   expect(screen.getByText('7 of 8 linked')).toBeOnTheScreen();
+});
+
+it('lists the failed institution first', async () => {
+  await linkEightInstitutions();
+
+  expect(screen.getAllByText(/ (Bank|Card)$/)[0]).toHaveTextContent('Garam Bank');
+});
+
+it('links the failed institution on a retry', async () => {
+  const customer = await linkEightInstitutions();
   await setInstitutionFailure(customer, 'BANK000903', null);
 
   await pressButton('Retry Garam Bank');
@@ -38,6 +62,16 @@ it('links eight institutions with one consent, and retries the one that failed',
 
   await expectText('8 of 8 linked');
   expect(screen.getByText('−₩34,547,600')).toBeOnTheScreen();
+});
+
+it('keeps the assets of an ended consent visible and grayed out', async () => {
+  const { customer, device } = await createMember('empty');
+  await linkInstitutions(customer, ['INVS000001']);
+  await setConsentEnd(customer, 'INVS000001', -1);
+
+  await launchApp(device, 'asset-hub');
+
+  expect(await screen.findByText('솔빛 종합계좌')).toHaveStyle({ color: COLORS.light.caption });
 });
 
 async function enableBiometrics() {

@@ -2,29 +2,32 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createCustomer, enrollCustomer, PIN } from '../../../dev/testing/backend';
 import { getNotificationPref, publishCultureItem } from '../../../dev/testing/culture';
-import { launchApp, pressButton, pressControl, pressDigits, storeSignIn, toggleSwitch } from '../support/app';
+import {
+  launchApp,
+  pressButton,
+  pressControl,
+  pressDigits,
+  restartApp,
+  storeSignIn,
+  toggleSwitch,
+} from '../support/app';
 import { expectText } from '../support/expectations';
 import { createTestDevice } from '../support/testDevice';
 
-async function turnOnAsGuest(device) {
+async function enableLiteratureAsGuest(device) {
   await publishCultureItem({ kind: 'literature', language: 'en', title: randomUUID(), body: 'Snow fell all night.' });
   await launchApp(device, 'settings');
   await toggleSwitch('Daily literature');
   await waitFor(() => expect(device.notifications.scheduled).toHaveLength(30));
 }
 
-async function launchAgain(device, path?: string) {
-  screen.unmount();
-  await launchApp(device, path);
-}
-
 it('has one notification a day at 21:00 after five launches, a sign-in and a new hour', async () => {
   const device = createTestDevice();
   const tokens = await enrollCustomer(await createCustomer('empty'));
   await storeSignIn(device, { ...tokens, refreshToken: undefined });
-  await turnOnAsGuest(device);
+  await enableLiteratureAsGuest(device);
   for (const path of ['settings', 'settings', 'settings', 'settings', 'sign-in']) {
-    await launchAgain(device, path);
+    await restartApp(device, path);
   }
   await pressDigits(PIN);
   await screen.findByText('Hello, 서연');

@@ -15,7 +15,7 @@ async function addPensionAsset({ accessToken }, amount: string) {
   expect(response.status).toBe(201);
 }
 
-it('check 10: is 17% ready at 40 with a pension of 120,000,000 and a goal of 2,000,000 from 60', async () => {
+async function enterGoalAtAge40() {
   const customer = await createCustomer('empty');
   const tokens = await enrollCustomer(customer);
   await setBirthDate(customer, `${getCurrentYear() - 40}-01-01`);
@@ -27,9 +27,18 @@ it('check 10: is 17% ready at 40 with a pension of 120,000,000 and a goal of 2,0
   await fillField('Retire at', '60');
   await fillField('Monthly income goal', '2000000');
   await fillField('Expected public pension', '0');
+}
+
+it('is 17% ready at 40 with a pension of 120,000,000 and a goal of 2,000,000 from 60', async () => {
+  await enterGoalAtAge40();
 
   await expectText('17%');
   expect(screen.getByText('₩1,666,667')).toBeOnTheScreen();
+});
+
+it('saves the plan', async () => {
+  await enterGoalAtAge40();
+
   await pressButton('Save plan');
   expect(await screen.findByRole('button', { name: 'Plan saved' })).toBeDisabled();
 });

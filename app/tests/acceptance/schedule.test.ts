@@ -11,12 +11,12 @@ async function addMonthlyItemFromJanuary31() {
     await pressButton('Next month');
   }
   await pressButton(/, Jan 31/);
-  await pressButton('Add schedule');
+  await pressButton('Add event');
   await fillField('Title', 'Rent');
   await pressControl('radio', 'Every month');
   await fillField('Amount (optional)', '700000');
   await pressButton('Save');
-  await screen.findByText('Schedule saved');
+  await screen.findByText('Event saved');
   await pressButton('Next month');
 }
 
@@ -43,16 +43,28 @@ it('changes every repeat and keeps the 31st when a later repeat is edited', asyn
   expect(screen.getByText('Total ₩750,000')).toBeOnTheScreen();
 });
 
+it('deletes every repeat of an item', async () => {
+  await addMonthlyItemFromJanuary31();
+  await pressButton(/Rent/);
+
+  await pressButton('Delete event');
+  await pressButton('Delete');
+  await screen.findByText('Event deleted');
+  await pressButton('Next month');
+
+  await expectText('Nothing this month');
+});
+
 it('schedules the reminders of an item that is added', async () => {
   const { device } = await launchAsMember('empty', 'schedule');
   await toggleSwitch('Due-date reminders');
   await pressButton('Next month');
   await pressButton('Next month');
-  await pressButton('Add schedule');
+  await pressButton('Add event');
   await fillField('Title', 'Rent');
   await fillField('Amount (optional)', '700000');
 
   await pressButton('Save');
 
-  await waitFor(() => expect(device.notifications.scheduled).toMatchObject([{ title: 'Due tomorrow' }]));
+  await waitFor(() => expect(device.notifications.scheduled).toMatchObject([{ title: 'Payment reminder' }]));
 });

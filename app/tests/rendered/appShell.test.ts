@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { launchApp, pressButton, pressControl, pressDigits } from '../support/app';
+import { pressButton, pressControl, pressDigits, restartApp } from '../support/app';
 import { expectText } from '../support/expectations';
 import { createAssetOverview, createProblem } from '../support/stubApi';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
@@ -13,9 +13,7 @@ it('keeps the chosen language, also for product names, after a restart', async (
   const device = await launchStubbedMember('settings');
   await pressButton('Language');
   await pressControl('radio', '한국어');
-  screen.unmount();
-
-  await launchApp(device, 'contracts');
+  await restartApp(device, 'contracts');
 
   await expectText('보험계약대출');
 });

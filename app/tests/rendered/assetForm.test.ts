@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../support/app';
 import { expectText } from '../support/expectations';
-import { createProblem } from '../support/stubApi';
+import { createEmptyResponse, createProblem } from '../support/stubApi';
 import { CAR, createOverviewOf, USD_RATE } from '../support/stubAssets';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -108,7 +108,7 @@ it('edits an asset', async () => {
 });
 
 it('deletes an asset after a confirmation', async () => {
-  await openForm('Family car', { 'DELETE /assets/car-1': () => new Response(null, { status: 204 }) });
+  await openForm('Family car', { 'DELETE /assets/car-1': createEmptyResponse });
   await pressButton('Delete asset');
 
   await pressButton('Delete');

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Path, Polyline } from 'react-native-svg';
-import { launchApp, pressButton, pressControl, pullToRefresh, toggleSwitch } from '../support/app';
+import { pressButton, pressControl, pullToRefresh, restartApp, toggleSwitch } from '../support/app';
 import { expectRole, expectText } from '../support/expectations';
-import { createAssetOverview, createDeferred, createProblem } from '../support/stubApi';
+import { createAssetOverview, createDeferred, createEmptyResponse, createProblem } from '../support/stubApi';
 import { CAR, createOverviewOf, USD_RATE } from '../support/stubAssets';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
 
@@ -23,10 +23,6 @@ const EXPIRED_CONNECTION = {
 
 function launchHub(overview, handlers = {}) {
   return launchStubbedMember('asset-hub', { 'GET /assets': () => overview, ...handlers });
-}
-
-function createEmptyResponse() {
-  return new Response(null, { status: 204 });
 }
 
 it('prompts a guest to sign in', async () => {
@@ -172,7 +168,7 @@ describe('the net worth history', () => {
   it('has no line on Home for a new member', async () => {
     await launchStubbedMember('');
 
-    await expectText(/^We record it each night/);
+    await expectText(/^Your trend will show here/);
     expect(screen.UNSAFE_queryByType(Polyline)).toBeNull();
   });
 
@@ -259,9 +255,7 @@ describe('hidden amounts', () => {
   it('stay hidden on Home after a restart', async () => {
     const device = await launchStubbedMember('settings', handlers);
     await toggleSwitch('Hide amounts');
-    screen.unmount();
-
-    await launchApp(device);
+    await restartApp(device);
 
     await expectRole('button', { name: 'Net worth hidden amount. See your assets' });
   });

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
 import { expectLabel, expectRole, expectText } from '../support/expectations';
-import { createAssetOverview, createProblem } from '../support/stubApi';
+import { createAssetOverview, createEmptyResponse, createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 const INSTITUTION_LIST = {
@@ -148,7 +148,7 @@ describe('a connection', () => {
 
   it('is unlinked after a confirmation', async () => {
     await launchWithConnections('connections/connection-1', [CONNECTION], {
-      'DELETE /connections/connection-1': () => new Response(null, { status: 204 }),
+      'DELETE /connections/connection-1': createEmptyResponse,
     });
     await pressButton('Unlink');
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { BackHandler, FlatList } from 'react-native';
 import { getToday } from '../../src/lib/dates';
 import {
   fillField,
@@ -12,7 +12,14 @@ import {
 } from '../support/app';
 import { expectRole, expectText } from '../support/expectations';
 import { signOut } from '../support/journeys';
-import { createDeferred, createPage, createProblem, createStubApi, TOKENS } from '../support/stubApi';
+import {
+  createDeferred,
+  createEmptyResponse,
+  createPage,
+  createProblem,
+  createStubApi,
+  TOKENS,
+} from '../support/stubApi';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
 import { EXHIBITION, POEM } from '../support/stubCulture';
 import { createTestDevice } from '../support/testDevice';
@@ -23,10 +30,6 @@ const HANDLERS = {
   'GET /culture/poem-1': () => POEM,
   'GET /culture/exhibition-1': () => EXHIBITION,
 };
-
-function createNoContent() {
-  return new Response(null, { status: 204 });
-}
 
 describe('the Culture tab', () => {
   it('says so when nothing is published', async () => {
@@ -55,6 +58,18 @@ describe('the Culture tab', () => {
 
     await screen.findByText('No results');
     expect(listItems.mock.calls.map(([, query]) => query.get('search'))).toEqual([null, 'jazz']);
+  });
+
+  it('closes the search on Android’s back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await launchStubbedGuest('culture', HANDLERS);
+    await pressButton('Search');
+    const [, handleBackPress] = addListener.mock.lastCall;
+    addListener.mockRestore();
+
+    await act(async () => handleBackPress());
+
+    await expectRole('button', { name: 'Search' });
   });
 
   it('appends the next page at the end of the list', async () => {
@@ -188,11 +203,23 @@ describe('Home', () => {
 });
 
 describe('a bookmark', () => {
-  it('shows before the server answers, and is withdrawn with a message if it fails', async () => {
+  async function startBookmarkRequest() {
     const response = createDeferred();
     await launchStubbedMember('culture/poem-1', { ...HANDLERS, 'POST /bookmarks': () => response.promise });
     await pressButton('Bookmark First Snow');
-    await screen.findByRole('button', { name: 'Remove bookmark from First Snow' });
+    return response;
+  }
+
+  it('shows before the server answers', async () => {
+    const response = await startBookmarkRequest();
+
+    await expectRole('button', { name: 'Remove bookmark from First Snow' });
+    // Ends the request, whose timeout would outlive the test.
+    await act(async () => response.resolve(createEmptyResponse()));
+  });
+
+  it('is withdrawn with a message if its request fails', async () => {
+    const response = await startBookmarkRequest();
 
     await act(async () => response.resolve(createProblem(500, 'INTERNAL_ERROR')));
 
@@ -208,7 +235,7 @@ describe('a bookmark', () => {
       'GET /bookmarks/ids': () => ({ items: items.map(({ id }) => id) }),
       'DELETE /bookmarks/poem-1': () => {
         items = [];
-        return createNoContent();
+        return createEmptyResponse();
       },
     });
     await pressControl('radio', 'Bookmarks');
@@ -220,7 +247,7 @@ describe('a bookmark', () => {
 
   describe('of a guest on Home', () => {
     async function startSignInFromPrompt() {
-      const addBookmark = jest.fn(createNoContent);
+      const addBookmark = jest.fn(createEmptyResponse);
       const device = createTestDevice(
         createStubApi({ ...HANDLERS, 'POST /auth/pin': () => TOKENS, 'POST /bookmarks': addBookmark }),
       );

@@ -6,7 +6,7 @@ import { createTestDevice } from '../support/testDevice';
 
 const PIECE = { id: 'poem-1', date: '2099-01-01', title: 'First Snow', firstLine: 'Snow fell all night.' };
 
-async function turnOn(pieces = [PIECE]) {
+async function enableLiterature(pieces = [PIECE]) {
   const device = createTestDevice(createStubApi({ 'GET /culture/daily': () => ({ items: pieces }) }));
   await launchApp(device, 'settings');
   await toggleSwitch('Daily literature');
@@ -15,7 +15,7 @@ async function turnOn(pieces = [PIECE]) {
 }
 
 it('has no notification after the toggle is turned off', async () => {
-  const device = await turnOn();
+  const device = await enableLiterature();
 
   await toggleSwitch('Daily literature');
 
@@ -24,7 +24,7 @@ it('has no notification after the toggle is turned off', async () => {
 
 it('refills on a return to the app', async () => {
   const pieces = [PIECE];
-  const device = await turnOn(pieces);
+  const device = await enableLiterature(pieces);
   pieces.push({ ...PIECE, date: '2099-01-02' });
 
   await returnToForeground();
@@ -32,17 +32,29 @@ it('refills on a return to the app', async () => {
   await waitFor(() => expect(device.notifications.scheduled).toHaveLength(2));
 });
 
-it('says that the permission was withdrawn, and links to Settings', async () => {
-  const device = await turnOn();
-  const openSettings = jest.spyOn(device.permissions, 'openSettings');
+describe('after the permission is withdrawn', () => {
+  async function withdrawPermission() {
+    const device = await enableLiterature();
+    device.notifications.permission = 'denied';
+    await returnToForeground();
+    return device;
+  }
 
-  device.notifications.permission = 'denied';
-  await returnToForeground();
-  await pressButton('Open Settings');
+  it('shows the notification as off, with the cause', async () => {
+    await withdrawPermission();
 
-  expect(screen.getByText('Notifications are turned off for Ondam')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Daily literature')).not.toBeChecked();
-  expect(openSettings).toHaveBeenCalled();
+    await expectText('Notifications are turned off for Ondam');
+    expect(screen.getByLabelText('Daily literature')).not.toBeChecked();
+  });
+
+  it('links to Settings', async () => {
+    const device = await withdrawPermission();
+    const openSettings = jest.spyOn(device.permissions, 'openSettings');
+
+    await pressButton('Open Settings');
+
+    expect(openSettings).toHaveBeenCalled();
+  });
 });
 
 it('tells a browser that the notification is in the app', async () => {

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../../dev/src/fakes/createFakeNotifications';
-import { launchApp, pressButton, returnToForeground, storeSignIn, toggleSwitch } from '../support/app';
+import { launchApp, pressButton, restartApp, returnToForeground, storeSignIn, toggleSwitch } from '../support/app';
 import { expectText } from '../support/expectations';
 import { createProblem, createStubApi, TOKENS } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
@@ -14,7 +14,7 @@ function listDates(dayCount: number) {
   );
 }
 
-async function turnOn(handlers = {}) {
+async function enableReminders(handlers = {}) {
   const device = await launchStubbedMember('settings', {
     'GET /schedule/due-dates': () => ({ items: [DUE_DATE] }),
     ...handlers,
@@ -24,19 +24,14 @@ async function turnOn(handlers = {}) {
   return device;
 }
 
-async function launchAgain(device) {
-  screen.unmount();
-  await launchApp(device, 'settings');
-}
-
 it('schedules a reminder without an amount at 09:00 on the day before', async () => {
-  const device = await turnOn();
+  const device = await enableReminders();
 
   expect(device.notifications.scheduled).toEqual([
     {
       key: '2099-02-01',
-      title: 'Due tomorrow',
-      body: 'Payments due: 2. See them in your schedule.',
+      title: 'Payment reminder',
+      body: 'Tomorrow is the due date for 2 of your payments.',
       deliveryTime: new Date(2099, 0, 31, 9).getTime(),
       path: '/schedule?month=2099-02',
     },
@@ -45,7 +40,7 @@ it('schedules a reminder without an amount at 09:00 on the day before', async ()
 
 it('shares 64 notifications with the literature', async () => {
   const pieces = listDates(70).map((date) => ({ id: date, date, title: 'First Snow', firstLine: 'Snow fell.' }));
-  const device = await turnOn({
+  const device = await enableReminders({
     'GET /schedule/due-dates': () => ({ items: listDates(70).map((date) => ({ date, paymentCount: 1 })) }),
     'GET /culture/daily': () => ({ items: pieces }),
   });
@@ -53,11 +48,11 @@ it('shares 64 notifications with the literature', async () => {
   await toggleSwitch('Daily literature');
 
   await waitFor(() => expect(device.notifications.scheduled).toHaveLength(64));
-  expect(device.notifications.scheduled.filter(({ title }) => title === 'Due tomorrow')).toHaveLength(34);
+  expect(device.notifications.scheduled.filter(({ title }) => title === 'Payment reminder')).toHaveLength(34);
 });
 
 it('cancels the reminders when they are turned off', async () => {
-  const device = await turnOn();
+  const device = await enableReminders();
 
   await toggleSwitch('Due-date reminders');
 
@@ -65,7 +60,7 @@ it('cancels the reminders when they are turned off', async () => {
 });
 
 it('cancels the reminders at sign-out', async () => {
-  const device = await turnOn();
+  const device = await enableReminders();
 
   await pressButton('Sign out');
   await pressButton('Sign out');
@@ -74,17 +69,17 @@ it('cancels the reminders at sign-out', async () => {
 });
 
 it('is off for another member on the same phone', async () => {
-  const device = await turnOn();
+  const device = await enableReminders();
   await storeSignIn(device, { ...TOKENS, userId: 'member-b' });
 
-  await launchAgain(device);
+  await restartApp(device, 'settings');
 
   await expectText('Get a reminder the day before');
   expect(device.notifications.scheduled).toEqual([]);
 });
 
 it('schedules the reminders on a return from granting the permission', async () => {
-  const device = await turnOn();
+  const device = await enableReminders();
   device.notifications.permission = 'denied';
   await returnToForeground();
   await waitFor(() => expect(device.notifications.scheduled).toEqual([]));

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { getMonth, getToday } from '../../src/lib/dates';
 import { fillField, pressButton } from '../support/app';
 import { expectText } from '../support/expectations';
-import { createProblem, LOAN } from '../support/stubApi';
+import { createEmptyResponse, createProblem, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 const MONTH = getMonth(getToday());
@@ -82,7 +82,7 @@ it('opens the contract of an overdue installment', async () => {
   await pressButton(/Repayment · Overdue/);
 
   expect(getContract).toHaveBeenCalled();
-  expect(screen.queryByText('Edit schedule')).toBeNull();
+  expect(screen.queryByText('Edit event')).toBeNull();
 });
 
 it('shows the original date and the repeat rules in an edit', async () => {
@@ -108,14 +108,14 @@ it('shows each error at its field', async () => {
 it('sends the same id when a failed save is retried', async () => {
   const createItem = jest.fn(() => RENT).mockReturnValueOnce(createProblem(500, 'INTERNAL_ERROR'));
   await openSchedule({ 'POST /schedule': createItem });
-  await pressButton('Add schedule');
+  await pressButton('Add event');
   await fillField('Title', 'Rent');
   await pressButton('Save');
   await screen.findByText(/^Something went wrong/);
 
   await pressButton('Save');
 
-  await screen.findByText('Schedule saved');
+  await screen.findByText('Event saved');
   const [firstId, secondId] = createItem.mock.calls.map(([{ body }]) => JSON.parse(body).id);
   expect(firstId).toHaveLength(36);
   expect(secondId).toBe(firstId);
@@ -123,7 +123,7 @@ it('sends the same id when a failed save is retried', async () => {
 
 it('keeps typed input when the member declines to discard it', async () => {
   await openSchedule();
-  await pressButton('Add schedule');
+  await pressButton('Add event');
   await fillField('Title', 'Tuition');
 
   await pressButton('Close');
@@ -138,12 +138,12 @@ it('deletes an item after confirmation', async () => {
     'GET /schedule': () => ({ items, totalKrw: '0' }),
     'DELETE /schedule/item-1': () => {
       items = [];
-      return new Response(null, { status: 204 });
+      return createEmptyResponse();
     },
   });
   await pressButton(/Rent/);
 
-  await pressButton('Delete schedule');
+  await pressButton('Delete event');
   await pressButton('Delete');
 
   await expectText('Nothing this month');

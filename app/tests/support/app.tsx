@@ -20,6 +20,12 @@ export async function launchApp(device, path?: string) {
   await screen.findAllByRole('button');
 }
 
+/** Ends the running app and starts it again on the same device. */
+export function restartApp(device, path?: string) {
+  screen.unmount();
+  return launchApp(device, path);
+}
+
 export function storeSignIn(device, tokens) {
   return new CredentialStorage(device).saveTokens(tokens);
 }

@@ -14,7 +14,7 @@ function setLocalHour(hour: number) {
   jest.setSystemTime(new Date(2027, 0, 8, hour));
 }
 
-async function turnOn(handlers = {}) {
+async function enableLiterature(handlers = {}) {
   const device = createTestDevice(
     createStubApi({
       'GET /culture/daily': () => ({ items: PIECES }),
@@ -35,7 +35,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 it("schedules 30 days, each with that day's title and first line", async () => {
-  const { notifications } = await turnOn();
+  const { notifications } = await enableLiterature();
 
   expect(notifications.scheduled).toHaveLength(30);
   expect(notifications.scheduled[1]).toEqual({
@@ -50,13 +50,13 @@ it("schedules 30 days, each with that day's title and first line", async () => {
 it("starts tomorrow when today's hour has passed", async () => {
   setLocalHour(9);
 
-  const { notifications } = await turnOn();
+  const { notifications } = await enableLiterature();
 
   expect(notifications.scheduled[0].key).toBe('2027-01-09');
 });
 
 it('sends no second notification on a day when the hour moves later', async () => {
-  const { scheduler, notifications } = await turnOn();
+  const { scheduler, notifications } = await enableLiterature();
   setLocalHour(10);
 
   await scheduler.changePref({ sendHour: 21 });
@@ -65,7 +65,7 @@ it('sends no second notification on a day when the hour moves later', async () =
 });
 
 it('changes the hour offline', async () => {
-  const { device, scheduler, notifications } = await turnOn();
+  const { device, scheduler, notifications } = await enableLiterature();
   device.network.disconnect();
 
   await scheduler.changePref({ sendHour: 21 });
@@ -74,7 +74,7 @@ it('changes the hour offline', async () => {
 });
 
 it('schedules nothing when it is turned off during a refill', async () => {
-  const { scheduler, notifications } = await turnOn();
+  const { scheduler, notifications } = await enableLiterature();
 
   await Promise.all([scheduler.refill(), scheduler.changePref({ isEnabled: false })]);
 
@@ -83,7 +83,7 @@ it('schedules nothing when it is turned off during a refill', async () => {
 
 it('saves the preference at the next refill after a failure', async () => {
   const savePref = jest.fn().mockReturnValueOnce(createProblem(500, 'INTERNAL_ERROR')).mockReturnValue({});
-  const { scheduler } = await turnOn({ 'PUT /notification-prefs/guest': savePref });
+  const { scheduler } = await enableLiterature({ 'PUT /notification-prefs/guest': savePref });
 
   await scheduler.refill();
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ActionItem } from '../../api/types';
 import { useActionItemLabels } from '../../hooks/useActionItemLabels';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useOpenActionItem } from '../../hooks/useOpenActionItem';
 import { sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
@@ -24,9 +25,10 @@ const ICONS: Record<ActionItem['kind'], IconName> = {
 export function ActionItemRow({ item }: { item: ActionItem }): ReactNode {
   const { title, detail } = useActionItemLabels(item);
   const openItem = useOpenActionItem();
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable onPress={() => openItem(item)} style={styles.row}>
-      <Icon name={ICONS[item.kind]} color="warning" />
+      {!isCompact && <Icon name={ICONS[item.kind]} color="warning" />}
       <View style={styles.labels}>
         <AppText variant="secondary" weight="semibold" color="warning">
           {title}

@@ -127,7 +127,7 @@ export function AssetFormSheet({ asset, onClose }: { asset: Asset | null; onClos
           <TextField
             ref={field.ref}
             label={t('assets.form.name')}
-            placeholder={t('assets.form.example', { name: t(`assets.form.nameExamples.${category}`) })}
+            placeholder={t('common.example', { text: t(`assets.form.nameExamples.${category}`) })}
             maxLength={MAX_NAME_LENGTH}
             value={field.value}
             errorMessage={fieldState.error?.message}

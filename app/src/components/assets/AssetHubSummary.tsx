@@ -48,7 +48,7 @@ export function AssetHubSummary({
       {(isWide || !selectedSlice) && (
         <>
           <AssetActions onAddAsset={onAddAsset} />
-          {(items.length > 0 || monthHistory.change) && <HistoryCard monthHistory={monthHistory} />}
+          {monthHistory.change && <HistoryCard monthHistory={monthHistory} />}
           {connections.length > 0 && <ConnectionsCard connections={connections} />}
           <PlanningCard />
         </>

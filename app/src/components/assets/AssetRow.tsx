@@ -20,13 +20,25 @@ interface AssetSource {
   connection: Connection | undefined;
 }
 
-interface AssetRowProps extends AssetSource {
+interface AssetDetailsProps extends AssetSource {
+  /** Replaces the name of the source on a screen whose assets all have the same one. */
+  sourceLabel?: string;
+}
+
+interface AssetRowProps extends AssetDetailsProps {
   isFirst: boolean;
   isLast: boolean;
   onPress?: (asset: Asset) => void;
 }
 
-export const AssetRow = memo(function AssetRow({ asset, connection, isFirst, isLast, onPress }: AssetRowProps) {
+export const AssetRow = memo(function AssetRow({
+  asset,
+  connection,
+  sourceLabel,
+  isFirst,
+  isLast,
+  onPress,
+}: AssetRowProps) {
   const { formatKrw, selectTranslation } = useFormatters();
   const isCompact = useIsCompactLayout();
   const isOffline = useIsOffline();
@@ -47,7 +59,7 @@ export const AssetRow = memo(function AssetRow({ asset, connection, isFirst, isL
             </AppText>
           )}
         </SplitRow>
-        <AssetDetails asset={asset} connection={connection} />
+        <AssetDetails asset={asset} connection={connection} sourceLabel={sourceLabel} />
         <AssetBadges asset={asset} connection={connection} />
       </View>
     </View>
@@ -65,14 +77,14 @@ export const AssetRow = memo(function AssetRow({ asset, connection, isFirst, isL
   );
 });
 
-function AssetDetails({ asset, connection }: AssetSource): ReactNode {
+function AssetDetails({ asset, connection, sourceLabel }: AssetDetailsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatKrw, formatForeignAmount, formatDate, selectTranslation } = useFormatters();
+  const { formatKrw, formatForeignAmount, formatDate, formatInstitutionName } = useFormatters();
   const { currency, rate, policy, dueDate } = asset;
 
   function getSourceLabel(): string {
     if (connection) {
-      return selectTranslation(connection.institutionName, connection.institutionNameEn);
+      return formatInstitutionName(connection);
     }
     if (asset.manual) {
       return t('assets.row.manual');
@@ -81,7 +93,7 @@ function AssetDetails({ asset, connection }: AssetSource): ReactNode {
   }
 
   const details = [
-    getSourceLabel(),
+    sourceLabel ?? getSourceLabel(),
     currency !== 'KRW' && formatForeignAmount(asset.amount, currency),
     policy?.coverageKrw && t('assets.row.coverage', { amount: formatKrw(policy.coverageKrw) }),
     dueDate && t('assets.row.dueDate', { date: formatDate(dueDate, 'monthDay') }),

@@ -5,7 +5,7 @@ import { useExchangeRates } from '../../api/assets';
 import { useCurrencyLabel } from '../../hooks/useCurrencyLabel';
 import { sortCurrencies } from '../../lib/currencies';
 import { ErrorState } from '../shared/ErrorState';
-import { ListRow } from '../shared/ListRow';
+import { SelectableRow } from '../shared/SelectableRow';
 import { Skeleton } from '../shared/Skeleton';
 
 interface CurrencyOptionsProps {
@@ -23,13 +23,10 @@ export function CurrencyOptions({ selectedCurrency, onSelect }: CurrencyOptionsP
     <>
       <View role="radiogroup" aria-label={t('assets.form.currency')}>
         {sortCurrencies(['KRW', ...foreignCurrencies]).map((currency) => (
-          <ListRow
+          <SelectableRow
             key={currency}
-            role="radio"
-            aria-checked={currency === selectedCurrency}
             title={getCurrencyLabel(currency)}
-            trailingIcon={currency === selectedCurrency ? 'checkmark-circle' : 'ellipse-outline'}
-            trailingIconColor={currency === selectedCurrency ? 'primary' : 'outline'}
+            isSelected={currency === selectedCurrency}
             onPress={() => onSelect(currency)}
           />
         ))}

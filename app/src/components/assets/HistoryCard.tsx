@@ -25,13 +25,11 @@ export function HistoryCard({ monthHistory }: { monthHistory: NetWorthHistory })
         ) : (
           <HistoryLoader key={range} range={range} />
         )}
-        {monthHistory.change && (
-          <SegmentedControl
-            options={RANGES.map((value) => ({ value, label: t(`assets.history.ranges.${value}`) }))}
-            selectedValue={range}
-            onSelect={setRange}
-          />
-        )}
+        <SegmentedControl
+          options={RANGES.map((value) => ({ value, label: t(`assets.history.ranges.${value}`) }))}
+          selectedValue={range}
+          onSelect={setRange}
+        />
       </View>
     </Card>
   );

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAssetApi } from '../../api/assets';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { usePermissions } from '../../hooks/usePermissions';
 import type { UploadQueueState } from '../../hooks/useUploadQueue';
 import type { DocumentSource } from '../../services/documentFiles';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
 import { OfflineNotice } from '../connectivity/OfflineNotice';
+import { CameraDeniedNotice } from '../documents/CameraDeniedNotice';
 import { UploadList } from '../documents/UploadList';
-import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { ErrorText } from '../shared/ErrorText';
 import { Sheet } from '../shared/Sheet';
@@ -42,7 +41,7 @@ export function ProfilePhotoSheet({
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-  const { statuses, openSettings } = usePermissions();
+
   const { deletePhoto } = useAssetApi();
   const removal = useMutation({
     mutationFn: deletePhoto,
@@ -85,17 +84,7 @@ export function ProfilePhotoSheet({
             onPress={removal.mutate}
           />
         )}
-        {statuses?.camera === 'denied' && (
-          <>
-            <Banner
-              icon="camera"
-              tone="warning"
-              title={t('permissions.camera.denied')}
-              message={t('assets.photo.cameraAlternative')}
-            />
-            <Button label={t('permissions.openSettings')} variant="text" size="small" onPress={openSettings} />
-          </>
-        )}
+        <CameraDeniedNotice message={t('assets.photo.cameraAlternative')} />
       </View>
     </Sheet>
   );

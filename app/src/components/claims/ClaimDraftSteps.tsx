@@ -7,7 +7,6 @@ import type { Claim, NewClaim, PolicyOption } from '../../api/types';
 import { useAutosavedField } from '../../hooks/useAutosavedField';
 import { useClaimUploads } from '../../hooks/useClaimUploads';
 import { type AccidentInput, isAccidentComplete } from '../../lib/claims';
-import { AccountLoader } from '../payment-accounts/AccountLoader';
 import { BackGuard } from '../shared/BackGuard';
 import { DeleteDraftButton } from '../shared/DeleteDraftButton';
 import type { StepHeader } from '../shared/StepScreen';
@@ -100,11 +99,7 @@ export function ClaimDraftSteps({ claim }: { claim: Claim }): ReactNode {
           {deleteButton}
         </DocumentsStep>
       )}
-      {step === 'review' && (
-        <AccountLoader title={header.title} initialAccountId={claim.payoutAccountId ?? undefined}>
-          {(accountProps) => <ReviewStep header={header} claim={claim} {...accountProps} />}
-        </AccountLoader>
-      )}
+      {step === 'review' && <ReviewStep header={header} claim={claim} onAddDocument={() => setStep('documents')} />}
       <BackGuard
         isDraftSaved
         onStepBack={previousStep && (() => setStep(previousStep))}

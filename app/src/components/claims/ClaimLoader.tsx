@@ -44,7 +44,7 @@ export function ClaimLoader({ claimId, children }: ClaimLoaderProps): ReactNode 
       {error ? (
         <ErrorState error={error} onRetry={() => void refetch()} />
       ) : (
-        <Skeleton hasHeaderCard rowCounts={[4, 3]} />
+        <Skeleton hasHeaderCard rowCounts={[4]} asideRowCounts={[3]} />
       )}
     </Screen>
   );

@@ -19,17 +19,21 @@ const UPCOMING_STAGES: Record<ClaimState, ('review' | 'decision' | 'payout')[]> 
   paid: [],
 };
 
-export function ClaimTimeline({ claim: { state, events, dueDate, payoutAccount } }: { claim: Claim }): ReactNode {
+export function ClaimTimeline({ claim }: { claim: Claim }): ReactNode {
   const { t } = useTranslation();
   const { formatAccount, formatDate, formatDateTime } = useFormatters();
 
+  const { state, events, dueDate, payoutAccount, isPayoutRefused } = claim;
   const pastEntries = events.map((event, index): TimelineEntry => ({
     status: EVENT_STATUSES[event.state] ?? 'done',
-    title: t(`claims.states.${event.state}`),
+    title: t(event.state === 'submitted' && index > 0 ? 'claims.timeline.resubmitted' : `claims.states.${event.state}`),
     caption: formatDateTime(event.at),
     // The status card shows the latest message.
     message: index < events.length - 1 ? event.message : null,
   }));
+  const accountCaption = payoutAccount
+    ? t('claims.timeline.toAccount', { account: formatAccount(payoutAccount) })
+    : undefined;
   const stages = {
     review: { title: t('claims.timeline.review'), caption: t('claims.timeline.reviewHint') },
     decision: {
@@ -42,7 +46,7 @@ export function ClaimTimeline({ claim: { state, events, dueDate, payoutAccount }
     },
     payout: {
       title: t('claims.timeline.payout'),
-      caption: payoutAccount ? t('claims.timeline.toAccount', { account: formatAccount(payoutAccount) }) : undefined,
+      caption: isPayoutRefused ? t('claims.timeline.awaitingAccount') : accountCaption,
     },
   };
   const upcomingEntries = UPCOMING_STAGES[state].map((stage): TimelineEntry => ({

@@ -13,11 +13,12 @@ export function ClaimsRow(): ReactNode {
   const { formatProductName } = useFormatters();
   const navigation = useNavigation();
   const claim = useClaims().data?.[0];
+  const stateLabel = claim && t(claim.isPayoutRefused ? 'claims.refusedPayout.badge' : `claims.states.${claim.state}`);
   return (
     <ListRow
       leading={<IconTile {...CLAIM_APPEARANCE} />}
       title={t('claims.title')}
-      subtitle={claim ? `${formatProductName(claim)} · ${t(`claims.states.${claim.state}`)}` : t('claims.summary')}
+      subtitle={claim ? `${formatProductName(claim)} · ${stateLabel}` : t('claims.summary')}
       trailingIcon="chevron-forward"
       onPress={() => navigation.navigate('Claims')}
     />

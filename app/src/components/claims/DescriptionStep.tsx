@@ -47,7 +47,7 @@ export function DescriptionStep({ header, description, onNext, children }: Descr
         multiline
         label={t('claims.fields.description')}
         hint={`${characterCount}/${MAX_DESCRIPTION_LENGTH}`}
-        placeholder={t('claims.accident.placeholder')}
+        placeholder={t('common.example', { text: t('claims.accident.placeholder') })}
         maxLength={MAX_INPUT_LENGTH}
         value={description.value ?? ''}
         errorMessage={characterCount > MAX_DESCRIPTION_LENGTH ? t('claims.accident.tooLong') : saveErrorMessage}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PolicyOption, PolicyOptions } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { isClaimable } from '../../lib/claims';
 import { GROUP_APPEARANCES } from '../contracts/contractAppearance';
 import { Avatar } from '../shared/Avatar';
@@ -11,6 +10,7 @@ import { Card } from '../shared/Card';
 import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
 import { GroupTitle } from '../shared/SectionTitle';
+import { SelectableRow } from '../shared/SelectableRow';
 
 interface PolicyOptionListProps {
   options: PolicyOptions;
@@ -58,25 +58,23 @@ interface PolicyOptionRowProps {
 function PolicyOptionRow({ policy, isSelected, onToggle }: PolicyOptionRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatProductName, selectTranslation } = useFormatters();
-  const isCompact = useIsCompactLayout();
+
   const title = formatProductName(policy);
   const benefitNames = policy.benefits.map(({ name, nameEn }) => selectTranslation(name, nameEn)).join(', ');
   const subtitle = t(`claims.policy.eligibilities.${policy.eligibility}`, { benefitNames });
 
   if (!isClaimable(policy)) {
-    const icon = !isCompact && <IconTile {...GROUP_APPEARANCES.insurance} tone="neutral" />;
+    const icon = <IconTile {...GROUP_APPEARANCES.insurance} tone="neutral" />;
     return <ListRow leading={icon} title={title} titleColor="caption" subtitle={subtitle} />;
   }
   return (
-    <ListRow
+    <SelectableRow
       role="checkbox"
-      aria-checked={isSelected}
-      leading={!isCompact && <IconTile {...GROUP_APPEARANCES.insurance} />}
+      leading={<IconTile {...GROUP_APPEARANCES.insurance} />}
       title={title}
       subtitle={subtitle}
       subtitleColor={policy.eligibility === 'covered' ? 'success' : 'caption'}
-      trailingIcon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      trailingIconColor={isSelected ? 'primary' : 'outline'}
+      isSelected={isSelected}
       onPress={onToggle}
     />
   );
@@ -85,11 +83,11 @@ function PolicyOptionRow({ policy, isSelected, onToggle }: PolicyOptionRowProps)
 function LinkedPolicyRow({ policy }: { policy: PolicyOptions['linkedPolicies'][number] }): ReactNode {
   const { t } = useTranslation();
   const { formatProductName, selectTranslation } = useFormatters();
-  const isCompact = useIsCompactLayout();
+
   const insurerName = selectTranslation(policy.insurer.name, policy.insurer.nameEn);
   return (
     <ListRow
-      leading={!isCompact && <Avatar name={insurerName} code={policy.insurer.code} />}
+      leading={<Avatar name={insurerName} code={policy.insurer.code} />}
       title={formatProductName(policy)}
       subtitle={t('claims.policy.claimWithInsurer', { insurerName })}
     />

@@ -10,6 +10,7 @@ import { getToday } from '../../lib/dates';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
 import { OfflineNotice } from '../connectivity/OfflineNotice';
+import { AppText } from '../shared/AppText';
 import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import { ChoiceField } from '../shared/ChoiceField';
@@ -62,12 +63,17 @@ export function TreatmentStep({ header, accident, onChange, onNext, children }: 
           errorMessage={dateErrorMessage}
           onChange={(accidentDate) => onChange({ ...accident, accidentDate })}
         />
-        <ChoiceField
-          label={t('claims.fields.treatment')}
-          options={TREATMENT_TYPES.map((value) => ({ value, label: t(`claims.treatments.${value}`) }))}
-          selectedValue={accident.treatmentType}
-          onSelect={(treatmentType) => onChange({ ...accident, treatmentType })}
-        />
+        <View style={styles.treatment}>
+          <ChoiceField
+            label={t('claims.fields.treatment')}
+            options={TREATMENT_TYPES.map((value) => ({ value, label: t(`claims.treatments.${value}`) }))}
+            selectedValue={accident.treatmentType}
+            onSelect={(treatmentType) => onChange({ ...accident, treatmentType })}
+          />
+          <AppText variant="caption" color="caption" style={styles.hint}>
+            {t('claims.treatment.hint')}
+          </AppText>
+        </View>
         {options?.isPastClaimPeriod && <Banner icon="time" tone="warning" message={t('claims.pastClaimPeriod')} />}
       </View>
       {children}
@@ -77,4 +83,6 @@ export function TreatmentStep({ header, accident, onChange, onNext, children }: 
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.xl, marginBottom: spacing.sm },
+  treatment: { gap: spacing.sm },
+  hint: { marginHorizontal: spacing.xs },
 });

@@ -17,14 +17,14 @@ interface ConnectionActionProps extends Pick<ButtonProps, 'variant' | 'style'> {
 /** Retries a failed sync, and otherwise renews the consent. */
 export function ConnectionAction({ connection, ...buttonProps }: ConnectionActionProps): ReactNode {
   const { t } = useTranslation();
-  const { selectTranslation } = useFormatters();
+  const { formatInstitutionName } = useFormatters();
   const navigation = useNavigation();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
   const sync = useSyncConnection(connection.id);
 
-  const name = selectTranslation(connection.institutionName, connection.institutionNameEn);
+  const name = formatInstitutionName(connection);
   const retryAction = {
     label: t('connections.retry'),
     accessibilityLabel: t('connections.retryNamed', { name }),

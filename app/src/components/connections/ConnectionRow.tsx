@@ -27,7 +27,7 @@ const STATUS_COLORS: Record<ConnectionStatus, ColorName> = {
 };
 
 export function ConnectionRow({ connection }: { connection: ValuedConnection }): ReactNode {
-  const { formatKrw, selectTranslation } = useFormatters();
+  const { formatKrw, formatInstitutionName } = useFormatters();
   const navigation = useNavigation();
   const isCompact = useIsCompactLayout();
   const statusText = useStatusText(connection);
@@ -36,7 +36,7 @@ export function ConnectionRow({ connection }: { connection: ValuedConnection }):
 
   const rowProps = {
     leading: <ConnectionAvatar connection={connection} />,
-    title: selectTranslation(connection.institutionName, connection.institutionNameEn),
+    title: formatInstitutionName(connection),
     titleColor: textColor,
     subtitle: statusText,
     subtitleColor: STATUS_COLORS[status],

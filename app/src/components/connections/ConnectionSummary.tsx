@@ -21,14 +21,9 @@ const STATUS_TONES: Record<ConnectionStatus, Tone> = {
   current: 'success',
 };
 
-interface ConnectionSummaryProps {
-  connection: ValuedConnection;
-  assetCount: number;
-}
-
-export function ConnectionSummary({ connection, assetCount }: ConnectionSummaryProps): ReactNode {
+export function ConnectionSummary({ connection }: { connection: ValuedConnection }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate, formatRecentTime } = useFormatters();
+  const { formatDate, formatDateTime } = useFormatters();
   const { netKrw, lastSyncAt, consentUntil } = connection;
   const status = getConnectionStatus(connection);
   const hasNotice = status !== 'current' && status !== 'syncing';
@@ -46,21 +41,14 @@ export function ConnectionSummary({ connection, assetCount }: ConnectionSummaryP
             {t('connections.detail.noFigures')}
           </AppText>
         ) : (
-          <>
-            <DisplayAmount groupedDigits={groupDigits(netKrw)} color={status === 'expired' ? 'caption' : 'amount'} />
-            {assetCount === 0 && (
-              <AppText variant="caption" color="caption">
-                {t('connections.nothingFound')}
-              </AppText>
-            )}
-          </>
+          <DisplayAmount groupedDigits={groupDigits(netKrw)} color={status === 'expired' ? 'caption' : 'amount'} />
         )}
       </HeaderCard>
       {hasNotice && <Banner tone={STATUS_TONES[status]} message={t(`connections.detail.notices.${status}`)} />}
       <Card>
         <DetailRow
           label={t('connections.detail.lastUpdate')}
-          value={lastSyncAt === null ? t('connections.detail.notYet') : formatRecentTime(lastSyncAt)}
+          value={lastSyncAt === null ? t('connections.detail.notYet') : formatDateTime(lastSyncAt)}
         />
         <DetailRow
           label={t('connections.detail.automaticUpdates')}

@@ -10,9 +10,6 @@ const COLLAPSED_ROW_COUNT = 3;
 export function ConnectionsCard({ connections }: { connections: ValuedConnection[] }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (connections.length === 0) {
-    return null;
-  }
 
   // The button takes the space of a row, so it never hides only one.
   const isCollapsible = connections.length > COLLAPSED_ROW_COUNT + 1;
@@ -26,7 +23,9 @@ export function ConnectionsCard({ connections }: { connections: ValuedConnection
         ))}
       {isCollapsible && (
         <Button
-          label={isExpanded ? t('connections.showFewer') : t('connections.showAll', { total: connections.length })}
+          label={
+            isExpanded ? t('connections.showFewer') : t('connections.showAll', { institutionCount: connections.length })
+          }
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}
           variant="text"
           size="small"

@@ -5,6 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { Avatar } from '../shared/Avatar';
 import { Badge } from '../shared/Badge';
 import { ListRow } from '../shared/ListRow';
+import { SelectableRow } from '../shared/SelectableRow';
 
 interface InstitutionRowProps {
   institution: Institution;
@@ -23,15 +24,5 @@ export function InstitutionRow({ institution, isLinked, isSelected, onToggle }: 
       <ListRow leading={avatar} title={name} trailing={<Badge label={t('connections.linked')} tone="success" />} />
     );
   }
-  return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isSelected}
-      leading={avatar}
-      title={name}
-      trailingIcon={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-      trailingIconColor={isSelected ? 'primary' : 'outline'}
-      onPress={onToggle}
-    />
-  );
+  return <SelectableRow role="checkbox" leading={avatar} title={name} isSelected={isSelected} onPress={onToggle} />;
 }

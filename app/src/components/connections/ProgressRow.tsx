@@ -17,11 +17,11 @@ interface ProgressRowProps {
 export function ProgressRow({ connection, assetCount }: ProgressRowProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { formatKrw, selectTranslation } = useFormatters();
+  const { formatKrw, formatInstitutionName } = useFormatters();
   const status = getConnectionStatus(connection);
   const rowProps = {
     leading: <ConnectionAvatar connection={connection} />,
-    title: selectTranslation(connection.institutionName, connection.institutionNameEn),
+    title: formatInstitutionName(connection),
   };
 
   if (status === 'failed' || status === 'expired') {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AssetOverview } from '../../api/types';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { sortByUrgency } from '../../lib/connections';
 import { OfflineNotice } from '../connectivity/OfflineNotice';
 import { AppText } from '../shared/AppText';
 import { Button } from '../shared/Button';
@@ -21,9 +22,9 @@ export function ProgressStep({ overview, institutionCodes }: ProgressStepProps):
   const { t } = useTranslation();
   const navigation = useNavigation();
   const connections = overview.connections.filter(({ institutionCode }) => institutionCodes.includes(institutionCode));
-  const total = institutionCodes.length;
+  const institutionCount = institutionCodes.length;
   const linkedCount = connections.filter(({ state, isSyncing }) => state === 'active' && !isSyncing).length;
-  const outcome = linkedCount === total ? 'complete' : 'incomplete';
+  const outcome = linkedCount === institutionCount ? 'complete' : 'incomplete';
   const phase = connections.some(({ isSyncing }) => isSyncing) ? 'running' : outcome;
   const title = t(`connections.progress.${phase}.title`);
   useAnnouncement(title);
@@ -50,12 +51,12 @@ export function ProgressStep({ overview, institutionCodes }: ProgressStepProps):
         </AppText>
         <ProgressBar
           value={linkedCount}
-          maxValue={total}
-          caption={t('connections.progress.caption', { linkedCount, total })}
+          maxValue={institutionCount}
+          caption={t('connections.progress.caption', { linkedCount, institutionCount })}
         />
       </HeaderCard>
       <Card>
-        {connections.map((connection) => (
+        {sortByUrgency(connections).map((connection) => (
           <ProgressRow
             key={connection.id}
             connection={connection}

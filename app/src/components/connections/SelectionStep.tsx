@@ -57,8 +57,9 @@ export function SelectionStep({
     onChange(areSelected(codes) ? otherCodes : [...otherCodes, ...codes]);
   }
 
-  const total = selectedCodes.length;
-  const submitLabel = total === 1 ? t('connections.select.submitOne') : t('connections.select.submit', { total });
+  const institutionCount = selectedCodes.length;
+  const submitLabel =
+    institutionCount === 1 ? t('connections.select.submitOne') : t('connections.select.submit', { institutionCount });
   return (
     <StepScreen
       header={{ title: t('connections.link') }}
@@ -66,8 +67,8 @@ export function SelectionStep({
       description={t('connections.select.description')}
       footer={
         <Button
-          label={total === 0 ? t('connections.select.submitNone') : submitLabel}
-          isDisabled={total === 0 || isOffline}
+          label={institutionCount === 0 ? t('connections.select.submitNone') : submitLabel}
+          isDisabled={institutionCount === 0 || isOffline}
           onPress={onSubmit}
         />
       }
@@ -84,7 +85,7 @@ export function SelectionStep({
       )}
       <SplitRow style={styles.toolbar}>
         <AppText variant="secondary" color="onSurfaceVariant">
-          {t('connections.select.selected', { total })}
+          {t('connections.select.selected', { institutionCount })}
         </AppText>
         {selectableCodes.length > 0 && (
           <Button
@@ -116,7 +117,7 @@ export function SelectionStep({
           ))}
         </Card>
       )}
-      <BackGuard hasUnsavedInput={total > 0} />
+      <BackGuard hasUnsavedInput={institutionCount > 0} />
     </StepScreen>
   );
 }

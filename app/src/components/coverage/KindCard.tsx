@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { KindCoverage } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/tokens';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
@@ -16,12 +15,12 @@ import { PolicyAmountRow } from './PolicyAmountRow';
 
 export function KindCard({ coverage }: { coverage: KindCoverage }): ReactNode {
   const { t } = useTranslation();
-  const isCompact = useIsCompactLayout();
+
   const { kind, isOverlapping, policies } = coverage;
   return (
     <Card>
       <ListRow
-        leading={!isCompact && <IconTile {...getKindAppearance(coverage)} />}
+        leading={<IconTile {...getKindAppearance(coverage)} />}
         title={t(`coverage.kinds.${kind}.name`)}
         subtitle={t(`coverage.kinds.${kind}.description`)}
         trailing={<KindTotal coverage={coverage} />}

@@ -12,9 +12,9 @@ export function OutdatedInsurerBanner({
   connection: Coverage['outdatedConnections'][number];
 }): ReactNode {
   const { t } = useTranslation();
-  const { selectTranslation } = useFormatters();
+  const { formatInstitutionName } = useFormatters();
   const navigation = useNavigation();
-  const insurerName = selectTranslation(connection.institutionName, connection.institutionNameEn);
+  const insurerName = formatInstitutionName(connection);
   return (
     <LinkBanner
       icon="alert-circle"

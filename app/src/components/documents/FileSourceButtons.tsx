@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type FilePickerOptions, useFilePicker } from '../../hooks/useFilePicker';
-import { usePermissions } from '../../hooks/usePermissions';
 import type { DocumentSource } from '../../services/documentFiles';
 import { useIsOffline } from '../../state/connectionStore';
 import { spacing } from '../../theme/tokens';
-import { Banner } from '../shared/Banner';
 import { Button } from '../shared/Button';
 import type { IconName } from '../shared/Icon';
+import { CameraDeniedNotice } from './CameraDeniedNotice';
 
 const SOURCE_ICONS: Record<DocumentSource, IconName> = { camera: 'camera', library: 'images', files: 'document' };
 
@@ -19,7 +18,7 @@ interface FileSourceButtonsProps extends FilePickerOptions {
 /** One button for each source, and what to do when the camera is denied. */
 export function FileSourceButtons({ sources, ...pickerOptions }: FileSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
-  const { statuses, openSettings } = usePermissions();
+
   const openSource = useFilePicker(pickerOptions);
   const isOffline = useIsOffline();
   return (
@@ -37,17 +36,7 @@ export function FileSourceButtons({ sources, ...pickerOptions }: FileSourceButto
           />
         ))}
       </View>
-      {statuses?.camera === 'denied' && (
-        <>
-          <Banner
-            icon="camera"
-            tone="warning"
-            title={t('permissions.camera.denied')}
-            message={t('permissions.camera.alternative')}
-          />
-          <Button label={t('permissions.openSettings')} variant="text" size="small" onPress={openSettings} />
-        </>
-      )}
+      <CameraDeniedNotice message={t('permissions.camera.alternative')} />
     </>
   );
 }

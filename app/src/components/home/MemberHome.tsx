@@ -13,7 +13,7 @@ import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
 import { FreezeBanner } from '../account-freeze/FreezeBanner';
 import { ActionItemList } from '../action-items/ActionItemList';
-import { ClaimsCard } from '../claims/ClaimsCard';
+import { ClaimsRow } from '../claims/ClaimsRow';
 import { OfflineBanner } from '../connectivity/OfflineBanner';
 import { WifiWarning } from '../connectivity/WifiWarning';
 import { ContractsPlaceholder } from '../contracts/ContractsPlaceholder';
@@ -21,6 +21,7 @@ import { CultureFeed } from '../culture/CultureFeed';
 import { TodayLiteratureCard } from '../culture/TodayLiteratureCard';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { UpcomingSchedule } from '../schedule/UpcomingSchedule';
+import { Card } from '../shared/Card';
 import { Deferred } from '../shared/Deferred';
 import { Skeleton } from '../shared/Skeleton';
 import { TabHeader } from '../shared/TabHeader';
@@ -74,7 +75,11 @@ export function MemberHome(): ReactNode {
             <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[1]} />} />
           )}
           <UpcomingSchedule />
-          {contracts?.items.some(({ type }) => type === 'insurance') && <ClaimsCard />}
+          {contracts?.items.some(({ type }) => type === 'insurance') && (
+            <Card>
+              <ClaimsRow />
+            </Card>
+          )}
         </TwoColumns>
       </Deferred>
     </TabScreen>

@@ -45,7 +45,7 @@ export function IdPhotoStep({ header, draft, uploadQueue: { queue, uploads }, on
     queue.addFiles(files);
   }
 
-  function keepDraft(): void {
+  function exitWithDraft(): void {
     if (hasUploads) {
       showToast(t('documents.unfinished'));
     } else {
@@ -56,7 +56,7 @@ export function IdPhotoStep({ header, draft, uploadQueue: { queue, uploads }, on
 
   return (
     <StepScreen
-      header={{ ...header, action: { label: t('common.draft.save'), onPress: keepDraft } }}
+      header={{ ...header, action: { label: t('common.draft.save'), onPress: exitWithDraft } }}
       question={t('irp.photo.question')}
       description={t('irp.photo.description')}
       footer={

@@ -18,7 +18,7 @@ export function IrpLoader({ children }: { children: (overview: IrpOverview) => R
       {error ? (
         <ErrorState error={error} onRetry={() => void refetch()} />
       ) : (
-        <Skeleton hasHeaderCard rowCounts={[3, 3]} />
+        <Skeleton hasHeaderCard rowCounts={[3]} asideRowCounts={[3]} />
       )}
     </Screen>
   );

@@ -10,14 +10,14 @@ import { NoAccounts } from './NoAccounts';
 
 interface AccountLoaderProps {
   title: string;
-  initialAccountId?: string;
+
   children: (accountProps: { account: PaymentAccount; onChangeAccount: () => void }) => ReactNode;
 }
 
 /** Gives a flow its payment account, with the sheet that changes it and "Add account" for a member who has none. */
-export function AccountLoader({ title, initialAccountId, children }: AccountLoaderProps): ReactNode {
+export function AccountLoader({ title, children }: AccountLoaderProps): ReactNode {
   const query = usePaymentAccounts();
-  const selection = useAccountSelection(query.data?.items, initialAccountId);
+  const selection = useAccountSelection(query.data?.items);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!selection.selectedAccount) {

@@ -55,7 +55,7 @@ export function MonthCalendar({
         <View aria-hidden style={[styles.row, styles.weekdays]}>
           {weeks[0]?.map((date) => (
             <AppText key={date} variant="caption" color="caption" align="center" style={styles.cell}>
-              {formatDate(date, 'shortWeekday')}
+              {formatDate(date, 'shortWeekday').charAt(0)}
             </AppText>
           ))}
         </View>

@@ -15,6 +15,7 @@ interface OccurrenceListProps extends Pick<FlatListProps<Occurrence>, 'refreshCo
   heading: ReactNode;
   /** Shown instead of the rows when there are none. */
   placeholder: ReactElement;
+  footer?: ReactElement;
   onEdit: (occurrence: Occurrence) => void;
 }
 
@@ -24,6 +25,7 @@ export function OccurrenceList({
   summary,
   heading,
   placeholder,
+  footer,
   refreshControl,
   onEdit,
 }: OccurrenceListProps): ReactNode {
@@ -40,6 +42,8 @@ export function OccurrenceList({
       heading={heading}
       ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={placeholder}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.md }]}
     />
@@ -49,4 +53,5 @@ export function OccurrenceList({
 const styles = StyleSheet.create({
   content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
   header: { marginBottom: spacing.xs },
+  footer: { marginTop: spacing.md },
 });

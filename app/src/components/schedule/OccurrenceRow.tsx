@@ -37,6 +37,7 @@ export function OccurrenceRow({ occurrence, tone, note, onEdit }: OccurrenceRowP
   return (
     <ListRow
       leading={<DateTile date={date} tone={isOverdue ? 'error' : tone} />}
+      isLeadingEssential
       title={selectTranslation(title, titleEn ?? title)}
       subtitle={[t(getKindKey(occurrence)), isOverdue ? t('schedule.overdue') : note].filter(Boolean).join(' · ')}
       subtitleColor={isOverdue ? 'error' : 'caption'}

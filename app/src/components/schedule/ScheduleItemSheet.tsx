@@ -99,7 +99,7 @@ export function ScheduleItemSheet({ item, defaultDate, onSaved, onClose }: Sched
           <TextField
             ref={field.ref}
             label={t('schedule.form.title')}
-            placeholder={t('schedule.form.titlePlaceholder')}
+            placeholder={t('common.example', { text: t('schedule.form.titleExample') })}
             maxLength={MAX_SCHEDULE_TITLE_LENGTH}
             returnKeyType="done"
             value={field.value}

@@ -6,7 +6,7 @@ import { radius } from '../../theme/tokens';
 
 export const MARKER_SIZE = 6;
 
-/** A dot for a contract's item, a ring for a linked one and a diamond for the member's own, so that color is not the only difference. */
+/** Each source has its own shape (dot, ring or diamond), so that color is not the only difference. */
 export function SourceMarker({ source }: { source: Occurrence['source'] }): ReactNode {
   const styles = useStyles();
   return <View style={[styles.marker, styles[source]]} />;

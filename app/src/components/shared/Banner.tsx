@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
 import { AppText } from './AppText';
@@ -20,9 +21,10 @@ export function Banner({
   trailing,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   return (
     <View role="status" style={[styles.banner, { backgroundColor: colors[`${tone}Container`] }]}>
-      <Icon name={icon} color={tone} />
+      {!isCompact && <Icon name={icon} color={tone} />}
       <View style={styles.labels}>
         {title !== undefined && (
           <AppText variant="secondary" weight="semibold" color={tone}>

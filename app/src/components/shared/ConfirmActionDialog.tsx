@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { Dialog } from './Dialog';
+import { DialogPanel } from './Dialog';
+import { ModalOverlay } from './ModalOverlay';
 
 interface ConfirmActionDialogProps {
   title: string;
@@ -13,7 +14,16 @@ interface ConfirmActionDialogProps {
   onClose: () => void;
 }
 
-export function ConfirmActionDialog({
+export function ConfirmActionDialog(props: ConfirmActionDialogProps): ReactNode {
+  return (
+    <ModalOverlay label={props.title} position="center" onClose={props.onClose}>
+      <ConfirmActionPanel {...props} />
+    </ModalOverlay>
+  );
+}
+
+/** The dialog without its modal, for use inside one that is already open. */
+export function ConfirmActionPanel({
   title,
   message,
   actionLabel,
@@ -24,7 +34,7 @@ export function ConfirmActionDialog({
   const getErrorMessage = useErrorMessage();
   const action = useMutation({ mutationFn: onConfirm, onSuccess: onClose });
   return (
-    <Dialog
+    <DialogPanel
       title={title}
       message={message}
       errorMessage={action.error ? getErrorMessage(action.error) : undefined}

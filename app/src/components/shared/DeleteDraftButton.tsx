@@ -21,7 +21,7 @@ export function DeleteDraftButton({ onDelete }: { onDelete: () => Promise<void> 
         <ConfirmActionDialog
           title={t('common.draft.deleteTitle')}
           message={t('common.draft.deleteMessage')}
-          actionLabel={t('common.draft.confirmDelete')}
+          actionLabel={t('common.delete')}
           onConfirm={deleteDraft}
           onClose={() => setIsDialogOpen(false)}
         />

@@ -1,11 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { spacing } from '../../theme/tokens';
 import { BackGuard } from './BackGuard';
 import { Button } from './Button';
+import { ConfirmActionPanel } from './ConfirmActionDialog';
 import { DialogPanel } from './Dialog';
 import { KeyboardInsetView } from './KeyboardInsetView';
 import { ModalOverlay } from './ModalOverlay';
@@ -118,29 +117,15 @@ export function FormSheet({
         />
       )}
       {question === 'delete' && deletion && (
-        <DeleteQuestion {...deletion} onDeleted={onClose} onCancel={returnToForm} />
+        <ConfirmActionPanel
+          title={deletion.title}
+          message={deletion.message}
+          actionLabel={t('common.delete')}
+          onConfirm={() => deletion.onConfirm().then(onClose)}
+          onClose={returnToForm}
+        />
       )}
     </ModalOverlay>
-  );
-}
-
-interface DeleteQuestionProps extends Deletion {
-  onDeleted: () => void;
-  onCancel: () => void;
-}
-
-function DeleteQuestion({ title, message, onConfirm, onDeleted, onCancel }: DeleteQuestionProps): ReactNode {
-  const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const action = useMutation({ mutationFn: onConfirm, onSuccess: onDeleted });
-  return (
-    <DialogPanel
-      title={title}
-      message={message}
-      errorMessage={action.error ? getErrorMessage(action.error) : undefined}
-      confirmAction={{ label: t('common.delete'), isBusy: action.isPending, onPress: action.mutate }}
-      dismissAction={{ label: t('common.cancel'), onPress: onCancel }}
-    />
   );
 }
 

@@ -12,7 +12,9 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   titleColor?: ColorName;
   subtitle?: string;
   subtitleColor?: ColorName;
+  /** Left out when large text needs its width, unless `isLeadingEssential`. */
   leading?: ReactNode;
+  isLeadingEssential?: boolean;
   /** Moves below the title when large text leaves no room beside it. */
   trailing?: ReactNode;
   trailingIcon?: IconName;
@@ -26,6 +28,7 @@ export function ListRow({
   subtitle,
   subtitleColor = 'caption',
   leading,
+  isLeadingEssential = false,
   trailing,
   trailingIcon,
   trailingIconColor = 'caption',
@@ -35,7 +38,7 @@ export function ListRow({
   const isCompact = useIsCompactLayout();
   const content = (
     <>
-      {leading}
+      {(!isCompact || isLeadingEssential) && leading}
       <View style={isCompact ? styles.stackedBody : styles.body}>
         <View style={styles.labels}>
           <AppText weight="semibold" color={titleColor}>

@@ -7,6 +7,7 @@ import { AnimatedView, createKeyframeStyle, type MotionStyle } from '../../theme
 import { radius, spacing } from '../../theme/tokens';
 import { Card } from './Card';
 import { HeaderCard } from './HeaderCard';
+import { TwoColumns } from './TwoColumns';
 
 const PULSE_DURATION_MS = 800;
 const PULSE_KEYFRAMES = createKeyframeStyle({ opacity: 0.55 });
@@ -16,33 +17,47 @@ interface SkeletonProps {
   hasHeaderCard?: boolean;
   /** One entry per card. */
   rowCounts: number[];
+  /** The cards of a page's second column. */
+  asideRowCounts?: number[];
 }
 
-export function Skeleton({ hasHeaderCard = false, rowCounts }: SkeletonProps): ReactNode {
-  const styles = useStyles();
+export function Skeleton({ hasHeaderCard = false, rowCounts, asideRowCounts }: SkeletonProps): ReactNode {
   return (
     <SkeletonFrame>
-      {hasHeaderCard && (
-        <HeaderCard>
-          <Placeholder width="35%" height={14} />
-          <Placeholder width="70%" height={38} />
-          <Placeholder width="50%" height={14} />
-        </HeaderCard>
-      )}
-      {rowCounts.map((rowCount, cardIndex) => (
-        <Card key={cardIndex}>
-          {Array.from({ length: rowCount }, (_, rowIndex) => (
-            <View key={rowIndex} style={styles.row}>
-              <Placeholder width={40} height={40} />
-              <View style={styles.lines}>
-                <Placeholder width="60%" height={14} />
-                <Placeholder width="35%" height={10} />
-              </View>
-            </View>
-          ))}
-        </Card>
-      ))}
+      <TwoColumns
+        aside={asideRowCounts?.map((rowCount, index) => (
+          <PlaceholderCard key={index} rowCount={rowCount} />
+        ))}
+      >
+        {hasHeaderCard && (
+          <HeaderCard>
+            <Placeholder width="35%" height={14} />
+            <Placeholder width="70%" height={38} />
+            <Placeholder width="50%" height={14} />
+          </HeaderCard>
+        )}
+        {rowCounts.map((rowCount, index) => (
+          <PlaceholderCard key={index} rowCount={rowCount} />
+        ))}
+      </TwoColumns>
     </SkeletonFrame>
+  );
+}
+
+function PlaceholderCard({ rowCount }: { rowCount: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Card>
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          <Placeholder width={40} height={40} />
+          <View style={styles.lines}>
+            <Placeholder width="60%" height={14} />
+            <Placeholder width="35%" height={10} />
+          </View>
+        </View>
+      ))}
+    </Card>
   );
 }
 

@@ -15,13 +15,15 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
       value={value}
       onChange={({ target }) => onChange(target.valueAsNumber)}
       style={{
+        // The focus ring is drawn inside the control, clear of the field above. The padding keeps it off the track.
+        boxSizing: 'content-box',
         width: '100%',
         height: sizes.touchTarget,
-        margin: 0,
-        borderRadius: radius.control,
+        margin: `0 ${-spacing.md}px`,
+        padding: `0 ${spacing.md}px`,
+        borderRadius: radius.card,
         outlineColor: colors.primary,
-        // The control is taller than its track and touches the field above, so its ring is drawn inside.
-        outlineOffset: -spacing.xs,
+        outlineOffset: -spacing.sm,
         accentColor: colors.primary,
         colorScheme: scheme,
       }}

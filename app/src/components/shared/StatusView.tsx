@@ -22,7 +22,7 @@ export function StatusView({ icon, tone, title, message, children }: StatusViewP
       <AppText variant="secondary" color="onSurfaceVariant" align="center">
         {message}
       </AppText>
-      <View style={styles.actions}>{children}</View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
 }

@@ -74,13 +74,24 @@ export function TabScreen<Item extends { id: string }>({
           }
         />
       )}
+      {!isWide && <TabBarFade />}
     </View>
+  );
+}
+
+/** Fades out the content behind the floating tab bar, which would otherwise show around and below it. */
+function TabBarFade(): ReactNode {
+  const { background } = useTheme().colors;
+  const height = useSafeAreaInsets().bottom + sizes.tabBar + spacing.xxl;
+  return (
+    <LinearGradient colors={[`${background}00`, background]} locations={[0, 0.25]} style={[styles.fade, { height }]} />
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 280 },
+  fade: { position: 'absolute', bottom: 0, left: 0, right: 0, pointerEvents: 'none' },
   content: { ...contentColumn, flexGrow: 1, paddingHorizontal: spacing.lg },
   header: { gap: spacing.md },
   fixedHeader: { paddingBottom: spacing.xs },

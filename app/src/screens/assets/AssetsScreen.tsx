@@ -102,7 +102,7 @@ function AssetHub({ route, navigation }: TabScreenProps<'Assets'>): ReactNode {
         }
       >
         <TabHeader title={t('assets.title')} action={<NotificationBell />} refreshControl={refreshControl} />
-        {!overview && !error && <Skeleton hasHeaderCard rowCounts={[3, 2]} />}
+        {!overview && !error && <Skeleton hasHeaderCard rowCounts={[3]} asideRowCounts={[2, 3]} />}
       </TabScreen>
       {formTarget !== null && (
         <AssetFormSheet asset={formTarget === 'new' ? null : formTarget} onClose={() => setFormTarget(null)} />

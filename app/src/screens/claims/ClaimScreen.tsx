@@ -39,6 +39,12 @@ function ClaimStatus({ claim }: { claim: Claim }): ReactNode {
     approved: claim.isPayoutRefused
       ? { label: t('claims.refusedPayout.action'), isDisabled: isOffline, onPress: editClaim }
       : undefined,
+    rejected: {
+      label: t('claims.fileAgain'),
+      variant: 'tonal',
+      isDisabled: isOffline,
+      onPress: () => navigation.navigate('NewClaim', { contractId }),
+    },
     paid: {
       label: t('claims.viewContract'),
       variant: 'tonal',

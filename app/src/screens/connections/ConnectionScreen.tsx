@@ -16,7 +16,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 
 export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connection'>): ReactNode {
   const { t } = useTranslation();
-  const { selectTranslation } = useFormatters();
+  const { formatInstitutionName } = useFormatters();
   const overviewQuery = useAssetOverview();
   const overview = overviewQuery.data;
   const connection = overview?.connections.find(({ id }) => id === route.params.connectionId);
@@ -24,7 +24,7 @@ export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connect
   if (!overview || !connection) {
     return (
       <Screen title={t('connections.title')} wideLayout="page">
-        <QueryView query={overviewQuery} skeleton={<Skeleton hasHeaderCard rowCounts={[3]} />}>
+        <QueryView query={overviewQuery} skeleton={<Skeleton hasHeaderCard rowCounts={[3]} asideRowCounts={[2]} />}>
           {() => (
             <StatusView
               icon="unlink"
@@ -43,7 +43,7 @@ export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connect
     );
   }
 
-  const name = selectTranslation(connection.institutionName, connection.institutionNameEn);
+  const name = formatInstitutionName(connection);
   const assets = overview.items.filter(({ connectionId }) => connectionId === connection.id);
   return (
     <Screen
@@ -57,7 +57,7 @@ export function ConnectionScreen({ route, navigation }: RootScreenProps<'Connect
       }
     >
       <OfflineBanner updatedAt={overview.calculatedAt} />
-      <ConnectionSummary connection={connection} assetCount={assets.length} />
+      <ConnectionSummary connection={connection} />
     </Screen>
   );
 }

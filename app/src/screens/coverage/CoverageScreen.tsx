@@ -27,7 +27,10 @@ export function CoverageScreen(): ReactNode {
           {coverage.policies.length > 0 ? <CoverageOverview coverage={coverage} /> : <NoCoverage />}
         </>
       ) : (
-        <ContractsPlaceholder error={error} skeleton={<Skeleton hasHeaderCard rowCounts={[2, 3, 2]} />} />
+        <ContractsPlaceholder
+          error={error}
+          skeleton={<Skeleton hasHeaderCard rowCounts={[2]} asideRowCounts={[3, 2]} />}
+        />
       )}
     </Screen>
   );

@@ -14,6 +14,7 @@ import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScreen } from '../../components/shared/TabScreen';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useHardwareBack } from '../../hooks/useHardwareBack';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { splitIntoRows } from '../../lib/grid';
@@ -48,6 +49,8 @@ export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>):
   const items = usesCachedItems
     ? listCachedItems(queryClient).filter(({ kind }) => filter === 'all' || kind === filter)
     : (query.data ?? []);
+
+  useHardwareBack(isSearching ? toggleSearch : null);
 
   function toggleSearch(): void {
     setIsSearching(!isSearching);

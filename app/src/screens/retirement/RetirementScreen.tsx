@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRetirementOverview } from '../../api/retirement';
-import { CountedRow } from '../../components/retirement/CountedRow';
 import { RetirementPlanner } from '../../components/retirement/RetirementPlanner';
 import { Button } from '../../components/shared/Button';
-import { Card } from '../../components/shared/Card';
 import { QueryView } from '../../components/shared/QueryView';
 import { Screen } from '../../components/shared/Screen';
 import { Skeleton } from '../../components/shared/Skeleton';
@@ -29,27 +27,20 @@ export function RetirementScreen({ navigation }: RootScreenProps<'Retirement'>):
   }
   return (
     <Screen title={t('retirement.title')} wideLayout="page" refreshControl={refreshControl}>
-      <QueryView query={query} skeleton={<Skeleton hasHeaderCard rowCounts={[3, 3]} />}>
+      <QueryView query={query} skeleton={<Skeleton hasHeaderCard rowCounts={[3]} asideRowCounts={[3]} />}>
         {(overview) => (
-          <>
-            <StatusView
-              icon="leaf"
-              tone="pension"
-              title={t('retirement.pastAgeRange.title', { maxTargetAge: overview.maxTargetAge })}
-              message={t('retirement.pastAgeRange.message')}
-            >
-              <Button
-                label={t('retirement.pastAgeRange.action')}
-                variant="tonal"
-                onPress={() => navigation.popTo('Tabs', { screen: 'Assets' })}
-              />
-            </StatusView>
-            {overview.countedItems.length > 0 && (
-              <Card>
-                <CountedRow overview={overview} />
-              </Card>
-            )}
-          </>
+          <StatusView
+            icon="leaf"
+            tone="pension"
+            title={t('retirement.pastAgeRange.title', { maxTargetAge: overview.maxTargetAge })}
+            message={t('retirement.pastAgeRange.message')}
+          >
+            <Button
+              label={t('retirement.pastAgeRange.action')}
+              variant="tonal"
+              onPress={() => navigation.popTo('Tabs', { screen: 'Assets' })}
+            />
+          </StatusView>
         )}
       </QueryView>
     </Screen>

@@ -66,7 +66,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
         onChangeMonth={showMonth}
         onSelectDate={setPressedDate}
       />
-      <DueRemindersCard />
+      {isWide && <DueRemindersCard />}
     </>
   );
 
@@ -105,6 +105,7 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
             )}
           </QueryView>
         }
+        footer={isWide ? undefined : <DueRemindersCard />}
         refreshControl={refreshControl}
         onEdit={(item) => setSheet({ item })}
       />

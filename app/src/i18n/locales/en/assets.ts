@@ -23,7 +23,7 @@ export const assets = {
   showAmounts: 'Show amounts',
   history: {
     title: 'Net worth over time',
-    empty: 'We record it each night. Changes show here from the next day.',
+    empty: 'Your trend will show here in a day or two.',
     ranges: { month: '1 month', quarter: '3 months', year: '1 year', all: 'All' },
     since: { month: 'since last month', quarter: 'in 3 months', year: 'in a year', date: 'since {{date}}' },
     summary: 'Net worth chart, from {{startAmount}} on {{startDate}} to {{endAmount}} on {{endDate}}',
@@ -66,7 +66,7 @@ export const assets = {
     category: 'Category',
     name: 'Name',
     nameRequired: 'Enter a name.',
-    example: 'e.g. {{name}}',
+
     nameExamples: {
       deposit: 'Savings club',
       investment: 'Unlisted shares',

@@ -3,6 +3,7 @@ export const claims = {
   numberedTitle: 'Claim {{claimNo}}',
   summary: 'File a claim and follow its progress',
   file: 'File a claim',
+  fileAgain: 'File a new claim',
   addDocument: 'Add document',
   viewAll: 'See my claims',
   viewContract: 'View contract',
@@ -45,6 +46,7 @@ export const claims = {
   treatment: {
     question: 'What treatment did you have?',
     description: 'We’ll find the policies that cover it.',
+    hint: 'For a fracture, a burn or cancer, choose that diagnosis, however it was treated.',
   },
   policy: {
     question: 'Choose your policies',
@@ -102,7 +104,8 @@ export const claims = {
   review: {
     question: 'Check your claim',
     description: 'We usually decide within 3 business days.',
-    needsDocument: 'Add at least one document to submit. Your draft is saved.',
+    needsDocument: 'You need at least one to submit. Your draft is saved.',
+    needsAccount: { title: 'Add an account for your payout', message: 'It must be in your own name.' },
     submit: 'Submit claim',
     submitSeveral: 'Submit {{claimCount}} claims',
   },
@@ -146,12 +149,14 @@ export const claims = {
     paid: { title: 'We paid your claim', message: 'The money is in your account.' },
   },
   timeline: {
+    resubmitted: 'Resubmitted',
     review: 'Review',
     reviewHint: 'A reviewer checks your documents',
     decision: 'Decision',
     expectedBy: 'Expected by {{date}}',
     usualDuration: 'Usually within 3 business days',
     payout: 'Payout',
+    awaitingAccount: 'Once you choose an account',
     toAccount: 'To {{account}}',
   },
 };

@@ -13,6 +13,7 @@ export const common = {
   deleteDigit: 'Delete last digit',
   today: 'today',
   upcoming: 'still to come',
+  example: 'e.g. {{text}}',
   chooseDate: 'Choose a date',
   dateTime: '{{date}} at {{time}}',
   stepProgress: 'Step {{stepNumber}} of {{stepCount}}',
@@ -45,7 +46,7 @@ export const common = {
     delete: 'Delete draft',
     deleteTitle: 'Delete this draft?',
     deleteMessage: 'What you entered and attached will be deleted for good.',
-    confirmDelete: 'Delete',
+
     deleted: 'Draft deleted',
   },
   offline: {

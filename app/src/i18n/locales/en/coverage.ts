@@ -4,7 +4,7 @@ export const coverage = {
   monthlyPremium: 'Monthly premiums',
   policyCounts: '{{ownCount}} with Ondam · {{linkedCount}} linked',
   excludesUnreported: 'Leaves out premiums that an insurer didn’t report',
-  byKind: 'Coverage by kind',
+  byKind: 'Coverage by type',
   byPolicy: 'Premiums by policy',
   ownInsurer: 'Ondam',
   unreported: 'Amount not reported',
@@ -24,6 +24,6 @@ export const coverage = {
     message: 'Medical-expense policies split one bill between them, so two don’t pay twice.',
   },
   outdated: { title: 'Check your link to {{insurerName}}', message: 'Its policies may be missing or out of date.' },
-  link: { title: 'Link your other insurers', message: 'Policies held elsewhere aren’t counted yet' },
+  link: { title: 'Link your other insurers', message: 'Their policies aren’t counted yet' },
   empty: { title: 'No policies in force', message: 'Link your insurers to see all of your coverage in one view.' },
 };

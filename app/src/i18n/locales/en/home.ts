@@ -6,7 +6,7 @@ export const home = {
   openAssetsWithChange: 'Net worth {{amount}}, {{change}} {{period}}. See your assets',
   addAsset: 'Add asset',
   groupCount: '{{group}}, {{contractCount}}',
-  emptyMessage: 'When you take out an Ondam policy, pension, loan or fund, it appears here by itself.',
+  emptyMessage: 'When you take out an Ondam policy, pension, loan or fund, it appears here automatically.',
   guest: {
     title: 'Insurance, pension and assets in one place',
     message: 'Join with your mobile number.',

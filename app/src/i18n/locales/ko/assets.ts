@@ -25,7 +25,7 @@ export const assets: Translation['assets'] = {
   showAmounts: '금액 보기',
   history: {
     title: '순자산 변화',
-    empty: '매일 밤 기록해서 다음 날부터 변화를 보여 드려요.',
+    empty: '하루 이틀 기록이 쌓이면 변화를 보여 드릴게요.',
     ranges: { month: '1개월', quarter: '3개월', year: '1년', all: '전체' },
     since: { month: '지난달보다', quarter: '3개월 전보다', year: '1년 전보다', date: '{{date}}보다' },
     summary: '순자산 그래프. {{startDate}} {{startAmount}}에서 {{endDate}} {{endAmount}}까지',
@@ -68,7 +68,7 @@ export const assets: Translation['assets'] = {
     category: '종류',
     name: '이름',
     nameRequired: '이름을 입력해 주세요.',
-    example: '예: {{name}}',
+
     nameExamples: {
       deposit: '모임 적금',
       investment: '비상장 주식',

@@ -15,6 +15,7 @@ export const common: Translation['common'] = {
   deleteDigit: '한 자리 지우기',
   today: '오늘',
   upcoming: '예정',
+  example: '예: {{text}}',
   chooseDate: '날짜 선택',
   dateTime: '{{date}} {{time}}',
   stepProgress: '{{stepCount}}단계 중 {{stepNumber}}단계',
@@ -47,7 +48,7 @@ export const common: Translation['common'] = {
     delete: '작성 중인 내용 삭제',
     deleteTitle: '작성 중인 내용을 삭제할까요?',
     deleteMessage: '입력한 내용과 올린 파일은 되살릴 수 없어요.',
-    confirmDelete: '삭제',
+
     deleted: '삭제했어요',
   },
   offline: {

@@ -11,19 +11,19 @@ export const coverage: Translation['coverage'] = {
   ownInsurer: '온담',
   unreported: '금액 정보 없음',
   noCoverage: '보장 없음',
-  syncing: '연결한 보험사에서 보험을 불러오고 있어요.',
+  syncing: '연결한 보험사에서 가입 내역을 불러오고 있어요.',
   footnote:
     '유지 중인 보험만 계산해요. 연결한 보험은 특약을 뺀 주계약만 보여요. 실제 보험금은 각 보험의 약관에 따라 달라져요.',
   statuses: { covered: '보장 중', overlapping: '중복', none: '없음' },
   kinds: {
     death: { name: '사망', shortName: '사망', description: '남은 가족이 받아요' },
     medical_expense: { name: '실손의료비', shortName: '실손', description: '병원비 보장 한도예요' },
-    cancer: { name: '암', shortName: '암', description: '진단받으면 받아요' },
+    cancer: { name: '암', shortName: '암', description: '암으로 진단되면 받아요' },
     accident: { name: '상해', shortName: '상해', description: '다쳤을 때 받아요' },
   },
   overlap: {
     title: '실손보험 {{policyCount}}건이 겹쳐요',
-    message: '실손보험은 실제 낸 병원비를 나눠서 보상해서, 여러 개 가입해도 중복으로 받지 못해요.',
+    message: '실손보험은 실제 낸 병원비만큼만 나눠 보상해요. 여러 개 가입해도 중복으로 받을 수 없어요.',
   },
   outdated: {
     title: '{{insurerName}} 연결을 확인해 주세요',

@@ -41,8 +41,8 @@ export const culture: Translation['culture'] = {
     remove: '{{title}} 북마크 해제',
     added: '북마크에 담았어요',
     failed: '북마크를 변경하지 못했어요. {{reason}}',
-    promptTitle: '로그인하고 북마크하세요',
-    promptMessage: '로그인하면 바로 담아 드려요. 로그인하지 않아도 계속 읽을 수 있어요.',
+    promptTitle: '로그인하면 북마크할 수 있어요',
+    promptMessage: '로그인한 뒤 바로 담아 드릴게요. 글은 로그인 없이도 읽을 수 있어요.',
   },
   offline: '연결이 끊겼어요. 이미 불러온 글은 계속 읽을 수 있어요.',
   feedFailed: '책과 전시, 공연을 불러오지 못했어요.',
@@ -55,5 +55,5 @@ export const culture: Translation['culture'] = {
     bookmarks: { title: '아직 북마크가 없어요', message: '다시 보고 싶은 글에서 북마크를 눌러 보세요.' },
     reload: '다시 확인',
   },
-  notFound: { title: '지금은 볼 수 없는 글이에요', message: '게시가 끝났거나 링크가 잘못되었을 수 있어요.' },
+  notFound: { title: '지금은 볼 수 없는 글이에요', message: '게시가 끝났거나 링크가 잘못됐을 수 있어요.' },
 };

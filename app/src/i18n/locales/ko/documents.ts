@@ -1,9 +1,9 @@
 import type { Translation } from '../en';
 
 export const documents: Translation['documents'] = {
-  sources: { camera: '카메라', library: '사진', files: '파일' },
+  sources: { camera: '카메라', library: '앨범', files: '파일' },
   pickFailed: {
-    camera: '카메라를 쓸 수 없어요. 사진에서 골라 주세요.',
+    camera: '카메라를 쓸 수 없어요. 앨범에서 골라 주세요.',
     library: '사진을 열지 못했어요. 다른 사진을 골라 주세요.',
     files: '파일을 열지 못했어요. 다른 파일을 골라 주세요.',
   },

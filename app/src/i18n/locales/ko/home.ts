@@ -8,7 +8,7 @@ export const home: Translation['home'] = {
   openAssetsWithChange: '순자산 {{amount}}, {{period}} {{change}}. 자산 보기',
   addAsset: '자산 추가',
   groupCount: '{{group}} {{contractCount}}건',
-  emptyMessage: '온담의 보험, 퇴직연금, 대출, 펀드에 가입하면 여기에 자동으로 나타나요.',
+  emptyMessage: '온담의 보험, 퇴직연금, 대출, 펀드에 가입하면 여기에서 바로 볼 수 있어요.',
   guest: {
     title: '보험부터 연금, 자산까지\n한곳에 담았어요',
     message: '휴대폰 번호로 간편하게 시작하세요.',

@@ -27,7 +27,7 @@ export const permissions: Translation['permissions'] = {
     title: '카메라(선택)',
     purpose: '보험금 청구 서류, 신분증, 프로필 사진을 촬영해요.',
     denied: '카메라 권한이 꺼져 있어요',
-    alternative: '사진에서 고르거나, 저장해 두고 나중에 이어서 할 수 있어요.',
+    alternative: '앨범에서 고르거나, 저장해 두고 나중에 이어서 할 수 있어요.',
   },
   photos: { title: '사진(선택)', purpose: '직접 고른 사진만 전달받아요.' },
 };

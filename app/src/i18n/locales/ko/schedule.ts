@@ -22,7 +22,7 @@ export const schedule: Translation['schedule'] = {
     updateBalances: '잔액 다시 불러오기',
   },
   ownKinds: { none: '한 번', monthly: '매월', yearly: '매년' },
-  empty: { month: '이달에는 일정이 없어요', day: '이날에는 일정이 없어요' },
+  empty: { month: '이 달에는 일정이 없어요', day: '이날에는 일정이 없어요' },
   thisMonth: '이번 달',
   wholeMonth: '한 달 전체 보기',
   total: '합계 {{amount}}',
@@ -35,7 +35,7 @@ export const schedule: Translation['schedule'] = {
   form: {
     editTitle: '일정 수정',
     title: '일정 이름',
-    titlePlaceholder: '예: 월세',
+    titleExample: '월세',
     titleMissing: '일정 이름을 입력해 주세요.',
     date: '날짜',
     firstDate: '시작 날짜',
