@@ -33,3 +33,15 @@ test('ended consent and failed connection', async ({ page, app, captureScreen })
   await page.goto('/');
   await captureScreen('home-connection-items', app.text.actionItems.kinds.connection_failed.title);
 });
+
+test('Home offline', async ({ page, context, app, captureScreen }) => {
+  const { common, schedule } = app.text;
+  await app.signInNewMember('full');
+  await page.goto('/');
+  await app.getText(new RegExp(`^${schedule.contractKinds.loan} · `)).waitFor();
+  await context.setOffline(true);
+  await captureScreen('home-offline', common.offline.disconnected);
+
+  await app.pressButton(common.openActionMenu);
+  await captureScreen('home-action-menu-offline', common.offline.unreachable);
+});

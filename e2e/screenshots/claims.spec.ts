@@ -23,7 +23,7 @@ test('claim steps', async ({ page, app, captureScreen }) => {
   await captureScreen('claim-treatment', claims.treatment.question);
   await app.pressButton(common.next);
   await captureScreen('claim-policy', claims.policy.uploadOnce);
-  await app.pressButton(claims.policy.next.replace('{{policyCount}}', '2'));
+  await app.pressButton(matchTemplate(claims.policy.next));
   await app.fillField(claims.fields.description, claims.accident.placeholder);
   await captureScreen('claim-accident', claims.accident.question);
   await app.pressButton(common.next);
@@ -44,7 +44,7 @@ test('claim steps', async ({ page, app, captureScreen }) => {
   await app.pressButton(claims.documents.next);
   await page.getByRole('checkbox').click();
   await captureScreen('claim-review', claims.review.question);
-  await app.pressButton(claims.review.submitSeveral.replace('{{claimCount}}', '2'));
+  await app.pressButton(matchTemplate(claims.review.submitSeveral));
   await captureScreen('claims-filed', claims.filed.message);
   await page.getByRole('button', { name: /Whole Life|종신/ }).click();
   await app.getText(claims.siblingClaims).evaluate((element) => element.scrollIntoView());
@@ -160,4 +160,40 @@ test('claims and notifications without data', async ({ page, app, captureScreen 
   await page.route('**/api/claims', () => undefined);
   await page.reload();
   await captureScreen('claims-loading', claims.title);
+});
+
+test('claim status and policies, loading, failed and offline', async ({ page, context, app, captureScreen }) => {
+  const { claims, common } = app.text;
+  await app.signInNewMember('full');
+  await fileClaim(app);
+  await context.setOffline(true);
+  await captureScreen('claim-status-offline', common.offline.formPaused);
+  await context.setOffline(false);
+
+  await page.route('**/api/claims/*', () => undefined);
+  await page.reload();
+  await captureScreen('claim-status-loading', claims.title);
+  await page.route('**/api/claims/*', (route) => route.fulfill({ status: 500, json: {} }));
+  await page.reload();
+  await captureScreen('claim-status-error', common.loadFailed);
+
+  await page.goto('/claims/new');
+  await enterTreatment(app, 'outpatient');
+  await app.pressButton(common.next);
+  await captureScreen('claim-policy-error', common.loadFailed);
+
+  await page.goto('/claims');
+  await app.getText(claims.states.submitted).waitFor();
+  await context.setOffline(true);
+  await captureScreen('claims-offline', common.offline.formPaused);
+});
+
+test('first claim without an account', async ({ app, captureScreen }) => {
+  const { claims, documents } = app.text;
+  await app.signInNewMember('insurance');
+  await startClaim(app);
+  await addDocuments(app, documents.sources.library, [createBillImage()]);
+  await app.pressButton(claims.documents.next);
+  await app.scrollToCenter(app.getText(claims.review.needsAccount.title));
+  await captureScreen('claim-review-no-account', claims.review.needsAccount.title);
 });

@@ -73,7 +73,7 @@ test('connections', async ({ page, app, captureScreen }) => {
   await setConsentEnd(customer, 'INVS000001', -7);
   await page.goto('/asset-hub');
   await app.pressButton(matchTemplate(connections.showAll));
-  await app.getText(summaries.failed).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await app.scrollToCenter(app.getText(summaries.failed));
   await captureScreen('connections-card', summaries.failed);
   for (const status of ['failed', 'ending', 'expired'] as const) {
     await app.getText(matchTemplate(summaries[status])).click();
@@ -82,8 +82,27 @@ test('connections', async ({ page, app, captureScreen }) => {
   }
   await app.getText(connections.updated.now).click();
   await captureScreen('connection-current', detail.updateNow);
+  await page.context().setOffline(true);
+  await captureScreen('connection-offline', common.offline.disconnected);
+  await page.context().setOffline(false);
   await app.pressButton(unlink.action);
   await captureScreen('connection-unlink', unlink.message);
   await page.goto('/connections/unknown');
   await captureScreen('connection-missing', detail.missing.title);
+});
+
+test('linking and a connection, loading and failed', async ({ page, app, captureScreen }) => {
+  const { common, connections } = app.text;
+  await app.signInNewMember('empty');
+  await page.route('**/api/assets', () => undefined);
+  await page.goto('/connections/new');
+  await captureScreen('link-loading', connections.link);
+  await page.goto('/connections/unknown');
+  await captureScreen('connection-loading', connections.title);
+
+  await page.route('**/api/assets', (route) => route.abort());
+  await page.goto('/connections/new');
+  await captureScreen('link-error', common.loadFailed);
+  await page.goto('/connections/unknown');
+  await captureScreen('connection-error', common.loadFailed);
 });

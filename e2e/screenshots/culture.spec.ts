@@ -24,7 +24,7 @@ async function openStubbedItem(page: Page, item: { id: string }): Promise<void> 
   await page.goto(`/culture/${item.id}`);
 }
 
-async function scrollToTop(page: Page, text: string): Promise<void> {
+async function scrollToFirstText(page: Page, text: string): Promise<void> {
   const element = page.getByText(text, { exact: true }).filter({ visible: true }).first();
   await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
   await waitForAssets(page);
@@ -57,14 +57,14 @@ test('member', async ({ page, app, captureScreen }) => {
   await app.signInOnFakePhone('loan');
   await page.goto('/?fakes=phone');
   await expect(app.getText(culture.today)).toBeVisible();
-  await scrollToTop(page, culture.onNow);
+  await scrollToFirstText(page, culture.onNow);
   await captureScreen('culture-home-member', culture.onNow);
   await page.goto('/culture?fakes=phone');
   await expect(app.getText(culture.today)).toBeVisible();
   await waitForAssets(page);
   await captureScreen('culture-tab', culture.today);
   await page.getByRole('radio', { name: culture.filters.bookmarks }).click();
-  await app.getText(culture.showAll).evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await app.scrollToCenter(app.getText(culture.showAll));
   await captureScreen('culture-no-bookmarks', culture.empty.bookmarks.title);
   await app.pressButton(matchTemplate(culture.bookmark.add));
   await expect(app.getText(culture.empty.bookmarks.title)).toBeHidden();
@@ -113,7 +113,7 @@ test('failed images and a missing item', async ({ page, app, captureScreen }) =>
   await page.route('**/api/culture/images/**', (route) => route.abort());
   await page.goto('/culture');
   await expect(page.getByTestId('cover-artwork').first()).toBeVisible();
-  await scrollToTop(page, culture.filters.all);
+  await scrollToFirstText(page, culture.filters.all);
   await captureScreen('culture-image-fallback', culture.filters.all);
   await page.goto('/culture/mistyped');
   await captureScreen('culture-not-found', culture.notFound.title);
@@ -127,6 +127,8 @@ test('empty, failed and loading', async ({ page, app, captureScreen }) => {
   await page.route('**/api/culture{?*,/*}', (route) => route.abort());
   await page.goto('/culture');
   await captureScreen('culture-error', common.loadFailed);
+  await page.goto('/culture/poem-1');
+  await captureScreen('culture-detail-error', common.loadFailed);
   await page.goto('/');
   await captureScreen('culture-home-error', culture.feedFailed);
   await page.route(LIST_URL, (route) => route.fulfill({ json: { items: [], nextCursor: null } }));

@@ -49,3 +49,25 @@ test('rejected IRP application', async ({ page, app, captureScreen }) => {
   await page.reload();
   await captureScreen('irp-status-rejected', app.text.irp.status.rejected.title);
 });
+
+test('IRP loading, failed, at the limit and offline', async ({ page, context, app, captureScreen }) => {
+  const { common, irp } = app.text;
+  await app.signInNewMember('loan');
+  await page.route('**/api/irp', () => undefined);
+  await page.goto('/irp');
+  await captureScreen('irp-loading', irp.title);
+
+  await page.route('**/api/irp', (route) => route.abort());
+  await page.reload();
+  await captureScreen('irp-error', common.loadFailed);
+
+  await page.route('**/api/irp', (route) => route.fulfill({ json: { items: [], maxMonthlyKrw: '0' } }));
+  await page.reload();
+  await captureScreen('irp-limit-reached', irp.limitReached);
+
+  await page.unroute('**/api/irp');
+  await page.reload();
+  await app.getText(irp.introduction.title).waitFor();
+  await context.setOffline(true);
+  await captureScreen('irp-offline', common.offline.formPaused);
+});

@@ -48,6 +48,7 @@ test('due-date reminders', async ({ page, app, captureScreen }) => {
   const { dueReminders, notifications } = app.text;
   await app.signInOnFakePhone('full');
   await page.goto('/schedule', { waitUntil: 'networkidle' });
+  await app.scrollToCenter(app.getText(dueReminders.off));
   await captureScreen('due-reminders-off', dueReminders.off);
   await page.getByRole('switch', { name: dueReminders.title }).click();
   await captureScreen('due-reminders-on', matchTemplate(dueReminders.on));
@@ -59,5 +60,6 @@ test('due-date reminders', async ({ page, app, captureScreen }) => {
 test('due-date reminders in a browser', async ({ page, app, captureScreen }) => {
   await app.signInNewMember('full');
   await page.goto('/schedule', { waitUntil: 'networkidle' });
+  await app.scrollToCenter(app.getText(app.text.notifications.appOnly));
   await captureScreen('due-reminders-web', app.text.notifications.appOnly);
 });
