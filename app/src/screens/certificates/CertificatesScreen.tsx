@@ -32,16 +32,18 @@ export function CertificatesScreen({ navigation }: RootScreenProps<'Certificates
       title={t('certificates.title')}
       aside={isWide && <CertificateGuide />}
       footer={
-        <>
-          <Button label={t('certificates.import.title')} onPress={() => navigation.navigate('ImportCertificate')} />
-          {!hasSecureStorage && (
-            <Button
-              label={t('certificates.transfer.send')}
-              variant="tonal"
-              onPress={() => navigation.navigate('TransferCertificate')}
-            />
-          )}
-        </>
+        query.data && (
+          <>
+            <Button label={t('certificates.import.title')} onPress={() => navigation.navigate('ImportCertificate')} />
+            {!hasSecureStorage && (
+              <Button
+                label={t('certificates.transfer.send')}
+                variant="tonal"
+                onPress={() => navigation.navigate('TransferCertificate')}
+              />
+            )}
+          </>
+        )
       }
     >
       <QueryView query={query} skeleton={<Skeleton rowCounts={[3]} />}>

@@ -37,11 +37,13 @@ export function LoginHistoryScreen({ navigation }: RootScreenProps<'LoginHistory
         />
       )}
       footer={
-        <Button
-          label={t('security.history.manageDevices')}
-          variant="tonal"
-          onPress={() => navigation.navigate('Devices')}
-        />
+        query.data && (
+          <Button
+            label={t('security.history.manageDevices')}
+            variant="tonal"
+            onPress={() => navigation.navigate('Devices')}
+          />
+        )
       }
       wideAside={
         <Card>

@@ -51,7 +51,7 @@ export const auth = {
   },
   reset: {
     question: 'Before you set a new one',
-    description: 'These steps protect you in case someone else has your phone.',
+    description: 'These measures protect you in case someone else has your phone.',
     effects: {
       devices: { title: 'Other devices are signed out', detail: 'Biometrics turn off on every device' },
       otp: { title: 'Your digital OTP is removed', detail: 'A security card keeps working' },

@@ -11,8 +11,7 @@ export const securityDevices = {
   useInstead: { digital_otp: 'Use my digital OTP instead', security_card: 'Use my security card instead' },
   hold: {
     title: 'You can’t register just yet',
-    message:
-      'For your safety, an OTP or security card can’t be registered right after a password reset. Amounts under ₩1,000,000 work as usual.',
+    message: 'A password reset delays a new OTP or security card. Under ₩1,000,000 you don’t need one.',
     hoursLeft: '{{hours}} hr {{minutes}} min left',
     minutesLeft: '{{minutes}} min left',
   },
