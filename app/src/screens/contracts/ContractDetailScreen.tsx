@@ -40,6 +40,7 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
   const isWide = useIsWideLayout();
   const transactions = (
     <>
+      {detailQuery.isPending && <Skeleton rowCounts={[3]} />}
       {detailQuery.data && (
         <>
           <SectionTitle title={t('contracts.recentTransactions')} />
@@ -67,7 +68,7 @@ function ContractDetail({ contract, syncedAt }: { contract: Contract; syncedAt: 
       {/* Below the terms, the buttons would be out of view. */}
       {isWide && actions}
       <PensionTaxCredit contract={contract} />
-      <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4, 3]} />}>
+      <QueryView query={detailQuery} skeleton={<Skeleton rowCounts={[4]} />}>
         {(detail) => <ContractTerms contract={detail} />}
       </QueryView>
     </Screen>
