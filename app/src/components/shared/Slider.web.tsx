@@ -15,15 +15,13 @@ export function Slider({ label, value, valueText, range, onChange }: SliderProps
       value={value}
       onChange={({ target }) => onChange(target.valueAsNumber)}
       style={{
-        // The focus ring is drawn inside the control, clear of the field above. The padding keeps it off the track.
-        boxSizing: 'content-box',
         width: '100%',
         height: sizes.touchTarget,
-        margin: `0 ${-spacing.md}px`,
-        padding: `0 ${spacing.md}px`,
-        borderRadius: radius.card,
+        // Keeps the focus ring clear of the fields above and below.
+        margin: `${spacing.sm}px 0 ${spacing.xs}px`,
+        borderRadius: radius.control,
         outlineColor: colors.primary,
-        outlineOffset: -spacing.sm,
+        outlineOffset: spacing.xxs,
         accentColor: colors.primary,
         colorScheme: scheme,
       }}

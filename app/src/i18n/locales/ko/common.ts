@@ -54,7 +54,7 @@ export const common: Translation['common'] = {
   offline: {
     disconnected: '오프라인 상태라 거래하거나 변경할 수 없어요.',
     unreachable: '온담에 연결되지 않아 거래하거나 변경할 수 없어요.',
-    formPaused: '온담에 연결되지 않았어요. 다시 연결되면 이어서 할 수 있어요.',
+    formPaused: '연결이 끊겼어요. 다시 연결되면 이어서 할 수 있어요.',
     lastUpdated: '마지막 업데이트 {{time}}',
   },
   code: {
