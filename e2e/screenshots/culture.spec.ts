@@ -124,6 +124,8 @@ test('empty, failed and loading', async ({ page, app, captureScreen }) => {
   await page.route('**/api/culture{?*,/*}', () => undefined);
   await page.goto('/culture');
   await captureScreen('culture-loading', culture.filters.all);
+  await page.goto('/culture/poem-1');
+  await captureScreen('culture-detail-loading', culture.title);
   await page.route('**/api/culture{?*,/*}', (route) => route.abort());
   await page.goto('/culture');
   await captureScreen('culture-error', common.loadFailed);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { type IconAppearance, IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
 
@@ -11,11 +10,10 @@ interface SettingsRowProps extends IconAppearance {
 }
 
 export function SettingsRow({ icon, tone, ...rowProps }: SettingsRowProps): ReactNode {
-  const isCompact = useIsCompactLayout();
   return (
     <ListRow
       {...rowProps}
-      leading={!isCompact && <IconTile icon={icon} tone={tone} />}
+      leading={<IconTile icon={icon} tone={tone} />}
       trailingIcon={rowProps.onPress && 'chevron-forward'}
     />
   );

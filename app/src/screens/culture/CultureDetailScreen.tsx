@@ -37,7 +37,7 @@ export function CultureDetailScreen({ navigation, route }: RootScreenProps<'Cult
 
   if (!item) {
     return (
-      <Screen wideLayout="page">
+      <Screen title={t('culture.title')} wideLayout="page">
         <QueryView query={query} skeleton={<DetailSkeleton />}>
           {() => (
             <StatusView
