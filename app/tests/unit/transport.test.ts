@@ -22,3 +22,12 @@ it("treats a captive portal's page as a network error", async () => {
 
   await expect(createTransport({ fetch }, jest.fn())(REQUEST)).rejects.toMatchObject({ code: 'NETWORK_ERROR' });
 });
+
+it.each([
+  ['truncated', '{"items":['],
+  ['empty', ''],
+])('treats a JSON body that is %s as a network error', async (_description, body) => {
+  const fetch = async () => new Response(body, { status: 201, headers: { 'content-type': 'application/json' } });
+
+  await expect(createTransport({ fetch }, jest.fn())(REQUEST)).rejects.toMatchObject({ code: 'NETWORK_ERROR' });
+});

@@ -49,5 +49,10 @@ async function readResponse(response: Response): Promise<HttpResponse> {
   if (response.status !== 204 && !contentType?.includes('json')) {
     throw new Error(`Response with status ${response.status} has content type ${contentType}`);
   }
-  return { status: response.status, body: await response.text() };
+  const body = await response.text();
+  if (response.status !== 204) {
+    // Throws on a truncated body: on Android, `text()` resolves with the bytes received before a failure or an abort.
+    JSON.parse(body);
+  }
+  return { status: response.status, body };
 }
