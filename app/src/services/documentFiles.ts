@@ -5,11 +5,13 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
+import { ApiError } from '../lib/apiError';
 import { MAX_FILE_SIZE_BYTES } from '../lib/storedFile';
 import { convertPhoto } from './convertPhoto';
-import { measureLocalFile, releaseLocalFile } from './localFiles';
+import { measureLocalFile, readLocalFileType, releaseLocalFile } from './localFiles';
 
 const DEFAULT_PHOTO_NAME = 'photo.jpg';
+const SUPPORTED_MIME_PATTERN = /^(image\/|application\/pdf$)/;
 
 export type DocumentSource = 'camera' | 'library' | 'files';
 
@@ -25,7 +27,10 @@ export interface DocumentFilesService {
   pickFiles: (source: DocumentSource, maxCount: number) => Promise<LocalFile[]>;
   /** Returns, once, the photos of a picker during which Android destroyed the app's activity. */
   takePendingFiles: () => Promise<LocalFile[]>;
-  /** Replaces a photo, or a PNG above MAX_FILE_SIZE_BYTES, with a scaled JPEG. Any other file is returned unchanged. */
+  /**
+   * Replaces a photo, or a PNG above MAX_FILE_SIZE_BYTES, with a scaled JPEG. Rejects with FILE_TYPE_UNSUPPORTED if
+   * the type is known and is neither an image nor a PDF. Any other file is returned unchanged.
+   */
   prepareFile: (file: LocalFile) => Promise<LocalFile>;
   /** Returns the size in bytes. */
   measureFile: (file: LocalFile) => Promise<number>;
@@ -69,6 +74,9 @@ export const documentFiles: DocumentFilesService = {
   },
 
   async prepareFile(file) {
+    if (file.kind === 'other') {
+      await assertSupportedType(file);
+    }
     if (!(await needsConversion(file))) {
       return file;
     }
@@ -85,6 +93,14 @@ export const documentFiles: DocumentFilesService = {
 
   releaseFile: ({ uri }) => releaseLocalFile(uri),
 };
+
+/** A picker's type filter is only a hint to Android's file managers and to browsers. */
+async function assertSupportedType({ uri }: LocalFile): Promise<void> {
+  const mime = await readLocalFileType(uri);
+  if (mime && !SUPPORTED_MIME_PATTERN.test(mime)) {
+    throw new ApiError('FILE_TYPE_UNSUPPORTED', `MIME type ${mime} is neither an image nor a PDF`);
+  }
+}
 
 async function needsConversion({ kind, uri }: LocalFile): Promise<boolean> {
   if (kind === 'png') {

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { documentFiles } from '../../../src/services/documentFiles';
-import { measureLocalFile, releaseLocalFile } from '../../../src/services/localFiles';
+import { measureLocalFile, readLocalFileType, releaseLocalFile } from '../../../src/services/localFiles';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
@@ -14,6 +14,7 @@ jest.mock('../../../src/services/localFiles');
 
 const PHOTO = { uri: 'file:///cache/original.heic', fileName: 'IMG_0042.HEIC', kind: 'photo' };
 const PNG = { uri: 'file:///cache/original.png', fileName: 'scan.png', kind: 'png' };
+const DOCUMENT = { uri: 'file:///cache/document', fileName: 'document', kind: 'other' };
 
 function mockImage(width: number, height: number) {
   const image = {
@@ -131,4 +132,16 @@ it("returns no files when Android's pending result is an error", async () => {
   jest.mocked(getPendingResultAsync).mockResolvedValue({ code: 'ERR_FAILED', message: 'Failed' });
 
   expect(await documentFiles.takePendingFiles()).toEqual([]);
+});
+
+it('rejects a file that is neither an image nor a PDF', async () => {
+  jest.mocked(readLocalFileType).mockResolvedValueOnce('application/zip');
+
+  await expect(documentFiles.prepareFile(DOCUMENT)).rejects.toMatchObject({ code: 'FILE_TYPE_UNSUPPORTED' });
+});
+
+it('leaves a file of unknown type for the server to identify', async () => {
+  jest.mocked(readLocalFileType).mockResolvedValueOnce('');
+
+  expect(await documentFiles.prepareFile(DOCUMENT)).toBe(DOCUMENT);
 });
