@@ -113,7 +113,12 @@ export function StackNavigator(): ReactNode {
         <Stack.Screen name="Notifications" getComponent={() => NotificationsScreen} />
         <Stack.Screen name="Connection" getComponent={() => ConnectionScreen} />
         <Stack.Screen name="Schedule" getComponent={() => ScheduleScreen} />
-        <Stack.Screen name="Retirement" getComponent={() => RetirementScreen} />
+        {/* From iOS 26, a rightward drag anywhere goes back by default, which competes with the sliders. */}
+        <Stack.Screen
+          name="Retirement"
+          getComponent={() => RetirementScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="DataDeletion" getComponent={() => DataDeletionScreen} />
         <Stack.Screen name="Security" getComponent={() => SecurityScreen} />
         <Stack.Screen name="Devices" getComponent={() => DevicesScreen} />
