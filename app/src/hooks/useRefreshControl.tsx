@@ -1,5 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useToast } from '../components/shared/Toast';
 import { useTheme } from '../theme/ThemeContext';
@@ -10,11 +9,20 @@ export function useRefreshControl(refreshData: () => Promise<unknown>): ReactEle
   const { colors } = useTheme();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
-  const refresh = useMutation({ mutationFn: refreshData, onError: (error) => showToast(getErrorMessage(error)) });
+  // RefreshControl stops its spinner unless `refreshing` is true in the next render, and a mutation reports later.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function startRefresh(): void {
+    setIsRefreshing(true);
+    refreshData()
+      .catch((error: unknown) => showToast(getErrorMessage(error)))
+      .finally(() => setIsRefreshing(false));
+  }
+
   return (
     <RefreshControl
-      refreshing={refresh.isPending}
-      onRefresh={() => refresh.mutate()}
+      refreshing={isRefreshing}
+      onRefresh={startRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

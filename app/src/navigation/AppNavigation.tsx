@@ -51,16 +51,16 @@ export function AppNavigation(): ReactNode {
   }, [isReady, notifications, navigationRef]);
 
   useEffect(() => {
-    if (hasSessionExpired) {
+    if (isReady && hasSessionExpired) {
       navigationRef.navigate('SignIn');
     }
-  }, [hasSessionExpired, navigationRef]);
+  }, [isReady, hasSessionExpired, navigationRef]);
 
   useEffect(() => {
-    if (isAccountClosed) {
+    if (isReady && isAccountClosed) {
       navigationRef.reset({ index: 1, routes: [{ name: 'Tabs' }, { name: 'AccountClosed' }] });
     }
-  }, [isAccountClosed, navigationRef]);
+  }, [isReady, isAccountClosed, navigationRef]);
 
   function recordScreen(): void {
     const route = navigationRef.getCurrentRoute();

@@ -1,8 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { createElement } from 'react';
+import { RefreshControl } from 'react-native';
+import { App } from '../../App';
+import { createRuntime } from '../../src/runtime/createRuntime';
 import { pressButton, pressControl, pressDigits, restartApp } from '../support/app';
 import { expectText } from '../support/expectations';
-import { createAssetOverview, createProblem } from '../support/stubApi';
+import { createAssetOverview, createContractList, createProblem, createStubApi } from '../support/stubApi';
 import { launchStubbedGuest, launchStubbedMember } from '../support/stubbedApp';
+import { createTestDevice } from '../support/testDevice';
 
 const REVOKED_SESSION_API = {
   'GET /contracts': () => createProblem(401, 'TOKEN_INVALID'),
@@ -39,6 +44,26 @@ it('opens sign-in when the server has revoked the session', async () => {
   await launchStubbedMember('', REVOKED_SESSION_API);
 
   await expectText('Enter your simple password');
+});
+
+it('opens sign-in when the session expired before the navigator was ready', async () => {
+  const runtime = createRuntime({ apiUrl: 'http://api.test/api', services: createTestDevice(createStubApi()) });
+  await runtime.restoration;
+  runtime.authStore.setState({ hasSessionExpired: true, isDeviceRegistered: true });
+
+  render(createElement(App, { runtime }));
+
+  await expectText('Enter your simple password');
+});
+
+it('shows the refresh spinner from the render after the pull until the response', async () => {
+  await launchStubbedMember('contracts', { 'POST /contracts/sync': () => createContractList() });
+  const getRefreshControl = () => screen.UNSAFE_getAllByType(RefreshControl).at(-1);
+
+  act(() => void fireEvent(getRefreshControl(), 'refresh'));
+
+  expect(getRefreshControl().props.refreshing).toBe(true);
+  await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
 });
 
 it('verifies the identity when the device is no longer registered', async () => {
