@@ -5,7 +5,7 @@ import { pressButton, pressControl, pressDigits, toggleSwitch } from '../support
 import { expectText } from '../support/expectations';
 import { acceptTerms, createPin, launchAsMember, verifyIdentity } from '../support/journeys';
 
-it('check 12: a deletion request removes the asset and the schedule item', async () => {
+it('removes the asset and the schedule item after a deletion request', async () => {
   const { customer } = await launchAsMember('empty', 'security');
   await addSampleAssets(customer);
   expect(await getPersonalData(customer)).toMatchObject({ assetCount: 3, scheduleItemCount: 1 });

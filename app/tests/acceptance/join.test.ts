@@ -10,7 +10,7 @@ async function startJoin(customer) {
   await verifyIdentity(customer);
 }
 
-it('check 2: creates a user and shows the empty contracts state', async () => {
+it('creates a user and shows the empty contracts state', async () => {
   const customer = await createCustomer('empty');
   await startJoin(customer);
   await acceptTerms();
@@ -32,7 +32,7 @@ it('shows a policyholder their contracts after joining', async () => {
   }
 });
 
-it('check 3: rejects PIN 123456 at its first entry', async () => {
+it('rejects PIN 123456 at its first entry', async () => {
   await startJoin(await createCustomer('empty'));
   await acceptTerms();
 

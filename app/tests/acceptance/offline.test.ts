@@ -21,7 +21,7 @@ async function relaunchInAirplaneMode() {
   return device;
 }
 
-it('check 11: shows cached contracts with their time and a disabled Pay button after a cold start', async () => {
+it('shows cached contracts with their time and a disabled Pay button after a cold start', async () => {
   await relaunchInAirplaneMode();
 
   await expectText('Ondam Whole Life');

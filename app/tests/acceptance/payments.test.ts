@@ -4,7 +4,7 @@ import { fillField, pressButton, pressDigits } from '../support/app';
 import { expectRole, expectText } from '../support/expectations';
 import { enterReceivedCode, enterRepayment, launchAsMember } from '../support/journeys';
 
-it('check 5: blocks a repayment of 1,500,000 won with the register prompt', async () => {
+it('blocks a repayment of 1,500,000 won with the register prompt', async () => {
   const { customer } = await launchAsMember('loan', 'contracts');
   await enterRepayment('1500000');
 
@@ -14,7 +14,7 @@ it('check 5: blocks a repayment of 1,500,000 won with the register prompt', asyn
   expect(await getMemberRecords(customer)).toMatchObject({ requestedTransactions: [] });
 });
 
-it('check 6: lowers the loan balance by a repayment of 200,000 won', async () => {
+it('lowers the loan balance by a repayment of 200,000 won', async () => {
   const { customer } = await launchAsMember('loan', 'contracts');
   await screen.findByText('₩12,400,000');
   await enterRepayment('200000');

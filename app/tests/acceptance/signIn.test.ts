@@ -19,7 +19,7 @@ it('signs in with the PIN on a registered device', async () => {
   await expectText('Hello, 서연');
 });
 
-it('check 4: locks the PIN and opens re-verification after 5 recorded failures', async () => {
+it('locks the PIN and opens re-verification after 5 recorded failures', async () => {
   const { customer } = await openSignIn();
 
   for (let attemptCount = 0; attemptCount < 5; attemptCount++) {

@@ -14,7 +14,7 @@ import { ChoiceField } from '../shared/ChoiceField';
 import { FormSheet } from '../shared/FormSheet';
 import { TextField } from '../shared/TextField';
 import { useToast } from '../shared/Toast';
-import { CurrencyField } from './CurrencyField';
+import { CurrencyButton } from './CurrencyButton';
 import { CurrencyOptions } from './CurrencyOptions';
 
 const MAX_NAME_LENGTH = 50;
@@ -151,7 +151,7 @@ export function AssetFormSheet({ asset, onClose }: { asset: Asset | null; onClos
           />
         )}
       />
-      <CurrencyField currency={currency} onPress={() => setIsChoosingCurrency(true)} />
+      <CurrencyButton currency={currency} onPress={() => setIsChoosingCurrency(true)} />
     </FormSheet>
   );
 }

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useExchangeRates } from '../../api/assets';
 import { useCurrencyLabel } from '../../hooks/useCurrencyLabel';
 import { sortCurrencies } from '../../lib/currencies';
+import { ChoiceRow } from '../shared/ChoiceRow';
 import { ErrorState } from '../shared/ErrorState';
-import { SelectableRow } from '../shared/SelectableRow';
 import { Skeleton } from '../shared/Skeleton';
 
 interface CurrencyOptionsProps {
@@ -23,7 +23,7 @@ export function CurrencyOptions({ selectedCurrency, onSelect }: CurrencyOptionsP
     <>
       <View role="radiogroup" aria-label={t('assets.form.currency')}>
         {sortCurrencies(['KRW', ...foreignCurrencies]).map((currency) => (
-          <SelectableRow
+          <ChoiceRow
             key={currency}
             title={getCurrencyLabel(currency)}
             isSelected={currency === selectedCurrency}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useAnimationStyles } from '../../hooks/useMotion';
 import type { ChartSlice } from '../../lib/assets';
@@ -40,7 +40,7 @@ export function DonutChart({ size, slices, selectedSlice, onSelect, children }: 
               stroke={CHART_COLORS[index]}
               strokeWidth={STROKE_WIDTH}
               opacity={selectedSlice && selectedSlice.id !== slice.id ? UNSELECTED_OPACITY : 1}
-              onPress={() => onSelect(slice)}
+              {...createPressProps(() => onSelect(slice))}
             />
           ))}
         </Svg>
@@ -50,6 +50,11 @@ export function DonutChart({ size, slices, selectedSlice, onSelect, children }: 
       </View>
     </View>
   );
+}
+
+/** With `onPress`, react-native-svg gives a browser's element responder props that React rejects. */
+function createPressProps(onPress: () => void): object {
+  return Platform.OS === 'web' ? { onPress: null, onClick: onPress } : { onPress };
 }
 
 function sumShares(slices: ChartSlice[]): number {

@@ -41,7 +41,6 @@ export function ProfilePhotoSheet({
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
   const isOffline = useIsOffline();
-
   const { deletePhoto } = useAssetApi();
   const removal = useMutation({
     mutationFn: deletePhoto,

@@ -7,10 +7,10 @@ import { GROUP_APPEARANCES } from '../contracts/contractAppearance';
 import { Avatar } from '../shared/Avatar';
 import { Banner } from '../shared/Banner';
 import { Card } from '../shared/Card';
+import { ChoiceRow } from '../shared/ChoiceRow';
 import { IconTile } from '../shared/IconTile';
 import { ListRow } from '../shared/ListRow';
 import { GroupTitle } from '../shared/SectionTitle';
-import { SelectableRow } from '../shared/SelectableRow';
 
 interface PolicyOptionListProps {
   options: PolicyOptions;
@@ -58,7 +58,6 @@ interface PolicyOptionRowProps {
 function PolicyOptionRow({ policy, isSelected, onToggle }: PolicyOptionRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatProductName, selectTranslation } = useFormatters();
-
   const title = formatProductName(policy);
   const benefitNames = policy.benefits.map(({ name, nameEn }) => selectTranslation(name, nameEn)).join(', ');
   const subtitle = t(`claims.policy.eligibilities.${policy.eligibility}`, { benefitNames });
@@ -68,7 +67,7 @@ function PolicyOptionRow({ policy, isSelected, onToggle }: PolicyOptionRowProps)
     return <ListRow leading={icon} title={title} titleColor="caption" subtitle={subtitle} />;
   }
   return (
-    <SelectableRow
+    <ChoiceRow
       role="checkbox"
       leading={<IconTile {...GROUP_APPEARANCES.insurance} />}
       title={title}
@@ -83,7 +82,6 @@ function PolicyOptionRow({ policy, isSelected, onToggle }: PolicyOptionRowProps)
 function LinkedPolicyRow({ policy }: { policy: PolicyOptions['linkedPolicies'][number] }): ReactNode {
   const { t } = useTranslation();
   const { formatProductName, selectTranslation } = useFormatters();
-
   const insurerName = selectTranslation(policy.insurer.name, policy.insurer.nameEn);
   return (
     <ListRow

@@ -26,7 +26,6 @@ interface ReviewStepProps {
 
 export function ReviewStep({ header, claim, onAddDocument }: ReviewStepProps): ReactNode {
   const { t } = useTranslation();
-
   const { haptics } = useRuntime().services;
   const { updateClaim, submitClaim } = useClaimDraftApi(claim.id);
   const isOffline = useIsOffline();

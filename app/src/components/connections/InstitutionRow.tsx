@@ -4,8 +4,8 @@ import type { Institution } from '../../api/types';
 import { useFormatters } from '../../hooks/useFormatters';
 import { Avatar } from '../shared/Avatar';
 import { Badge } from '../shared/Badge';
+import { ChoiceRow } from '../shared/ChoiceRow';
 import { ListRow } from '../shared/ListRow';
-import { SelectableRow } from '../shared/SelectableRow';
 
 interface InstitutionRowProps {
   institution: Institution;
@@ -24,5 +24,5 @@ export function InstitutionRow({ institution, isLinked, isSelected, onToggle }: 
       <ListRow leading={avatar} title={name} trailing={<Badge label={t('connections.linked')} tone="success" />} />
     );
   }
-  return <SelectableRow role="checkbox" leading={avatar} title={name} isSelected={isSelected} onPress={onToggle} />;
+  return <ChoiceRow role="checkbox" leading={avatar} title={name} isSelected={isSelected} onPress={onToggle} />;
 }

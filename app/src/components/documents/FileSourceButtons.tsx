@@ -18,7 +18,6 @@ interface FileSourceButtonsProps extends FilePickerOptions {
 /** One button for each source, and what to do when the camera is denied. */
 export function FileSourceButtons({ sources, ...pickerOptions }: FileSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
-
   const openSource = useFilePicker(pickerOptions);
   const isOffline = useIsOffline();
   return (

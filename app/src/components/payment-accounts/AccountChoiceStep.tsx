@@ -10,8 +10,8 @@ import { BankAvatar } from './BankAvatar';
 import { NoAccounts } from './NoAccounts';
 import { Button } from '../shared/Button';
 import { Card } from '../shared/Card';
+import { ChoiceRow } from '../shared/ChoiceRow';
 import { QueryView } from '../shared/QueryView';
-import { SelectableRow } from '../shared/SelectableRow';
 import { Skeleton } from '../shared/Skeleton';
 import { type StepHeader, StepScreen } from '../shared/StepScreen';
 import { SubmitButton } from '../shared/SubmitButton';
@@ -65,7 +65,7 @@ function AccountOptions({ selection }: { selection: AccountSelection }): ReactNo
       <View role="radiogroup" aria-label={t('irp.fields.account')}>
         <Card>
           {selection.accounts.map((account) => (
-            <SelectableRow
+            <ChoiceRow
               key={account.id}
               leading={<BankAvatar bank={account} />}
               title={formatAccount(account)}

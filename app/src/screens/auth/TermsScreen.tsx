@@ -20,7 +20,7 @@ export function TermsScreen({ route, navigation }: RootScreenProps<'Terms'>): Re
     <GuideCard title={t('settings.sections.terms')}>
       {TERMS_DOCUMENTS.map((document) => {
         const isSelected = document === route.params.document;
-        // Not a SelectableRow, whose check mark would read as consent.
+        // Not a ChoiceRow, whose check mark would read as consent.
         return (
           <ListRow
             key={document}

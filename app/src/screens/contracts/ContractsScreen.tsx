@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useContracts } from '../../api/contracts';
 import { SignInPrompt } from '../../components/auth/SignInPrompt';
@@ -20,10 +20,19 @@ import { TabHeader } from '../../components/shared/TabHeader';
 import { TabScreen } from '../../components/shared/TabScreen';
 import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { CONTRACT_GROUPS, filterByGroup, getDefaultGroup } from '../../lib/contracts';
+import { CONTRACT_GROUPS, type ContractGroup, filterByGroup, getDefaultGroup } from '../../lib/contracts';
 import { splitIntoRows } from '../../lib/grid';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useIsMember } from '../../state/authStore';
+
+const GROUP_FOOTERS: Partial<Record<ContractGroup, ReactElement>> = {
+  insurance: (
+    <Card>
+      <ClaimsRow />
+    </Card>
+  ),
+  pension: <IrpCard />,
+};
 
 export function ContractsScreen(props: TabScreenProps<'Contracts'>): ReactNode {
   const { t } = useTranslation();
@@ -57,6 +66,7 @@ function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): Re
           ))}
         />
       )}
+      footer={groupContracts.length > 0 ? GROUP_FOOTERS[group] : undefined}
       emptyContent={
         data ? (
           <NoContracts
@@ -79,10 +89,8 @@ function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): Re
       {group === 'insurance' && data && (
         <Card>
           <CoverageRow />
-          {groupContracts.length > 0 && <ClaimsRow />}
         </Card>
       )}
-      {group === 'pension' && groupContracts.length > 0 && <IrpCard />}
     </TabScreen>
   );
 }

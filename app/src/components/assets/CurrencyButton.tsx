@@ -13,7 +13,7 @@ import { Touchable } from '../shared/Touchable';
 import { RateCaption } from './RateCaption';
 
 /** Shows the selected currency and its rate. */
-export function CurrencyField({ currency, onPress }: { currency: string; onPress: () => void }): ReactNode {
+export function CurrencyButton({ currency, onPress }: { currency: string; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const getCurrencyLabel = useCurrencyLabel();

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SelectableRowProps extends Pick<
-  ListRowProps,
-  'title' | 'subtitle' | 'subtitleColor' | 'leading' | 'trailing'
-> {
+interface ChoiceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'subtitleColor' | 'leading' | 'trailing'> {
   role?: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function SelectableRow({ role = 'radio', isSelected, ...rowProps }: SelectableRowProps): ReactNode {
+export function ChoiceRow({ role = 'radio', isSelected, ...rowProps }: ChoiceRowProps): ReactNode {
   return (
     <ListRow
       {...rowProps}
