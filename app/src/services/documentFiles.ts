@@ -5,13 +5,16 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { ApiError } from '../lib/apiError';
 import { MAX_FILE_SIZE_BYTES } from '../lib/storedFile';
+import { motion } from '../theme/tokens';
 import { convertPhoto } from './convertPhoto';
 import { measureLocalFile, readLocalFileType, releaseLocalFile } from './localFiles';
 
 const DEFAULT_PHOTO_NAME = 'photo.jpg';
-const SUPPORTED_MIME_PATTERN = /^(image\/|application\/pdf$)/;
+/** `octet-stream` is an unknown type, which the server decides. */
+const SUPPORTED_MIME_PATTERN = /^(image\/|application\/(pdf|octet-stream)$)/;
 
 export type DocumentSource = 'camera' | 'library' | 'files';
 
@@ -43,10 +46,10 @@ export const documentFiles: DocumentFilesService = {
     const isMultiple = maxCount > 1;
     switch (source) {
       case 'camera':
-        return listPhotos(await launchCameraAsync({ mediaTypes: 'images' }));
+        return waitForPhotos(launchCameraAsync({ mediaTypes: 'images' }));
       case 'library':
-        return listPhotos(
-          await launchImageLibraryAsync({
+        return waitForPhotos(
+          launchImageLibraryAsync({
             mediaTypes: 'images',
             allowsMultipleSelection: isMultiple,
             selectionLimit: maxCount,
@@ -93,6 +96,15 @@ export const documentFiles: DocumentFilesService = {
 
   releaseFile: ({ uri }) => releaseLocalFile(uri),
 };
+
+/** On iOS the result arrives while the picker is still closing, during which a sheet below it cannot be dismissed. */
+async function waitForPhotos(pendingResult: Promise<ImagePickerResult>): Promise<LocalFile[]> {
+  const result = await pendingResult;
+  if (Platform.OS === 'ios') {
+    await new Promise((resolve) => setTimeout(resolve, motion.iosModalDismissalMs));
+  }
+  return listPhotos(result);
+}
 
 /** A picker's type filter is only a hint to Android's file managers and to browsers. */
 async function assertSupportedType({ uri }: LocalFile): Promise<void> {

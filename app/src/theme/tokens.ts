@@ -24,6 +24,7 @@ export const motion = {
   menuMs: 220,
   sheetMs: 280,
   chartMs: 380,
+  iosModalDismissalMs: 500,
 } as const;
 
 /** Full width on phones, a centered column on wider screens. */

@@ -140,8 +140,8 @@ it('rejects a file that is neither an image nor a PDF', async () => {
   await expect(documentFiles.prepareFile(DOCUMENT)).rejects.toMatchObject({ code: 'FILE_TYPE_UNSUPPORTED' });
 });
 
-it('leaves a file of unknown type for the server to identify', async () => {
-  jest.mocked(readLocalFileType).mockResolvedValueOnce('');
+it.each(['', 'application/octet-stream'])('leaves a file of type "%s" for the server to identify', async (mime) => {
+  jest.mocked(readLocalFileType).mockResolvedValueOnce(mime);
 
   expect(await documentFiles.prepareFile(DOCUMENT)).toBe(DOCUMENT);
 });
