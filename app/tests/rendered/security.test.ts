@@ -77,6 +77,18 @@ it("displays the OTP code for the server's time, whatever the phone's clock says
   await expectText('279 037');
 });
 
+it.each([
+  [86_400, '24 hr left'],
+  [5400, '1 hr 30 min left'],
+  [600, '10 min left'],
+])('shows a registration hold of %i seconds as %s', async (registrationHoldSeconds, expectedText) => {
+  await launchStubbedMember('security/digital_otp/register', {
+    'GET /security-devices': () => ({ items: [], serverTime: '2027-01-08T01:00:00Z', registrationHoldSeconds }),
+  });
+
+  await expectText(expectedText);
+});
+
 it('loads older sign-ins at the end of the history', async () => {
   const listRecords = jest
     .fn()

@@ -101,7 +101,6 @@ export function PinStep({
           {entry.isSubmitting && <ActivityIndicator color={colors.primary} aria-label={t('common.loading')} />}
           {isIdle && errorMessage !== undefined && <ErrorText message={errorMessage} align="center" />}
         </View>
-
         <View style={styles.actions}>
           {secondaryActions.map((action) => (
             <Button key={action.label} {...action} variant="text" size="small" isDisabled={entry.isSubmitting} />

@@ -20,7 +20,6 @@ import { PayoutAccountCard } from './PayoutAccountCard';
 interface ReviewStepProps {
   header: StepHeader;
   claim: Claim;
-
   onAddDocument: () => void;
 }
 

@@ -5,7 +5,6 @@ import { Avatar } from '../shared/Avatar';
 
 export function ConnectionAvatar({ connection }: { connection: Connection }): ReactNode {
   const { formatInstitutionName } = useFormatters();
-
   return (
     <Avatar
       name={formatInstitutionName(connection)}

@@ -15,7 +15,6 @@ import { PolicyAmountRow } from './PolicyAmountRow';
 
 export function KindCard({ coverage }: { coverage: KindCoverage }): ReactNode {
   const { t } = useTranslation();
-
   const { kind, isOverlapping, policies } = coverage;
   return (
     <Card>

@@ -10,7 +10,6 @@ import { NoAccounts } from './NoAccounts';
 
 interface AccountLoaderProps {
   title: string;
-
   children: (accountProps: { account: PaymentAccount; onChangeAccount: () => void }) => ReactNode;
 }
 

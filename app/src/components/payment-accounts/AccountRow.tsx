@@ -5,13 +5,13 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { DetailRow } from '../shared/DetailRow';
 
 interface AccountRowProps {
-  direction: 'from' | 'to';
+  label: string;
   account: PaymentAccount;
   /** Adds the button that chooses another account. */
   onChange?: () => void;
 }
 
-export function AccountRow({ direction, account, onChange }: AccountRowProps): ReactNode {
+export function AccountRow({ label, account, onChange }: AccountRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatAccount } = useFormatters();
   const changeAction = onChange && {
@@ -19,5 +19,5 @@ export function AccountRow({ direction, account, onChange }: AccountRowProps): R
     accessibilityLabel: t('payments.confirm.changeAccount'),
     onPress: onChange,
   };
-  return <DetailRow label={t(`payments.confirm.${direction}`)} value={formatAccount(account)} action={changeAction} />;
+  return <DetailRow label={label} value={formatAccount(account)} action={changeAction} />;
 }

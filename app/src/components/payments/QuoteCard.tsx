@@ -19,7 +19,11 @@ export function QuoteCard({ payment: { kind, dueDate }, account, quote, onChange
   const { t } = useTranslation();
   const { formatKrw, formatDate } = useFormatters();
   const accountRow = (
-    <AccountRow direction={isPaidToMember(kind) ? 'to' : 'from'} account={account} onChange={onChangeAccount} />
+    <AccountRow
+      label={t(isPaidToMember(kind) ? 'payments.confirm.to' : 'payments.confirm.from')}
+      account={account}
+      onChange={onChangeAccount}
+    />
   );
   if (!quote) {
     return <Card>{accountRow}</Card>;

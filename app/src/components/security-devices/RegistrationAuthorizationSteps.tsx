@@ -52,7 +52,7 @@ export function RegistrationAuthorizationSteps({
         >
           {notice !== undefined && <Banner tone="warning" icon="alert-circle" message={notice} />}
           <Card>
-            <AccountRow direction="to" account={account} onChange={onChangeAccount} />
+            <AccountRow label={t('payments.confirm.to')} account={account} onChange={onChangeAccount} />
           </Card>
           <Banner icon={SECURITY_DEVICE_ICONS[kind]} message={t(`securityDevices.explanations.${kind}`)} />
         </StepScreen>

@@ -15,19 +15,26 @@ interface RegistrationHoldProps {
 export function RegistrationHold({ title, holdSeconds, onEnded }: RegistrationHoldProps): ReactNode {
   const { t } = useTranslation();
   const remainingSeconds = useCountdown(holdSeconds);
-  const duration = splitDuration(remainingSeconds);
   useEffect(() => {
     if (remainingSeconds === 0) {
       onEnded();
     }
   }, [remainingSeconds, onEnded]);
 
+  function formatTimeLeft(): string {
+    const { hours, minutes } = splitDuration(remainingSeconds);
+    if (hours === 0) {
+      return t('securityDevices.hold.minutesLeft', { minutes });
+    }
+    return minutes === 0
+      ? t('securityDevices.hold.hoursLeft', { hours })
+      : t('securityDevices.hold.hoursAndMinutesLeft', { hours, minutes });
+  }
+
   return (
     <StatusView icon="hourglass-outline" tone="warning" title={title} message={t('securityDevices.hold.message')}>
       <AppText variant="cardTitle" color="warning" align="center">
-        {duration.hours > 0
-          ? t('securityDevices.hold.hoursLeft', duration)
-          : t('securityDevices.hold.minutesLeft', duration)}
+        {formatTimeLeft()}
       </AppText>
     </StatusView>
   );

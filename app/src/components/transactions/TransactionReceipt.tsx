@@ -23,7 +23,12 @@ export function TransactionReceipt({
   return (
     <Card>
       <DetailRow label={t('payments.result.contract')} value={formatProductName(contract)} />
-      {account && <AccountRow direction={isPaidToMember(kind) ? 'to' : 'from'} account={account} />}
+      {account && (
+        <AccountRow
+          label={t(isPaidToMember(kind) ? 'payments.confirm.to' : 'payments.confirm.from')}
+          account={account}
+        />
+      )}
       {feeKrw !== '0' && state !== 'failed' && (
         <DetailRow label={t('payments.confirm.fee')} value={formatKrw(feeKrw)} />
       )}

@@ -66,7 +66,6 @@ export const assets = {
     category: 'Category',
     name: 'Name',
     nameRequired: 'Enter a name.',
-
     nameExamples: {
       deposit: 'Savings club',
       investment: 'Unlisted shares',

@@ -46,7 +46,6 @@ export const common = {
     delete: 'Delete draft',
     deleteTitle: 'Delete this draft?',
     deleteMessage: 'What you entered and attached will be deleted for good.',
-
     deleted: 'Draft deleted',
   },
   offline: {

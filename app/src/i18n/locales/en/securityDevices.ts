@@ -12,7 +12,8 @@ export const securityDevices = {
   hold: {
     title: 'You can’t register just yet',
     message: 'A password reset delays a new OTP or security card. Under ₩1,000,000 you don’t need one.',
-    hoursLeft: '{{hours}} hr {{minutes}} min left',
+    hoursLeft: '{{hours}} hr left',
+    hoursAndMinutesLeft: '{{hours}} hr {{minutes}} min left',
     minutesLeft: '{{minutes}} min left',
   },
   registration: {

@@ -27,7 +27,7 @@ export const accountFreeze: Translation['accountFreeze'] = {
     title: '신고와 상담',
     police: '경찰청 {{phone}}',
     supervisor: '금융감독원 {{phone}}',
-    cannotCall: '이 기기에서는 전화를 걸 수 없어요. 휴대폰으로 {{phone}}번으로 걸어 주세요.',
+    cannotCall: '이 기기에서는 전화를 걸 수 없어요. 휴대폰에서 {{phone}}번으로 걸어 주세요.',
   },
   effects: {
     title: '계정을 잠그면',

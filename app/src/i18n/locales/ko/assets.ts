@@ -68,7 +68,6 @@ export const assets: Translation['assets'] = {
     category: '종류',
     name: '이름',
     nameRequired: '이름을 입력해 주세요.',
-
     nameExamples: {
       deposit: '모임 적금',
       investment: '비상장 주식',

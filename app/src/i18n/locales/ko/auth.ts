@@ -57,7 +57,7 @@ export const auth: Translation['auth'] = {
   },
   reset: {
     question: '새로 만들기 전에 확인해 주세요',
-    description: '다른 사람이 휴대폰을 가졌을 때를 대비한 조치예요.',
+    description: '명의 도용을 막기 위한 보호 조치예요.',
     effects: {
       devices: { title: '다른 기기는 로그아웃돼요', detail: '생체인증은 모든 기기에서 꺼져요' },
       otp: { title: '디지털 OTP가 해제돼요', detail: '보안카드는 그대로 쓸 수 있어요' },

@@ -48,7 +48,6 @@ export const common: Translation['common'] = {
     delete: '작성 중인 내용 삭제',
     deleteTitle: '작성 중인 내용을 삭제할까요?',
     deleteMessage: '입력한 내용과 올린 파일은 되살릴 수 없어요.',
-
     deleted: '삭제했어요',
   },
   offline: {

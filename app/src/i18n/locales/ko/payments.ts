@@ -87,6 +87,6 @@ export const payments: Translation['payments'] = {
     receiptNo: '접수 번호',
     viewContract: '계약 보기',
   },
-  securityDeviceOnHold: '100만 원 이상은 아직 거래할 수 없어요',
+  securityDeviceOnHold: '100만 원 이상은\n아직 거래할 수 없어요',
   registerSecurityDevice: 'OTP나 보안카드를 등록해 주세요',
 };

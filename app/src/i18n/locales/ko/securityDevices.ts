@@ -14,7 +14,8 @@ export const securityDevices: Translation['securityDevices'] = {
     title: '아직 등록할 수 없어요',
     message:
       '안전을 위해 비밀번호를 재설정한 직후에는 OTP나 보안카드를 등록할 수 없어요. 100만 원 미만은 지금도 거래할 수 있어요.',
-    hoursLeft: '{{hours}}시간 {{minutes}}분 남았어요',
+    hoursLeft: '{{hours}}시간 남았어요',
+    hoursAndMinutesLeft: '{{hours}}시간 {{minutes}}분 남았어요',
     minutesLeft: '{{minutes}}분 남았어요',
   },
   registration: {
