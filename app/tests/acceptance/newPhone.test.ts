@@ -48,7 +48,7 @@ it('offers only the reset once the PIN has locked', async () => {
 it('explains the hold instead of offering a registration after a reset', async () => {
   await confirmLargeRepaymentAfterReset();
 
-  await expectText('₩1,000,000 or more has to wait');
+  await expectText('Large transactions are on hold');
   expect(screen.queryByRole('button', { name: 'Digital OTP' })).toBeNull();
 });
 

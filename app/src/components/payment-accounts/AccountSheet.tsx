@@ -28,7 +28,12 @@ export function AccountSheet({ selection, onClose }: { selection: AccountSelecti
       onSelect={selection.selectAccount}
       onClose={onClose}
     >
-      <ListRow leading={<IconTile icon="add" tone="neutral" />} title={t('paymentAccounts.add')} onPress={addAccount} />
+      <ListRow
+        leading={<IconTile icon="add" tone="neutral" />}
+        isLeadingEssential
+        title={t('paymentAccounts.add')}
+        onPress={addAccount}
+      />
     </OptionSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeContext';
 import { radius, sizes, spacing } from '../../theme/tokens';
@@ -36,6 +37,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isCompact = useIsCompactLayout();
   const labelColor = isDisabled ? 'disabled' : LABEL_COLORS[variant];
   const enabledBackground = variant === 'filled' ? colors.primary : colors.primaryContainer;
   const background = { backgroundColor: isDisabled ? colors.surfaceVariant : enabledBackground };
@@ -47,7 +49,7 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button, styles[size], variant === 'text' ? styles.text : background, style]}
     >
-      {icon && !isBusy && <Icon name={icon} size={18} color={labelColor} />}
+      {icon && !isBusy && !isCompact && <Icon name={icon} size={18} color={labelColor} />}
       {isBusy ? (
         <ActivityIndicator color={colors[labelColor]} aria-hidden />
       ) : (

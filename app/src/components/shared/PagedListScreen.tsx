@@ -73,7 +73,11 @@ export function PagedListScreen<Item extends { id: string }>({
                 )}
               </>
             }
-            ListFooterComponentStyle={[styles.listFooter, query.isLoadingError && styles.fullHeightFooter]}
+            ListFooterComponentStyle={[
+              styles.listFooter,
+              isWide && query.isPending && styles.topAlignedFooter,
+              query.isLoadingError && styles.fullHeightFooter,
+            ]}
             refreshControl={refreshControl}
             onEndReached={() => void loadNextPage(query)}
             contentContainerStyle={[styles.content, isWide && styles.wideContent, { paddingBottom: insets.bottom }]}
@@ -101,5 +105,6 @@ const useStyles = createThemedStyles((colors) => ({
   wideContent: { paddingLeft: 0, paddingRight: spacing.md },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
   listFooter: { paddingVertical: spacing.md },
+  topAlignedFooter: { paddingTop: 0 },
   fullHeightFooter: { flexGrow: 1 },
 }));

@@ -22,17 +22,17 @@ export function DevicesScreen(): ReactNode {
   const [deviceToRemove, setDeviceToRemove] = useState<Device | null>(null);
   return (
     <Screen title={t('security.devices.title')} wideLayout="page">
-      <QueryView query={query} skeleton={<Skeleton rowCounts={[2]} />}>
-        {({ items }) => (
-          <TwoColumns widthRatio={1.5} aside={<Banner message={t('security.devices.notice')} />}>
+      <TwoColumns widthRatio={1.5} aside={<Banner message={t('security.devices.notice')} />}>
+        <QueryView query={query} skeleton={<Skeleton rowCounts={[2]} />}>
+          {({ items }) => (
             <Card>
               {items.map((device) => (
                 <DeviceRow key={device.id} device={device} onSignOut={() => setDeviceToRemove(device)} />
               ))}
             </Card>
-          </TwoColumns>
-        )}
-      </QueryView>
+          )}
+        </QueryView>
+      </TwoColumns>
       {deviceToRemove && (
         <ConfirmActionDialog
           title={t('security.devices.confirmTitle', { deviceName: deviceToRemove.deviceName })}

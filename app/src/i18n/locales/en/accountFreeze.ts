@@ -34,7 +34,7 @@ export const accountFreeze = {
       title: 'Blocks security changes',
       detail: 'Password, certificates, OTP, new accounts and links',
     },
-    devices: { title: 'Signs out other devices', detail: 'Here you can still view and claim' },
+    devices: { title: 'Signs out other devices', detail: 'Viewing and claims still work here' },
     exceptions:
       'A transaction already in progress still completes. Accounts at other companies aren’t frozen, so call them too.',
   },

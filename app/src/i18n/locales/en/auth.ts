@@ -50,14 +50,14 @@ export const auth = {
     progress: '{{enteredCount}} of {{length}} digits entered',
   },
   reset: {
-    question: 'Before you set a new one',
+    question: 'What a reset does',
     description: 'These measures protect you in case someone else has your phone.',
     effects: {
       devices: { title: 'Other devices are signed out', detail: 'Biometrics turn off on every device' },
       otp: { title: 'Your digital OTP is removed', detail: 'A security card keeps working' },
       hold: {
         title: 'Some things wait up to 24 hours',
-        detail: 'Registering the OTP or card that ₩1,000,000 or more needs, and lifting an account freeze',
+        detail: 'Lifting an account freeze, and registering an OTP or card (needed from ₩1,000,000)',
       },
     },
     submit: 'Set a new password',

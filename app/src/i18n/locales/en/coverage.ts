@@ -2,7 +2,7 @@ export const coverage = {
   title: 'My coverage',
   summary: 'What your policies cover, in one view',
   monthlyPremium: 'Monthly premiums',
-  policyCounts: '{{ownCount}} with Ondam · {{linkedCount}} linked',
+  policyCounts: '{{ownCount}} with Ondam · {{linkedCount}}\u00a0linked',
   excludesUnreported: 'Leaves out premiums that an insurer didn’t report',
   byKind: 'Coverage by type',
   byPolicy: 'Premiums by policy',

@@ -12,7 +12,7 @@ export const errors: Record<ErrorCode, string> = {
   ORIGIN_NOT_ALLOWED: 'This can’t be done from this address. Open Ondam at its official address.',
   RATE_LIMITED: 'Too many requests are coming from your network. Try again in a minute.',
   DATABASE_UNAVAILABLE: 'The service is briefly unavailable. Please try again in a moment.',
-  INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
+  INTERNAL_ERROR: 'Something went wrong on our side. Try again.',
 
   NAME_INVALID: 'Enter your full name as it appears on your ID.',
   BIRTH_DATE_INVALID: 'Enter a real date as year, month and day, like 19850301.',
@@ -90,7 +90,7 @@ export const errors: Record<ErrorCode, string> = {
   SECURITY_CODE_REQUIRED: 'Enter your OTP or security card code.',
   SECURITY_CODE_INCORRECT: 'That code wasn’t right. Attempts left: {{remainingAttempts}}',
   SECURITY_CODE_USED: 'That code was already used. Use the next one.',
-  SECURITY_DEVICE_SUSPENDED: 'Too many wrong codes suspended that OTP or card. Register a new one.',
+  SECURITY_DEVICE_SUSPENDED: 'That OTP or card is suspended after too many wrong codes. Register a new one.',
   SECURITY_CARD_NOT_FOUND: 'No card with that serial number was issued to you.',
   REGISTRATION_ON_HOLD: 'Your simple password was reset recently. The wait protects you in case it wasn’t you.',
   ACCOUNT_FROZEN: 'Your account is frozen. To continue, lift the freeze in Settings.',

@@ -86,6 +86,6 @@ export const payments = {
     receiptNo: 'Receipt number',
     viewContract: 'View contract',
   },
-  securityDeviceOnHold: '₩1,000,000 or more has to wait',
+  securityDeviceOnHold: 'Large transactions are on hold',
   registerSecurityDevice: 'Register OTP or security card',
 };

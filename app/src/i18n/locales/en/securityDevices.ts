@@ -11,7 +11,8 @@ export const securityDevices = {
   useInstead: { digital_otp: 'Use my digital OTP instead', security_card: 'Use my security card instead' },
   hold: {
     title: 'You can’t register just yet',
-    message: 'A password reset delays a new OTP or security card. Under ₩1,000,000 you don’t need one.',
+    message:
+      'You can’t register an OTP or security card right after a password reset. Amounts under ₩1,000,000 don’t need one.',
     hoursLeft: '{{hours}} hr left',
     hoursAndMinutesLeft: '{{hours}} hr {{minutes}} min left',
     minutesLeft: '{{minutes}} min left',
