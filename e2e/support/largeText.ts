@@ -5,7 +5,8 @@ const FONT_SCALE = 2;
 
 /** react-native-web always reports a font scale of 1, so the served bundle is edited to report a phone's. */
 export async function overrideFontScale(page: Page): Promise<void> {
-  await page.route('**/_expo/static/js/**', async (route) => {
+  // On the context, so that a scenario's `page.unrouteAll` keeps it.
+  await page.context().route('**/_expo/static/js/**', async (route) => {
     const response = await route.fetch();
     const bundle = await response.text();
     await route.fulfill({ response, body: bundle.replaceAll('fontScale:1,', `fontScale:${FONT_SCALE},`) });
@@ -25,5 +26,8 @@ export async function enlargeText(page: Page): Promise<void> {
         line-height: ${lineHeight * scale}px !important;
       }`,
   );
-  await page.addStyleTag({ content: rules.join('') });
+  // An input has no inline font size, so each gets the largest that one reaches on a phone.
+  const { style, maxScale } = TEXT_VARIANTS.section;
+  const inputRule = `input, textarea { font-size: ${style.fontSize * maxScale}px !important; }`;
+  await page.addStyleTag({ content: [...rules, inputRule].join('') });
 }

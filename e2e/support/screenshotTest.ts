@@ -27,6 +27,8 @@ export const test = base.extend<{ captureScreen: CaptureScreen }>({
       await page.evaluate(() => document.fonts.ready);
       if (hasLargeText) {
         await enlargeText(page);
+        // Enlarging can push the text off screen. `evaluateAll` does not wait for a toast that has closed.
+        await app.getText(expectedText).evaluateAll(([element]) => element?.scrollIntoView({ block: 'nearest' }));
       }
       await page.screenshot({
         path: resolve(__dirname, '../../screenshots', configuration, `${name}.png`),
