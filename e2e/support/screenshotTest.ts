@@ -27,6 +27,8 @@ export const test = base.extend<{ captureScreen: CaptureScreen }>({
       await page.evaluate(() => document.fonts.ready);
       if (hasLargeText) {
         await enlargeText(page);
+      }
+      if (hasLargeText && !name.endsWith('-loading')) {
         // Enlarging can push the text off screen. `evaluateAll` does not wait for a toast that has closed.
         await app.getText(expectedText).evaluateAll(([element]) => element?.scrollIntoView({ block: 'nearest' }));
       }

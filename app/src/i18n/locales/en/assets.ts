@@ -73,7 +73,7 @@ export const assets = {
       pension: 'Pension from abroad',
       loan: 'Loan from family',
       card: 'This month’s bill',
-      real_estate: 'My apartment',
+      real_estate: 'My home',
       vehicle: 'Family car',
       cash_foreign: 'Travel cash',
       other: 'Gold ring',

@@ -11,8 +11,7 @@ export const securityDevices = {
   useInstead: { digital_otp: 'Use my digital OTP instead', security_card: 'Use my security card instead' },
   hold: {
     title: 'You can’t register just yet',
-    message:
-      'You can’t register an OTP or security card right after a password reset. Amounts under ₩1,000,000 don’t need one.',
+    message: 'After a password reset, a new OTP or card must wait. You need one only from ₩1,000,000.',
     hoursLeft: '{{hours}} hr left',
     hoursAndMinutesLeft: '{{hours}} hr {{minutes}} min left',
     minutesLeft: '{{minutes}} min left',
