@@ -31,7 +31,7 @@ async function scrollToFirstText(page: Page, text: string): Promise<void> {
 }
 
 test('guest', async ({ page, context, app, captureScreen }) => {
-  const { culture } = app.text;
+  const { common, culture } = app.text;
   await page.goto('/?fakes=phone');
   await expect(app.getText(culture.today)).toBeVisible();
   await waitForAssets(page);
@@ -45,7 +45,7 @@ test('guest', async ({ page, context, app, captureScreen }) => {
   await context.setOffline(true);
   await captureScreen('culture-offline', culture.offline);
   await context.setOffline(false);
-  await app.pressButton(culture.search.open);
+  await app.pressButton(common.search);
   await waitForAssets(page);
   await captureScreen('culture-search', culture.filters.all);
   await app.fillField(culture.search.label, 'xyzzy');

@@ -1,4 +1,5 @@
-import { runJobs } from '../../dev/testing/backend';
+import { setYearlyContribution } from '../../dev/testing/assets';
+import { createCustomer, runJobs } from '../../dev/testing/backend';
 import { decideIrpApplication } from '../../dev/testing/claims';
 import { createIdCardImage } from '../../dev/testing/sampleDocuments';
 import { applyForIrp } from '../support/claimJourneys';
@@ -50,7 +51,7 @@ test('rejected IRP application', async ({ page, app, captureScreen }) => {
   await captureScreen('irp-status-rejected', app.text.irp.status.rejected.title);
 });
 
-test('IRP loading, failed, at the limit and offline', async ({ page, context, app, captureScreen }) => {
+test('IRP loading, failed and offline', async ({ page, context, app, captureScreen }) => {
   const { common, irp } = app.text;
   await app.signInNewMember('loan');
   await page.route('**/api/irp', () => undefined);
@@ -61,13 +62,17 @@ test('IRP loading, failed, at the limit and offline', async ({ page, context, ap
   await page.reload();
   await captureScreen('irp-error', common.loadFailed);
 
-  await page.route('**/api/irp', (route) => route.fulfill({ json: { items: [], maxMonthlyKrw: '0' } }));
-  await page.reload();
-  await captureScreen('irp-limit-reached', irp.limitReached);
-
   await page.unroute('**/api/irp');
   await page.reload();
   await app.getText(irp.introduction.title).waitFor();
   await context.setOffline(true);
   await captureScreen('irp-offline', common.offline.formPaused);
+});
+
+test('IRP at the yearly limit', async ({ page, app, captureScreen }) => {
+  const customer = await createCustomer('full');
+  await setYearlyContribution(customer, '18000000');
+  await app.signInCustomer(customer);
+  await page.goto('/irp');
+  await captureScreen('irp-limit-reached', app.text.irp.limitReached);
 });

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLanguage } from '../../hooks/useLanguage';
 import { getFontFamily } from '../../theme/fontFamilies';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
@@ -23,13 +24,14 @@ export function SearchField({ label, value, autoFocus, onChangeText }: SearchFie
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const fontFamily = getFontFamily(useLanguage(), 'regular');
+  const isCompact = useIsCompactLayout();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.field, isFocused && styles.focusedField]}>
       <Icon name="search" color="onSurfaceVariant" />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={isCompact ? t('common.search') : label}
         value={value}
         autoFocus={autoFocus}
         onChangeText={onChangeText}

@@ -75,7 +75,7 @@ function MemberContracts({ route, navigation }: TabScreenProps<'Contracts'>): Re
             mainAction={group === 'pension' && <IrpButton />}
           />
         ) : (
-          <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[2, 2, 2]} />} />
+          <ContractsPlaceholder error={error} skeleton={<Skeleton rowCounts={[2, 2]} asideRowCounts={[2]} />} />
         )
       }
     >

@@ -91,7 +91,7 @@ export function CultureScreen({ navigation, route }: TabScreenProps<'Culture'>):
           <>
             <IconButton
               icon={isSearching ? 'close' : 'search-outline'}
-              label={t(isSearching ? 'culture.search.close' : 'culture.search.open')}
+              label={t(isSearching ? 'culture.search.close' : 'common.search')}
               variant="outlined"
               onPress={toggleSearch}
             />

@@ -9,6 +9,7 @@ export const common = {
   refresh: 'Refresh',
   hiddenAmount: 'hidden amount',
   loading: 'Loading',
+  search: 'Search',
   clearSearch: 'Clear search',
   deleteDigit: 'Delete last digit',
   today: 'today',

@@ -22,7 +22,7 @@ export const culture = {
     ongoing: 'Now open',
     ended: 'Ended',
   },
-  search: { open: 'Search', close: 'Close search', label: 'Title, author or venue' },
+  search: { close: 'Close search', label: 'Title, author or venue' },
   detail: {
     venue: 'Venue',
     dates: 'Dates',

@@ -11,6 +11,7 @@ export const common: Translation['common'] = {
   refresh: '새로고침',
   hiddenAmount: '숨긴 금액',
   loading: '불러오는 중',
+  search: '검색',
   clearSearch: '검색어 지우기',
   deleteDigit: '한 자리 지우기',
   today: '오늘',

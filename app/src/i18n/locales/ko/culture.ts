@@ -24,7 +24,7 @@ export const culture: Translation['culture'] = {
     ongoing: '진행 중',
     ended: '종료',
   },
-  search: { open: '검색', close: '검색 닫기', label: '제목, 지은이, 장소' },
+  search: { close: '검색 닫기', label: '제목, 지은이, 장소' },
   detail: {
     venue: '장소',
     dates: '기간',
