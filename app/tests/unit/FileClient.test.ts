@@ -93,3 +93,29 @@ it("rejects a download with the server's error code", async () => {
 
   await expect(memberFiles.downloadFile('/irp/1/photo')).rejects.toMatchObject({ code: 'NOT_FOUND' });
 });
+
+it('rejects a download that is shorter than its content-length', async () => {
+  const { memberFiles } = await startSignedInRuntime({
+    'GET /irp/1/photo': () => new Response('abc', { headers: { 'content-type': 'image/jpeg', 'content-length': '4' } }),
+  });
+
+  await expect(memberFiles.downloadFile('/irp/1/photo')).rejects.toMatchObject({ code: 'NETWORK_ERROR' });
+});
+
+it('accepts a download whose content-length is that of its compressed body', async () => {
+  const headers = { 'content-type': 'image/jpeg', 'content-encoding': 'gzip', 'content-length': '23' };
+  const { memberFiles } = await startSignedInRuntime({ 'GET /irp/1/photo': () => new Response('abc', { headers }) });
+
+  expect((await memberFiles.downloadFile('/irp/1/photo')).bytes).toHaveLength(3);
+});
+
+it('times a download out although its body ignores the abort signal', async () => {
+  const { memberFiles } = await startSignedInRuntime({ 'GET /irp/1/photo': () => new Response(new ReadableStream()) });
+  jest.useFakeTimers();
+  const onError = jest.fn();
+  memberFiles.downloadFile('/irp/1/photo').catch(onError);
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(onError).toHaveBeenCalledWith(expect.objectContaining({ code: 'TIMEOUT' }));
+});

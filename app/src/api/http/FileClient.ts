@@ -69,7 +69,7 @@ export class FileClient {
   }
 }
 
-async function readBody({ body }: Response, onChunk: () => void): Promise<Uint8Array<ArrayBuffer>> {
+async function readBody({ body, headers }: Response, onChunk: () => void): Promise<Uint8Array<ArrayBuffer>> {
   const reader = body?.getReader();
   const chunks: Uint8Array[] = [];
   let result = await reader?.read();
@@ -78,7 +78,13 @@ async function readBody({ body }: Response, onChunk: () => void): Promise<Uint8A
     onChunk();
     result = await reader?.read();
   }
-  return concatenateBytes(chunks);
+  const bytes = concatenateBytes(chunks);
+  // On Android, a response that fails before its body is read ends without an error.
+  const contentLength = Number(headers.get('content-length'));
+  if (!headers.has('content-encoding') && bytes.length < contentLength) {
+    throw new Error(`Response body has ${bytes.length} bytes, but its content-length is ${contentLength}`);
+  }
+  return bytes;
 }
 
 function createResponseError(status: number, body: string): ApiError {

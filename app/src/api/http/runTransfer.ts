@@ -30,7 +30,11 @@ export async function runTransfer<Result>(
     abortTransfer();
   }
   try {
-    return await transfer({ signal: controller.signal, restartTimeout });
+    // On iOS, a response that fails before its body is read neither settles that read nor observes the signal.
+    return await Promise.race([
+      transfer({ signal: controller.signal, restartTimeout }),
+      rejectOnAbort(controller.signal),
+    ]);
   } catch {
     throw controller.signal.aborted && !cancelSignal?.aborted
       ? new ApiError('TIMEOUT', `File transfer made no progress for ${IDLE_TIMEOUT_MS} ms`)
@@ -39,4 +43,8 @@ export async function runTransfer<Result>(
     clearTimeout(timer);
     cancelSignal?.removeEventListener('abort', abortTransfer);
   }
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', reject));
 }
