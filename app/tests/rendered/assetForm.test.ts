@@ -1,17 +1,19 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { fillField, pressButton, pressControl } from '../support/app';
-import { expectText } from '../support/expectations';
+import { expectDisplayValue, expectText } from '../support/expectations';
 import { createEmptyResponse, createProblem } from '../support/stubApi';
 import { CAR, createOverviewOf, USD_RATE } from '../support/stubAssets';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 async function openForm(buttonName: string, handlers = {}) {
-  await launchStubbedMember('asset-hub', {
+  const device = await launchStubbedMember('asset-hub', {
     'GET /assets': () => createOverviewOf([CAR]),
     'GET /exchange-rates': () => ({ items: [USD_RATE] }),
     ...handlers,
   });
   await pressButton(buttonName);
+  return device;
 }
 
 async function submitForm(name: string, amount: string) {
@@ -20,9 +22,18 @@ async function submitForm(name: string, amount: string) {
   await pressButton('Save');
 }
 
+function emitAppState(state: string) {
+  const calls = jest.mocked(AppState.addEventListener).mock.calls.filter(([eventName]) => eventName === 'change');
+  act(() => calls.forEach(([, listener]) => listener(state)));
+}
+
 function listRequestBodies(handler) {
   return handler.mock.calls.map(([{ body }]) => JSON.parse(body));
 }
+
+beforeEach(() => {
+  jest.mocked(AppState.addEventListener).mockClear();
+});
 
 it('opens from the action menu', async () => {
   await launchStubbedMember('');
@@ -114,4 +125,40 @@ it('deletes an asset after a confirmation', async () => {
   await pressButton('Delete');
 
   await expectText('Asset deleted');
+});
+
+it('does not cover the screen of a tapped notification', async () => {
+  const device = await openForm('Add manual asset');
+
+  act(() => device.notifications.tapNotification({ path: '/settings' }));
+
+  await expectText('Due-date reminders');
+  expect(screen.queryByText('Add an asset', { includeHiddenElements: true })).toBeNull();
+});
+
+it("keeps typed input on a return from a notification's screen", async () => {
+  const device = await openForm('Add manual asset');
+  await fillField('Name', 'Gold');
+  act(() => device.notifications.tapNotification({ path: '/settings' }));
+
+  await pressButton('Back');
+
+  await expectDisplayValue('Gold');
+});
+
+it('is invisible in the app switcher', async () => {
+  await openForm('Add manual asset');
+
+  emitAppState('inactive');
+
+  expect(screen.getByText('Add an asset')).not.toBeVisible();
+});
+
+it('is visible again after the app switcher', async () => {
+  await openForm('Add manual asset');
+  emitAppState('inactive');
+
+  emitAppState('active');
+
+  expect(screen.getByText('Add an asset')).toBeVisible();
 });
