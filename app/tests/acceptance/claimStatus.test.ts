@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { runJobs } from '../../../dev/testing/backend';
 import { closeDefaultAccount, createSubmittedClaim, decideClaim } from '../../../dev/testing/claims';
 import { createPdf } from '../../../dev/testing/sampleDocuments';
@@ -88,7 +88,7 @@ it('shows the payout on the contract once the claim is paid', async () => {
 
   await pullToRefresh();
   await pressButton('View contract');
-  expect(await screen.findByRole('button', { name: '+₩184,000' })).toHaveTextContent(/Claim payout/);
+  await waitFor(() => expect(screen.getByRole('button', { name: '+₩184,000' })).toHaveTextContent(/Claim payout/));
 });
 
 it("does not find another member's claim", async () => {

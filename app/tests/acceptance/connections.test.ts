@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeBiometrics } from '../../../dev/src/fakes/createFakeBiometrics';
 import {
   finishSyncs,
@@ -71,7 +71,7 @@ it('keeps the assets of an ended consent visible and grayed out', async () => {
 
   await launchApp(device, 'asset-hub');
 
-  expect(await screen.findByText('솔빛 종합계좌')).toHaveStyle({ color: COLORS.light.caption });
+  await waitFor(() => expect(screen.getByText('솔빛 종합계좌')).toHaveStyle({ color: COLORS.light.caption }));
 });
 
 async function enableBiometrics() {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setBirthDate } from '../../../dev/testing/assets';
 import { API_URL, createCustomer, enrollCustomer } from '../../../dev/testing/backend';
 import { getCurrentYear } from '../../src/lib/dates';
@@ -40,5 +40,5 @@ it('saves the plan', async () => {
   await enterGoalAtAge40();
 
   await pressButton('Save plan');
-  expect(await screen.findByRole('button', { name: 'Plan saved' })).toBeDisabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Plan saved' })).toBeDisabled());
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { PIN } from '../../../dev/testing/backend';
 import { answerCardQuestion, issueSecurityCard } from '../../../dev/testing/credentials';
 import { fillField, pressButton, pressDigits } from '../support/app';
@@ -96,7 +96,9 @@ it('offers to replace a card that 3 wrong answers suspended', async () => {
     await payWithWrongCardAnswer(card);
   }
 
-  expect(await screen.findByRole('button', { name: 'Security card' })).toHaveTextContent(/Suspended.*Replace/);
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Security card' })).toHaveTextContent(/Suspended.*Replace/),
+  );
 });
 
 it('shows the time left when a PIN reset holds registration', async () => {
@@ -154,6 +156,8 @@ describe('an OTP that this phone does not hold', () => {
       await payWithWrongCode();
     }
 
-    expect(await screen.findByRole('button', { name: 'Digital OTP' })).toHaveTextContent(/Suspended.*Replace/);
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Digital OTP' })).toHaveTextContent(/Suspended.*Replace/),
+    );
   });
 });

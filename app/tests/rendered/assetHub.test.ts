@@ -93,7 +93,9 @@ it.each([
 ])('labels a row with "%s"', async (expectedLabel, fields) => {
   await launchHub(createOverviewOf([{ ...CAR, ...fields }], { connections: [EXPIRED_CONNECTION] }));
 
-  expect(await screen.findByRole('button', { name: 'Family car' })).toHaveTextContent(expectedLabel, { exact: false });
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Family car' })).toHaveTextContent(expectedLabel, { exact: false }),
+  );
 });
 
 it('opens the contract of a contract row', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
 import { expectAlert, expectText } from '../support/expectations';
 import { acceptTerms } from '../support/journeys';
@@ -64,7 +64,7 @@ it('offers a new code after 60 seconds', async () => {
 
   advanceClock(60);
 
-  expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeEnabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled());
 });
 
 it('reports the code as expired after 3 minutes', async () => {
@@ -108,5 +108,5 @@ it('verifies again with the details kept when the verification has expired', asy
 
   await pressDigits('135790');
 
-  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('김서연');
+  await waitFor(() => expect(screen.getByLabelText('Name')).toHaveDisplayValue('김서연'));
 });
