@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it, vi } from 'vitest';
 import { createLapsedAccidentPolicy, createMedicalPolicy } from '../dev/fixtures/insurance-contracts.js';
 import { StoredFile } from '../src/files/stored-file.entity.js';
@@ -25,6 +26,21 @@ describe('claim drafts', () => {
       accidentDate: '2027-01-02',
       description: '손목을 다쳤어요.',
     });
+  });
+
+  it('stores a repeated request once', async () => {
+    const member = await createPolicyholder();
+    const id = randomUUID();
+
+    await sendInParallel(3, () => postDraft(member, { id }).expect(201));
+
+    expect((await member.get('/claims')).body.items).toMatchObject([{ id }]);
+  });
+
+  it("refuses the id of another member's draft", async () => {
+    const id = await createDraft(await createPolicyholder());
+
+    expect((await postDraft(await createPolicyholder(), { id })).status).toBe(404);
   });
 
   it('deletes the files with the draft', async () => {

@@ -6,8 +6,9 @@ import { createBillImage } from '../../../dev/testing/sampleDocuments';
 import { getCurrentYear, getToday } from '../../src/lib/dates';
 import { fillField, launchApp, pressButton, pressControl } from '../support/app';
 import { acceptClaimConsent, createMember, pickAccidentDate, pickFiles } from '../support/claimJourneys';
-import { expectText } from '../support/expectations';
+import { expectLabel, expectText } from '../support/expectations';
 import { launchAsMember } from '../support/journeys';
+import { createProblem } from '../support/stubApi';
 
 async function enterTreatment(treatment: string, accidentDate = getToday()) {
   await pickAccidentDate(accidentDate);
@@ -150,6 +151,24 @@ it('gives two claims with the documents for one accident, two policies and a rep
     { productNameEn: 'Ondam Whole Life', state: 'submitted', documents },
     { productNameEn: 'Medical Expense Plus', state: 'submitted', documents },
   ]);
+});
+
+it('creates one draft when the policies are sent again after a lost response', async () => {
+  const { tokens, device } = await createMember();
+  await launchApp(device, 'claims/new');
+  await reachPolicies('Outpatient');
+  device.network.fetchResponse = async (url, init) => {
+    const response = await fetch(url, init);
+    return init.method === 'POST' && url.endsWith('/claims') ? createProblem(500, 'INTERNAL_ERROR') : response;
+  };
+  await pressButton('Next');
+  await expectText(/^Something went wrong/);
+  device.network.fetchResponse = fetch;
+
+  await pressButton('Next');
+
+  await expectLabel('What happened');
+  expect(await listClaims(tokens)).toHaveLength(1);
 });
 
 it('opens the second claim from the success screen', async () => {

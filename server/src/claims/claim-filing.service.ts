@@ -31,16 +31,21 @@ export class ClaimFilingService {
     private readonly claimsService: ClaimsService,
   ) {}
 
-  /** Returns the draft's id. */
-  createDraft(userId: string, fields: CreateClaimDto): Promise<string> {
+  /** Returns the draft's id. A retry with the same `id` updates that draft. */
+  createDraft(userId: string, { id, ...fields }: CreateClaimDto): Promise<string> {
     return this.dataSource.transaction(async (manager) => {
       await this.usersService.lockMember(manager, userId);
+      if (id && (await manager.existsBy(Claim, { id }))) {
+        await this.changeDraft(manager, userId, id, fields);
+        return id;
+      }
       if ((await manager.countBy(Claim, { userId, state: 'draft' })) >= MAX_DRAFT_COUNT) {
         throw new DomainError('DRAFT_LIMIT_REACHED', `userId ${userId} has ${MAX_DRAFT_COUNT} draft claims`);
       }
       const claim = manager.create(Claim, {
         additionalContractIds: [],
         ...fields,
+        id,
         userId,
         state: 'draft',
         createdAt: new Date(),
@@ -54,16 +59,7 @@ export class ClaimFilingService {
   }
 
   async updateDraft(userId: string, id: string, changes: UpdateClaimDto): Promise<void> {
-    await this.dataSource.transaction(async (manager) => {
-      const draft = await this.lockDraft(manager, userId, id);
-      const claim = manager.merge(Claim, draft, changes, { updatedAt: new Date() });
-      // A policy that stopped being eligible must not block saving the description or the account.
-      if (ELIGIBILITY_FIELDS.some((field) => field in changes)) {
-        await this.validatePolicies(manager, claim);
-      }
-      await this.validateAccount(manager, claim);
-      await manager.save(claim);
-    });
+    await this.dataSource.transaction((manager) => this.changeDraft(manager, userId, id, changes));
   }
 
   async deleteDraft(userId: string, id: string): Promise<void> {
@@ -99,6 +95,22 @@ export class ClaimFilingService {
         await this.recordSubmission(manager, claim);
       }
     });
+  }
+
+  private async changeDraft(
+    manager: EntityManager,
+    userId: string,
+    id: string,
+    changes: UpdateClaimDto,
+  ): Promise<void> {
+    const draft = await this.lockDraft(manager, userId, id);
+    const claim = manager.merge(Claim, draft, changes, { updatedAt: new Date() });
+    // A policy that stopped being eligible must not block saving the description or the account.
+    if (ELIGIBILITY_FIELDS.some((field) => field in changes)) {
+      await this.validatePolicies(manager, claim);
+    }
+    await this.validateAccount(manager, claim);
+    await manager.save(claim);
   }
 
   private async submitDraft(manager: EntityManager, draft: Claim, documents: ClaimDocument[]): Promise<void> {

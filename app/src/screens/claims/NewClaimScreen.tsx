@@ -16,6 +16,7 @@ import { Skeleton } from '../../components/shared/Skeleton';
 import { type AccidentInput, isAccidentComplete } from '../../lib/claims';
 import { filterByGroup } from '../../lib/contracts';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useRuntime } from '../../runtime/RuntimeContext';
 
 export function NewClaimScreen(props: RootScreenProps<'NewClaim'>): ReactNode {
   const { t } = useTranslation();
@@ -37,14 +38,17 @@ export function NewClaimScreen(props: RootScreenProps<'NewClaim'>): ReactNode {
 /** The steps before a draft exists. Choosing the policies creates it. */
 function NewClaimSteps({ route, navigation }: RootScreenProps<'NewClaim'>): ReactNode {
   const { t } = useTranslation();
+  const { services } = useRuntime();
   const { mutateAsync: createClaim } = useCreateClaim();
+  // Chosen here, so that a double press or a retry creates no second draft.
+  const [claimId] = useState(services.crypto.generateUuid);
   const [accident, setAccident] = useState<AccidentInput>({ accidentDate: null, treatmentType: null });
   const [step, setStep] = useState<'treatment' | 'policy'>('treatment');
   const header = { title: t('claims.file'), progress: getStepProgress(step) };
 
   async function startDraft(fields: NewClaim): Promise<void> {
-    const { id } = await createClaim(fields);
-    navigation.replace('EditClaim', { claimId: id });
+    await createClaim({ ...fields, id: claimId });
+    navigation.replace('EditClaim', { claimId });
   }
 
   return (

@@ -1,6 +1,6 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
-import { idSchema } from '../../common/id-params.dto.js';
+import { clientIdSchema, idSchema } from '../../common/id-params.dto.js';
 import { krwSchema } from '../../common/money.js';
 import { nextCursorSchema } from '../../common/pagination.js';
 import { createTextSchema } from '../../common/text-schema.js';
@@ -72,7 +72,7 @@ export const claimSchema = claimSummarySchema.extend({
   siblingClaims: z.array(claimSummarySchema).describe('Filed with this claim, for the same accident on other policies'),
 });
 
-export class CreateClaimDto extends createZodDto(claimFieldsSchema) {}
+export class CreateClaimDto extends createZodDto(claimFieldsSchema.extend({ id: clientIdSchema })) {}
 
 export class UpdateClaimDto extends createZodDto(claimFieldsSchema.partial()) {}
 
