@@ -3,13 +3,23 @@ import { createWholeLifePolicy } from '../dev/fixtures/insurance-contracts.js';
 import { createPolicyLoan } from '../dev/fixtures/loan-contracts.js';
 import { createDeposit, linkHoldings, linkInstitutions, postAsset } from './support/assets.js';
 import { createMember } from './support/members.js';
-import { createPayer } from './support/payments.js';
+import { createPayer, postPayment } from './support/payments.js';
+import { advanceClock } from './support/stack.js';
 
 const CARD_ISSUER = 'CARD000001';
 const LENDER = 'BANK000903';
 
 function linkDeposit(member, amount: string) {
   return linkHoldings(member, [createDeposit('1', amount)]);
+}
+
+/** Has 356,000 won left to pay, and a balance of `depositAmount` from before the premium was paid. */
+async function payPremiumAfterSync(depositAmount: string) {
+  const member = await createPayer(createWholeLifePolicy('2027-01-10'), createPolicyLoan('2027-01-14', '356000'));
+  await linkDeposit(member, depositAmount);
+  advanceClock(1);
+  await postPayment(member, { kind: 'premium', amountKrw: '128000', dueDate: '2027-01-10' }).expect(201);
+  return member;
 }
 
 async function getShortfall(member) {
@@ -87,6 +97,27 @@ describe('the shortfall', () => {
     await linkDeposit(member, '100000');
 
     expect(await getShortfall(member)).toMatchObject({ date: '2027-01-10', amountKrw: '384000' });
+  });
+
+  it('subtracts a payment that was made after the balances were read', async () => {
+    const member = await payPremiumAfterSync('400000');
+
+    expect(await getShortfall(member)).toMatchObject({ date: '2027-01-14', amountKrw: '84000', debitsKrw: '128000' });
+  });
+
+  it('does not subtract a payment from a balance that was read after it', async () => {
+    const member = await payPremiumAfterSync('400000');
+    advanceClock(1);
+
+    await linkDeposit(member, '272000');
+
+    expect(await getShortfall(member)).toMatchObject({ amountKrw: '84000', debitsKrw: '0' });
+  });
+
+  it('is at most the payments when more than the deposits was paid', async () => {
+    const member = await payPremiumAfterSync('1000');
+
+    expect(await getShortfall(member)).toMatchObject({ amountKrw: '356000' });
   });
 
   it('is absent without a linked deposit', async () => {

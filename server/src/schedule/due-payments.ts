@@ -1,7 +1,8 @@
 import Big from 'big.js';
 import type { AssetDto } from '../assets/dto/asset.dto.js';
 import { getToday } from '../common/dates.js';
-import { sumKrw } from '../common/money.js';
+import { clampToZero, sumKrw } from '../common/money.js';
+import type { Transaction } from '../transactions/transaction.entity.js';
 import type { DueDateListDto, OccurrenceDto, Shortfall } from './dto/schedule.dto.js';
 import { compareOccurrences, listOccurrences, type Series } from './series.js';
 
@@ -24,18 +25,25 @@ export function countPaymentsByDate(payments: OccurrenceDto[]): DueDateListDto['
 }
 
 /** `payments` are in date order. Without `deposits` the member's balance is unknown, so nothing is reported. */
-export function findShortfall(payments: OccurrenceDto[], deposits: AssetDto[]): Shortfall | null {
+export function findShortfall(
+  payments: OccurrenceDto[],
+  deposits: AssetDto[],
+  debits: Transaction[],
+): Shortfall | null {
   const [depositsUpdatedAt] = deposits.map(({ updatedAt }) => updatedAt).sort();
   if (depositsUpdatedAt === undefined) {
     return null;
   }
 
   const depositsKrw = sumKrw(deposits.map(({ amountKrw }) => amountKrw ?? '0'));
+  // A paid installment leaves `payments` at once, but leaves the balances only at their next sync.
+  const debitsKrw = sumDebitsAfterSync(debits, deposits);
+  const availableKrw = clampToZero(depositsKrw.minus(debitsKrw));
   let paymentsKrw = new Big(0);
   let firstUncoveredPayment: OccurrenceDto | undefined;
   for (const payment of payments) {
     paymentsKrw = paymentsKrw.plus(payment.amountKrw ?? 0);
-    if (paymentsKrw.gt(depositsKrw)) {
+    if (paymentsKrw.gt(availableKrw)) {
       firstUncoveredPayment ??= payment;
     }
   }
@@ -44,11 +52,18 @@ export function findShortfall(payments: OccurrenceDto[], deposits: AssetDto[]): 
   }
   return {
     date: firstUncoveredPayment.isOverdue ? getToday() : firstUncoveredPayment.date,
-    amountKrw: paymentsKrw.minus(depositsKrw).toFixed(),
+    amountKrw: paymentsKrw.minus(availableKrw).toFixed(),
     paymentsKrw: paymentsKrw.toFixed(),
     depositsKrw: depositsKrw.toFixed(),
     depositsUpdatedAt,
+    debitsKrw: debitsKrw.toFixed(),
   };
+}
+
+/** Counts only the debits that no balance can include, so none is subtracted twice. */
+function sumDebitsAfterSync(debits: Transaction[], deposits: AssetDto[]): Big {
+  const laterDebits = debits.filter(({ at }) => deposits.every(({ updatedAt }) => at > new Date(updatedAt)));
+  return sumKrw(laterDebits.flatMap(({ amountKrw, feeKrw }) => [amountKrw, feeKrw]));
 }
 
 /** A maturity, or an item of the member's without an amount, is a date to note and not a payment. */

@@ -4,6 +4,7 @@ import type { AssetDto } from '../assets/dto/asset.dto.js';
 import { addToDate, getToday } from '../common/dates.js';
 import { sumKrw } from '../common/money.js';
 import { ContractsService } from '../contracts/contracts.service.js';
+import { TransactionsService } from '../transactions/transactions.service.js';
 import type {
   DueDateListDto,
   OccurrenceDto,
@@ -48,6 +49,7 @@ export class ScheduleService {
     private readonly itemsService: ScheduleItemsService,
     private readonly contractsService: ContractsService,
     private readonly assetsService: AssetsService,
+    private readonly transactionsService: TransactionsService,
   ) {}
 
   /** No item repeats more often than monthly, so each has at most one occurrence here. */
@@ -79,7 +81,8 @@ export class ScheduleService {
     const { series, linkedAssets } = await this.loadSchedule(userId);
     const payments = listUnpaidPayments(series, addToDate(getToday(), FORECAST_PERIOD));
     const deposits = linkedAssets.filter(({ category, amountKrw }) => category === 'deposit' && amountKrw !== null);
-    return { payments, shortfall: findShortfall(payments, deposits) };
+    const debits = deposits.length > 0 ? await this.transactionsService.listRecentDebits(userId) : [];
+    return { payments, shortfall: findShortfall(payments, deposits, debits) };
   }
 
   private async loadSchedule(userId: string): Promise<Schedule> {

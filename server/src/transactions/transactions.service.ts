@@ -1,14 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { type EntityManager, In, LessThan, Not, Repository } from 'typeorm';
+import { Any, type EntityManager, In, LessThan, MoreThan, Not, Repository } from 'typeorm';
+import { getInstantAfter, SECONDS_PER_DAY } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
-import { createMemberRowLoader } from '../database/row-loader.js';
+import { createMemberRowLoader, createRowLoader } from '../database/row-loader.js';
 import { isUniqueViolation } from '../database/unique-violation.js';
 import type { CoreHistoryEntry } from '../gateways/core-system/core-contract.schema.js';
 import { listSourceStates } from './transaction-state.js';
 import { Transaction } from './transaction.entity.js';
 
 const RECENT_TRANSACTION_COUNT = 20;
+/** The interval of the MyData sync, after which a linked balance includes the debit. */
+const RECENT_DEBIT_SECONDS = 7 * SECONDS_PER_DAY;
+const DEBIT_KINDS: Transaction['kind'][] = ['premium', 'repayment', 'contribution', 'buy'];
 
 export type NewTransaction = Pick<
   Transaction,
@@ -33,6 +37,16 @@ export class TransactionsService {
   private readonly loadPendingTransactions = createMemberRowLoader(this.transactions, {
     where: { state: 'pending', kind: Not('payout') },
   });
+  private readonly loadRecentDebits = createRowLoader(
+    (userIds) =>
+      this.transactions.findBy({
+        userId: Any(userIds),
+        state: 'done',
+        kind: In(DEBIT_KINDS),
+        at: MoreThan(getInstantAfter(-RECENT_DEBIT_SECONDS)),
+      }),
+    ({ userId }) => userId,
+  );
 
   constructor(@InjectRepository(Transaction) private readonly transactions: Repository<Transaction>) {}
 
@@ -54,6 +68,11 @@ export class TransactionsService {
       order: { at: 'DESC', receiptNo: 'DESC' },
       take: RECENT_TRANSACTION_COUNT,
     });
+  }
+
+  /** What the member paid within `RECENT_DEBIT_SECONDS`, on any channel. */
+  listRecentDebits(userId: string): Promise<Transaction[]> {
+    return this.loadRecentDebits(userId);
   }
 
   /** Payouts are excluded here and below: they block no payment, and their claim settles them. */

@@ -66,10 +66,11 @@ export class DueDateListDto extends createZodDto(
 
 const shortfallSchema = z.object({
   date: z.iso.date().describe('The first date whose payments the deposits do not cover'),
-  amountKrw: signedKrwSchema.describe('paymentsKrw minus depositsKrw'),
+  amountKrw: signedKrwSchema.describe('paymentsKrw minus what debitsKrw leaves of depositsKrw'),
   paymentsKrw: signedKrwSchema.describe('Due within 7 days, or overdue'),
   depositsKrw: signedKrwSchema,
   depositsUpdatedAt: z.iso.datetime().describe('Of the oldest balance'),
+  debitsKrw: signedKrwSchema.describe('Paid to Ondam since the balances were read'),
 });
 
 export type Shortfall = z.output<typeof shortfallSchema>;
