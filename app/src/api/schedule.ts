@@ -42,12 +42,6 @@ export function useShortfall(): UseQueryResult<ShortfallResult> {
   });
 }
 
-/** Returns the function that reloads the shown parts of the schedule, and rejects if one fails. */
-export function useReloadSchedule(): () => Promise<void> {
-  const { queryClient } = useRuntime();
-  return () => queryClient.invalidateQueries({ queryKey: SCHEDULE_KEY }, { throwOnError: true });
-}
-
 export function useScheduleItemApi(): ScheduleItemApi {
   const { memberApi, queryClient } = useRuntime();
 

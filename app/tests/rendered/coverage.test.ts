@@ -1,5 +1,7 @@
+import { waitFor } from '@testing-library/react-native';
+import { pullToRefresh } from '../support/app';
 import { expectText } from '../support/expectations';
-import { createProblem } from '../support/stubApi';
+import { createEmptyResponse, createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 it('shows coverage before the first sync as an error, not as no policies', async () => {
@@ -23,4 +25,13 @@ it('says that a linked policy has no reported amount', async () => {
   });
 
   await expectText('Amount not reported');
+});
+
+it('reads the linked insurers on pull to refresh', async () => {
+  const syncConnections = jest.fn(createEmptyResponse);
+  await launchStubbedMember('coverage', { 'POST /connections/sync': syncConnections });
+
+  await pullToRefresh();
+
+  await waitFor(() => expect(syncConnections).toHaveBeenCalled());
 });

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetOverview } from '../../api/assets';
-import { useContracts, useSyncContracts } from '../../api/contracts';
+import { useContracts } from '../../api/contracts';
 import { useReloadCulture } from '../../api/culture';
 import { usePendingTransactions } from '../../api/transactions';
 import { useProfile } from '../../api/users';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePickerRecovery } from '../../hooks/usePickerRecovery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useSyncContractsAndConnections } from '../../hooks/useSyncContractsAndConnections';
 import { useSyncWhenStale } from '../../hooks/useSyncWhenStale';
 import { getToday } from '../../lib/dates';
 import { getGreetingName } from '../../lib/names';
@@ -37,9 +38,9 @@ export function MemberHome(): ReactNode {
   const { data: contracts, error } = useContracts();
   // A query renders again only for the properties read so far, and it can fail before the deferred body mounts.
   const { data: overview, isError: hasOverviewFailed, refetch: refetchOverview } = useAssetOverview();
-  const sync = useSyncContracts();
+  const syncContractsAndConnections = useSyncContractsAndConnections();
   const reloadCulture = useReloadCulture();
-  const refreshControl = useRefreshControl(() => Promise.all([sync.mutateAsync(), reloadCulture()]));
+  const refreshControl = useRefreshControl(() => Promise.all([syncContractsAndConnections(), reloadCulture()]));
   useSyncWhenStale();
   usePickerRecovery();
   // Reloads the balances and the action items when a pending transaction settles.

@@ -9,12 +9,13 @@ import { OutdatedInsurerBanner } from '../../components/coverage/OutdatedInsurer
 import { Banner } from '../../components/shared/Banner';
 import { Screen } from '../../components/shared/Screen';
 import { Skeleton } from '../../components/shared/Skeleton';
-import { useContractsRefreshControl } from '../../hooks/useContractsRefreshControl';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useSyncContractsAndConnections } from '../../hooks/useSyncContractsAndConnections';
 
 export function CoverageScreen(): ReactNode {
   const { t } = useTranslation();
   const { data: coverage, error, dataUpdatedAt } = useCoverage();
-  const refreshControl = useContractsRefreshControl();
+  const refreshControl = useRefreshControl(useSyncContractsAndConnections());
   return (
     <Screen title={t('coverage.title')} wideLayout="page" refreshControl={refreshControl}>
       {coverage ? (

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReloadSchedule, useScheduleMonth } from '../../api/schedule';
+import { useAssetOverview } from '../../api/assets';
+import { useScheduleMonth } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
 import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
 import { DueRemindersCard } from '../../components/due-reminders/DueRemindersCard';
@@ -20,6 +21,7 @@ import { Skeleton } from '../../components/shared/Skeleton';
 import { useAddAction } from '../../hooks/useAddAction';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useSyncContractsAndConnections } from '../../hooks/useSyncContractsAndConnections';
 import { getMonth, getToday } from '../../lib/dates';
 import { getMonthAfterSave } from '../../lib/schedule';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -32,12 +34,14 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   const selectedDate = pressedDate?.startsWith(month) ? pressedDate : null;
   const [sheet, setSheet] = useState<{ item?: Occurrence } | null>(null);
   const query = useScheduleMonth(month);
-  const refreshControl = useRefreshControl(useReloadSchedule());
+  const refreshControl = useRefreshControl(useSyncContractsAndConnections());
   const isWide = useIsWideLayout();
   const occurrences = query.data?.items ?? [];
   const defaultDate = month === getMonth(getToday()) ? getToday() : `${month}-01`;
   const openEmptySheet = (): void => setSheet({});
 
+  // Reloads the schedule when a linked institution has finished syncing.
+  useAssetOverview();
   useAddAction(route.params?.action, () => {
     navigation.setParams({ action: undefined });
     openEmptySheet();

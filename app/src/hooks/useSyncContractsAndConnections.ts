@@ -1,0 +1,9 @@
+import { useSyncConnections } from '../api/connections';
+import { useSyncContracts } from '../api/contracts';
+
+/** Returns the function that refreshes a screen which shows both Ondam's figures and the linked institutions'. */
+export function useSyncContractsAndConnections(): () => Promise<unknown> {
+  const contractSync = useSyncContracts();
+  const connectionSync = useSyncConnections();
+  return () => Promise.all([contractSync.mutateAsync(), connectionSync.mutateAsync()]);
+}
