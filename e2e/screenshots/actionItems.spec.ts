@@ -34,6 +34,17 @@ test('ended consent and failed connection', async ({ page, app, captureScreen })
   await captureScreen('home-connection-items', app.text.actionItems.kinds.connection_failed.title);
 });
 
+test('action items and shortfall failed', async ({ page, app, captureScreen }) => {
+  const { actionItems, schedule } = app.text;
+  await app.signInNewMember('full');
+  await page.route(/api\/(action-items|schedule\/shortfall)/, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.goto('/');
+  await captureScreen('home-action-items-error', actionItems.loadFailed);
+
+  await page.goto('/schedule');
+  await captureScreen('schedule-shortfall-error', schedule.shortfall.loadFailed);
+});
+
 test('Home offline', async ({ page, context, app, captureScreen }) => {
   const { common, schedule } = app.text;
   await app.signInNewMember('full');

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS } from './queryClient';
@@ -6,12 +7,11 @@ import type { ActionItem } from './types';
 
 export const ACTION_ITEMS_KEY = ['actionItems'];
 
-export function useActionItems(): ActionItem[] {
+export function useActionItems(): UseQueryResult<{ items: ActionItem[] }> {
   const { memberApi } = useRuntime();
-  const { data } = useScreenQuery({
+  return useScreenQuery({
     ...OFFLINE_QUERY_OPTIONS,
     queryKey: ACTION_ITEMS_KEY,
     queryFn: () => readData(memberApi.GET('/action-items')),
   });
-  return data?.items ?? [];
 }

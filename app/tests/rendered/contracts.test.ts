@@ -88,3 +88,14 @@ it("says that a linked contract is not the member's", async () => {
 
   await expectText('We can’t find this contract');
 });
+
+it("loads Home's failed action items again", async () => {
+  const listActionItems = jest.fn(() => createProblem(500, 'INTERNAL_ERROR'));
+  await launchStubbedMember('', { 'GET /action-items': listActionItems });
+  await expectText('We couldn’t check what needs your attention');
+  listActionItems.mockReturnValue({ items: [{ kind: 'irp_draft', id: 'application-1' }] });
+
+  await pressButton('We couldn’t check what needs your attention');
+
+  await expectText('Finish your IRP application');
+});

@@ -38,9 +38,19 @@ const REPAYMENT = {
   isOverdue: true,
 };
 
+const SHORTFALL = {
+  date: '2027-01-14',
+  amountKrw: '84000',
+  paymentsKrw: '484000',
+  depositsKrw: '400000',
+  depositsUpdatedAt: '2027-01-08T00:00:00.000Z',
+  debitsKrw: '0',
+};
+
 function openSchedule(handlers = {}, path = 'schedule') {
   return launchStubbedMember(path, {
     'GET /schedule': () => ({ items: [REPAYMENT, RENT], totalKrw: '1056000' }),
+    'GET /schedule/shortfall': () => ({ shortfall: null }),
     ...handlers,
   });
 }
@@ -156,4 +166,21 @@ it('disables saving while offline', async () => {
   await act(async () => device.network.disconnect());
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+it('names the payments that the balances do not include yet', async () => {
+  await openSchedule({ 'GET /schedule/shortfall': () => ({ shortfall: { ...SHORTFALL, debitsKrw: '128000' } }) });
+
+  await expectText(/and you’ve paid ₩128,000 since.$/);
+});
+
+it('loads a failed shortfall again', async () => {
+  const getShortfall = jest.fn(() => createProblem(500, 'INTERNAL_ERROR'));
+  await openSchedule({ 'GET /schedule/shortfall': getShortfall });
+  await expectText(/^We couldn’t check your balance/);
+  getShortfall.mockReturnValue({ shortfall: SHORTFALL });
+
+  await pressButton(/^We couldn’t check your balance/);
+
+  await expectText('You may be ₩84,000 short from Jan 14');
 });

@@ -4,13 +4,18 @@ import { View } from 'react-native';
 import { useActionItems } from '../../api/actionItems';
 import { createThemedStyles } from '../../theme/ThemeContext';
 import { radius, spacing } from '../../theme/tokens';
+import { RetryBanner } from '../connectivity/RetryBanner';
 import { ActionItemRow } from './ActionItemRow';
 
 /** Renders nothing while the member has nothing to do. */
 export function ActionItemList(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const items = useActionItems();
+  const { data, isLoadingError, refetch } = useActionItems();
+  const items = data?.items ?? [];
+  if (isLoadingError) {
+    return <RetryBanner title={t('actionItems.loadFailed')} onRetry={() => void refetch()} />;
+  }
   if (items.length === 0) {
     return null;
   }
@@ -31,5 +36,5 @@ export function ActionItemList(): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   list: { paddingHorizontal: spacing.md, borderRadius: radius.control, backgroundColor: colors.warningContainer },
-  divider: { borderTopWidth: 1, borderTopColor: colors.background },
+  divider: { borderTopWidth: 1, borderTopColor: colors.warningBorder },
 }));

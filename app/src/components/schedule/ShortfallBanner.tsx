@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShortfall } from '../../api/schedule';
 import { useFormatters } from '../../hooks/useFormatters';
+import { RetryBanner } from '../connectivity/RetryBanner';
 import { Banner } from '../shared/Banner';
 import { UpdateBalancesButton } from './UpdateBalancesButton';
 
@@ -9,7 +10,11 @@ import { UpdateBalancesButton } from './UpdateBalancesButton';
 export function ShortfallBanner(): ReactNode {
   const { t } = useTranslation();
   const { formatKrw, formatDate, formatRecentTime } = useFormatters();
-  const shortfall = useShortfall().data?.shortfall;
+  const { data, isLoadingError, refetch } = useShortfall();
+  const shortfall = data?.shortfall;
+  if (isLoadingError) {
+    return <RetryBanner title={t('schedule.shortfall.loadFailed')} onRetry={() => void refetch()} />;
+  }
   if (!shortfall) {
     return null;
   }
@@ -21,9 +26,10 @@ export function ShortfallBanner(): ReactNode {
         date: formatDate(shortfall.date, 'monthDay'),
         amount: formatKrw(shortfall.amountKrw),
       })}
-      message={t('schedule.shortfall.message', {
+      message={t(`schedule.shortfall.${shortfall.debitsKrw === '0' ? 'message' : 'messageWithDebits'}`, {
         payments: formatKrw(shortfall.paymentsKrw),
         deposits: formatKrw(shortfall.depositsKrw),
+        debits: formatKrw(shortfall.debitsKrw),
         time: formatRecentTime(shortfall.depositsUpdatedAt),
       })}
       trailing={<UpdateBalancesButton />}

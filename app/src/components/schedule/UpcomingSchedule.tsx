@@ -58,7 +58,7 @@ function UpcomingList(): ReactNode {
         <ListRow
           leading={<IconTile icon="cloud-offline-outline" tone="neutral" />}
           title={t('schedule.loadFailed')}
-          subtitle={t('schedule.upcoming.reload')}
+          subtitle={t('common.tapToRetry')}
           trailingIcon="refresh"
           trailingIconColor="primary"
           onPress={() => void refetch()}

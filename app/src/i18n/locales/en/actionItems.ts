@@ -1,5 +1,6 @@
 export const actionItems = {
   title: 'Needs your attention',
+  loadFailed: 'We couldn’t check what needs your attention',
   nameWithOthers: '{{name}} and {{otherCount}} more',
   kinds: {
     claim_documents: { title: 'Your claim needs one more document', detail: '{{name}}' },

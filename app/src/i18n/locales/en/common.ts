@@ -6,6 +6,7 @@ export const common = {
   next: 'Next',
   done: 'Done',
   retry: 'Try again',
+  tapToRetry: 'Tap to try again',
   refresh: 'Refresh',
   hiddenAmount: 'hidden amount',
   loading: 'Loading',

@@ -17,6 +17,9 @@ export const schedule = {
   shortfall: {
     title: 'You may be {{amount}} short from {{date}}',
     message: '{{payments}} is due within 7 days. Your linked deposits hold {{deposits}} (as of {{time}}).',
+    messageWithDebits:
+      '{{payments}} is due within 7 days. Your linked deposits held {{deposits}} (as of {{time}}), and you’ve paid {{debits}} since.',
+    loadFailed: 'We couldn’t check your balance for the next 7 days',
     updateBalances: 'Update balances',
   },
   ownKinds: { none: 'One time', monthly: 'Every month', yearly: 'Every year' },
@@ -55,7 +58,6 @@ export const schedule = {
     title: 'Coming up',
     link: 'Schedule',
     empty: 'Nothing is coming up',
-    reload: 'Tap to try again',
     due: { past: 'Date passed', today: 'Today', tomorrow: 'Tomorrow', inDays: 'In {{dayCount}} days' },
   },
 };

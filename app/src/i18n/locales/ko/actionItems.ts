@@ -2,6 +2,7 @@ import type { Translation } from '../en';
 
 export const actionItems: Translation['actionItems'] = {
   title: '확인할 일',
+  loadFailed: '확인할 일을 불러오지 못했어요',
   nameWithOthers: '{{name}} 외 {{otherCount}}곳',
   kinds: {
     claim_documents: { title: '보험금 청구에 서류가 더 필요해요', detail: '{{name}}' },

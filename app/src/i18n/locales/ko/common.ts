@@ -8,6 +8,7 @@ export const common: Translation['common'] = {
   next: '다음',
   done: '완료',
   retry: '다시 시도',
+  tapToRetry: '눌러서 다시 불러오기',
   refresh: '새로고침',
   hiddenAmount: '숨긴 금액',
   loading: '불러오는 중',

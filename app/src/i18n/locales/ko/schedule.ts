@@ -19,6 +19,9 @@ export const schedule: Translation['schedule'] = {
   shortfall: {
     title: '{{date}}부터 {{amount}}이 부족할 수 있어요',
     message: '7일 안에 나갈 돈은 {{payments}}, 연결한 예금은 {{deposits}}이에요. ({{time}} 기준)',
+    messageWithDebits:
+      '7일 안에 나갈 돈은 {{payments}}이에요. 연결한 예금 {{deposits}}({{time}} 기준)을 확인한 뒤에 {{debits}}을 냈어요.',
+    loadFailed: '잔액이 충분한지 확인하지 못했어요',
     updateBalances: '잔액 다시 불러오기',
   },
   ownKinds: { none: '한 번', monthly: '매월', yearly: '매년' },
@@ -57,7 +60,6 @@ export const schedule: Translation['schedule'] = {
     title: '다가오는 일정',
     link: '전체 보기',
     empty: '다가오는 일정이 없어요',
-    reload: '눌러서 다시 불러오기',
     due: { past: '날짜 지남', today: '오늘', tomorrow: '내일', inDays: '{{dayCount}}일 뒤' },
   },
 };
