@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton, pullToRefresh } from '../support/app';
+import { fillField, pressButton, pullToRefresh, restartApp, toggleSwitch } from '../support/app';
 import { expectDisplayValue, expectRole, expectText } from '../support/expectations';
 import { createDeferred, createProblem } from '../support/stubApi';
 import { createOverviewOf } from '../support/stubAssets';
@@ -165,4 +165,35 @@ it('reloads when an institution finishes syncing', async () => {
   connection.isSyncing = false;
 
   await expectText('45%');
+});
+
+describe('while amounts are hidden', () => {
+  async function openMaskedRetirement() {
+    const device = await launchStubbedMember('settings', {
+      'GET /retirement': () => OVERVIEW,
+      'POST /retirement/preview': () => PLAN,
+    });
+    await toggleSwitch('Hide amounts');
+    await restartApp(device, 'retirement');
+    await expectText('17%');
+  }
+
+  it('masks the saved goal in its field and its slider', async () => {
+    await openMaskedRetirement();
+
+    expect(screen.getByLabelText('Monthly income goal')).toHaveDisplayValue('•••••');
+    expect(screen.getByLabelText('Monthly income goal, slider')).toHaveAccessibilityValue({ text: 'hidden amount' });
+    expect(screen.getByLabelText('Retire at')).toHaveDisplayValue('60');
+  });
+
+  it.each([
+    ['Monthly income goal', 'focus', '2,000,000'],
+    ['Monthly income goal, slider', 'valueChange', '3,000,000'],
+  ])('shows the goal after "%s" receives %s', async (label, eventName, expectedText) => {
+    await openMaskedRetirement();
+
+    await act(async () => fireEvent(screen.getByLabelText(label), eventName, 3_000_000));
+
+    await expectDisplayValue(expectedText);
+  });
 });

@@ -2,9 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
+import { useAreAmountsHidden } from '../../hooks/useAreAmountsHidden';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useLanguage } from '../../hooks/useLanguage';
 import { readAmountText, regroupAmountText } from '../../lib/amountInput';
+import { AMOUNT_MASK } from '../../lib/money';
 import type { GoalTexts } from '../../lib/retirement';
 import { getFontFamily } from '../../theme/fontFamilies';
 import { createThemedStyles, useTheme } from '../../theme/ThemeContext';
@@ -26,17 +28,19 @@ interface GoalFieldProps {
   validate: (text: string) => string | undefined;
 }
 
-/** One number of the goal, set by typing or with a slider. */
+/** One number of the goal, set by typing or with a slider. A hidden amount shows only while the member edits it. */
 export function GoalField({ control, name, unit, range, validate }: GoalFieldProps): ReactNode {
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const styles = useStyles();
   const isCompact = useIsCompactLayout();
   const fontFamily = getFontFamily(useLanguage(), 'semibold');
+  const areAmountsHidden = useAreAmountsHidden();
   const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const label = t(`retirement.fields.${name}`);
   const errorMessage = fieldState.error?.message;
+  const isMasked = areAmountsHidden && name !== 'targetAge' && !isFocused && !fieldState.isDirty;
   const changeText = (text: string): void => field.onChange(regroupAmountText(text));
 
   return (
@@ -62,7 +66,8 @@ export function GoalField({ control, name, unit, range, validate }: GoalFieldPro
             keyboardAppearance={scheme}
             maxLength={MAX_TEXT_LENGTH}
             maxFontSizeMultiplier={TEXT_VARIANTS.section.maxScale}
-            value={field.value}
+            value={isMasked ? AMOUNT_MASK : field.value}
+            accessibilityValue={isMasked ? { text: t('common.hiddenAmount') } : undefined}
             onChangeText={changeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
@@ -77,7 +82,7 @@ export function GoalField({ control, name, unit, range, validate }: GoalFieldPro
       <Slider
         label={t('retirement.slider', { label })}
         value={Number(readAmountText(field.value))}
-        valueText={`${field.value} ${unit}`}
+        valueText={isMasked ? t('common.hiddenAmount') : `${field.value} ${unit}`}
         range={range}
         onChange={(value) => changeText(String(value))}
       />
