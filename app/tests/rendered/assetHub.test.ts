@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Path, Polyline } from 'react-native-svg';
 import { pressButton, pressControl, pullToRefresh, restartApp, toggleSwitch } from '../support/app';
 import { expectRole, expectText } from '../support/expectations';
@@ -252,6 +253,17 @@ describe('hidden amounts', () => {
 
     expect(screen.getAllByText('₩•••••')[0]).toHaveAccessibleName('hidden amount');
     expect(screen.queryAllByLabelText(/•/)).toEqual([]);
+  });
+
+  it('are announced as words in the result of a transaction', async () => {
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+    const transaction = { kind: 'repayment', state: 'done', amountKrw: '200000', feeKrw: '0', at: '2020-01-08T01:00Z' };
+    const device = await launchStubbedMember('settings', { 'GET /transactions/transaction-1': () => transaction });
+    await toggleSwitch('Hide amounts');
+
+    await restartApp(device, 'transactions/transaction-1');
+
+    await waitFor(() => expect(announce).toHaveBeenCalledWith('hidden amount repaid'));
   });
 
   it('stay hidden on Home after a restart', async () => {
