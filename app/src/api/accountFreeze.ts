@@ -6,6 +6,7 @@ import type { FreezeLift, LiftHold, Profile } from './types';
 import { PROFILE_KEY, useProfile } from './users';
 
 const LIFT_HOLD_KEY = ['liftHold'];
+const HOLD_POLL_INTERVAL_MS = 1500;
 
 interface FreezeApi {
   freezeAccount: () => Promise<void>;
@@ -17,12 +18,17 @@ export function useIsFrozen(): boolean {
   return Boolean(useProfile().data?.frozenAt);
 }
 
+/** Polls from the end of the hold until the server confirms it, because the device's clock may be ahead. */
 export function useLiftHold(): UseQueryResult<LiftHold> {
   const { memberApi } = useRuntime();
   return useQuery({
     ...UNCACHED_QUERY_OPTIONS,
     queryKey: LIFT_HOLD_KEY,
     queryFn: () => readData(memberApi.GET('/account-freeze/hold')),
+    refetchInterval: ({ state }) => {
+      const holdEndsAt = state.data?.holdEndsAt;
+      return holdEndsAt ? Math.max(Date.parse(holdEndsAt) - Date.now(), HOLD_POLL_INTERVAL_MS) : false;
+    },
   });
 }
 

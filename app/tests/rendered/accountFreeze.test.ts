@@ -39,6 +39,18 @@ it('opens the frozen state from the banner on Home', async () => {
   await expectRole('button', { name: 'Lift the freeze' });
 });
 
+it("enables the lift when the hold ends later on the server than by the device's clock", async () => {
+  const hold = { holdEndsAt: '2020-01-08T01:00:00Z' };
+  const getHold = jest
+    .fn(() => ({ holdEndsAt: null }))
+    .mockReturnValueOnce(hold)
+    .mockReturnValueOnce(hold);
+
+  await launchStubbedMember('security/freeze', { ...FROZEN_HANDLERS, 'GET /account-freeze/hold': getHold });
+
+  await expectRole('button', { name: 'Lift the freeze', disabled: false, busy: false });
+});
+
 it('blocks the account choice of a refused payout', async () => {
   await launchStubbedMember('claims/claim-1/edit', {
     ...FROZEN_HANDLERS,

@@ -15,7 +15,7 @@ export function FrozenStatus({ frozenAt }: { frozenAt: string }): ReactNode {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormatters();
   const navigation = useNavigation();
-  const { data: hold, isLoading, refetch } = useLiftHold();
+  const { data: hold, isLoading } = useLiftHold();
   const holdEndsAt = hold?.holdEndsAt;
   useAnnouncement(t('accountFreeze.frozen.title'));
 
@@ -33,7 +33,7 @@ export function FrozenStatus({ frozenAt }: { frozenAt: string }): ReactNode {
         />
       }
     >
-      {holdEndsAt ? <LiftHoldBanner holdEndsAt={holdEndsAt} onEnded={refetch} /> : null}
+      {holdEndsAt ? <LiftHoldBanner holdEndsAt={holdEndsAt} /> : null}
       <StatusCard
         badge={<Badge label={t('accountFreeze.frozen.badge')} tone="warning" />}
         caption={t('accountFreeze.frozen.since', { time: formatRecentTime(frozenAt) })}

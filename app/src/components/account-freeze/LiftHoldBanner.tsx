@@ -1,24 +1,11 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useNow } from '../../hooks/useNow';
 import { Banner } from '../shared/Banner';
 
-interface LiftHoldBannerProps {
-  holdEndsAt: string;
-  onEnded: () => unknown;
-}
-
-export function LiftHoldBanner({ holdEndsAt, onEnded }: LiftHoldBannerProps): ReactNode {
+export function LiftHoldBanner({ holdEndsAt }: { holdEndsAt: string }): ReactNode {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormatters();
-  const hasEnded = useNow() >= Date.parse(holdEndsAt);
-  useEffect(() => {
-    if (hasEnded) {
-      onEnded();
-    }
-  }, [hasEnded, onEnded]);
-
   return (
     <Banner
       tone="warning"
