@@ -18,6 +18,7 @@ it('estimates 990,000 on 6,000,000 in the lower band, with 495,000 for 3,000,000
   await pressControl('tab', 'Up to ₩55M');
 
   await expectText('₩990,000');
+  expect(screen.getByText('₩6,000,000 paid in · Credit on up to ₩9,000,000')).toBeOnTheScreen();
   expect(screen.getByText('Add ₩3,000,000 for ₩495,000 more credit')).toBeOnTheScreen();
 });
 
@@ -28,9 +29,7 @@ it('estimates 1,188,000 on 12,000,000 in the higher band, with nothing more to g
 
   await screen.findByText(/^Estimated at 13\.2%\./);
   expect(screen.getByText('₩1,188,000')).toBeOnTheScreen();
-  expect(
-    screen.getByText('You’ve reached this year’s limit. Paying in more won’t raise the credit.'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('You’ve reached this year’s full credit. Paying in more won’t raise it.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Contribute ₩/ })).toBeNull();
 });
 

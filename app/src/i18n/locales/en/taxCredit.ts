@@ -1,9 +1,9 @@
 export const taxCredit = {
   title: 'Estimated {{year}} tax credit',
-  progress: '{{contributed}} contributed · Limit {{limit}}',
+  progress: '{{contributed}} paid in · Credit on up to {{limit}}',
   additional: 'Add {{amount}} for {{credit}} more credit',
   contribute: 'Contribute {{amount}}',
-  limitReached: 'You’ve reached this year’s limit. Paying in more won’t raise the credit.',
+  limitReached: 'You’ve reached this year’s full credit. Paying in more won’t raise it.',
   salary: 'Your yearly salary',
   salaryBands: { lower: 'Up to ₩55M', higher: 'Over ₩55M' },
   rate: 'Estimated at {{ratePct}}%.',
