@@ -59,6 +59,16 @@ describe('the tax credit', () => {
     expect((await getEstimate(member)).contributedKrw).toBe('1200000');
   });
 
+  it.each([
+    ['2027-12-31T23:59:59+09:00', 2027, '990000'],
+    ['2028-01-01T00:00:00+09:00', 2028, '0'],
+  ])('at %s is that of %i, the year in Seoul', async (time, year, creditKrw) => {
+    vi.setSystemTime(time);
+    const member = await createSaver('lower', createContributedPension('6000000'));
+
+    expect(await getEstimate(member)).toMatchObject({ year, creditKrw });
+  });
+
   it('drops a fraction of a won', async () => {
     expect((await getEstimate(await createSaver('lower', createContributedPension('10')))).creditKrw).toBe('1');
   });
