@@ -19,7 +19,7 @@ test('IRP steps', async ({ page, app, captureScreen }) => {
   await app.fillField(payments.amount.label, '2000000');
   await captureScreen('irp-over-limit', matchTemplate(irp.contribution.overLimit));
   await app.fillField(payments.amount.label, '300000');
-  await captureScreen('irp-contribution', matchTemplate(taxCredit.preview));
+  await captureScreen('irp-contribution', matchTemplate(taxCredit.preview.monthly));
   await app.pressButton(common.next);
   await captureScreen('irp-account', irp.account.question);
   await app.pressButton(common.next);

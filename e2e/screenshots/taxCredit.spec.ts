@@ -12,14 +12,22 @@ async function openPension(app: AppDriver, contributedKrw: string): Promise<void
 }
 
 test('tax credit below the limit', async ({ page, app, captureScreen }) => {
-  const { payments, taxCredit } = app.text;
+  const { taxCredit } = app.text;
   await openPension(app, '6000000');
   await captureScreen('tax-credit-no-band', taxCredit.salary);
   await page.getByRole('tab', { name: taxCredit.salaryBands.lower }).click();
   await app.scrollToCenter(app.getText(/990,000/));
   await captureScreen('tax-credit', /990,000/);
   await app.pressButton(matchTemplate(taxCredit.contribute));
-  await captureScreen('tax-credit-contribute', payments.amount.question.contribution);
+  await captureScreen('tax-credit-contribute', matchTemplate(taxCredit.preview.once));
+});
+
+test('contribution without a tax credit', async ({ app, captureScreen }) => {
+  const { payments, taxCredit } = app.text;
+  await openPension(app, '12000000');
+  await app.pressButton(payments.title.contribution);
+  await app.page.getByLabel(payments.amount.label, { exact: true }).fill('500000');
+  await captureScreen('tax-credit-contribute-no-credit', taxCredit.previewWithoutCredit.once);
 });
 
 test('tax credit failed, at the limit and offline', async ({ page, context, app, captureScreen }) => {

@@ -22,8 +22,8 @@ async function getEstimate(member) {
   return body;
 }
 
-async function previewCreditKrw(member, monthlyKrw: string) {
-  const { body } = await member.post('/tax-credit/preview', { monthlyKrw }).expect(200);
+async function previewCreditKrw(member, amountKrw, frequency = 'monthly') {
+  const { body } = await member.post('/tax-credit/preview', { amountKrw, frequency }).expect(200);
   return body.additionalCreditKrw;
 }
 
@@ -107,7 +107,7 @@ describe('the preview of a monthly contribution', () => {
     vi.setSystemTime('2027-12-01T10:00:00+09:00');
     const member = await createSaver('lower', createContributedPension(contributedKrw));
 
-    const { body } = await member.post('/tax-credit/preview', { monthlyKrw: '3' }).expect(200);
+    const { body } = await member.post('/tax-credit/preview', { amountKrw: '3', frequency: 'monthly' }).expect(200);
 
     expect(body).toEqual({ additionalCreditKrw: '0', isLimitReached });
   });
@@ -116,5 +116,23 @@ describe('the preview of a monthly contribution', () => {
     const pension = createContributedPension('500000', { nextDueDate: '2027-02-05', nextDueAmount: '500000' });
 
     expect(await previewCreditKrw(await createSaver('lower', pension), '300000')).toBe('495000');
+  });
+});
+
+describe('the preview of a single contribution', () => {
+  it.each([
+    ['1000000', '165000'],
+    ['3000000', '495000'],
+    ['5000000', '495000'],
+  ])('of %s after 6,000,000 is %s', async (amountKrw, expectedCreditKrw) => {
+    const member = await createSaver('lower', createContributedPension('6000000'));
+
+    expect(await previewCreditKrw(member, amountKrw, 'once')).toBe(expectedCreditKrw);
+  });
+
+  it('does not count installments that are still due', async () => {
+    const pension = createContributedPension('6000000', { nextDueDate: '2027-02-05', nextDueAmount: '500000' });
+
+    expect(await previewCreditKrw(await createSaver('lower', pension), '1000000', 'once')).toBe('165000');
   });
 });

@@ -4,7 +4,7 @@ import { CONTRACTS_KEY } from './contracts';
 import { readData } from './http/apiClient';
 import { OFFLINE_QUERY_OPTIONS, UNCACHED_QUERY_OPTIONS } from './queryClient';
 import { useScreenQuery } from './screenQueries';
-import type { SalaryBand, TaxCredit, TaxCreditPreview } from './types';
+import type { Contribution, SalaryBand, TaxCredit, TaxCreditPreview } from './types';
 import { reloadAfterWrite } from './writes';
 
 const TAX_CREDIT_KEY = [...CONTRACTS_KEY, 'taxCredit'];
@@ -19,12 +19,12 @@ export function useTaxCredit(): UseQueryResult<TaxCredit> {
 }
 
 /** Null sends no request. */
-export function useTaxCreditPreview(monthlyKrw: string | null): UseQueryResult<TaxCreditPreview> {
+export function useTaxCreditPreview(contribution: Contribution | null): UseQueryResult<TaxCreditPreview> {
   const { memberApi } = useRuntime();
   return useQuery({
     ...UNCACHED_QUERY_OPTIONS,
-    queryKey: [...TAX_CREDIT_KEY, 'preview', monthlyKrw],
-    queryFn: monthlyKrw ? () => readData(memberApi.POST('/tax-credit/preview', { body: { monthlyKrw } })) : skipToken,
+    queryKey: [...TAX_CREDIT_KEY, 'preview', contribution],
+    queryFn: contribution ? () => readData(memberApi.POST('/tax-credit/preview', { body: contribution })) : skipToken,
   });
 }
 

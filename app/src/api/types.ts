@@ -20,6 +20,7 @@ export type ContractList = Schemas['ContractListDto_Output'];
 export type Contract = ContractList['items'][number];
 export type ContractDetail = Schemas['ContractDetailDto_Output'];
 export type TaxCredit = Schemas['TaxCreditDto_Output'];
+export type Contribution = Schemas['ContributionDto'];
 export type TaxCreditPreview = Schemas['TaxCreditPreviewDto_Output'];
 export type SalaryBand = Schemas['SalaryBandDto']['salaryBand'];
 export type ContractType = Contract['type'];

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { setYearlyContribution } from '../../../dev/testing/assets';
 import { createCustomer } from '../../../dev/testing/backend';
-import { pressButton, pressControl } from '../support/app';
+import { fillField, pressButton, pressControl } from '../support/app';
 import { expectText } from '../support/expectations';
 import { launchAsCustomer } from '../support/journeys';
 
@@ -38,5 +38,14 @@ it('opens Contribute with the amount that reaches the limit', async () => {
 
   await pressButton('Contribute ₩3,000,000');
 
-  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('3000000');
+  await waitFor(() => expect(screen.getByLabelText('Amount')).toHaveDisplayValue('3000000'));
+});
+
+it('estimates the credit of an amount typed in Contribute', async () => {
+  await openPension('6000000');
+  await pressButton('Contribute ₩3,000,000');
+
+  await fillField('Amount', '1,000,000');
+
+  await expectText('Adds about ₩132,000 to your tax credit');
 });

@@ -9,6 +9,13 @@ export const SALARY_BANDS = ['lower', 'higher'] as const;
 
 export type SalaryBand = (typeof SALARY_BANDS)[number];
 
+export const CONTRIBUTION_FREQUENCIES = ['once', 'monthly'] as const;
+
+interface Contribution {
+  amountKrw: string;
+  frequency: (typeof CONTRIBUTION_FREQUENCIES)[number];
+}
+
 /** Statutory, per person and calendar year. */
 const CREDITABLE_LIMIT_KRW = new Big(9_000_000);
 /** Including local income tax. */
@@ -42,16 +49,18 @@ export function estimateTaxCredit(pensions: Contract[], salaryBand: SalaryBand):
 }
 
 /**
- * The credit that a further pension adds this year with `monthlyKrw` from this month on.
- * The installments that `pensions` still have due this year count toward the limit first.
+ * The credit that a contribution adds this year. A monthly one is paid from this month on, and the installments that
+ * `pensions` still have due this year count toward the limit before it.
  */
 export function estimateAdditionalCredit(
   pensions: Contract[],
   salaryBand: SalaryBand,
-  monthlyKrw: string,
+  { amountKrw, frequency }: Contribution,
 ): TaxCreditPreview {
-  const expectedKrw = sumYearlyContributionsKrw(pensions).plus(sumKrw(pensions.map(calculateScheduledKrw)));
-  const additionalKrw = new Big(monthlyKrw).times(countInstallmentsThisYear(getToday()));
+  const isMonthly = frequency === 'monthly';
+  const scheduledKrw = isMonthly ? sumKrw(pensions.map(calculateScheduledKrw)) : 0;
+  const expectedKrw = sumYearlyContributionsKrw(pensions).plus(scheduledKrw);
+  const additionalKrw = new Big(amountKrw).times(isMonthly ? countInstallmentsThisYear(getToday()) : 1);
   const totalCreditKrw = calculateCreditKrw(expectedKrw.plus(additionalKrw), salaryBand);
   return {
     additionalCreditKrw: totalCreditKrw.minus(calculateCreditKrw(expectedKrw, salaryBand)).toFixed(),

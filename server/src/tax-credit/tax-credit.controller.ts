@@ -1,7 +1,7 @@
 import { Body, Controller, Get, HttpCode, Post, Put } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/http/principal.decorator.js';
-import { MonthlyContributionDto, SalaryBandDto, TaxCreditDto, TaxCreditPreviewDto } from './dto/tax-credit.dto.js';
+import { ContributionDto, SalaryBandDto, TaxCreditDto, TaxCreditPreviewDto } from './dto/tax-credit.dto.js';
 import { TaxCreditService } from './tax-credit.service.js';
 
 @Controller('tax-credit')
@@ -16,11 +16,8 @@ export class TaxCreditController {
 
   @Post('preview')
   @ZodResponse({ status: 200, type: TaxCreditPreviewDto })
-  previewContribution(
-    @CurrentUserId() userId: string,
-    @Body() { monthlyKrw }: MonthlyContributionDto,
-  ): Promise<TaxCreditPreviewDto> {
-    return this.taxCreditService.previewContribution(userId, monthlyKrw);
+  previewContribution(@CurrentUserId() userId: string, @Body() body: ContributionDto): Promise<TaxCreditPreviewDto> {
+    return this.taxCreditService.previewContribution(userId, body);
   }
 
   @Put('salary-band')

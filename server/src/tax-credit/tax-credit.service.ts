@@ -6,7 +6,7 @@ import type { Contract } from '../contracts/contract.entity.js';
 import { ContractsService } from '../contracts/contracts.service.js';
 import { estimateAdditionalCredit, estimateTaxCredit, type SalaryBand } from '../contracts/tax-credit.js';
 import { UsersService } from '../users/users.service.js';
-import type { TaxCreditDto, TaxCreditPreviewDto } from './dto/tax-credit.dto.js';
+import type { ContributionDto, TaxCreditDto, TaxCreditPreviewDto } from './dto/tax-credit.dto.js';
 import { TaxProfile } from './tax-profile.entity.js';
 
 /** Has the smaller rate, so that an estimate without the member's choice is not too high. */
@@ -29,9 +29,9 @@ export class TaxCreditService {
     };
   }
 
-  async previewContribution(userId: string, monthlyKrw: string): Promise<TaxCreditPreviewDto> {
+  async previewContribution(userId: string, contribution: ContributionDto): Promise<TaxCreditPreviewDto> {
     const [pensions, salaryBand] = await Promise.all([this.listPensions(userId), this.findSalaryBand(userId)]);
-    return estimateAdditionalCredit(pensions, salaryBand ?? DEFAULT_SALARY_BAND, monthlyKrw);
+    return estimateAdditionalCredit(pensions, salaryBand ?? DEFAULT_SALARY_BAND, contribution);
   }
 
   saveSalaryBand(userId: string, salaryBand: SalaryBand): Promise<void> {

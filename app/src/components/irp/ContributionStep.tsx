@@ -75,7 +75,7 @@ function ContributionFeedback({
           yearly: formatAmount(calculateYearlyKrw(amountKrw)),
         })}
       </AppText>
-      <TaxCreditPreview monthlyKrw={amountKrw} />
+      <TaxCreditPreview amountKrw={amountKrw} frequency="monthly" />
     </>
   );
 }

@@ -7,6 +7,7 @@ import type { ParsedAmount } from '../../lib/amountInput';
 import { formatKoreanUnits, subtractKrw } from '../../lib/money';
 import { AppText } from '../shared/AppText';
 import { ErrorText } from '../shared/ErrorText';
+import { TaxCreditPreview } from '../tax-credit/TaxCreditPreview';
 
 interface AmountFeedbackProps {
   kind: PaymentKind;
@@ -14,7 +15,7 @@ interface AmountFeedbackProps {
   maxAmountKrw: string | null;
 }
 
-/** Says what is wrong with the entered amount, or what it leaves. */
+/** Says what is wrong with the entered amount, or what it leaves and the tax credit that it adds. */
 export function AmountFeedback({ kind, amount: { amountKrw, problem }, maxAmountKrw }: AmountFeedbackProps): ReactNode {
   const { t } = useTranslation();
   const { formatKrw } = useFormatters();
@@ -50,6 +51,7 @@ export function AmountFeedback({ kind, amount: { amountKrw, problem }, maxAmount
           {describeLimit(maxAmountKrw)}
         </AppText>
       )}
+      {kind === 'contribution' && amountKrw !== null && <TaxCreditPreview amountKrw={amountKrw} frequency="once" />}
     </>
   );
 }

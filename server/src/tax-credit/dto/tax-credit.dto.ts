@@ -1,7 +1,7 @@
 import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import { krwSchema, positiveKrwSchema } from '../../common/money.js';
-import { SALARY_BANDS } from '../../contracts/tax-credit.js';
+import { CONTRIBUTION_FREQUENCIES, SALARY_BANDS } from '../../contracts/tax-credit.js';
 
 const salaryBandSchema = z.enum(SALARY_BANDS);
 
@@ -20,11 +20,18 @@ export class TaxCreditDto extends createZodDto(
   }),
 ) {}
 
-export class MonthlyContributionDto extends createZodDto(z.object({ monthlyKrw: positiveKrwSchema })) {}
+export class ContributionDto extends createZodDto(
+  z.object({
+    amountKrw: positiveKrwSchema,
+    frequency: z
+      .enum(CONTRIBUTION_FREQUENCIES)
+      .describe("`monthly` is from this month to December, after the other pensions' installments"),
+  }),
+) {}
 
 export class TaxCreditPreviewDto extends createZodDto(
   z.object({
-    additionalCreditKrw: krwSchema.describe("From this month to December, after the other pensions' installments"),
-    isLimitReached: z.boolean().describe('The other pensions alone reach the limit by December'),
+    additionalCreditKrw: krwSchema,
+    isLimitReached: z.boolean().describe('The limit is reached without this contribution'),
   }),
 ) {}

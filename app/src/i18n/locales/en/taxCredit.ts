@@ -9,7 +9,13 @@ export const taxCredit = {
   rate: 'Estimated at {{ratePct}}%.',
   defaultRate: 'Estimated at {{ratePct}}% until you choose.',
   disclaimer: 'Only Ondam pensions are counted, and the credit can’t exceed the tax you owe.',
-  preview: 'Adds about {{credit}} to this year’s tax credit',
-  previewWithoutCredit: 'Your other pensions will use up this year’s tax credit',
+  preview: {
+    once: 'Adds about {{credit}} to your tax credit',
+    monthly: 'Adds about {{credit}} to this year’s tax credit',
+  },
+  previewWithoutCredit: {
+    once: 'You already have this year’s full tax credit',
+    monthly: 'Your other pensions will use up this year’s tax credit',
+  },
   failed: 'We couldn’t load your tax credit.',
 };

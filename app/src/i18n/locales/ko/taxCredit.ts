@@ -11,7 +11,13 @@ export const taxCredit: Translation['taxCredit'] = {
   rate: '공제율 {{ratePct}}%로 계산한 예상액이에요.',
   defaultRate: '총급여를 고르기 전에는 {{ratePct}}%로 계산해요.',
   disclaimer: '온담 연금만 합산했고, 낼 세금이 적으면 공제액도 줄어요.',
-  preview: '이달부터 넣으면 올해 약 {{credit}} 더 공제받아요',
-  previewWithoutCredit: '올해 세액공제 한도는 다른 연금으로 모두 채워져요',
+  preview: {
+    once: '세액공제를 약 {{credit}} 더 받아요',
+    monthly: '이달부터 넣으면 올해 약 {{credit}} 더 공제받아요',
+  },
+  previewWithoutCredit: {
+    once: '올해 세액공제 한도는 이미 채웠어요',
+    monthly: '올해 세액공제 한도는 다른 연금으로 모두 채워져요',
+  },
   failed: '세액공제를 불러오지 못했어요.',
 };
