@@ -69,7 +69,7 @@ it('saves a draft without a document when the camera is denied', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: 'Draft' })).toHaveTextContent(/Medical Expense Plus/);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Draft' })).toHaveTextContent(/Medical Expense Plus/));
 });
 
 it('disables Submit while the claim has no document', async () => {
@@ -119,7 +119,9 @@ it('lists a claim submitted with 2 photos from the library in Claim Status', asy
 
   await screen.findByText('We received your claim');
   await pressButton('Back');
-  expect(await screen.findByRole('button', { name: 'Submitted' })).toHaveTextContent(/C-\d{6}-\d+Medical Expense Plus/);
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Submitted' })).toHaveTextContent(/C-\d{6}-\d+Medical Expense Plus/),
+  );
 });
 
 it('saves a description of 1,000 Hangul syllables without being asked', async () => {
@@ -189,7 +191,7 @@ it('keeps a deselected policy deselected in the draft', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByRole('checkbox', { name: 'Ondam Whole Life' })).not.toBeChecked();
+  await waitFor(() => expect(screen.getByRole('checkbox', { name: 'Ondam Whole Life' })).not.toBeChecked());
 });
 
 it('preselects the policy that the claim was started from', async () => {
@@ -269,5 +271,5 @@ it('disables File a claim while offline', async () => {
 
   await act(async () => device.network.disconnect());
 
-  expect(await screen.findByRole('button', { name: 'File a claim' })).toBeDisabled();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'File a claim' })).toBeDisabled());
 });

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAssetOverview } from '../../api/assets';
-import { useSyncConnections } from '../../api/connections';
-import { useSyncContracts } from '../../api/contracts';
 import type { Asset } from '../../api/types';
 import { AssetFormSheet } from '../../components/assets/AssetFormSheet';
 import { AssetHubSummary } from '../../components/assets/AssetHubSummary';
@@ -19,6 +17,7 @@ import { TabScreen } from '../../components/shared/TabScreen';
 import { useAddAction } from '../../hooks/useAddAction';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useSyncContractsAndConnections } from '../../hooks/useSyncContractsAndConnections';
 import { type AssetListItem, type ChartSlice, listAssetItems, listChartSlices } from '../../lib/assets';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useIsMember } from '../../state/authStore';
@@ -39,11 +38,7 @@ function AssetHub({ route, navigation }: TabScreenProps<'Assets'>): ReactNode {
   const { t } = useTranslation();
   const rootNavigation = useNavigation();
   const { data: overview, error, refetch } = useAssetOverview();
-  const contractSync = useSyncContracts();
-  const connectionSync = useSyncConnections();
-  const refreshControl = useRefreshControl(() =>
-    Promise.all([contractSync.mutateAsync(), connectionSync.mutateAsync()]),
-  );
+  const refreshControl = useRefreshControl(useSyncContractsAndConnections());
   const [selectedSliceId, setSelectedSliceId] = useState<ChartSlice['id'] | null>(null);
   const [formTarget, setFormTarget] = useState<Asset | 'new' | null>(null);
   const isWide = useIsWideLayout();
