@@ -15,6 +15,7 @@ export type SecurityStep = (typeof SECURITY_STEPS)[number];
 @Index(['userId', 'contractId'], { unique: true, where: `state = 'pending' AND kind <> 'payout'` })
 @Index(['at'], { where: `state = 'pending' AND kind = 'payout'` })
 @Index(['contractId', 'at'])
+@Index(['userId', 'at'])
 export class Transaction {
   @PrimaryGeneratedColumn('uuid')
   id: string;

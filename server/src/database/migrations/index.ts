@@ -13,6 +13,7 @@ import { ClaimReviewerIndex1799718000000 } from './1799718000000-claim-reviewer-
 import { DeletionCheckTime1799719800000 } from './1799719800000-deletion-check-time.js';
 import { ClaimSearchIndexes1799721600000 } from './1799721600000-claim-search-indexes.js';
 import { ReadIndexes1799725200000 } from './1799725200000-read-indexes.js';
+import { RecentDebitIndex1799728800000 } from './1799728800000-recent-debit-index.js';
 
 /** Listed explicitly, because TypeORM cannot load a glob of TypeScript files under Vitest. */
 export const MIGRATIONS = [
@@ -31,4 +32,5 @@ export const MIGRATIONS = [
   DeletionCheckTime1799719800000,
   ClaimSearchIndexes1799721600000,
   ReadIndexes1799725200000,
+  RecentDebitIndex1799728800000,
 ];
