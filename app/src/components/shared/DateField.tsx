@@ -11,7 +11,6 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Icon } from './Icon';
-import { Sheet } from './Sheet';
 import { Touchable } from './Touchable';
 
 /** Dates are `YYYY-MM-DD`. */
@@ -22,14 +21,18 @@ export interface DateFieldProps extends FieldFrameProps {
   onChange: (date: string) => void;
 }
 
-/** Opens the system's date dialog on Android, and its calendar in a sheet on iOS. */
+/**
+ * Opens the system's date dialog on Android, and its calendar below the field on iOS.
+ * The calendar has no modal, because the field can be in one and iOS cannot dismiss two at once.
+ */
 export function DateField({ date, minDate, maxDate, onChange, ...frameProps }: DateFieldProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { colors, scheme } = useTheme();
   const language = useLanguage();
   const styles = useStyles();
-  const [sheetDate, setSheetDate] = useState<string | null>(null);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const shownDate = date ?? maxDate;
   const dateText = date ? formatDate(date, 'full') : t('common.chooseDate');
   const minimumDate = minDate === undefined ? undefined : createLocalDate(minDate);
 
@@ -37,19 +40,20 @@ export function DateField({ date, minDate, maxDate, onChange, ...frameProps }: D
     Keyboard.dismiss();
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
-        value: createLocalDate(date ?? maxDate),
+        value: createLocalDate(shownDate),
         minimumDate,
         maximumDate: createLocalDate(maxDate),
         onValueChange: (_event, pickedDate) => onChange(getLocalDate(pickedDate)),
       });
     } else {
-      setSheetDate(date ?? maxDate);
+      setIsCalendarOpen(!isCalendarOpen);
     }
   }
 
-  function confirmDate(confirmedDate: string): void {
-    setSheetDate(null);
-    onChange(confirmedDate);
+  /** The calendar reports no change for the date that it opens on. */
+  function confirmDate(): void {
+    setIsCalendarOpen(false);
+    onChange(shownDate);
   }
 
   return (
@@ -62,21 +66,21 @@ export function DateField({ date, minDate, maxDate, onChange, ...frameProps }: D
         <AppText color={date ? 'onSurface' : 'caption'}>{dateText}</AppText>
         <Icon name="calendar-outline" />
       </Touchable>
-      {sheetDate !== null && (
-        <Sheet title={frameProps.label} onClose={() => setSheetDate(null)}>
+      {isCalendarOpen && (
+        <>
           <DateTimePicker
             display="inline"
             locale={language}
             themeVariant={scheme}
             accentColor={colors.primary}
-            value={createLocalDate(sheetDate)}
+            value={createLocalDate(shownDate)}
             minimumDate={minimumDate}
             maximumDate={createLocalDate(maxDate)}
-            onValueChange={(_event, pickedDate) => setSheetDate(getLocalDate(pickedDate))}
+            onValueChange={(_event, pickedDate) => onChange(getLocalDate(pickedDate))}
             style={styles.calendar}
           />
-          <Button label={t('common.done')} onPress={() => confirmDate(sheetDate)} />
-        </Sheet>
+          <Button label={t('common.done')} variant="tonal" size="small" onPress={confirmDate} />
+        </>
       )}
     </FieldFrame>
   );
@@ -97,5 +101,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   invalid: { borderColor: colors.error },
-  calendar: { alignSelf: 'center', marginBottom: spacing.md },
+  calendar: { alignSelf: 'center' },
 }));

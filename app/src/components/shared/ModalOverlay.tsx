@@ -34,7 +34,9 @@ function VisibleModal({ label, position, onClose, children }: ModalOverlayProps)
       aria-label={label}
       onRequestClose={onClose}
     >
+      {/* A collapsable view is inserted when its opacity changes, which takes the focus from an input inside it. */}
       <View
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.overlay, { justifyContent: position, backgroundColor: colors.scrim, opacity }]}
       >
