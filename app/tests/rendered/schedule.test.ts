@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getMonth, getToday } from '../../src/lib/dates';
 import { fillField, pressButton } from '../support/app';
-import { expectText } from '../support/expectations';
-import { createEmptyResponse, createProblem, LOAN } from '../support/stubApi';
+import { expectRole, expectText } from '../support/expectations';
+import { createDeferred, createEmptyResponse, createProblem, LOAN } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
 const MONTH = getMonth(getToday());
@@ -183,4 +183,30 @@ it('loads a failed shortfall again', async () => {
   await pressButton(/^We couldn’t check your balance/);
 
   await expectText('You may be ₩84,000 short from Jan 14');
+});
+
+it('keeps the failure of the shortfall on screen during its retry', async () => {
+  const getShortfall = jest.fn(() => createProblem(500, 'INTERNAL_ERROR'));
+  await openSchedule({ 'GET /schedule/shortfall': getShortfall });
+  await expectText(/^We couldn’t check your balance/);
+  const response = createDeferred();
+  getShortfall.mockReturnValue(response.promise);
+
+  await pressButton(/^We couldn’t check your balance/);
+
+  await expectRole('button', { name: /^We couldn’t check your balance/, busy: true });
+  response.resolve({ shortfall: null });
+});
+
+it('saves a date from the calendar without its Done button', async () => {
+  const createItem = jest.fn(() => RENT);
+  await openSchedule({ 'POST /schedule': createItem }, 'schedule?action=add');
+  await fillField('Title', 'Rent');
+  await pressButton(/^Date, /);
+  await act(async () => fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, new Date(2030, 2, 15)));
+
+  await pressButton('Save');
+
+  await expectText('Event saved');
+  expect(JSON.parse(createItem.mock.lastCall[0].body).date).toBe('2030-03-15');
 });

@@ -11,11 +11,11 @@ import { ActionItemRow } from './ActionItemRow';
 export function ActionItemList(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { data, isLoadingError, refetch } = useActionItems();
-  const items = data?.items ?? [];
-  if (isLoadingError) {
-    return <RetryBanner title={t('actionItems.loadFailed')} onRetry={() => void refetch()} />;
+  const query = useActionItems();
+  if (!query.data) {
+    return <RetryBanner title={t('actionItems.loadFailed')} query={query} />;
   }
+  const { items } = query.data;
   if (items.length === 0) {
     return null;
   }

@@ -10,11 +10,11 @@ import { UpdateBalancesButton } from './UpdateBalancesButton';
 export function ShortfallBanner(): ReactNode {
   const { t } = useTranslation();
   const { formatKrw, formatDate, formatRecentTime } = useFormatters();
-  const { data, isLoadingError, refetch } = useShortfall();
-  const shortfall = data?.shortfall;
-  if (isLoadingError) {
-    return <RetryBanner title={t('schedule.shortfall.loadFailed')} onRetry={() => void refetch()} />;
+  const query = useShortfall();
+  if (!query.data) {
+    return <RetryBanner title={t('schedule.shortfall.loadFailed')} query={query} />;
   }
+  const { shortfall } = query.data;
   if (!shortfall) {
     return null;
   }
