@@ -35,6 +35,8 @@ test('a year of history', async ({ page, app, captureScreen }) => {
   await page.goto('/settings');
   await app.scrollToCenter(app.getText(settings.hideAmounts.title));
   await captureScreen('hidden-amounts-settings', settings.hideAmounts.title);
+  await page.goto('/retirement');
+  await captureScreen('hidden-amounts-retirement', app.text.retirement.fields.targetMonthlyKrw);
 });
 
 test('no history, then three days', async ({ page, app, captureScreen }) => {

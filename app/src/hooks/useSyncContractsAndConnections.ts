@@ -1,3 +1,4 @@
+import { useAssetOverview } from '../api/assets';
 import { useSyncConnections } from '../api/connections';
 import { useSyncContracts } from '../api/contracts';
 
@@ -5,5 +6,7 @@ import { useSyncContracts } from '../api/contracts';
 export function useSyncContractsAndConnections(): () => Promise<unknown> {
   const contractSync = useSyncContracts();
   const connectionSync = useSyncConnections();
+  // Polls a running sync, and reloads the queries that depend on it when it has finished.
+  useAssetOverview();
   return () => Promise.all([contractSync.mutateAsync(), connectionSync.mutateAsync()]);
 }

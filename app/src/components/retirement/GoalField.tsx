@@ -15,6 +15,7 @@ import { TEXT_VARIANTS } from '../../theme/typography';
 import { AppText } from '../shared/AppText';
 import { ErrorText } from '../shared/ErrorText';
 import { Slider, type SliderRange } from '../shared/Slider';
+import { Touchable } from '../shared/Touchable';
 
 const MAX_TEXT_LENGTH = 20;
 const INPUT_FRAME_WIDTH = 156;
@@ -28,7 +29,7 @@ interface GoalFieldProps {
   validate: (text: string) => string | undefined;
 }
 
-/** One number of the goal, set by typing or with a slider. A hidden amount shows only while the member edits it. */
+/** One number of the goal, set by typing or with a slider. A hidden amount is masked until the member edits it. */
 export function GoalField({ control, name, unit, range, validate }: GoalFieldProps): ReactNode {
   const { t } = useTranslation();
   const { scheme } = useTheme();
@@ -37,11 +38,17 @@ export function GoalField({ control, name, unit, range, validate }: GoalFieldPro
   const fontFamily = getFontFamily(useLanguage(), 'semibold');
   const areAmountsHidden = useAreAmountsHidden();
   const [isFocused, setIsFocused] = useState(false);
+  const [revealedBy, setRevealedBy] = useState<'press' | 'slider' | null>(null);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const label = t(`retirement.fields.${name}`);
   const errorMessage = fieldState.error?.message;
-  const isMasked = areAmountsHidden && name !== 'targetAge' && !isFocused && !fieldState.isDirty;
+  const isMasked = areAmountsHidden && name !== 'targetAge' && revealedBy === null;
   const changeText = (text: string): void => field.onChange(regroupAmountText(text));
+
+  function handleSlide(value: number): void {
+    setRevealedBy(revealedBy ?? 'slider');
+    changeText(String(value));
+  }
 
   return (
     <View style={styles.field}>
@@ -57,22 +64,34 @@ export function GoalField({ control, name, unit, range, validate }: GoalFieldPro
             errorMessage !== undefined && styles.invalid,
           ]}
         >
-          <TextInput
-            aria-label={label}
-            inputMode="numeric"
-            returnKeyType="done"
-            selectTextOnFocus
-            autoComplete="off"
-            keyboardAppearance={scheme}
-            maxLength={MAX_TEXT_LENGTH}
-            maxFontSizeMultiplier={TEXT_VARIANTS.section.maxScale}
-            value={isMasked ? AMOUNT_MASK : field.value}
-            accessibilityValue={isMasked ? { text: t('common.hiddenAmount') } : undefined}
-            onChangeText={changeText}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            style={[styles.input, { fontFamily }]}
-          />
+          {isMasked ? (
+            <Touchable
+              aria-label={`${label}, ${AMOUNT_MASK}`}
+              onPress={() => setRevealedBy('press')}
+              style={styles.mask}
+            >
+              <AppText weight="semibold" align="right">
+                {AMOUNT_MASK}
+              </AppText>
+            </Touchable>
+          ) : (
+            <TextInput
+              aria-label={label}
+              inputMode="numeric"
+              returnKeyType="done"
+              autoFocus={revealedBy === 'press'}
+              selectTextOnFocus
+              autoComplete="off"
+              keyboardAppearance={scheme}
+              maxLength={MAX_TEXT_LENGTH}
+              maxFontSizeMultiplier={TEXT_VARIANTS.section.maxScale}
+              value={field.value}
+              onChangeText={changeText}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={[styles.input, { fontFamily }]}
+            />
+          )}
           <AppText variant="secondary" color="onSurfaceVariant" style={styles.unit}>
             {unit}
           </AppText>
@@ -84,7 +103,7 @@ export function GoalField({ control, name, unit, range, validate }: GoalFieldPro
         value={Number(readAmountText(field.value))}
         valueText={isMasked ? t('common.hiddenAmount') : `${field.value} ${unit}`}
         range={range}
-        onChange={(value) => changeText(String(value))}
+        onChange={handleSlide}
       />
     </View>
   );
@@ -117,5 +136,6 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  mask: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   unit: { flexShrink: 0 },
 }));

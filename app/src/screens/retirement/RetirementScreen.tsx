@@ -8,12 +8,13 @@ import { Screen } from '../../components/shared/Screen';
 import { Skeleton } from '../../components/shared/Skeleton';
 import { StatusView } from '../../components/shared/StatusView';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useSyncContractsAndConnections } from '../../hooks/useSyncContractsAndConnections';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function RetirementScreen({ navigation }: RootScreenProps<'Retirement'>): ReactNode {
   const { t } = useTranslation();
   const query = useRetirementOverview();
-  const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
+  const refreshControl = useRefreshControl(useSyncContractsAndConnections());
 
   if (query.data?.plan) {
     return (

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAssetOverview } from '../../api/assets';
 import { useScheduleMonth } from '../../api/schedule';
 import type { Occurrence } from '../../api/types';
 import { OfflineBanner } from '../../components/connectivity/OfflineBanner';
@@ -40,8 +39,6 @@ export function ScheduleScreen({ route, navigation }: RootScreenProps<'Schedule'
   const defaultDate = month === getMonth(getToday()) ? getToday() : `${month}-01`;
   const openEmptySheet = (): void => setSheet({});
 
-  // Reloads the schedule when a linked institution has finished syncing.
-  useAssetOverview();
   useAddAction(route.params?.action, () => {
     navigation.setParams({ action: undefined });
     openEmptySheet();
