@@ -98,7 +98,7 @@ test('queue states', async ({ page, staff, captureScreen }) => {
   await captureScreen('queue-4-error', common.loadFailed);
   await page.route(/api\/staff\/claims/, () => undefined);
   await page.reload();
-  await captureScreen('queue-5-loading', page.getByRole('progressbar').last());
+  await captureScreen('queue-5-loading', page.getByRole('region').getByRole('progressbar').last());
 });
 
 test('IRP review', async ({ page, staff, captureScreen }) => {
