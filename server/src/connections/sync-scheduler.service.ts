@@ -1,14 +1,14 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { IsNull, LessThanOrEqual, Not, Repository } from 'typeorm';
-import { getInstantAfter, SECONDS_PER_DAY } from '../common/dates.js';
+import { getInstantAfter } from '../common/dates.js';
+import { SYNC_INTERVAL_SECONDS } from '../gateways/my-data/sync-interval.js';
 import { JobRunner } from '../jobs/job-runner.service.js';
 import { ConnectionSyncService } from './connection-sync.service.js';
 import { Connection } from './connection.entity.js';
 import { enqueueSync, RECONCILE_CONNECTIONS_JOB } from './connection.jobs.js';
 import { ConnectionsService } from './connections.service.js';
 
-const SYNC_INTERVAL_SECONDS = 7 * SECONDS_PER_DAY;
 const MAX_WAIT_SECONDS = 60;
 const MAX_RUN_SECONDS = 120;
 /** Per minute, which allows 2 million weekly syncs. */

@@ -1,17 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
 import { Any, type EntityManager, In, LessThan, MoreThan, Not, Repository } from 'typeorm';
-import { getInstantAfter, SECONDS_PER_DAY } from '../common/dates.js';
+import { getInstantAfter } from '../common/dates.js';
 import { DomainError } from '../common/errors/domain-error.js';
 import { createMemberRowLoader, createRowLoader } from '../database/row-loader.js';
 import { isUniqueViolation } from '../database/unique-violation.js';
 import type { CoreHistoryEntry } from '../gateways/core-system/core-contract.schema.js';
+import { SYNC_INTERVAL_SECONDS } from '../gateways/my-data/sync-interval.js';
 import { listSourceStates } from './transaction-state.js';
 import { Transaction } from './transaction.entity.js';
 
 const RECENT_TRANSACTION_COUNT = 20;
-/** The interval of the MyData sync, after which a linked balance includes the debit. */
-const RECENT_DEBIT_SECONDS = 7 * SECONDS_PER_DAY;
 const DEBIT_KINDS: Transaction['kind'][] = ['premium', 'repayment', 'contribution', 'buy'];
 
 export type NewTransaction = Pick<
@@ -43,7 +42,7 @@ export class TransactionsService {
         userId: Any(userIds),
         state: 'done',
         kind: In(DEBIT_KINDS),
-        at: MoreThan(getInstantAfter(-RECENT_DEBIT_SECONDS)),
+        at: MoreThan(getInstantAfter(-SYNC_INTERVAL_SECONDS)),
       }),
     ({ userId }) => userId,
   );
@@ -70,7 +69,7 @@ export class TransactionsService {
     });
   }
 
-  /** What the member paid within `RECENT_DEBIT_SECONDS`, on any channel. */
+  /** What the member paid on any channel within `SYNC_INTERVAL_SECONDS`, which a linked balance may not include yet. */
   listRecentDebits(userId: string): Promise<Transaction[]> {
     return this.loadRecentDebits(userId);
   }
