@@ -155,7 +155,7 @@ it('gives two claims with the documents for one accident, two policies and a rep
   ]);
 });
 
-it('creates one draft when the policies are sent again after a lost response', async () => {
+it('creates one draft when the policies are sent again after an error response', async () => {
   const { tokens, device } = await createMember();
   await launchApp(device, 'claims/new');
   await reachPolicies('Outpatient');

@@ -1,6 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, pressDigits } from '../support/app';
-import { expectLabel, expectRole, expectText } from '../support/expectations';
+import { expectAlert, expectLabel, expectRole, expectText } from '../support/expectations';
 import { createAssetOverview, createEmptyResponse, createProblem } from '../support/stubApi';
 import { launchStubbedMember } from '../support/stubbedApp';
 
@@ -143,7 +143,7 @@ describe('a connection', () => {
 
     await pressButton('Update now');
 
-    await waitFor(() => expect(screen.getByRole('alert')).toHaveTextContent(/Your consent has ended/));
+    await expectAlert(/Your consent has ended/);
   });
 
   it('is unlinked after a confirmation', async () => {
