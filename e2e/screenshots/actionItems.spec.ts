@@ -34,6 +34,21 @@ test('ended consent and failed connection', async ({ page, app, captureScreen })
   await captureScreen('home-connection-items', app.text.actionItems.kinds.connection_failed.title);
 });
 
+test('shortfall after a payment', async ({ page, app, captureScreen }) => {
+  const shortfall = {
+    date: '2027-01-14',
+    amountKrw: '84000',
+    paymentsKrw: '356000',
+    depositsKrw: '400000',
+    depositsUpdatedAt: '2027-01-08T00:00:00.000Z',
+    debitsKrw: '128000',
+  };
+  await app.signInNewMember('full');
+  await page.route('**/api/schedule/shortfall', (route) => route.fulfill({ json: { shortfall } }));
+  await page.goto('/schedule');
+  await captureScreen('schedule-shortfall-debits', matchTemplate(app.text.schedule.shortfall.messageWithDebits));
+});
+
 test('action items and shortfall failed', async ({ page, app, captureScreen }) => {
   const { actionItems, schedule } = app.text;
   await app.signInNewMember('full');
